@@ -1,0 +1,3 @@
+export type CrashReporter = {
+  recordError: (error: Error) => void;
+};

@@ -1,0 +1,5 @@
+export type Haptics = {
+  playSelection: () => void;
+  playSuccess: () => void;
+  playError: () => void;
+};

@@ -1,0 +1,23 @@
+import type { CrashReporter } from './crashReporter';
+import type { FileSharing, ImagePicker } from './files';
+import type { Haptics } from './haptics';
+import type { Network } from './network';
+import type { Permissions } from './permissions';
+import type { KeyValueStorage, SecretStorage } from './storage';
+
+/** Everything that needs a device. Each entry point builds one and passes it to `App`. */
+export type Services = {
+  /** Origin of the server, without a trailing slash. */
+  apiBaseUrl: string;
+  crashReporter: CrashReporter;
+  createUuid: () => string;
+  fileSharing: FileSharing;
+  haptics: Haptics;
+  imagePicker: ImagePicker;
+  network: Network;
+  /** Opens an http, mailto, tel or sms URL in the app that handles it. */
+  openUrl: (url: string) => Promise<void>;
+  permissions: Permissions;
+  secretStorage: SecretStorage;
+  storage: KeyValueStorage;
+};
