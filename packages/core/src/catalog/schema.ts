@@ -53,7 +53,7 @@ const productBaseSchema = z.object({
 /** An appliance, door or fixture that the user places on a section. */
 export const placeableProductSchema = productBaseSchema.extend({
   category: z.enum(PLACEABLE_CATEGORIES),
-  modelNumber: z.string(),
+  modelNumber: z.string().nullable(),
   mountType: z.enum(MOUNT_TYPES),
   modelType: z.enum(MODEL_TYPES),
   widthIn: z.number().positive(),
