@@ -1,0 +1,47 @@
+/**
+ * All coordinates are inches, with +y up from the ground.
+ *
+ * Section coordinates: x runs from 0 at the left end to `widthIn`, as seen from the front. +z points toward the cook,
+ * so the front face is z = 0 and the back face is z = -`depthIn`.
+ *
+ * Plan coordinates are those of the section that faces the viewer: the first of a straight layout or an island, and
+ * the second of an L or a U.
+ */
+export type Point3 = { x: number; y: number; z: number };
+export type Span = { minX: number; maxX: number };
+export type PlanRectangle = Span & { minZ: number; maxZ: number };
+export type Box = PlanRectangle & { minY: number; maxY: number };
+
+// The comparisons are strict, because ranges that only touch do not overlap.
+export function overlapsInWidth(first: Span, second: Span): boolean {
+  return first.minX < second.maxX && second.minX < first.maxX;
+}
+
+export function overlapsInHeight(first: Box, second: Box): boolean {
+  return first.minY < second.maxY && second.minY < first.maxY;
+}
+
+export function overlapsInDepth(first: Box, second: Box): boolean {
+  return first.minZ < second.maxZ && second.minZ < first.maxZ;
+}
+
+export function containsSpan(outer: Span, inner: Span): boolean {
+  return inner.minX >= outer.minX && inner.maxX <= outer.maxX;
+}
+
+/** Negative when the spans overlap. */
+export function getSpanGapIn(first: Span, second: Span): number {
+  return Math.max(first.minX - second.maxX, second.minX - first.maxX);
+}
+
+export function getSpanWidthIn(span: Span): number {
+  return span.maxX - span.minX;
+}
+
+export function getSpanCenterX(span: Span): number {
+  return (span.minX + span.maxX) / 2;
+}
+
+export function getBoundingSpan(spans: Span[]): Span {
+  return { minX: Math.min(...spans.map(span => span.minX)), maxX: Math.max(...spans.map(span => span.maxX)) };
+}

@@ -1,0 +1,48 @@
+import type { PlaceableProduct } from '../catalog';
+import { END_CLEARANCE_IN, type LengthLimits } from '../design/limits';
+import type { Section } from '../design/schema';
+import type { Box, Span } from './box';
+import { getFootprintWidthIn } from './footprint';
+
+/** Included in a section's `heightIn`. */
+export const COUNTERTOP_THICKNESS_IN = 1.5;
+
+/** The section with its countertop, without a raised bar, an overhang or a backsplash. */
+export function getSectionBox(section: Section): Box {
+  return { minX: 0, maxX: section.widthIn, minY: 0, maxY: section.heightIn, minZ: -section.depthIn, maxZ: 0 };
+}
+
+/** The recess from the plunge floor to the top of the counter. */
+export function getPlungeBox({ plunge, heightIn, depthIn }: Section): Box | undefined {
+  if (!plunge) {
+    return undefined;
+  }
+  const { startIn, widthIn, dropIn } = plunge;
+  return { minX: startIn, maxX: startIn + widthIn, minY: heightIn - dropIn, maxY: heightIn, minZ: -depthIn, maxZ: 0 };
+}
+
+/** The z of the face that is visible from behind: that of the raised bar if there is one. */
+export function getRearFaceZ(section: Section): number {
+  return -(section.depthIn + (section.stepUp?.depthIn ?? 0));
+}
+
+/** The height of the surface that carries the overhang: the bar top if there is one, else the counter. */
+export function getRearTopHeightIn(section: Section): number {
+  return section.heightIn + (section.stepUp?.heightIn ?? 0);
+}
+
+/** The depth with the raised bar and the overhang. */
+export function getOverallDepthIn(section: Section): number {
+  return section.overhangIn - getRearFaceZ(section);
+}
+
+/** The span in which footprints and the plunge area must lie. */
+export function getUsableSpan(section: Section): Span {
+  return { minX: END_CLEARANCE_IN, maxX: section.widthIn - END_CLEARANCE_IN };
+}
+
+/** The range of `offsetIn` that keeps the footprint of `product` clear of both ends. */
+export function getItemOffsetLimits(section: Section, product: PlaceableProduct): LengthLimits {
+  const { minX, maxX } = getUsableSpan(section);
+  return { minIn: minX, maxIn: maxX - getFootprintWidthIn(product) };
+}
