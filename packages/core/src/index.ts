@@ -1,3 +1,6 @@
 export * from './catalog';
 export * from './design';
+export * from './entitlements';
 export * from './geometry';
+export * from './pricing';
+export * from './units';

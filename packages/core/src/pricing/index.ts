@@ -1,0 +1,6 @@
+export * from './lines';
+export * from './markup';
+export * from './priceDesign';
+export * from './settings';
+export * from './totals';
+export * from './validation';

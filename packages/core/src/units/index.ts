@@ -1,0 +1,6 @@
+export * from './constants';
+export * from './date';
+export * from './formatLength';
+export * from './formatNumber';
+export * from './numberText';
+export * from './parseLength';
