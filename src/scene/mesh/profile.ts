@@ -4,7 +4,7 @@ import type { Vector2 } from './vector';
 const CREASE_ANGLE_DEG = 50;
 const CREASE_COSINE = Math.cos(toRadians(CREASE_ANGLE_DEG));
 
-type Ellipse = { center: Vector2; radiiIn: Vector2 };
+export type Ellipse = { center: Vector2; radiiIn: Vector2 };
 type Arc = Ellipse & { startDeg: number; endDeg: number; segmentCount: number };
 type ProfileVertex = { point: Vector2; normal: Vector2; isJoinedToPrevious: boolean };
 

@@ -13,6 +13,10 @@ export function movePoint(point: Vector3, direction: Vector3, distance: number):
   return [point[0] + direction[0] * distance, point[1] + direction[1] * distance, point[2] + direction[2] * distance];
 }
 
+export function addVectors(first: Vector3, second: Vector3): Vector3 {
+  return movePoint(first, second, 1);
+}
+
 export function subtractVectors(first: Vector3, second: Vector3): Vector3 {
   return movePoint(first, second, -1);
 }
