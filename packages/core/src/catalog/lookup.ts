@@ -16,9 +16,18 @@ export function isPlaceableProduct(product: Product): product is PlaceableProduc
   return 'mountType' in product;
 }
 
-export function getPlaceableProduct(catalog: Catalog, sku: string): PlaceableProduct {
+export function findPlaceableProduct(catalog: Catalog, sku: string): PlaceableProduct | undefined {
   const product = findProduct(catalog, sku);
-  if (!product || !isPlaceableProduct(product)) {
+  return product && isPlaceableProduct(product) ? product : undefined;
+}
+
+export function listActivePlaceableProducts(catalog: Catalog): PlaceableProduct[] {
+  return catalog.products.filter(isPlaceableProduct).filter(product => product.active);
+}
+
+export function getPlaceableProduct(catalog: Catalog, sku: string): PlaceableProduct {
+  const product = findPlaceableProduct(catalog, sku);
+  if (!product) {
     throw new RangeError(`sku must name a placeable product in the catalog, received ${sku}`);
   }
   return product;

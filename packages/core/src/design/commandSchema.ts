@@ -44,3 +44,7 @@ export const designCommandSchema = z.discriminatedUnion('type', [
 
 export type DesignCommand = z.infer<typeof designCommandSchema>;
 export type CommandOfType<Type extends DesignCommand['type']> = Extract<DesignCommand, { type: Type }>;
+
+export function getCommandItemId(command: DesignCommand): string | undefined {
+  return 'itemId' in command ? command.itemId : undefined;
+}

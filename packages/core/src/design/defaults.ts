@@ -1,4 +1,5 @@
 import { MAX_SECTION_COUNT } from './limits';
+import { listItems } from './lookup';
 import type { DesignSpec, Finishes, Layout, Section, StepUp } from './schema';
 
 export const SECTION_COUNT_LIMITS: Record<Layout, { min: number; max: number }> = {
@@ -62,10 +63,7 @@ export function createNextSection(sections: Section[]): Section {
 
 /** Returns the lowest `item-N` that no item of `spec` uses. */
 export function createItemId(spec: DesignSpec): string {
-  return createUnusedId(
-    'item',
-    spec.sections.flatMap(section => section.items),
-  );
+  return createUnusedId('item', listItems(spec));
 }
 
 function createUnusedId(prefix: string, entities: { id: string }[]): string {

@@ -12,17 +12,19 @@ export type Span = { minX: number; maxX: number };
 export type PlanRectangle = Span & { minZ: number; maxZ: number };
 export type Box = PlanRectangle & { minY: number; maxY: number };
 
-// The comparisons are strict, because ranges that only touch do not overlap.
+// Ranges that only touch do not overlap, also when a decimal catalog dimension leaves a floating-point error.
+const TOLERANCE_IN = 1e-6;
+
 export function overlapsInWidth(first: Span, second: Span): boolean {
-  return first.minX < second.maxX && second.minX < first.maxX;
+  return second.maxX - first.minX > TOLERANCE_IN && first.maxX - second.minX > TOLERANCE_IN;
 }
 
 export function overlapsInHeight(first: Box, second: Box): boolean {
-  return first.minY < second.maxY && second.minY < first.maxY;
+  return second.maxY - first.minY > TOLERANCE_IN && first.maxY - second.minY > TOLERANCE_IN;
 }
 
 export function overlapsInDepth(first: Box, second: Box): boolean {
-  return first.minZ < second.maxZ && second.minZ < first.maxZ;
+  return second.maxZ - first.minZ > TOLERANCE_IN && first.maxZ - second.minZ > TOLERANCE_IN;
 }
 
 export function containsSpan(outer: Span, inner: Span): boolean {

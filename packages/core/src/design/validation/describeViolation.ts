@@ -1,0 +1,73 @@
+import { getProductNoun } from '../../catalog';
+import { getFootprintWidthIn } from '../../geometry';
+import { formatInches } from '../../units';
+import { getCommandItemId, type DesignCommand } from '../commandSchema';
+import type { DesignErrorCode, DesignIssue } from '../issue';
+import { END_CLEARANCE_IN } from '../limits';
+import type { Violation } from './violations';
+
+type ItemViolation = Exclude<Violation, { kind: 'plungeOutOfBounds' }>;
+type OverlapViolation = Extract<Violation, { kind: 'itemOverlap' | 'plungeOverlap' }>;
+
+const ERROR_CODES: Record<Violation['kind'], DesignErrorCode> = {
+  insufficientHeight: 'insufficientHeight',
+  insufficientDepth: 'insufficientDepth',
+  insufficientSpace: 'insufficientSpace',
+  sideBlocked: 'sideBlocked',
+  plungeRequired: 'plungeRequired',
+  itemOutOfBounds: 'outOfBounds',
+  plungeOutOfBounds: 'outOfBounds',
+  itemOverlap: 'overlap',
+  plungeOverlap: 'overlap',
+};
+
+/** `command` is the edit that caused the violation, if one did. */
+export function describeViolation(violation: Violation, command?: DesignCommand): DesignIssue {
+  const issue = { code: ERROR_CODES[violation.kind], sectionId: violation.section.id };
+  if (violation.kind === 'plungeOutOfBounds') {
+    return { ...issue, message: describeOutOfBounds('plunge area', command) };
+  }
+  return { ...issue, message: describeItemViolation(violation, command), itemId: violation.subject.item.id };
+}
+
+function describeItemViolation(violation: ItemViolation, command?: DesignCommand): string {
+  const { product } = violation.subject;
+  const noun = getProductNoun(product);
+  switch (violation.kind) {
+    case 'insufficientHeight':
+      return `This ${noun} needs a ${formatInches(violation.requiredIn)} counter.`;
+    case 'insufficientDepth':
+      return `This ${noun} needs a section ${formatInches(violation.requiredIn)} deep.`;
+    case 'insufficientSpace':
+      return 'No room on this section';
+    case 'sideBlocked':
+      return `The ${noun} can't face the ${violation.section.stepUp ? 'raised bar' : 'backsplash'}.`;
+    case 'plungeRequired':
+      return `This ${noun} needs a plunge area at least ${formatInches(getFootprintWidthIn(product))} wide.`;
+    case 'itemOutOfBounds':
+      return describeOutOfBounds(noun, command);
+    case 'itemOverlap':
+    case 'plungeOverlap':
+      return describeOverlap(violation, command);
+  }
+}
+
+function describeOutOfBounds(noun: string, command?: DesignCommand): string {
+  if (command?.type === 'resizeSection' || command?.type === 'replaceItem') {
+    return `The ${noun} would no longer fit.`;
+  }
+  return `The ${noun} must stay ${formatInches(END_CLEARANCE_IN)} from both ends of the section.`;
+}
+
+function describeOverlap(violation: OverlapViolation, command?: DesignCommand): string {
+  const { item, product } = violation.subject;
+  const blockerNoun = violation.kind === 'itemOverlap' ? getProductNoun(violation.blocker.product) : 'plunge area';
+  if (command && getCommandItemId(command) === item.id) {
+    return `That spot is taken by the ${blockerNoun}.`;
+  }
+  const canMovePlunge = command?.type === 'setPlunge' || command?.type === 'moveItem';
+  if (violation.kind === 'plungeOverlap' && canMovePlunge) {
+    return `That spot is taken by the ${getProductNoun(product)}.`;
+  }
+  return `The ${getProductNoun(product)} would run into the ${blockerNoun}.`;
+}
