@@ -1,0 +1,33 @@
+import type { DesignIssue } from '../design';
+import type { Feature, SubscriptionPlan } from '../entitlements';
+
+/** `path` is dot-separated, as in `customLines.0.qty`. */
+export type FieldError = { path: string; message: string };
+
+export type ApiErrorDetails =
+  | { code: 'invalidRequest'; fieldErrors: FieldError[] }
+  | { code: 'unauthenticated' }
+  | { code: 'planRequired'; feature: Feature; requiredPlan: SubscriptionPlan }
+  | { code: 'planLimitExceeded'; limit: number }
+  | { code: 'adminRequired' }
+  | { code: 'notFound' }
+  | { code: 'teamNotFound' }
+  | { code: 'versionConflict'; currentVersion: number }
+  | { code: 'priceChanged'; totalCents: number }
+  | { code: 'payloadTooLarge' }
+  | { code: 'codeIncorrect' }
+  | { code: 'codeExpired' }
+  | { code: 'invalidImage' }
+  | { code: 'invalidSpec'; issues: DesignIssue[] }
+  | { code: 'invalidQuoteSettings'; fieldErrors: FieldError[] }
+  | { code: 'productDiscontinued'; productNames: string[] }
+  | { code: 'designLocked'; holderName: string | null }
+  | { code: 'rateLimited'; retryAfterSeconds: number }
+  | { code: 'internalError' }
+  | { code: 'emailNotSent' }
+  | { code: 'serviceUnavailable' };
+
+export type ApiErrorCode = ApiErrorDetails['code'];
+
+/** `message` is for developers. The app derives the text that users see from `code` and the details. */
+export type ApiErrorBody = { error: ApiErrorDetails & { message: string } };
