@@ -4,4 +4,5 @@ export * from './design';
 export * from './entitlements';
 export * from './geometry';
 export * from './pricing';
+export * from './templates';
 export * from './units';

@@ -1,3 +1,4 @@
+export * from './categories';
 export * from './labels';
 export * from './lookup';
 export * from './schema';

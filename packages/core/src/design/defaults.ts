@@ -15,7 +15,7 @@ export const DEFAULT_BACKSPLASH_IN = 4;
 
 const DEFAULT_SECTION_SIZE = { widthIn: 96, heightIn: 36, depthIn: 30 };
 
-const DEFAULT_FINISHES: Finishes = {
+export const DEFAULT_FINISHES: Finishes = {
   countertopId: 'TOP-GRANITE-BLACK',
   sidingId: 'SID-LEDGESTONE',
   colorId: 'natural',

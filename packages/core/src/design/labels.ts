@@ -25,3 +25,11 @@ export function getSectionTitle(spec: DesignSpec, section: Section): string {
   const label = getSectionLabel(spec, section);
   return spec.layout === 'island' ? label : `${label} section`;
 }
+
+/** Names what stands above the counter at the back of `section`, or returns undefined when nothing does. */
+export function getRaisedBackNoun(section: Section): string | undefined {
+  if (section.stepUp) {
+    return 'raised bar';
+  }
+  return section.backsplashIn > 0 ? 'backsplash' : undefined;
+}

@@ -1,14 +1,13 @@
 import { getBoundingSpan, getPlungeBox, overlapsInWidth, type ItemGeometry, type Span } from '../../geometry';
 import { tryCommands } from '../commands/evaluateCommand';
-import type { DesignCommand } from '../commandSchema';
 import { CUTOUT_SPACING_IN, END_CLEARANCE_IN } from '../limits';
 import type { Section } from '../schema';
 import { createSectionContext, type SectionContext } from '../sectionContext';
 import { canShareWidth, clearsPlunge } from '../validation/violations';
 import type { FixContext, FixStep } from './fixStep';
+import { createShiftCommands, type ItemGroup } from './shiftCommands';
 
-/** Items that move by the same distance, with the plunge area if `hasPlunge`. */
-type SlideGroup = Span & { geometries: ItemGeometry[]; hasPlunge: boolean };
+type SlideGroup = ItemGroup & Span;
 type Slide = { group: SlideGroup; distanceIn: number };
 type SlideOptions = { section: Section; maxX: number; spacingIn: number };
 
@@ -25,7 +24,7 @@ export function findSlideSteps(widthIn: number, { spec, section, catalog }: FixC
     planSlides(stackedGroups, { section, maxX, spacingIn: 0 }),
     planSlides(separateGroups, { section, maxX, spacingIn: 0 }),
   ]
-    .map(slides => slides.flatMap(slide => createSlideCommands(section, slide)))
+    .map(slides => slides.flatMap(({ group, distanceIn }) => createShiftCommands(section, group, -distanceIn)))
     .find(attempt => tryCommands(spec, attempt, catalog));
   return commands ? [{ phrase: 'slide the items left', commands }] : [];
 }
@@ -84,21 +83,4 @@ function blocksGroup(blocker: SlideGroup, group: SlideGroup, section: Section): 
       (blocker.hasPlunge && !clearsPlunge(geometry, section)) ||
       blocker.geometries.some(other => !canShareWidth(geometry, other)),
   );
-}
-
-/** Moves the parts of a group from left to right, so that none runs into one that has yet to move. */
-function createSlideCommands({ id: sectionId, plunge }: Section, { group, distanceIn }: Slide): DesignCommand[] {
-  const items = group.geometries.filter(({ product }) => !product.requiresPlunge).map(({ item }) => item);
-  const commands: DesignCommand[] = items.map(item => ({
-    type: 'moveItem',
-    itemId: item.id,
-    sectionId,
-    offsetIn: item.offsetIn - distanceIn,
-  }));
-  if (plunge && group.hasPlunge) {
-    const plungeIndex = items.filter(item => item.offsetIn < plunge.startIn).length;
-    const movedPlunge = { ...plunge, startIn: plunge.startIn - distanceIn };
-    commands.splice(plungeIndex, 0, { type: 'setPlunge', sectionId, plunge: movedPlunge });
-  }
-  return commands;
 }

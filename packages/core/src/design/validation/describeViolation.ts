@@ -3,6 +3,7 @@ import { getFootprintWidthIn } from '../../geometry';
 import { formatInches } from '../../units';
 import { getCommandItemId, type DesignCommand } from '../commandSchema';
 import type { DesignErrorCode, DesignIssue } from '../issue';
+import { getRaisedBackNoun } from '../labels';
 import { END_CLEARANCE_IN } from '../limits';
 import type { Violation } from './violations';
 
@@ -41,7 +42,7 @@ function describeItemViolation(violation: ItemViolation, command?: DesignCommand
     case 'insufficientSpace':
       return 'No room on this section';
     case 'sideBlocked':
-      return `The ${noun} can't face the ${violation.section.stepUp ? 'raised bar' : 'backsplash'}.`;
+      return `The ${noun} can't face the ${getRaisedBackNoun(violation.section)}.`;
     case 'plungeRequired':
       return `This ${noun} needs a plunge area at least ${formatInches(getFootprintWidthIn(product))} wide.`;
     case 'itemOutOfBounds':
