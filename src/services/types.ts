@@ -1,3 +1,4 @@
+import type { Billing } from './billing';
 import type { CrashReporter } from './crashReporter';
 import type { FileSharing, ImagePicker } from './files';
 import type { Haptics } from './haptics';
@@ -9,6 +10,7 @@ import type { KeyValueStorage, SecretStorage } from './storage';
 export type Services = {
   /** Origin of the server, without a trailing slash. */
   apiBaseUrl: string;
+  billing: Billing;
   crashReporter: CrashReporter;
   createUuid: () => string;
   fileSharing: FileSharing;

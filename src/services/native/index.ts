@@ -1,0 +1,29 @@
+import { randomUUID } from 'expo-crypto';
+import { Linking } from 'react-native';
+import type { Services } from '../types';
+import { createNativeBilling } from './billing';
+import { createNativeCrashReporter } from './crashReporter';
+import { createNativeFileSharing } from './fileSharing';
+import { createNativeHaptics } from './haptics';
+import { createNativeImagePicker } from './imagePicker';
+import { createNativeNetwork } from './network';
+import { createNativePermissions } from './permissions';
+import { createNativeSecretStorage } from './secretStorage';
+import { createNativeStorage } from './storage';
+
+export function createNativeServices(apiBaseUrl: string): Services {
+  return {
+    apiBaseUrl,
+    billing: createNativeBilling(),
+    crashReporter: createNativeCrashReporter(),
+    createUuid: randomUUID,
+    fileSharing: createNativeFileSharing(),
+    haptics: createNativeHaptics(),
+    imagePicker: createNativeImagePicker(),
+    network: createNativeNetwork(),
+    openUrl: url => Linking.openURL(url),
+    permissions: createNativePermissions(),
+    secretStorage: createNativeSecretStorage(),
+    storage: createNativeStorage(),
+  };
+}
