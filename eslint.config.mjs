@@ -1,6 +1,7 @@
 import reactNative from '@react-native/eslint-config/flat';
 import { defineConfig } from 'eslint/config';
 import typescript from 'typescript-eslint';
+import { hermesRules } from './scripts/native/hermesRules.mjs';
 
 const DEV_IMPORTS = { regex: '(^|/)(dev|__tests__)/', message: 'Release code must not import dev/ or test code.' };
 const SERVER_IMPORTS = {
@@ -58,6 +59,7 @@ export default defineConfig(
     },
   },
   { files: ['*.js'], languageOptions: { globals: { jest: 'readonly', __filename: 'readonly' } } },
+  { files: ['index.js', 'src/**', 'packages/core/src/**', 'dev/native/**'], rules: hermesRules },
 
   // Dependency direction: dev/ -> src/ or server/ -> @patiowright/core.
   restrictImports(['packages/core/src/**'], [IMPURE_IMPORTS, DEV_IMPORTS, SERVER_IMPORTS, APP_IMPORTS]),
