@@ -1,6 +1,7 @@
 export * from './api';
 export * from './catalog';
 export * from './design';
+export * from './drawing';
 export * from './entitlements';
 export * from './geometry';
 export * from './pricing';

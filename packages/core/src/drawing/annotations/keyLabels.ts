@@ -1,0 +1,104 @@
+import {
+  doRectanglesOverlap,
+  estimateTextWidth,
+  getLabelBounds,
+  getPointBounds,
+  getPrimitiveBounds,
+  getRectangleCenter,
+  LABEL_HEIGHT,
+} from '../bounds';
+import { createLine } from '../shapes';
+import type { Label, Point2, Primitive, Rectangle } from '../types';
+import { distributeExtents, LABEL_GAP } from './distribute';
+
+/** `area` is the item's outline in drawing coordinates. */
+export type KeyTarget = { key: string; area: Rectangle };
+
+/** Positions to try inside an item, as fractions of its width and height from its center. */
+const INNER_OFFSETS: Point2[] = [0, 0.28, -0.28].flatMap(y => [0, -0.25, 0.25].map(x => ({ x, y })));
+const CALLOUT_GAP = 6;
+
+/** Puts each key on or beside its item, clear of all lines and labels, or else in a row of callouts above the view. */
+export function addKeyLabels(primitives: Primitive[], targets: KeyTarget[]): Primitive[] {
+  const obstacles = primitives.flatMap(listObstacles);
+  const labeled = [...primitives];
+  const calloutTargets: KeyTarget[] = [];
+
+  for (const target of targets) {
+    const isClear = (label: Label) => !overlapsAny(label, obstacles);
+    const outerLabels = listOuterLabels(target).filter(
+      label =>
+        !overlapsAny(
+          label,
+          targets.map(({ area }) => area),
+        ),
+    );
+    const label = listInnerLabels(target).find(isClear) ?? outerLabels.find(isClear);
+    if (label) {
+      labeled.push(label);
+      obstacles.push(getLabelBounds(label));
+    } else {
+      calloutTargets.push(target);
+    }
+  }
+  return [...labeled, ...drawCallouts(calloutTargets, getPrimitiveBounds(labeled).minY - CALLOUT_GAP)];
+}
+
+/** Returns the bounds of a label, or of each edge of a shape. */
+function listObstacles(primitive: Primitive): Rectangle[] {
+  if (primitive.kind === 'label') {
+    return [getLabelBounds(primitive)];
+  }
+  const points = primitive.isClosed ? [...primitive.points, primitive.points[0]] : primitive.points;
+  return points.slice(1).map((point, index) => getPointBounds([points[index], point]));
+}
+
+function overlapsAny(label: Label, rectangles: Rectangle[]): boolean {
+  const bounds = getLabelBounds(label);
+  return rectangles.some(rectangle => doRectanglesOverlap(rectangle, bounds));
+}
+
+function listInnerLabels({ key, area }: KeyTarget): Label[] {
+  const center = getRectangleCenter(area);
+  return INNER_OFFSETS.map(offset =>
+    createKeyLabel(key, {
+      x: center.x + offset.x * (area.maxX - area.minX),
+      y: center.y + offset.y * (area.maxY - area.minY),
+    }),
+  );
+}
+
+function listOuterLabels({ key, area }: KeyTarget): Label[] {
+  const center = getRectangleCenter(area);
+  const offsetX = (estimateTextWidth(key) + LABEL_GAP) / 2;
+  const offsetY = (LABEL_HEIGHT + LABEL_GAP) / 2;
+  return [
+    createKeyLabel(key, { x: center.x, y: area.maxY + offsetY }),
+    createKeyLabel(key, { x: center.x, y: area.minY - offsetY }),
+    createKeyLabel(key, { x: area.maxX + offsetX, y: center.y }),
+    createKeyLabel(key, { x: area.minX - offsetX, y: center.y }),
+  ];
+}
+
+function drawCallouts(targets: KeyTarget[], rowBottomY: number): Primitive[] {
+  const callouts = targets
+    .map(({ key, area }) => ({
+      key,
+      topY: area.minY,
+      center: getRectangleCenter(area).x,
+      size: estimateTextWidth(key),
+    }))
+    .sort((first, second) => first.center - second.center);
+  const centers = distributeExtents(callouts);
+  return callouts.flatMap(({ key, topY, center }, index) => [
+    createLine('detail', [
+      { x: center, y: topY },
+      { x: centers[index], y: rowBottomY },
+    ]),
+    createKeyLabel(key, { x: centers[index], y: rowBottomY - LABEL_HEIGHT / 2 }),
+  ]);
+}
+
+function createKeyLabel(text: string, center: Point2): Label {
+  return { kind: 'label', style: 'key', text, center, isVertical: false };
+}

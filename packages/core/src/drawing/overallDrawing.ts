@@ -1,0 +1,107 @@
+import { getSectionLabel } from '../design/labels';
+import type { DesignSpec } from '../design/schema';
+import {
+  getCornerNeighbors,
+  getOverallDepthIn,
+  getPlanBounds,
+  getPlanOutlines,
+  getPlungeBox,
+  getSectionPlacements,
+  isTopMounted,
+  toPlanPoint,
+  toPlanRectangle,
+  type PlanRectangle,
+  type SectionPlacement,
+} from '../geometry';
+import {
+  addDimensionChains,
+  type ChainEdge,
+  type ChainSegment,
+  type DimensionChain,
+} from './annotations/dimensionChain';
+import { addKeyLabels } from './annotations/keyLabels';
+import { createDrawing } from './bounds';
+import { measureOverall, measureSegments } from './chains';
+import { drawPlanPart } from './planParts';
+import { fitScale, scalePlanRectangle, type DrawingOptions } from './scale';
+import { buildCutoutSchedule, type ScheduleEntry } from './schedule';
+import type { DrawingSheet } from './sectionDrawing';
+import { createRectangle, createRoundedRectangle } from './shapes';
+import { listDesignSpecifications } from './specifications';
+import type { Primitive, Rectangle, Shape } from './types';
+
+/** The edge of the plan behind a section, by the sign of that section's rotation. */
+const REAR_EDGES: { edge: ChainEdge; rotationSign: number }[] = [
+  { edge: 'left', rotationSign: 1 },
+  { edge: 'right', rotationSign: -1 },
+  { edge: 'top', rotationSign: 0 },
+];
+
+const PRODUCT_CORNER_RADIUS = 2;
+
+/** Draws the whole kitchen from above, with its corner units and the products on its counter. */
+export function buildOverallDrawing(spec: DesignSpec, { catalog, size }: DrawingOptions): DrawingSheet {
+  const { minX, maxX, minZ, maxZ } = getPlanBounds(spec);
+  const scale = fitScale({ width: maxX - minX, height: maxZ - minZ }, size);
+  const project = (positionIn: number) => positionIn * scale;
+  const schedule = buildCutoutSchedule(spec, catalog);
+  const primitives = addDimensionChains(drawPlan(spec, schedule, scale), [
+    ...measureSides(spec, scale),
+    { edge: 'right', segments: measureOverall(minZ, maxZ, project) },
+    { edge: 'bottom', segments: measureOverall(minX, maxX, project) },
+  ]);
+  return {
+    views: [{ title: 'Overall plan', drawing: createDrawing(primitives) }],
+    specifications: listDesignSpecifications(spec, catalog),
+    schedule,
+  };
+}
+
+function drawPlan(spec: DesignSpec, schedule: ScheduleEntry[], scale: number): Primitive[] {
+  const placements = getSectionPlacements(spec);
+  const getArea = (sectionIndex: number, box: PlanRectangle) =>
+    scalePlanRectangle(toPlanRectangle(placements[sectionIndex], box), scale);
+  const plunges = spec.sections.flatMap(section => {
+    const plungeBox = getPlungeBox(section);
+    return plungeBox ? createRectangle('recess', getArea(section.index, plungeBox)) : [];
+  });
+  const products = schedule
+    .filter(entry => isTopMounted(entry.product))
+    .map(entry => ({ ...entry, area: getArea(entry.section.index, entry.bodyBox) }));
+  const structure = getPlanOutlines(spec).flatMap(outline => drawPlanPart(outline, scale));
+  return addKeyLabels([...structure, ...plunges, ...products.map(drawProductOutline)], products);
+}
+
+function drawProductOutline({ product, area }: ScheduleEntry & { area: Rectangle }): Shape {
+  const isRound = product.modelType === 'kamado' || product.modelType === 'domeOven';
+  const radius = isRound ? Math.min(area.maxX - area.minX, area.maxY - area.minY) / 2 : PRODUCT_CORNER_RADIUS;
+  return createRoundedRectangle('product', area, { top: radius, bottom: radius });
+}
+
+// A side with one segment would only repeat the overall size.
+function measureSides(spec: DesignSpec, scale: number): DimensionChain[] {
+  const placements = getSectionPlacements(spec);
+  return REAR_EDGES.map(({ edge, rotationSign }) => ({
+    edge,
+    segments: placements
+      .filter(placement => Math.sign(placement.rotationYRad) === rotationSign)
+      .flatMap(placement => measureSection(spec, placement, scale)),
+  })).filter(chain => chain.segments.length > 1);
+}
+
+/** Measures the section and, at each end with a corner unit, that unit and what projects beyond it. */
+function measureSection(spec: DesignSpec, placement: SectionPlacement, scale: number): ChainSegment[] {
+  const { section, rotationYRad } = placement;
+  const { widthIn } = section;
+  const { left, right } = getCornerNeighbors(spec, section);
+  const planAxis = rotationYRad === 0 ? 'x' : 'z';
+  const project = (x: number) => toPlanPoint(placement, { x, y: 0, z: 0 })[planAxis] * scale;
+  return [
+    ...(left ? measureSegments([-getOverallDepthIn(left), -left.depthIn, 0], project) : []),
+    ...measureSegments([0, widthIn], project).map(segment => ({
+      ...segment,
+      text: `${getSectionLabel(spec, section)} ${segment.text}`,
+    })),
+    ...(right ? measureSegments([widthIn, widthIn + right.depthIn, widthIn + getOverallDepthIn(right)], project) : []),
+  ];
+}

@@ -1,0 +1,46 @@
+import type { DesignSpec, Section } from '../design/schema';
+import { getBoundingSpan, getOverallDepthIn, getRearTopHeightIn } from '../geometry';
+import { buildElevationView } from './elevationView';
+import { fitScale, type DrawingOptions } from './scale';
+import { buildCutoutSchedule, type ScheduleEntry } from './schedule';
+import { listSectionSpecifications, type Specification } from './specifications';
+import { buildTopView } from './topView';
+import type { Drawing } from './types';
+
+export type DrawingView = { title: string; drawing: Drawing };
+
+/** One tab of the Plans screen, or one page of a PDF. */
+export type DrawingSheet = { views: DrawingView[]; specifications: Specification[]; schedule: ScheduleEntry[] };
+
+/** Draws the top and front of `section` at one scale, and its back if that has items. */
+export function buildSectionDrawing(
+  spec: DesignSpec,
+  section: Section,
+  { catalog, size }: DrawingOptions,
+): DrawingSheet {
+  const entries = buildCutoutSchedule(spec, catalog).filter(entry => entry.section.id === section.id);
+  const tallestViewIn = Math.max(
+    getOverallDepthIn(section),
+    getRearTopHeightIn(section),
+    ...entries.map(entry => entry.bodyBox.maxY),
+  );
+  const input = { spec, section, entries, scale: fitScale({ width: section.widthIn, height: tallestViewIn }, size) };
+
+  const views = [
+    { title: 'Top', drawing: buildTopView(input) },
+    { title: 'Front', drawing: buildElevationView(input, 'front') },
+  ];
+  if (section.items.some(item => item.sideHint === 'back')) {
+    views.push({ title: 'Back', drawing: buildElevationView(input, 'back') });
+  }
+  return { views: alignViews(views), specifications: listSectionSpecifications(spec, section), schedule: entries };
+}
+
+/** Gives all views the same horizontal bounds, so that the section's ends line up when they are stacked. */
+function alignViews(views: DrawingView[]): DrawingView[] {
+  const span = getBoundingSpan(views.map(view => view.drawing.bounds));
+  return views.map(({ title, drawing }) => ({
+    title,
+    drawing: { ...drawing, bounds: { ...drawing.bounds, ...span } },
+  }));
+}

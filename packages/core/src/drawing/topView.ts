@@ -1,0 +1,78 @@
+import type { DesignSpec, Section } from '../design/schema';
+import {
+  containsSpan,
+  getBackGeometry,
+  getOverallDepthIn,
+  getPlungeBox,
+  getRearFaceZ,
+  getSectionBox,
+  isTopMounted,
+} from '../geometry';
+import { addDimensionChains, type DimensionChain } from './annotations/dimensionChain';
+import { addKeyLabels } from './annotations/keyLabels';
+import { createDrawing } from './bounds';
+import { measureOpenings, measureOverall, measureSegments } from './chains';
+import { drawPlanPart, type PlanPart } from './planParts';
+import { scalePlanRectangle } from './scale';
+import type { ScheduleEntry } from './schedule';
+import { createRectangle } from './shapes';
+import type { Drawing } from './types';
+
+export type SectionViewInput = { spec: DesignSpec; section: Section; entries: ScheduleEntry[]; scale: number };
+
+/** Draws the countertop with its cut-outs, and dashed outlines of the products that stand on or below it. */
+export function buildTopView(input: SectionViewInput): Drawing {
+  const { spec, section, entries, scale } = input;
+  const getArea = ({ cutoutBox, bodyBox }: ScheduleEntry) => scalePlanRectangle(cutoutBox ?? bodyBox, scale);
+  const cutEntries = entries.filter(cutsCountertop);
+  const dashedEntries = entries.filter(
+    ({ product }) => product.mountType === 'underCounter' || product.mountType === 'countertop',
+  );
+  const plungeBox = getPlungeBox(section);
+
+  const primitives = [
+    ...listPlanParts(spec, section).flatMap(part => drawPlanPart(part, scale)),
+    ...(plungeBox ? [createRectangle('recess', scalePlanRectangle(plungeBox, scale))] : []),
+    ...dashedEntries.map(entry => createRectangle('concealed', getArea(entry))),
+    ...cutEntries.map(entry => createRectangle('product', getArea(entry))),
+  ];
+  const keyTargets = [...cutEntries, ...dashedEntries].map(entry => ({ key: entry.key, area: getArea(entry) }));
+  return createDrawing(addDimensionChains(addKeyLabels(primitives, keyTargets), measureTopView(input)));
+}
+
+function cutsCountertop({ product, cutoutBox }: ScheduleEntry): boolean {
+  return isTopMounted(product) && cutoutBox !== undefined;
+}
+
+/** The parts behind the section are cropped to its width. The overall plan shows them along the corner units. */
+function listPlanParts(spec: DesignSpec, section: Section): PlanPart[] {
+  const body = getSectionBox(section);
+  const { barBox, overhangBoxes, backsplashBoxes } = getBackGeometry(spec, section);
+  const parts: PlanPart[] = [
+    { ...body, kind: 'section' },
+    ...(barBox ? [{ ...barBox, kind: 'bar' as const }] : []),
+    ...overhangBoxes.map(box => ({ ...box, kind: 'overhang' as const })),
+    ...backsplashBoxes.map(box => ({ ...box, kind: 'backsplash' as const })),
+  ];
+  return parts.filter(part => containsSpan(part, body)).map(part => ({ ...part, minX: body.minX, maxX: body.maxX }));
+}
+
+function measureTopView({ section, entries, scale }: SectionViewInput): DimensionChain[] {
+  const project = (positionIn: number) => positionIn * scale;
+  const depthPositionsIn = [0, -section.depthIn, getRearFaceZ(section), -getOverallDepthIn(section)];
+  const cutouts = entries.filter(cutsCountertop).flatMap(entry => entry.cutoutBox ?? []);
+  const plungeBox = getPlungeBox(section);
+  return [
+    { edge: 'left', segments: measureSegments(depthPositionsIn, project) },
+    { edge: 'top', segments: measureOverall(0, section.widthIn, project) },
+    ...measureOpenings(cutouts, section.widthIn, project),
+    ...measureOpenings(plungeBox ? [plungeBox] : [], section.widthIn, project).map(labelPlungeChain),
+  ];
+}
+
+function labelPlungeChain({ edge, segments }: DimensionChain): DimensionChain {
+  return {
+    edge,
+    segments: segments.map(segment => (segment.isOpening ? { ...segment, text: `${segment.text} plunge` } : segment)),
+  };
+}
