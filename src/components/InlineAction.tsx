@@ -1,0 +1,28 @@
+import { StyleSheet } from 'react-native';
+import type { ColorName } from '../constants/colors';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../constants/layout';
+import type { Action } from './action';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type InlineActionProps = Action & { color: ColorName };
+
+/** The text button at the end of a toast or banner, in the color that suits that container. */
+export function InlineAction({ label, color, onPress }: InlineActionProps) {
+  return (
+    <Touchable onPress={onPress} style={styles.action}>
+      <Text variant="label" weight="semibold" color={color}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: {
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: SPACING.large,
+    borderRadius: RADII.control,
+  },
+});

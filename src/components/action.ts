@@ -1,0 +1,2 @@
+/** A button that a component draws in its own style. */
+export type Action = { label: string; onPress: () => void };

@@ -1,0 +1,13 @@
+import { createContext } from 'react';
+import type { Action } from '../action';
+
+export type ToastTone = 'info' | 'success' | 'warning' | 'error';
+export type ToastOptions = { message: string; tone?: ToastTone; action?: Action };
+
+export type ToastControls = {
+  /** Replaces the visible toast, if there is one. */
+  showToast: (options: ToastOptions) => void;
+  hideToast: () => void;
+};
+
+export const ToastContext = createContext<ToastControls | null>(null);

@@ -1,0 +1,33 @@
+import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { ACTION_TOAST_DURATION_MS, TOAST_DURATION_MS } from '../../constants/motion';
+import { Toast } from './Toast';
+import { ToastContext, type ToastOptions } from './ToastContext';
+import { ToastViewport } from './ToastViewport';
+
+export function ToastProvider({ children }: PropsWithChildren) {
+  const [toast, setToast] = useState<ToastOptions | null>(null);
+  const controls = useMemo(() => ({ showToast: setToast, hideToast: () => setToast(null) }), []);
+  const message = toast?.message;
+
+  useEffect(() => {
+    if (!toast) {
+      return undefined;
+    }
+    const timer = setTimeout(controls.hideToast, toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast, controls]);
+
+  useEffect(() => {
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+
+  return (
+    <ToastContext value={controls}>
+      {children}
+      <ToastViewport>{toast && <Toast {...toast} onDismiss={controls.hideToast} />}</ToastViewport>
+    </ToastContext>
+  );
+}
