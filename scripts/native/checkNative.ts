@@ -6,8 +6,8 @@ import { runCommand } from './runCommand';
 
 const CODEGEN_DIRECTORY = 'build/codegen';
 const NATIVE_MANIFEST_PATTERN = /\.podspec$|^expo-module\.config\.json$/;
-/** Named in ios/Podfile and android/settings.gradle. */
-const MANUALLY_LINKED_PACKAGES = ['@reactvision/react-viro'];
+/** Named in ios/Podfile and android/app/build.gradle. */
+const MANUALLY_LINKED_PACKAGES = ['@reactvision/react-viro', 'react-native'];
 
 function assertNoneMissing(label: string, expectedNames: string[], actualNames: string[]): void {
   const missingNames = expectedNames.filter(name => !actualNames.includes(name));

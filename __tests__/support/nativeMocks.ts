@@ -1,0 +1,60 @@
+// Replaces every library that needs a device. Import this module before an adapter or an entry point.
+import { NativeModules } from 'react-native';
+
+jest.mock('@react-native-community/netinfo', () => ({
+  addEventListener: jest.fn(() => jest.fn()),
+  configure: jest.fn(),
+}));
+jest.mock('@react-native-firebase/app', () => ({ getApps: jest.fn(() => [{ name: '[DEFAULT]' }]) }));
+jest.mock('@react-native-firebase/crashlytics', () => ({
+  getCrashlytics: jest.fn(() => ({})),
+  recordError: jest.fn(),
+}));
+
+// Like the real package, this one overwrites fetch with an implementation that the app cannot use.
+jest.mock('expo', () => {
+  globalThis.fetch = () => Promise.reject(new ReferenceError('ReadableStream is not defined'));
+  return {};
+});
+jest.mock('expo/virtual/env', () => ({ env: process.env }));
+jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
+jest.mock('expo-haptics', () => ({
+  NotificationFeedbackType: { Success: 'success', Error: 'error' },
+  notificationAsync: jest.fn(async () => undefined),
+  selectionAsync: jest.fn(async () => undefined),
+}));
+
+jest.mock('react-native-blob-util', () => ({
+  config: jest.fn(),
+  fs: { dirs: { CacheDir: '/cache' }, unlink: jest.fn() },
+}));
+jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn(), launchImageLibrary: jest.fn() }));
+jest.mock('react-native-keychain', () => ({
+  ...jest.requireActual('react-native-keychain'),
+  getGenericPassword: jest.fn(async () => false),
+  resetGenericPassword: jest.fn(async () => true),
+  setGenericPassword: jest.fn(async () => ({ storage: 'keychain' })),
+}));
+// Under Jest, react-native-mmkv uses its own in-memory store, but still imports this package.
+jest.mock('react-native-nitro-modules', () => ({}));
+jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
+jest.mock('react-native-share', () => ({ open: jest.fn() }));
+
+// react-native-keychain, whose real enums the mock above keeps, requires this module at import.
+NativeModules.RNKeychainManager = {};
+
+NativeModules.NativeBilling = {
+  buyProduct: jest.fn(),
+  finishPurchase: jest.fn(async () => undefined),
+  getCurrentPurchases: jest.fn(async () => []),
+  getProducts: jest.fn(async () => []),
+  getUnfinishedPurchases: jest.fn(async () => []),
+  onPurchaseUpdated: jest.fn(() => ({ remove: jest.fn() })),
+  openSubscriptionManagement: jest.fn(async () => undefined),
+  restorePurchases: jest.fn(async () => []),
+  startPurchaseUpdates: jest.fn(),
+};
+
+afterEach(() => {
+  jest.clearAllMocks();
+});
