@@ -46,7 +46,7 @@ export const GRIDDLE_COUNTER_TEMPLATE: DesignTemplate = {
           { productSku: 'DOR-BLAZE-SINGLE-18', offsetIn: 8 },
           { productSku: 'CAB-COYOTE-PROPANE', offsetIn: 32 },
           { productSku: 'OUT-LEVITON-GFCI-20', offsetIn: 38 },
-          { productSku: 'GRD-BLAZE-LTE-30', offsetIn: 56 },
+          { productSku: 'GRD-COYOTE-30', offsetIn: 56 },
           { productSku: 'CAB-BLAZE-COMBO-32', offsetIn: 54 },
           { productSku: 'SHT-RCS-GAS-TIMER', offsetIn: 94 },
           { productSku: 'VNT-BLAZE-14', offsetIn: 91 },

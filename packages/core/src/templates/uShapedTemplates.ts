@@ -82,7 +82,7 @@ export const GRAND_PAVILION_TEMPLATE: DesignTemplate = {
         widthIn: 120,
         depthIn: 34,
         items: [
-          { productSku: 'GRD-BLAZE-LTE-30', offsetIn: 24 },
+          { productSku: 'GRD-COYOTE-30', offsetIn: 24 },
           { productSku: 'CAB-BLAZE-COMBO-32', offsetIn: 22 },
           { productSku: 'OVN-FONTANA-MARGHERITA', offsetIn: 82 },
           { productSku: 'DOR-BLAZE-DOUBLE-32', offsetIn: 82 },
