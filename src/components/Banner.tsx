@@ -1,0 +1,48 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { TONE_COLORS, type Tone } from '../constants/colors';
+import { RADII, SPACING } from '../constants/layout';
+import { useAppTheme } from '../hooks/useAppTheme';
+import type { Action } from './action';
+import { Icon, type IconName } from './Icon';
+import { InlineAction } from './InlineAction';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+const TONE_ICONS: Partial<Record<Tone, IconName>> = {
+  success: 'check-circle-outline',
+  warning: 'alert-outline',
+  error: 'alert-circle-outline',
+};
+
+type BannerProps = {
+  /** Bold words before the message, on the same line. */
+  title?: string;
+  message: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: Action;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function Banner({ title, message, tone = 'warning', icon = TONE_ICONS[tone], action, style }: BannerProps) {
+  const { colors } = useAppTheme();
+  const { container, content } = TONE_COLORS[tone];
+  return (
+    <View style={[styles.banner, { backgroundColor: colors[container] }, style]}>
+      <Row isFlexible style={[styles.content, action && styles.contentBeforeAction]}>
+        <Icon name={icon ?? 'information-outline'} size="small" color={content} />
+        <Text role="alert" aria-live="polite" variant="label" weight="regular" color={content} isFlexible>
+          {title ? <Text variant="label" weight="semibold" color={content}>{`${title} `}</Text> : null}
+          {message}
+        </Text>
+      </Row>
+      {action && <InlineAction {...action} color={content} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { flexDirection: 'row', alignItems: 'center', borderRadius: RADII.control },
+  content: { gap: 10, paddingLeft: 14, paddingRight: SPACING.large, paddingVertical: 10 },
+  contentBeforeAction: { paddingRight: 0 },
+});

@@ -1,0 +1,37 @@
+import { StyleSheet } from 'react-native';
+import type { ColorName } from '../constants/colors';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+type KeyValueRowProps = {
+  label: string;
+  /** Secondary text after the label. */
+  note?: string;
+  value: string;
+  valueColor?: ColorName;
+  isEmphasized?: boolean;
+};
+
+export function KeyValueRow({ label, note, value, valueColor, isEmphasized }: KeyValueRowProps) {
+  const variant = isEmphasized ? 'heading' : 'body';
+  return (
+    <Row
+      accessible
+      role="group"
+      aria-label={`${label}, ${value}`}
+      accessibilityHint={note}
+      gap="medium"
+      align="flex-start"
+    >
+      <Text variant={variant} isFlexible>
+        {label}
+        {note ? <Text variant="caption" color="textSecondary">{` · ${note}`}</Text> : null}
+      </Text>
+      <Text variant={variant} color={valueColor} align="right" isTabular style={styles.value}>
+        {value}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ value: { maxWidth: '62%' } });

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { SingleSelectProps } from './option';
+import { OptionRow } from './OptionRow';
+import { Sheet } from './Sheet';
+
+type OptionSheetProps<Value> = Omit<SingleSelectProps<Value>, 'label'> & {
+  isOpen: boolean;
+  title: string;
+  subtitle?: string;
+  footer?: ReactNode;
+  onClose: () => void;
+};
+
+/** A picker. Choosing an option calls `onClose` first, then `onChange`. */
+export function OptionSheet<Value>({
+  options,
+  value: selectedValue,
+  onChange,
+  ...sheetProps
+}: OptionSheetProps<Value>) {
+  const selectValue = (value: Value) => {
+    sheetProps.onClose();
+    onChange(value);
+  };
+
+  return (
+    <Sheet {...sheetProps} isPadded={false}>
+      <View role="radiogroup">
+        {options.map(({ value, ...option }) => (
+          <OptionRow
+            key={String(value)}
+            {...option}
+            isSelected={value === selectedValue}
+            onPress={() => selectValue(value)}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,63 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SCREEN_PADDING, SPACING } from '../constants/layout';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { Spinner } from './Spinner';
+
+/** Half of the gap between two items. */
+const CELL_PADDING = SPACING.medium / 2;
+/** By default FlashList keeps the first visible item still, which would hide an item inserted above it. */
+const CONTENT_POSITION = { disabled: true };
+
+type PagedListProps<Item> = Pick<
+  FlashListProps<Item>,
+  'keyExtractor' | 'numColumns' | 'ListHeaderComponent' | 'ListEmptyComponent'
+> & {
+  items: readonly Item[];
+  renderItem: (item: Item, index: number) => ReactElement;
+  /** Set to false for rows that span the list's width without gaps. */
+  isPadded?: boolean;
+  hasNextPage?: boolean;
+  isLoadingNextPage?: boolean;
+  onLoadNextPage?: () => void;
+  /** Enables pull to refresh. The spinner shows until the returned promise settles. */
+  onRefresh?: () => unknown;
+};
+
+export function PagedList<Item>({
+  items,
+  renderItem,
+  isPadded = true,
+  hasNextPage,
+  isLoadingNextPage,
+  onLoadNextPage,
+  onRefresh,
+  ...listProps
+}: PagedListProps<Item>) {
+  const insets = useSafeAreaInsets();
+  const { isRefreshing, startRefresh } = usePullToRefresh(onRefresh);
+  return (
+    <FlashList
+      {...listProps}
+      data={items}
+      renderItem={({ item, index }) => <View style={isPadded && styles.cell}>{renderItem(item, index)}</View>}
+      refreshing={isRefreshing}
+      onRefresh={onRefresh && startRefresh}
+      onEndReached={hasNextPage && !isLoadingNextPage ? onLoadNextPage : undefined}
+      maintainVisibleContentPosition={CONTENT_POSITION}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={isPadded ? styles.content : undefined}
+      ListFooterComponent={
+        <View style={[styles.footer, { marginBottom: insets.bottom }]}>{isLoadingNextPage && <Spinner />}</View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SCREEN_PADDING - CELL_PADDING },
+  cell: { flexGrow: 1, padding: CELL_PADDING },
+  footer: { padding: SPACING.small },
+});

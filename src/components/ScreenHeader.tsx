@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SCREEN_PADDING, SPACING } from '../constants/layout';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+type ScreenHeaderProps = {
+  title?: string;
+  subtitle?: string;
+  onBack?: () => void;
+  onClose?: () => void;
+  actions?: ReactNode;
+};
+
+export function ScreenHeader({ title, subtitle, onBack, onClose, actions }: ScreenHeaderProps) {
+  const hasLeadingButton = Boolean(onBack ?? onClose);
+  return (
+    <Row gap="xsmall" style={[styles.header, hasLeadingButton && styles.headerWithButton]}>
+      {onBack && <IconButton icon="chevron-left" label="Back" onPress={onBack} />}
+      {onClose && <IconButton icon="close" label="Close" onPress={onClose} />}
+      <Column isFlexible>
+        {title ? (
+          <Text role="heading" variant="heading" numberOfLines={1}>
+            {title}
+          </Text>
+        ) : null}
+        {subtitle ? (
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      {actions}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 56, paddingLeft: SCREEN_PADDING, paddingRight: SCREEN_PADDING, paddingVertical: SPACING.xsmall },
+  headerWithButton: { paddingLeft: SPACING.xsmall },
+});

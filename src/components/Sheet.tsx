@@ -1,0 +1,139 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import Animated, { Easing, SlideOutDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_SHEET_WIDTH, SCREEN_PADDING, SPACING, type SpacingName } from '../constants/layout';
+import { DURATIONS_MS } from '../constants/motion';
+import { Overlay } from './overlay/Overlay';
+import { SheetBackground } from './overlay/SheetBackground';
+import { SheetHeader, SheetHeaderContext, type SheetHeaderContent } from './overlay/SheetHeader';
+import { useSheetHeight, type SheetHeightOptions } from './overlay/useSheetHeight';
+
+const ANIMATION = { duration: DURATIONS_MS.long, easing: Easing.out(Easing.cubic) };
+const EXITING = SlideOutDown.duration(DURATIONS_MS.long);
+/** A drag moves the sheet only past this distance, which leaves held buttons and sideways scrolling alone. */
+const DRAG_THRESHOLD: [number, number] = [-12, 12];
+
+type OpenSheetProps = SheetHeaderContent &
+  SheetHeightOptions & {
+    /** Without a backdrop, the screen behind the sheet stays usable. */
+    hasBackdrop?: boolean;
+    /** Set to false, together with `heightRatio`, when the content is a list that scrolls itself. */
+    isScrollable?: boolean;
+    isPadded?: boolean;
+    gap?: SpacingName;
+    /** Stays under the title while the content scrolls. */
+    toolbar?: ReactNode;
+    footer?: ReactNode;
+    children: ReactNode;
+  };
+
+type SheetProps = OpenSheetProps & { isOpen: boolean };
+
+/** A bottom sheet whose content is mounted only while `isOpen`. `onClose` is a request, which the owner may decline. */
+export function Sheet({ isOpen, ...sheetProps }: SheetProps) {
+  return isOpen ? <OpenSheet {...sheetProps} /> : null;
+}
+
+function OpenSheet({
+  hasBackdrop = true,
+  isScrollable = true,
+  isPadded = true,
+  gap = 'medium',
+  heightRatio,
+  maxHeightRatio,
+  onHeightChange,
+  toolbar,
+  footer,
+  children,
+  ...header
+}: OpenSheetProps) {
+  const insets = useSafeAreaInsets();
+  const { height, topInset, setPartHeight } = useSheetHeight({ heightRatio, maxHeightRatio, onHeightChange });
+  const snapPoints = useMemo(() => [height], [height]);
+  const { sheetRef, requestClose } = useSwipeToClose(header.onClose);
+  const bottomPadding = { paddingBottom: insets.bottom + SPACING.medium };
+
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <Overlay isModal={hasBackdrop} sheetHeight={height} onDismiss={header.onClose}>
+      <SheetHeaderContext
+        value={{ ...header, onLayout: event => setPartHeight('header', event.nativeEvent.layout.height) }}
+      >
+        <Animated.View
+          role="dialog"
+          aria-label={header.title}
+          exiting={EXITING}
+          pointerEvents="box-none"
+          style={styles.container}
+        >
+          <BottomSheet
+            ref={sheetRef}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            snapPoints={snapPoints}
+            topInset={topInset}
+            animationConfigs={ANIMATION}
+            enableDynamicSizing={false}
+            enablePanDownToClose
+            enableContentPanningGesture={isScrollable}
+            activeOffsetY={DRAG_THRESHOLD}
+            failOffsetX={DRAG_THRESHOLD}
+            handleComponent={SheetHeader}
+            backgroundComponent={SheetBackground}
+            onClose={requestClose}
+          >
+            <View onLayout={event => setPartHeight('toolbar', event.nativeEvent.layout.height)}>
+              {toolbar ? <View style={[styles.padded, styles.toolbar]}>{toolbar}</View> : null}
+            </View>
+            {isScrollable ? (
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                <View
+                  onLayout={event => setPartHeight('content', event.nativeEvent.layout.height)}
+                  style={[styles.content, { gap: SPACING[gap] }, isPadded && styles.padded, !footer && bottomPadding]}
+                >
+                  {children}
+                </View>
+              </BottomSheetScrollView>
+            ) : (
+              <View style={[styles.fixedContent, isPadded && styles.padded]}>{children}</View>
+            )}
+            <View onLayout={event => setPartHeight('footer', event.nativeEvent.layout.height)}>
+              {footer ? <View style={[styles.padded, styles.footer, bottomPadding]}>{footer}</View> : null}
+            </View>
+          </BottomSheet>
+        </Animated.View>
+      </SheetHeaderContext>
+    </Overlay>
+  );
+}
+
+function useSwipeToClose(onClose: () => void) {
+  const sheetRef = useRef<BottomSheet>(null);
+  const [swipeCount, setSwipeCount] = useState(0);
+
+  // A sheet that is still mounted after a swipe was kept open by its owner, for example to confirm discarding edits.
+  useEffect(() => {
+    if (swipeCount > 0) {
+      sheetRef.current?.expand();
+    }
+  }, [swipeCount]);
+
+  const requestClose = () => {
+    onClose();
+    setSwipeCount(count => count + 1);
+  };
+  return { sheetRef, requestClose };
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: MAX_SHEET_WIDTH },
+  padded: { paddingHorizontal: SCREEN_PADDING },
+  toolbar: { gap: SPACING.small, paddingTop: SPACING.xxsmall, paddingBottom: SPACING.small },
+  content: { paddingTop: SPACING.xsmall, paddingBottom: SPACING.xsmall },
+  fixedContent: { flex: 1 },
+  footer: { gap: SPACING.small, paddingTop: SPACING.medium },
+});

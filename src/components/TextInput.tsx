@@ -1,0 +1,34 @@
+import type { Ref } from 'react';
+import { TextInput as NativeTextInput, StyleSheet, type TextInputProps as NativeTextInputProps } from 'react-native';
+import { MIN_TOUCH_SIZE } from '../constants/layout';
+import { FONT_FAMILIES, MAX_FONT_SCALE, TYPOGRAPHY } from '../constants/typography';
+import { useAppTheme } from '../hooks/useAppTheme';
+
+export type TextInputProps = NativeTextInputProps & { ref?: Ref<NativeTextInput> };
+
+/** A frameless input in the app's font and colors. Its parent draws the frame and the focus state. */
+export function TextInput({ style, ...inputProps }: TextInputProps) {
+  const { colors } = useAppTheme();
+  return (
+    <NativeTextInput
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      placeholderTextColor={colors.textSecondary}
+      cursorColor={colors.primary}
+      {...inputProps}
+      style={[styles.input, { color: colors.text }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: 0,
+    fontFamily: FONT_FAMILIES.regular,
+    fontSize: TYPOGRAPHY.control.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

@@ -1,0 +1,40 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { HOLD_REPEAT } from '../../constants/motion';
+
+export type HoldCallbacks = {
+  /** Called before the first step of a hold, so that the caller can merge its steps into one undo step. */
+  onHoldStart?: () => void;
+  /** Called once for every `onHoldStart`, also when the control unmounts during the hold. */
+  onHoldEnd?: () => void;
+};
+
+type HoldControls = { startHold: () => void; endHold: () => void };
+
+/** Calls `onRepeat` at decreasing intervals between `startHold` and `endHold`. */
+export function useHoldRepeat(onRepeat: () => void, { onHoldStart, onHoldEnd }: HoldCallbacks): HoldControls {
+  const [isHeld, setIsHeld] = useState(false);
+  const emitRepeat = useEffectEvent(onRepeat);
+  const emitHoldStart = useEffectEvent(() => onHoldStart?.());
+  const emitHoldEnd = useEffectEvent(() => onHoldEnd?.());
+
+  useEffect(() => {
+    if (!isHeld) {
+      return undefined;
+    }
+    let timer: ReturnType<typeof setTimeout>;
+    const repeatStep = (intervalMs: number) => {
+      emitRepeat();
+      const nextIntervalMs = Math.max(HOLD_REPEAT.minIntervalMs, intervalMs * HOLD_REPEAT.intervalFactor);
+      timer = setTimeout(() => repeatStep(nextIntervalMs), intervalMs);
+    };
+
+    emitHoldStart();
+    repeatStep(HOLD_REPEAT.firstIntervalMs);
+    return () => {
+      clearTimeout(timer);
+      emitHoldEnd();
+    };
+  }, [isHeld]);
+
+  return { startHold: () => setIsHeld(true), endHold: () => setIsHeld(false) };
+}
