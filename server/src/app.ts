@@ -1,0 +1,21 @@
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import { createCallerMiddleware } from './auth/caller';
+import type { ServerContext } from './context';
+import { handleError, handleUnknownRoute } from './http/errorHandler';
+import { parseJsonBody } from './http/request';
+import { createRequestLogger } from './http/requestLogger';
+import { createPublicRouter, createTeamRouter } from './routers';
+
+export function createApp(context: ServerContext): Express {
+  const app = express();
+  app.set('trust proxy', context.config.TRUSTED_PROXY_COUNT);
+  app.use(createRequestLogger(context.logger));
+  // With helmet's default, no-referrer, a browser posts the server's own forms with `Origin: null`.
+  app.use(helmet({ referrerPolicy: { policy: 'same-origin' } }));
+  app.use(createPublicRouter(context));
+  app.use('/v1', createCallerMiddleware(context), parseJsonBody, createTeamRouter(context));
+  app.use(handleUnknownRoute);
+  app.use(handleError);
+  return app;
+}

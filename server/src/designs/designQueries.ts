@@ -1,0 +1,105 @@
+import type { Design, DesignListQuery, Page } from '@patiowright/core';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import type { Caller } from '../auth/caller';
+import { clients } from '../clients/schema';
+import type { ServerContext } from '../context';
+import { buildSearchCondition } from '../db/search';
+import { NotFoundError } from '../http/ApiError';
+import { buildPage, decodeCursor, timeCursorSchema } from '../http/pagination';
+import { createImageUrl } from '../media/mediaUrls';
+import { getEffectiveMarkupPct } from '../quoteSettings/markup';
+import { designs, designVersions, type DesignRow } from './schema';
+
+type DesignDetailsRow = Awaited<ReturnType<typeof selectDesignDetails>>[number];
+
+function selectDesignDetails({ database }: ServerContext) {
+  const isCurrentVersion = and(
+    eq(designVersions.designId, designs.id),
+    eq(designVersions.version, designs.currentVersion),
+  );
+  return database
+    .select({
+      id: designs.id,
+      name: designs.name,
+      client: { id: clients.id, name: clients.name },
+      currentVersion: designs.currentVersion,
+      spec: designVersions.spec,
+      markupPct: sql<number>`${designs.quoteSettings} -> 'markupPct'`,
+      thumbnailMediaId: designVersions.thumbnailMediaId,
+      createdAt: designs.createdAt,
+      updatedAt: designs.updatedAt,
+    })
+    .from(designs)
+    .innerJoin(designVersions, isCurrentVersion)
+    .leftJoin(clients, eq(clients.id, designs.clientId));
+}
+
+function serializeDesign(context: ServerContext, caller: Caller, row: DesignDetailsRow): Design {
+  const { markupPct, thumbnailMediaId, createdAt, updatedAt, ...fields } = row;
+  return {
+    ...fields,
+    markupPct: getEffectiveMarkupPct(markupPct, caller.accountType),
+    thumbnailUrl: thumbnailMediaId && createImageUrl(context, caller.origin, thumbnailMediaId),
+    createdAt: createdAt.toISOString(),
+    updatedAt: updatedAt.toISOString(),
+  };
+}
+
+function getFirstRow<Row>([row]: Row[], designId: string): Row {
+  if (!row) {
+    throw new NotFoundError(`Design not found: designId=${designId}`);
+  }
+  return row;
+}
+
+export function matchDesign({ teamId }: Caller, designId: string): SQL | undefined {
+  return and(eq(designs.teamId, teamId), eq(designs.id, designId));
+}
+
+/** Most recently updated first. */
+export async function listDesigns(
+  context: ServerContext,
+  caller: Caller,
+  query: DesignListQuery,
+): Promise<Page<Design>> {
+  const cursor = decodeCursor(timeCursorSchema, query.cursor);
+  const rows = await selectDesignDetails(context)
+    .where(
+      and(
+        eq(designs.teamId, caller.teamId),
+        query.clientId ? eq(designs.clientId, query.clientId) : undefined,
+        buildSearchCondition([designs.name, clients.name], query.search),
+        cursor && sql`(${designs.updatedAt}, ${designs.id}) < (${new Date(cursor.timeMs)}, ${cursor.id})`,
+      ),
+    )
+    .orderBy(desc(designs.updatedAt), desc(designs.id))
+    .limit(query.limit + 1);
+  return buildPage(rows, {
+    limit: query.limit,
+    getSortKey: row => ({ timeMs: row.updatedAt.getTime(), id: row.id }),
+    serializeRow: row => serializeDesign(context, caller, row),
+  });
+}
+
+export async function getDesign(context: ServerContext, caller: Caller, designId: string): Promise<Design> {
+  const rows = await selectDesignDetails(context).where(matchDesign(caller, designId));
+  return serializeDesign(context, caller, getFirstRow(rows, designId));
+}
+
+export async function getDesignRow({ database }: ServerContext, caller: Caller, designId: string): Promise<DesignRow> {
+  return getFirstRow(await database.select().from(designs).where(matchDesign(caller, designId)), designId);
+}
+
+/** Like `getDesignRow`, but other writers of the design wait until the transaction ends. */
+export async function getDesignRowForUpdate(
+  transaction: ServerContext,
+  caller: Caller,
+  designId: string,
+): Promise<DesignRow> {
+  const rows = await transaction.database.select().from(designs).where(matchDesign(caller, designId)).for('update');
+  return getFirstRow(rows, designId);
+}
+
+export function countDesigns({ database }: ServerContext, teamId: string): Promise<number> {
+  return database.$count(designs, eq(designs.teamId, teamId));
+}

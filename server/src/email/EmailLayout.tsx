@@ -1,0 +1,80 @@
+import type { CSSProperties } from 'react';
+import { BRAND_COLORS } from '../brand';
+import type { EmailContent } from './types';
+
+export function EmailLayout({ subject, heading, paragraphs, code, action, footer }: EmailContent) {
+  return (
+    <html lang="en">
+      <head>
+        <meta charSet="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>{subject}</title>
+      </head>
+      <body style={styles.body}>
+        <div style={styles.column}>
+          <p style={styles.wordmark}>Patiowright</p>
+          <div style={styles.card}>
+            <h1 style={styles.heading}>{heading}</h1>
+            {paragraphs.map((paragraph, index) => (
+              <p key={index} style={styles.paragraph}>
+                {paragraph}
+              </p>
+            ))}
+            {code && <p style={styles.code}>{code}</p>}
+            {action && (
+              <a href={action.url} style={styles.button}>
+                {action.label}
+              </a>
+            )}
+          </div>
+          <p style={styles.footer}>{footer}</p>
+        </div>
+      </body>
+    </html>
+  );
+}
+
+// Many mail clients drop style sheets and web fonts, so the styles are inline and the fonts are the system's.
+const styles = {
+  body: {
+    margin: 0,
+    padding: '32px 16px',
+    backgroundColor: BRAND_COLORS.background,
+    color: BRAND_COLORS.text,
+    fontFamily: 'Inter, -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
+    overflowWrap: 'break-word',
+  },
+  column: { maxWidth: 480, margin: '0 auto' },
+  wordmark: { margin: '0 4px 16px', color: BRAND_COLORS.primary, fontSize: 22, fontWeight: 700 },
+  card: {
+    padding: 28,
+    border: `1px solid ${BRAND_COLORS.border}`,
+    borderRadius: 18,
+    backgroundColor: BRAND_COLORS.surface,
+  },
+  heading: { margin: 0, fontSize: 22, lineHeight: '27px' },
+  paragraph: { margin: '12px 0 0', fontSize: 15, lineHeight: '22px', whiteSpace: 'pre-line' },
+  code: {
+    margin: '24px 0 0',
+    padding: '16px 0',
+    borderRadius: 14,
+    backgroundColor: BRAND_COLORS.primaryContainer,
+    color: BRAND_COLORS.onPrimaryContainer,
+    fontSize: 32,
+    fontWeight: 700,
+    letterSpacing: 8,
+    textAlign: 'center',
+  },
+  button: {
+    display: 'inline-block',
+    marginTop: 24,
+    padding: '16px 24px',
+    borderRadius: 14,
+    backgroundColor: BRAND_COLORS.primary,
+    color: BRAND_COLORS.onPrimary,
+    fontSize: 15,
+    fontWeight: 600,
+    textDecoration: 'none',
+  },
+  footer: { margin: '16px 4px 0', color: BRAND_COLORS.textSecondary, fontSize: 13, lineHeight: '18px' },
+} satisfies Record<string, CSSProperties>;

@@ -1,0 +1,14 @@
+import { renderToStaticMarkup } from 'react-dom/server';
+import type { EmailMessage } from '../integrations/mailer/types';
+import { EmailLayout } from './EmailLayout';
+import type { EmailContent } from './types';
+
+function renderText({ heading, paragraphs, code, action, footer }: EmailContent): string {
+  const actionText = action && `${action.label}: ${action.url}`;
+  return [heading, ...paragraphs, code, actionText, footer].filter(Boolean).join('\n\n');
+}
+
+export function renderEmail(to: string, content: EmailContent): EmailMessage {
+  const html = `<!doctype html>${renderToStaticMarkup(<EmailLayout {...content} />)}`;
+  return { to, subject: content.subject, text: renderText(content), html };
+}

@@ -1,0 +1,11 @@
+/** The plain text of an email, from which both its HTML part and its text part are rendered. */
+export type EmailContent = {
+  subject: string;
+  heading: string;
+  paragraphs: string[];
+  /** A one-time code, set large for copying. */
+  code?: string;
+  action?: { label: string; url: string };
+  /** Tells the recipient why the email arrived. */
+  footer: string;
+};

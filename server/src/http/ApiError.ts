@@ -1,0 +1,50 @@
+import type { ApiErrorCode, ApiErrorDetails, FieldError } from '@patiowright/core';
+
+const STATUS_BY_CODE: Record<ApiErrorCode, number> = {
+  invalidRequest: 400,
+  unauthenticated: 401,
+  planRequired: 402,
+  planLimitExceeded: 402,
+  adminRequired: 403,
+  notFound: 404,
+  teamNotFound: 404,
+  versionConflict: 409,
+  priceChanged: 409,
+  payloadTooLarge: 413,
+  codeIncorrect: 422,
+  codeExpired: 422,
+  invalidImage: 422,
+  invalidSpec: 422,
+  invalidQuoteSettings: 422,
+  productDiscontinued: 422,
+  designLocked: 423,
+  rateLimited: 429,
+  internalError: 500,
+  emailNotSent: 502,
+  serviceUnavailable: 503,
+};
+
+/** An expected failure. The error handler sends its details and message to the caller. */
+export class ApiError extends Error {
+  readonly details: ApiErrorDetails;
+  readonly status: number;
+
+  constructor(details: ApiErrorDetails, message: string, options?: ErrorOptions) {
+    super(message, options);
+    this.details = details;
+    this.status = STATUS_BY_CODE[details.code];
+  }
+}
+
+export class InvalidRequestError extends ApiError {
+  constructor(message: string, fieldErrors: FieldError[] = []) {
+    super({ code: 'invalidRequest', fieldErrors }, message);
+  }
+}
+
+/** Also the error for another team's row, so that a response never reveals that an id exists. */
+export class NotFoundError extends ApiError {
+  constructor(message: string) {
+    super({ code: 'notFound' }, message);
+  }
+}

@@ -1,0 +1,18 @@
+import { deleteExpiredSessions } from '../auth/sessions';
+import { deleteExpiredSignInCodes } from '../auth/signInCodes';
+import { sendEmailJob } from '../email/jobs';
+import { deleteOrphanedMedia } from '../media/orphanedMedia';
+import { deleteExpiredRateLimits } from '../rateLimits/rateLimits';
+import type { Job, ScheduledJob } from './types';
+
+const HOURLY = '0 * * * *';
+const DAILY = '0 9 * * *';
+
+export const JOBS: Job<unknown>[] = [sendEmailJob];
+
+export const SCHEDULED_JOBS: ScheduledJob[] = [
+  { name: 'deleteExpiredRateLimits', cronPattern: HOURLY, run: deleteExpiredRateLimits },
+  { name: 'deleteExpiredSessions', cronPattern: DAILY, run: deleteExpiredSessions },
+  { name: 'deleteExpiredSignInCodes', cronPattern: HOURLY, run: deleteExpiredSignInCodes },
+  { name: 'deleteOrphanedMedia', cronPattern: DAILY, run: deleteOrphanedMedia },
+];

@@ -1,0 +1,4 @@
+import { fileURLToPath } from 'node:url';
+
+// This file and the production bundle, dist/main.js, are both one level below the package root.
+export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));

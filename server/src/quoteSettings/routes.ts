@@ -1,0 +1,28 @@
+import { quoteDefaultsSchema, quoteSettingsSchema } from '@patiowright/core';
+import type { Router } from 'express';
+import { getAdminCaller, getCaller } from '../auth/caller';
+import type { ServerContext } from '../context';
+import { designParamsSchema } from '../designs/params';
+import { updateTeam } from '../teams/teams';
+import { removeHomeownerMarkup } from './markup';
+import { getQuoteSettings, saveQuoteSettings } from './quoteSettings';
+
+export function registerQuoteSettingsRoutes(router: Router, context: ServerContext): void {
+  router.get('/designs/:designId/quote-settings', async (request, response) => {
+    const { designId } = designParamsSchema.parse(request.params);
+    response.json(await getQuoteSettings(context, getCaller(request), designId));
+  });
+
+  router.put('/designs/:designId/quote-settings', async (request, response) => {
+    const { designId } = designParamsSchema.parse(request.params);
+    const settings = quoteSettingsSchema.parse(request.body);
+    response.json(await saveQuoteSettings(context, getCaller(request), { designId, settings }));
+  });
+
+  router.put('/team/quote-defaults', async (request, response) => {
+    const { teamId, accountType } = getAdminCaller(request);
+    const quoteDefaults = removeHomeownerMarkup(quoteDefaultsSchema.parse(request.body), accountType);
+    await updateTeam(context, teamId, { quoteDefaults });
+    response.json(quoteDefaults);
+  });
+}

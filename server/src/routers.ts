@@ -1,0 +1,36 @@
+import { Router } from 'express';
+import { registerAuthRoutes } from './auth/routes';
+import { registerCatalogRoutes } from './catalog/routes';
+import { registerClientRoutes } from './clients/routes';
+import { registerCompanyProfileRoutes } from './companyProfiles/routes';
+import type { ServerContext } from './context';
+import { registerDesignRoutes } from './designs/routes';
+import { registerVersionRoutes } from './designs/versionRoutes';
+import { registerHealthRoutes } from './health/routes';
+import { registerMediaRoutes } from './media/routes';
+import { registerQuoteRoutes } from './quotes/routes';
+import { registerQuoteSettingsRoutes } from './quoteSettings/routes';
+import { registerMeRoutes } from './users/routes';
+
+/** Routes that need no team membership. Each states its full path and mounts the body parser that it needs. */
+export function createPublicRouter(context: ServerContext): Router {
+  const router = Router();
+  registerAuthRoutes(router, context);
+  registerHealthRoutes(router, context);
+  registerMediaRoutes(router, context);
+  return router;
+}
+
+/** Routes under /v1 for a signed-in team member, whom `getCaller` returns. JSON bodies arrive parsed. */
+export function createTeamRouter(context: ServerContext): Router {
+  const router = Router();
+  registerCatalogRoutes(router, context);
+  registerClientRoutes(router, context);
+  registerCompanyProfileRoutes(router, context);
+  registerDesignRoutes(router, context);
+  registerMeRoutes(router, context);
+  registerQuoteRoutes(router, context);
+  registerQuoteSettingsRoutes(router, context);
+  registerVersionRoutes(router, context);
+  return router;
+}

@@ -1,0 +1,68 @@
+import type { Me, Team, UpdateMeRequest, User } from '@patiowright/core';
+import { eq } from 'drizzle-orm';
+import { requireAdmin, type Caller } from '../auth/caller';
+import type { ServerContext } from '../context';
+import { runInTransaction } from '../db/transaction';
+import { countDesigns } from '../designs/designQueries';
+import { removeHomeownerMarkup } from '../quoteSettings/markup';
+import { getTeamPlan } from '../subscriptions/subscriptions';
+import { listMemberIds, listUserTeams, selectDefaultTeam } from '../teams/memberships';
+import { getTeamRow, renamePersonalTeam, updateTeam } from '../teams/teams';
+import { users } from './schema';
+import { getUserRow } from './users';
+
+async function getUser(context: ServerContext, { userId, role }: Caller): Promise<User> {
+  const { id, email, displayName, hasAiConsent, createdAt } = await getUserRow(context, userId);
+  const teams = await listUserTeams(context, userId);
+  const [defaultTeam] = teams;
+  return {
+    id,
+    email,
+    displayName,
+    teamId: defaultTeam.id,
+    role,
+    teams,
+    hasAiConsent,
+    createdAt: createdAt.toISOString(),
+  };
+}
+
+async function getTeam(context: ServerContext, teamId: string): Promise<Team> {
+  const { id, name, accountType, quoteDefaults } = await getTeamRow(context, teamId);
+  const { plan, expiresAt, isRenewing } = await getTeamPlan(context, teamId);
+  return {
+    id,
+    name,
+    accountType,
+    plan,
+    planRenewsAt: expiresAt?.toISOString() ?? null,
+    isPlanRenewing: isRenewing,
+    memberIds: await listMemberIds(context, teamId),
+    designCount: await countDesigns(context, teamId),
+    quoteDefaults: removeHomeownerMarkup(quoteDefaults, accountType),
+  };
+}
+
+export async function getMe(context: ServerContext, caller: Caller): Promise<Me> {
+  const [user, team] = await Promise.all([getUser(context, caller), getTeam(context, caller.teamId)]);
+  return { user, team };
+}
+
+export function updateMe(context: ServerContext, caller: Caller, changes: UpdateMeRequest): Promise<void> {
+  const { displayName, hasAiConsent, accountType, teamId } = changes;
+  return runInTransaction(context, async transaction => {
+    if (accountType) {
+      requireAdmin(caller);
+      await updateTeam(transaction, caller.teamId, { accountType });
+    }
+    if (teamId) {
+      await selectDefaultTeam(transaction, caller.userId, teamId);
+    }
+    if (displayName) {
+      await renamePersonalTeam(transaction, await getUserRow(transaction, caller.userId), displayName);
+    }
+    if (displayName || hasAiConsent !== undefined) {
+      await transaction.database.update(users).set({ displayName, hasAiConsent }).where(eq(users.id, caller.userId));
+    }
+  });
+}
