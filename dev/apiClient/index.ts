@@ -1,0 +1,6 @@
+export * from './clients';
+export * from './designs';
+export * from './inbox';
+export * from './quotes';
+export * from './request';
+export * from './users';

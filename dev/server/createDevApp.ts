@@ -1,0 +1,24 @@
+import express, { Router, type Express } from 'express';
+import { createApp } from '../../server/src/app';
+import type { ServerContext } from '../../server/src/context';
+import { handleError } from '../../server/src/http/errorHandler';
+import { parseJsonBody } from '../../server/src/http/request';
+import { createRequestLogger } from '../../server/src/http/requestLogger';
+import type { FakeIntegrations } from './fakes/createFakeIntegrations';
+import { registerInboxRoutes } from './routes/inboxRoutes';
+import { registerTeamSetupRoutes } from './routes/teamSetupRoutes';
+
+function createDevRouter(context: ServerContext, fakes: FakeIntegrations): Router {
+  const router = Router();
+  registerInboxRoutes(router, fakes.mailer);
+  registerTeamSetupRoutes(router, context);
+  return router;
+}
+
+/** The production app, with unauthenticated routes under /dev beside it. */
+export function createDevApp(context: ServerContext, fakes: FakeIntegrations): Express {
+  const app = express();
+  app.use('/dev', createRequestLogger(context.logger), parseJsonBody, createDevRouter(context, fakes), handleError);
+  app.use(createApp(context));
+  return app;
+}

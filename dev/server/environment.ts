@@ -1,0 +1,22 @@
+import { config as loadEnvFile } from 'dotenv';
+import {
+  omitBlankVariables,
+  parseConfig,
+  serverConfigSchema,
+  type Environment,
+  type ServerConfig,
+} from '../../server/src/config';
+
+const DEV_DEFAULTS: Environment = {
+  DATABASE_URL: 'postgres://postgres:postgres@localhost:5432/patiowright',
+  SIGNING_SECRET: 'development-only-signing-secret-0123456789',
+  // Every test and test login arrives from the same IP address.
+  RATE_LIMIT_MULTIPLIER: '1000',
+  LOG_LEVEL: 'warn',
+};
+
+/** Each variable comes from the first of: `overrides`, the process, `.env` and the development defaults. */
+export function loadDevConfig(overrides: Environment = {}): ServerConfig {
+  loadEnvFile({ quiet: true });
+  return parseConfig(serverConfigSchema, { ...DEV_DEFAULTS, ...omitBlankVariables(process.env), ...overrides });
+}

@@ -1,0 +1,11 @@
+import type { ServerContext } from '../../../server/src/context';
+import { users } from '../../../server/src/users/schema';
+import { seedAccounts } from './seedAccounts';
+
+/** Creates the test logins and their data through the API, so that the seed obeys every rule of the server. */
+export async function seedEmptyDatabase(context: ServerContext, baseUrl: string): Promise<void> {
+  if ((await context.database.$count(users)) > 0) {
+    return;
+  }
+  await seedAccounts(baseUrl);
+}
