@@ -17,8 +17,9 @@ export type ElevationLayers = { background: ItemGeometry[]; foreground: ItemGeom
 
 export function getElevationLayers(geometries: ItemGeometry[], section: Section, side: SectionSide): ElevationLayers {
   const centered = geometries.filter(isCenteredInDepth);
-  const nearSide = geometries.filter(geometry => isMountedOnSide(geometry, side));
-  const farSide = geometries.filter(geometry => isFacingAway(geometry, side) && isTopMounted(geometry.product));
+  const faceMounted = geometries.filter(geometry => !isCenteredInDepth(geometry));
+  const nearSide = faceMounted.filter(({ item }) => item.sideHint === side);
+  const farSide = faceMounted.filter(({ item, product }) => item.sideHint !== side && isTopMounted(product));
   const isCounterBehindWall = side === 'back' && (section.stepUp !== undefined || section.backsplashIn > 0);
   return isCounterBehindWall
     ? { background: [...farSide, ...centered], foreground: nearSide }
@@ -34,18 +35,11 @@ export function drawSectionBody(section: Section, side: SectionSide): Shape[] {
 
 /** Draws an item in the x and y of section coordinates. An item that faces away from `side` has only its outline. */
 export function drawItemSymbol(geometry: ItemGeometry, section: Section, side: SectionSide): Shape[] {
-  const { product, bodyBox, mountPoint } = geometry;
+  const { item, product, bodyBox, mountPoint } = geometry;
   const symbol = drawProductSymbol(product, section.heightIn - bodyBox.minY);
-  const visibleShapes = isFacingAway(geometry, side) ? symbol.filter(shape => shape.style === 'product') : symbol;
+  const isRearView = item.sideHint !== side && product.mountType !== 'inset';
+  const visibleShapes = isRearView ? symbol.filter(shape => shape.style === 'product') : symbol;
   return projectShapes(visibleShapes, ({ x, y }) => ({ x: mountPoint.x + x, y: bodyBox.minY + y }));
-}
-
-function isMountedOnSide(geometry: ItemGeometry, side: SectionSide): boolean {
-  return !isCenteredInDepth(geometry) && geometry.item.sideHint === side;
-}
-
-function isFacingAway(geometry: ItemGeometry, side: SectionSide): boolean {
-  return !isCenteredInDepth(geometry) && geometry.item.sideHint !== side;
 }
 
 function isCenteredInDepth({ product }: ItemGeometry): boolean {

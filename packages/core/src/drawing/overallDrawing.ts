@@ -10,7 +10,6 @@ import {
   isTopMounted,
   toPlanPoint,
   toPlanRectangle,
-  type PlanRectangle,
   type SectionPlacement,
 } from '../geometry';
 import {
@@ -22,11 +21,11 @@ import {
 import { addKeyLabels } from './annotations/keyLabels';
 import { createDrawing } from './bounds';
 import { measureOverall, measureSegments } from './chains';
-import { drawPlanPart } from './planParts';
+import { drawPlanParts, type PlanPart } from './planParts';
 import { fitScale, scalePlanRectangle, type DrawingOptions } from './scale';
 import { buildCutoutSchedule, type ScheduleEntry } from './schedule';
 import type { DrawingSheet } from './sectionDrawing';
-import { createRectangle, createRoundedRectangle } from './shapes';
+import { createRoundedRectangle } from './shapes';
 import { listDesignSpecifications } from './specifications';
 import type { Primitive, Rectangle, Shape } from './types';
 
@@ -59,17 +58,18 @@ export function buildOverallDrawing(spec: DesignSpec, { catalog, size }: Drawing
 
 function drawPlan(spec: DesignSpec, schedule: ScheduleEntry[], scale: number): Primitive[] {
   const placements = getSectionPlacements(spec);
-  const getArea = (sectionIndex: number, box: PlanRectangle) =>
-    scalePlanRectangle(toPlanRectangle(placements[sectionIndex], box), scale);
-  const plunges = spec.sections.flatMap(section => {
-    const plungeBox = getPlungeBox(section);
-    return plungeBox ? createRectangle('recess', getArea(section.index, plungeBox)) : [];
+  const plunges = placements.flatMap((placement): PlanPart[] => {
+    const plungeBox = getPlungeBox(placement.section);
+    return plungeBox ? [{ ...toPlanRectangle(placement, plungeBox), kind: 'plunge' }] : [];
   });
   const products = schedule
     .filter(entry => isTopMounted(entry.product))
-    .map(entry => ({ ...entry, area: getArea(entry.section.index, entry.bodyBox) }));
-  const structure = getPlanOutlines(spec).flatMap(outline => drawPlanPart(outline, scale));
-  return addKeyLabels([...structure, ...plunges, ...products.map(drawProductOutline)], products);
+    .map(entry => {
+      const outline = toPlanRectangle(placements[entry.section.index], entry.bodyBox);
+      return { ...entry, area: scalePlanRectangle(outline, scale) };
+    });
+  const structure = drawPlanParts([...getPlanOutlines(spec), ...plunges], scale);
+  return addKeyLabels([...structure, ...products.map(drawProductOutline)], products);
 }
 
 function drawProductOutline({ product, area }: ScheduleEntry & { area: Rectangle }): Shape {

@@ -1,22 +1,27 @@
-import type { PlanOutline } from '../geometry';
+import type { PlanOutline, PlanRectangle } from '../geometry';
 import { drawAreaNote } from './annotations/areaNote';
 import { scalePlanRectangle } from './scale';
 import { createRectangle } from './shapes';
 import type { Primitive, ShapeStyle } from './types';
 
-export type PlanPart = Omit<PlanOutline, 'sectionId'>;
+export type PlanPart = PlanRectangle & { kind: PlanOutline['kind'] | 'plunge' };
 
-const PART_APPEARANCES: Record<PlanPart['kind'], { style: ShapeStyle; note?: string }> = {
-  section: { style: 'structure' },
-  corner: { style: 'structure', note: 'Corner' },
-  bar: { style: 'recess', note: 'Raised bar' },
-  overhang: { style: 'detail', note: 'Overhang' },
-  backsplash: { style: 'slab' },
-};
+/** In painting order. */
+const PART_LAYERS: { kind: PlanPart['kind']; style: ShapeStyle; note?: string }[] = [
+  { kind: 'section', style: 'structure' },
+  { kind: 'corner', style: 'structure', note: 'Corner' },
+  { kind: 'plunge', style: 'recess' },
+  { kind: 'bar', style: 'recess', note: 'Raised bar' },
+  { kind: 'overhang', style: 'detail', note: 'Overhang' },
+  { kind: 'backsplash', style: 'slab' },
+];
 
-/** Draws a part of the structure as seen from above. */
-export function drawPlanPart(part: PlanPart, scale: number): Primitive[] {
-  const { style, note } = PART_APPEARANCES[part.kind];
-  const area = scalePlanRectangle(part, scale);
-  return [createRectangle(style, area), ...(note ? drawAreaNote(note, area) : [])];
+/** Draws the parts of the structure as seen from above. */
+export function drawPlanParts(parts: PlanPart[], scale: number): Primitive[] {
+  return PART_LAYERS.flatMap(({ kind, style, note }) =>
+    parts
+      .filter(part => part.kind === kind)
+      .map(part => scalePlanRectangle(part, scale))
+      .flatMap(area => [createRectangle(style, area), ...(note ? drawAreaNote(note, area) : [])]),
+  );
 }

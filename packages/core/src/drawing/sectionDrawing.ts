@@ -1,4 +1,4 @@
-import type { DesignSpec, Section } from '../design/schema';
+import type { DesignSpec, Section, SectionSide } from '../design/schema';
 import { getBoundingSpan, getOverallDepthIn, getRearTopHeightIn } from '../geometry';
 import { buildElevationView } from './elevationView';
 import { fitScale, type DrawingOptions } from './scale';
@@ -12,7 +12,14 @@ export type DrawingView = { title: string; drawing: Drawing };
 /** One tab of the Plans screen, or one page of a PDF. */
 export type DrawingSheet = { views: DrawingView[]; specifications: Specification[]; schedule: ScheduleEntry[] };
 
-/** Draws the top and front of `section` at one scale, and its back if that has items. */
+const SIDE_TITLES: Record<SectionSide, string> = { front: 'Front', back: 'Back' };
+
+/** Returns the sides that get an elevation: the front, and the back if it has items. */
+export function listElevationSides(section: Section): SectionSide[] {
+  return section.items.some(item => item.sideHint === 'back') ? ['front', 'back'] : ['front'];
+}
+
+/** Draws the top view and the elevations of `section` at one scale. */
 export function buildSectionDrawing(
   spec: DesignSpec,
   section: Section,
@@ -28,11 +35,11 @@ export function buildSectionDrawing(
 
   const views = [
     { title: 'Top', drawing: buildTopView(input) },
-    { title: 'Front', drawing: buildElevationView(input, 'front') },
+    ...listElevationSides(section).map(side => ({
+      title: SIDE_TITLES[side],
+      drawing: buildElevationView(input, side),
+    })),
   ];
-  if (section.items.some(item => item.sideHint === 'back')) {
-    views.push({ title: 'Back', drawing: buildElevationView(input, 'back') });
-  }
   return { views: alignViews(views), specifications: listSectionSpecifications(spec, section), schedule: entries };
 }
 

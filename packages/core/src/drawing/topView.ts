@@ -12,7 +12,7 @@ import { addDimensionChains, type DimensionChain } from './annotations/dimension
 import { addKeyLabels } from './annotations/keyLabels';
 import { createDrawing } from './bounds';
 import { measureOpenings, measureOverall, measureSegments } from './chains';
-import { drawPlanPart, type PlanPart } from './planParts';
+import { drawPlanParts, type PlanPart } from './planParts';
 import { scalePlanRectangle } from './scale';
 import type { ScheduleEntry } from './schedule';
 import { createRectangle } from './shapes';
@@ -28,11 +28,9 @@ export function buildTopView(input: SectionViewInput): Drawing {
   const dashedEntries = entries.filter(
     ({ product }) => product.mountType === 'underCounter' || product.mountType === 'countertop',
   );
-  const plungeBox = getPlungeBox(section);
 
   const primitives = [
-    ...listPlanParts(spec, section).flatMap(part => drawPlanPart(part, scale)),
-    ...(plungeBox ? [createRectangle('recess', scalePlanRectangle(plungeBox, scale))] : []),
+    ...drawPlanParts(listPlanParts(spec, section), scale),
     ...dashedEntries.map(entry => createRectangle('concealed', getArea(entry))),
     ...cutEntries.map(entry => createRectangle('product', getArea(entry))),
   ];
@@ -47,9 +45,11 @@ function cutsCountertop({ product, cutoutBox }: ScheduleEntry): boolean {
 /** The parts behind the section are cropped to its width. The overall plan shows them along the corner units. */
 function listPlanParts(spec: DesignSpec, section: Section): PlanPart[] {
   const body = getSectionBox(section);
+  const plungeBox = getPlungeBox(section);
   const { barBox, overhangBoxes, backsplashBoxes } = getBackGeometry(spec, section);
   const parts: PlanPart[] = [
     { ...body, kind: 'section' },
+    ...(plungeBox ? [{ ...plungeBox, kind: 'plunge' as const }] : []),
     ...(barBox ? [{ ...barBox, kind: 'bar' as const }] : []),
     ...overhangBoxes.map(box => ({ ...box, kind: 'overhang' as const })),
     ...backsplashBoxes.map(box => ({ ...box, kind: 'backsplash' as const })),

@@ -1,0 +1,51 @@
+import { STARTER_CATALOG } from '../../../../dev/starterCatalog';
+import {
+  containsSpan,
+  createElevationProjection,
+  DEFAULT_STEP_UP,
+  drawItemSymbol,
+  getElevationLayers,
+  getItemGeometry,
+  getSectionItemGeometries,
+  listActivePlaceableProducts,
+  type Section,
+  type SectionSide,
+} from '../../src';
+import { getPrimitiveBounds } from '../../src/drawing/bounds';
+import { buildItem, buildSingleSectionSpec } from '../support/designBuilders';
+
+const [SECTION] = buildSingleSectionSpec({
+  items: [buildItem('door', 10), buildItem('sink', 11), buildItem('burner', 50)],
+}).sections;
+
+function listLayerItemIds(section: Section, side: SectionSide): Record<'background' | 'foreground', string[]> {
+  const geometries = getSectionItemGeometries(section, 'naturalGas', STARTER_CATALOG);
+  const { background, foreground } = getElevationLayers(geometries, section, side);
+  return { background: background.map(({ item }) => item.id), foreground: foreground.map(({ item }) => item.id) };
+}
+
+test("draws every product's symbol within its footprint", () => {
+  const oversizedProducts = listActivePlaceableProducts(STARTER_CATALOG).filter(product => {
+    const item = buildItem('grill', 10, { productSku: product.sku });
+    const geometry = getItemGeometry(item, product, { section: SECTION, fuelType: 'naturalGas' });
+    return !containsSpan(geometry.occupiedBox, getPrimitiveBounds(drawItemSymbol(geometry, SECTION, 'front')));
+  });
+
+  expect(oversizedProducts).toEqual([]);
+});
+
+test('paints a door over the sink basin behind it', () => {
+  expect(listLayerItemIds(SECTION, 'front').foreground).toEqual(['sink', 'door', 'burner']);
+});
+
+test('omits the front doors from the back view', () => {
+  expect(listLayerItemIds(SECTION, 'back')).toEqual({ background: ['burner'], foreground: ['sink'] });
+});
+
+test('paints a raised bar over the sink in the back view', () => {
+  expect(listLayerItemIds({ ...SECTION, stepUp: DEFAULT_STEP_UP }, 'back').background).toContain('sink');
+});
+
+test('mirrors the back view', () => {
+  expect(createElevationProjection(SECTION, 'back', 2)({ x: 6, y: 36 })).toEqual({ x: 180, y: -72 });
+});
