@@ -1,5 +1,5 @@
 import { getProductNoun } from '../../catalog';
-import { getFootprintWidthIn } from '../../geometry';
+import { getFootprintWidthIn, type ItemGeometry } from '../../geometry';
 import { formatInches } from '../../units';
 import { getCommandItemId, type DesignCommand } from '../commandSchema';
 import type { DesignErrorCode, DesignIssue } from '../issue';
@@ -60,15 +60,24 @@ function describeOutOfBounds(noun: string, command?: DesignCommand): string {
   return `The ${noun} must stay ${formatInches(END_CLEARANCE_IN)} from both ends of the section.`;
 }
 
+/** Names whichever of the two the command did not move, or both when it moved neither. */
 function describeOverlap(violation: OverlapViolation, command?: DesignCommand): string {
-  const { item, product } = violation.subject;
-  const blockerNoun = violation.kind === 'itemOverlap' ? getProductNoun(violation.blocker.product) : 'plunge area';
-  if (command && getCommandItemId(command) === item.id) {
+  const blocker = violation.kind === 'itemOverlap' ? violation.blocker : undefined;
+  const subjectNoun = getProductNoun(violation.subject.product);
+  const blockerNoun = blocker ? getProductNoun(blocker.product) : 'plunge area';
+  if (command && movesItem(command, violation.subject)) {
     return `That spot is taken by the ${blockerNoun}.`;
   }
-  const canMovePlunge = command?.type === 'setPlunge' || command?.type === 'moveItem';
-  if (violation.kind === 'plungeOverlap' && canMovePlunge) {
-    return `That spot is taken by the ${getProductNoun(product)}.`;
+  if (command && (blocker ? movesItem(command, blocker) : canMovePlunge(command))) {
+    return `That spot is taken by the ${subjectNoun}.`;
   }
-  return `The ${getProductNoun(product)} would run into the ${blockerNoun}.`;
+  return `The ${subjectNoun} would run into the ${blockerNoun}.`;
+}
+
+function movesItem(command: DesignCommand, { item, product }: ItemGeometry): boolean {
+  return command.type === 'setPlunge' ? product.requiresPlunge : getCommandItemId(command) === item.id;
+}
+
+function canMovePlunge(command: DesignCommand): boolean {
+  return command.type === 'setPlunge' || command.type === 'moveItem';
 }
