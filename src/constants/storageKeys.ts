@@ -1,0 +1,6 @@
+/** Prefixes of the keys in a user's and team's device storage. Changing one orphans stored data. */
+export const STORAGE_KEY_PREFIXES = {
+  cachedQuery: 'query/',
+  draft: 'draft/',
+  queueEntry: 'queue/',
+} as const;

@@ -1,0 +1,28 @@
+import { createApi, type BaseQueryApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import { requestSettled } from '../connection/connectionSlice';
+import type { StoreDependencies } from '../dependencies';
+import type { RequestError } from '../http/requestError';
+import type { ApiRequest } from '../http/sendRequest';
+
+/** RTK Query types `extra` as unknown; `createAppStore` always passes the store's dependencies. */
+export function getDependencies({ extra }: Pick<BaseQueryApi, 'extra'>): StoreDependencies {
+  return extra as StoreDependencies;
+}
+
+const sendQuery: BaseQueryFn<ApiRequest, unknown, RequestError> = async (request, queryApi) => {
+  const result = await getDependencies(queryApi).sendRequest(request);
+  queryApi.dispatch(requestSettled({ isServerReachable: result.error?.code !== 'unreachable' }));
+  return result;
+};
+
+/** Each resource injects its endpoints from its own module in this directory. */
+export const api = createApi({
+  baseQuery: sendQuery,
+  tagTypes: ['Me', 'Catalog'],
+  // Cached data shows at once, also offline, while a request refreshes it.
+  keepUnusedDataFor: Infinity,
+  refetchOnMountOrArgChange: true,
+  refetchOnFocus: true,
+  refetchOnReconnect: true,
+  endpoints: () => ({}),
+});

@@ -1,0 +1,26 @@
+import type { KeyValueStorage } from '../services/storage';
+import type { Services } from '../services/types';
+import { sendRequest, type ApiRequest, type ApiResult } from './http/sendRequest';
+import type { SessionManager } from './session/SessionManager';
+import { createPrefixedStorage, getScopeKey } from './storage/scopedStorage';
+
+/** The `extra` argument of thunks, listeners and endpoints. */
+export type StoreDependencies = {
+  services: Services;
+  sessionManager: SessionManager;
+  /** The device storage of the store's user and team. */
+  storage: KeyValueStorage;
+  /** Sends a request as the store's user and team. */
+  sendRequest: (request: ApiRequest) => Promise<ApiResult>;
+};
+
+export function createStoreDependencies(services: Services, sessionManager: SessionManager): StoreDependencies {
+  const scope = sessionManager.getScope();
+  return {
+    services,
+    sessionManager,
+    storage: createPrefixedStorage(services.storage, getScopeKey(scope)),
+    sendRequest: request =>
+      scope ? sessionManager.sendAuthorizedRequest(scope, request) : sendRequest(services, request),
+  };
+}

@@ -1,0 +1,14 @@
+import { startQueryPersistence } from './api/queryPersistence';
+import { startConnectionMonitor } from './connection/startConnectionMonitor';
+import type { AppStore } from './createAppStore';
+import type { StoreDependencies } from './dependencies';
+
+/** Starts work that lasts as long as the store, and returns the function that stops it. */
+type StartTask = (store: AppStore, dependencies: StoreDependencies) => () => void;
+
+const BACKGROUND_TASKS: StartTask[] = [startConnectionMonitor, startQueryPersistence];
+
+export function startBackgroundTasks(store: AppStore, dependencies: StoreDependencies): () => void {
+  const stopFunctions = BACKGROUND_TASKS.map(startTask => startTask(store, dependencies));
+  return () => stopFunctions.forEach(stopTask => stopTask());
+}
