@@ -1,3 +1,4 @@
+import type { ComponentType, PropsWithChildren } from 'react';
 import type { Billing } from './billing';
 import type { CrashReporter } from './crashReporter';
 import type { FileSharing, ImagePicker } from './files';
@@ -20,6 +21,8 @@ export type Services = {
   /** Opens an http, mailto, tel or sms URL in the app that handles it. */
   openUrl: (url: string) => Promise<void>;
   permissions: Permissions;
+  /** Supplies the screen's insets to `useSafeAreaInsets`. */
+  SafeAreaProvider: ComponentType<PropsWithChildren>;
   secretStorage: SecretStorage;
   storage: KeyValueStorage;
 };

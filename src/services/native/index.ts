@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { Linking } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Services } from '../types';
 import { createNativeBilling } from './billing';
 import { createNativeCrashReporter } from './crashReporter';
@@ -23,6 +24,7 @@ export function createNativeServices(apiBaseUrl: string): Services {
     network: createNativeNetwork(),
     openUrl: url => Linking.openURL(url),
     permissions: createNativePermissions(),
+    SafeAreaProvider,
     secretStorage: createNativeSecretStorage(),
     storage: createNativeStorage(),
   };

@@ -1,0 +1,39 @@
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Provider as StoreProvider } from 'react-redux';
+import { UiProvider } from './components/UiProvider';
+import { RootNavigator } from './navigation/RootNavigator';
+import { LaunchScreen } from './screens/Launch/LaunchScreen';
+import { ServicesContext, useServices } from './services/ServicesContext';
+import type { Services } from './services/types';
+import { getScopeKey } from './store/storage/scopedStorage';
+import { useScopedStore } from './store/useScopedStore';
+
+export function App({ services }: { services: Services }) {
+  return (
+    <ServicesContext value={services}>
+      <GestureHandlerRootView style={styles.root}>
+        <services.SafeAreaProvider>
+          <UiProvider>
+            <AccountRoot />
+          </UiProvider>
+        </services.SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ServicesContext>
+  );
+}
+
+/** Everything that belongs to one user and team. It remounts when either changes. */
+function AccountRoot() {
+  const scopedStore = useScopedStore(useServices());
+  if (!scopedStore) {
+    return <LaunchScreen />;
+  }
+  return (
+    <StoreProvider key={getScopeKey(scopedStore.scope)} store={scopedStore.store}>
+      <RootNavigator isSignedIn={scopedStore.scope !== null} />
+    </StoreProvider>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,21 @@
+import { getErrorMessage } from '../store/http/getErrorMessage';
+import { hasErrorCode } from '../store/http/requestError';
+import { ErrorState } from './ErrorState';
+
+type RequestErrorStateProps = {
+  /** The result of the query hook whose request failed. */
+  query: { error?: unknown; isFetching: boolean; refetch: () => unknown };
+  isInline?: boolean;
+};
+
+export function RequestErrorState({ query, isInline }: RequestErrorStateProps) {
+  return (
+    <ErrorState
+      message={getErrorMessage(query.error)}
+      isOffline={hasErrorCode(query.error, 'unreachable')}
+      isRetrying={query.isFetching}
+      isInline={isInline}
+      onRetry={() => query.refetch()}
+    />
+  );
+}

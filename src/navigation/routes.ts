@@ -1,0 +1,43 @@
+import type { Feature } from '@patiowright/core';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+export type TabParamList = {
+  Home: undefined;
+  Clients: undefined;
+  Orders: undefined;
+  Account: undefined;
+};
+
+export type RootStackParamList = {
+  SignIn: undefined;
+  VerifyCode: { email: string };
+  Onboarding: undefined;
+
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+
+  NewDesign: { clientId?: string } | undefined;
+  Designer: { designId: string; sheet?: 'checks' | 'ask' };
+  Versions: { designId: string };
+  Drawings: { designId: string };
+  Visualize: { designId: string };
+
+  Quote: { designId: string };
+  CompanyProfile: undefined;
+  ClientDetail: { clientId: string };
+
+  OrderReview: { quoteId: string };
+  OrderDetail: { orderId: string };
+
+  Team: undefined;
+  /** `feature` is the locked feature that led here. */
+  Upgrade: { feature?: Feature } | undefined;
+};
+
+export type ScreenProps<Name extends keyof RootStackParamList> = StackScreenProps<RootStackParamList, Name>;
+
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  ScreenProps<'Tabs'>
+>;
