@@ -13,11 +13,11 @@ import type { Section } from './schema';
 import type { SectionContext } from './sectionContext';
 import { findPositionViolation } from './validation/violations';
 
-export type PlacementCandidate = Pick<ItemGeometry, 'item' | 'product'>;
+type PlacementCandidate = Pick<ItemGeometry, 'item' | 'product'>;
 
 type GeometryPredicate = (geometry: ItemGeometry) => boolean;
 
-export function listOffsets({ minIn, maxIn }: LengthLimits): number[] {
+function listOffsets({ minIn, maxIn }: LengthLimits): number[] {
   return Array.from({ length: maxIn - minIn + 1 }, (_, index) => minIn + index);
 }
 

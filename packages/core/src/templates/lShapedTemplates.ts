@@ -27,7 +27,7 @@ export const ENTERTAINER_TEMPLATE: DesignTemplate = {
       },
       {
         widthIn: 120,
-        depthIn: 34,
+        depthIn: 36,
         backsplashIn: 4,
         plunge: { startIn: 45, widthIn: 33, dropIn: 9 },
         items: [

@@ -1,4 +1,4 @@
-import { getBoundingSpan, getPlungeBox, overlapsInWidth, type ItemGeometry, type Span } from '../../geometry';
+import { getBoundingSpan, getPlungeBox, overlapsInWidth, type Span } from '../../geometry';
 import { tryCommands } from '../commands/evaluateCommand';
 import { CUTOUT_SPACING_IN, END_CLEARANCE_IN } from '../limits';
 import type { Section } from '../schema';
