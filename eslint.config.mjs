@@ -58,7 +58,10 @@ export default defineConfig(
       'no-void': ['error', { allowAsStatement: true }],
     },
   },
-  { files: ['*.js'], languageOptions: { globals: { jest: 'readonly', __filename: 'readonly' } } },
+  {
+    files: ['*.js'],
+    languageOptions: { globals: { jest: 'readonly', beforeEach: 'readonly', __filename: 'readonly' } },
+  },
   { files: ['index.js', 'src/**', 'packages/core/src/**', 'dev/native/**'], rules: hermesRules },
 
   // Dependency direction: dev/ -> src/ or server/ -> @patiowright/core.

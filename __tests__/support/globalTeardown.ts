@@ -1,0 +1,3 @@
+export default async function stopAppTestServer() {
+  await globalThis.appTestServer.stop();
+}

@@ -1,0 +1,33 @@
+import { test as baseTest, expect } from '@playwright/test';
+import type { ApiUser } from '../apiClient';
+import { buildSession } from '../fakes/session';
+import { SECRET_KEY } from '../fakes/storage';
+
+type Fixtures = {
+  /** Origin of the preview, which also serves the API. */
+  serverUrl: string;
+  /** Loads the app in `page`, signed in as `user` if one is given. */
+  openApp: (user?: ApiUser) => Promise<void>;
+};
+
+export const test = baseTest.extend<Fixtures>({
+  serverUrl: new URL(process.env.PREVIEW_URL ?? 'http://127.0.0.1').origin,
+
+  openApp: async ({ page, serverUrl }, provideFixture) => {
+    const uncaughtErrors: Error[] = [];
+    page.on('pageerror', error => uncaughtErrors.push(error));
+
+    await provideFixture(async user => {
+      if (user) {
+        await page.goto(`${serverUrl}/health`);
+        const secret = { key: SECRET_KEY, value: JSON.stringify(buildSession(user)) };
+        await page.evaluate(({ key, value }) => localStorage.setItem(key, value), secret);
+      }
+      await page.goto(`${serverUrl}/phone.html`);
+    });
+
+    expect(uncaughtErrors).toEqual([]);
+  },
+});
+
+export { expect };

@@ -1,0 +1,19 @@
+import type { PermissionStatus } from '../../../src/services/permissions';
+import type { FakeServices } from '../../fakes/createFakeServices';
+import { Checkbox, Select } from './controls';
+
+const PERMISSION_STATUSES: PermissionStatus[] = ['undetermined', 'granted', 'denied'];
+
+export function DeviceControls({ services }: { services: FakeServices }) {
+  return (
+    <>
+      <Checkbox label="Network" value={services.network.isConnected} />
+      <Checkbox label="Storage is full" value={services.storage.isFull} />
+
+      <h2>Permissions</h2>
+      {Object.entries(services.permissions.statuses).map(([name, status]) => (
+        <Select key={name} label={name} options={PERMISSION_STATUSES} value={status} />
+      ))}
+    </>
+  );
+}

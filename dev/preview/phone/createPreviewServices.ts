@@ -1,0 +1,27 @@
+import type { KeyValueStorage } from '../../../src/services/storage';
+import { createFakeServices, type FakeServices } from '../../fakes/createFakeServices';
+import { pickBrowserImage } from './pickBrowserImage';
+import { PreviewSafeAreaProvider } from './PreviewSafeAreaProvider';
+
+const browserStorage: KeyValueStorage = {
+  getString: key => localStorage.getItem(key) ?? undefined,
+  set: (key, value) => localStorage.setItem(key, value),
+  remove: key => localStorage.removeItem(key),
+  getAllKeys: () => Object.keys(localStorage),
+};
+
+async function openTab(url: string): Promise<void> {
+  window.open(url, '_blank', 'noopener');
+}
+
+/** The fake phone, with what a browser can do for real in place of the plain fakes. */
+export function createPreviewServices(): FakeServices {
+  const services = createFakeServices(location.origin, browserStorage);
+  return {
+    ...services,
+    fileSharing: { shareFile: file => openTab(file.url) },
+    imagePicker: { ...services.imagePicker, pickImage: pickBrowserImage },
+    openUrl: openTab,
+    SafeAreaProvider: PreviewSafeAreaProvider,
+  };
+}

@@ -1,0 +1,22 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: clip;
+}
+
+#root {
+  display: flex;
+  user-select: none;
+}
+
+/* A phone draws no focus ring and no scrollbar gutter. */
+input,
+textarea {
+  outline: none;
+}
+
+* {
+  scrollbar-width: none;
+}

@@ -1,0 +1,17 @@
+import { signUpUser } from '../../apiClient';
+import { expect, test } from '../../browser/fixtures';
+import { captureScreen, captureScreenVariants } from '../capture';
+
+test('launch while the account loads', async ({ page, serverUrl, openApp }) => {
+  await page.route('**/v1/me', () => {});
+  await openApp(await signUpUser(serverUrl));
+  await expect(page.getByText('Patiowright')).toBeVisible();
+  await captureScreen(page, 'launch-loading');
+});
+
+test('first launch without a connection', async ({ page, serverUrl, openApp }) => {
+  await page.route('**/v1/**', route => route.abort());
+  await openApp(await signUpUser(serverUrl));
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreenVariants(page, 'launch-offline');
+});
