@@ -6,6 +6,7 @@ import { registerCompanyProfileRoutes } from './companyProfiles/routes';
 import type { ServerContext } from './context';
 import { registerDesignRoutes } from './designs/routes';
 import { registerVersionRoutes } from './designs/versionRoutes';
+import { registerDocumentRoutes } from './documents/routes';
 import { registerHealthRoutes } from './health/routes';
 import { registerMediaRoutes } from './media/routes';
 import { registerQuoteRoutes } from './quotes/routes';
@@ -28,6 +29,7 @@ export function createTeamRouter(context: ServerContext): Router {
   registerClientRoutes(router, context);
   registerCompanyProfileRoutes(router, context);
   registerDesignRoutes(router, context);
+  registerDocumentRoutes(router, context);
   registerMeRoutes(router, context);
   registerQuoteRoutes(router, context);
   registerQuoteSettingsRoutes(router, context);

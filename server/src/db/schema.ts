@@ -3,6 +3,7 @@ export * from '../catalog/schema';
 export * from '../clients/schema';
 export * from '../companyProfiles/schema';
 export * from '../designs/schema';
+export * from '../documents/schema';
 export * from '../media/schema';
 export * from '../quotes/schema';
 export * from '../rateLimits/schema';

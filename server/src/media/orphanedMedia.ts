@@ -4,6 +4,7 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import { companyProfiles } from '../companyProfiles/schema';
 import type { ServerContext } from '../context';
 import { designVersions } from '../designs/schema';
+import { quotePdfs } from '../documents/schema';
 import { quotes } from '../quotes/schema';
 import { media } from './schema';
 
@@ -14,6 +15,7 @@ const MIN_ORPHAN_AGE_HOURS = 1;
 export const MEDIA_REFERENCES: PgColumn[] = [
   companyProfiles.logoMediaId,
   designVersions.thumbnailMediaId,
+  quotePdfs.mediaId,
   quotes.logoMediaId,
 ];
 

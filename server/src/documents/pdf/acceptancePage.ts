@@ -1,0 +1,53 @@
+import { DELIVERY_SKU, formatDate, type Quote } from '@patiowright/core';
+import type { Column, Content } from 'pdfmake/interfaces';
+import { buildPricePanel } from './pricePanel';
+import { buildUserText } from './fonts';
+import { buildPageHeading, RULE_WIDTH, SPACING } from './layout';
+
+const SIGNATURE_HEIGHT = 44;
+const SIGNATURE_FIELDS = [
+  { label: 'Signature', width: 210 },
+  { label: 'Printed name', width: 170 },
+  { label: 'Date', width: 96 },
+];
+
+/** The page repeats the price, so that it is complete when it is signed and returned on its own. */
+export function buildAcceptancePage(quote: Quote): Content[] {
+  const terms = quote.snapshot.company?.terms;
+  return [
+    buildPageHeading('Terms and acceptance'),
+    buildPricePanel(quote),
+    { text: 'About this quote', style: 'subheading' },
+    { ul: listConditions(quote) },
+    terms ? [{ text: 'Terms', style: 'subheading' }, buildUserText(terms)] : [],
+    buildSignatureBlock(quote),
+  ];
+}
+
+function listConditions({ version, expiresAt, timeZone, snapshot }: Quote): string[] {
+  const includesDelivery = snapshot.settings.addOns.some(addOn => addOn.sku === DELIVERY_SKU);
+  return [
+    `Prices are valid until ${formatDate(expiresAt, timeZone)}.`,
+    `The kitchen is built to the drawings that follow, which show version ${version} of the design.`,
+    includesDelivery ? 'Delivery is included.' : 'Delivery is not included unless it is listed under Pricing.',
+    'Stools are not included.',
+  ];
+}
+
+function buildSignatureBlock({ number }: Quote): Content {
+  const columns = SIGNATURE_FIELDS.map(({ label, width }): Column => ({
+    width,
+    stack: [
+      { canvas: [{ type: 'line', x1: 0, y1: 0, x2: width, y2: 0, lineWidth: RULE_WIDTH }] },
+      { text: label, style: 'label', marginTop: SPACING.small },
+    ],
+  }));
+  return {
+    stack: [
+      { text: 'Acceptance', style: 'subheading' },
+      `By signing, you accept quote ${number} with its drawings and terms.`,
+      { columns, columnGap: SPACING.large, marginTop: SIGNATURE_HEIGHT },
+    ],
+    unbreakable: true,
+  };
+}

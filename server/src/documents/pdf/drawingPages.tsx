@@ -1,0 +1,97 @@
+import {
+  buildCutoutSchedule,
+  buildOverallDrawing,
+  buildSectionDrawing,
+  CUTOUT_NOTE,
+  getProductLabel,
+  getSectionTitle,
+  getSvgAttributes,
+  isTopMounted,
+  listElevationSides,
+  type Catalog,
+  type DesignSpec,
+  type Drawing,
+  type DrawingSize,
+  type Section,
+} from '@patiowright/core';
+import type { Content } from 'pdfmake/interfaces';
+import { renderToStaticMarkup } from 'react-dom/server';
+import { DrawingSvg } from '../DrawingSvg';
+import { buildGrid, buildPageHeading, buildSpecification, CONTENT_WIDTH, SPACING } from './layout';
+
+export type DocumentDesign = { spec: DesignSpec; catalog: Catalog };
+
+/** A drawing's labels are sized for a phone. Laying it out larger and reducing it gives them a print size. */
+const PRINT_SCALE = 0.75;
+/** The height that a section's page has for its views and their titles. */
+const SECTION_VIEWS_HEIGHT = 560;
+const VIEW_TITLE_HEIGHT = 32;
+const KEYED_PLAN_HEIGHT = 350;
+
+function getLayoutSize(printHeight: number): DrawingSize {
+  return { width: CONTENT_WIDTH / PRINT_SCALE, height: printHeight / PRINT_SCALE };
+}
+
+/** Renders `drawings` at one scale, reduced as far as necessary for their total height to fit in `maxHeight`. */
+function renderDrawings(drawings: Drawing[], maxHeight: number): Content[] {
+  const sizes = drawings.map(drawing => getSvgAttributes(drawing.bounds));
+  const totalHeight = sizes.reduce((height, size) => height + size.height, 0);
+  const scale = Math.min(PRINT_SCALE, maxHeight / totalHeight, ...sizes.map(size => CONTENT_WIDTH / size.width));
+  return drawings.map((drawing, index) => ({
+    svg: renderToStaticMarkup(<DrawingSvg drawing={drawing} />),
+    width: sizes[index].width * scale,
+    alignment: 'center',
+  }));
+}
+
+export function buildOverallPlan({ spec, catalog }: DocumentDesign, maxHeight: number): Content {
+  const { views } = buildOverallDrawing(spec, { catalog, size: getLayoutSize(maxHeight) });
+  const drawings = views.map(view => view.drawing);
+  return renderDrawings(drawings, maxHeight);
+}
+
+/** The overall plan with a legend of the products that it shows. */
+export function buildKeyedPlan(design: DocumentDesign): Content {
+  const legend = buildCutoutSchedule(design.spec, design.catalog)
+    .filter(({ product }) => isTopMounted(product))
+    .map(({ key, product }) => ({
+      columns: [{ text: key, bold: true, width: SPACING.large }, getProductLabel(product)],
+      columnGap: 0,
+    }));
+  return [
+    { stack: [buildOverallPlan(design, KEYED_PLAN_HEIGHT)], marginBottom: SPACING.large },
+    buildGrid(legend),
+    buildCutoutNote(),
+  ];
+}
+
+function buildCutoutNote(): Content {
+  return {
+    text: `Finished sizes. Letters refer to the cut-out schedule. ${CUTOUT_NOTE}`,
+    style: 'label',
+    marginTop: SPACING.medium,
+  };
+}
+
+export function buildSectionPages(design: DocumentDesign): Content[] {
+  return design.spec.sections.map(section => buildSectionPage(design, section));
+}
+
+function buildSectionPage({ spec, catalog }: DocumentDesign, section: Section): Content {
+  const viewCount = listElevationSides(section).length + 1;
+  const drawingsHeight = SECTION_VIEWS_HEIGHT - viewCount * VIEW_TITLE_HEIGHT;
+  const { views, specifications } = buildSectionDrawing(spec, section, {
+    catalog,
+    size: getLayoutSize(drawingsHeight / viewCount),
+  });
+  const drawings = views.map(view => view.drawing);
+  return [
+    buildPageHeading(getSectionTitle(spec, section)),
+    buildGrid(specifications.map(buildSpecification)),
+    renderDrawings(drawings, drawingsHeight).map((svg, index) => [
+      { text: views[index].title, style: 'subheading', marginTop: SPACING.medium },
+      svg,
+    ]),
+    buildCutoutNote(),
+  ];
+}

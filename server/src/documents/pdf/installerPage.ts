@@ -1,0 +1,96 @@
+import {
+  buildCutoutSchedule,
+  CUTOUT_NOTE,
+  formatCutoutSize,
+  formatInches,
+  formatQuantity,
+  FUEL_TYPE_LABELS,
+  getProductLabel,
+  getSectionLabel,
+  type DesignSpec,
+  type ScheduleEntry,
+} from '@patiowright/core';
+import type { Content, TableCell } from 'pdfmake/interfaces';
+import type { DocumentDesign } from './drawingPages';
+import { buildUserText } from './fonts';
+import {
+  buildDetailLines,
+  buildGrid,
+  buildPageHeading,
+  buildSpecification,
+  buildTable,
+  SPACING,
+  type TableColumn,
+} from './layout';
+
+const SCHEDULE_COLUMNS: TableColumn[] = [
+  { title: 'Key', share: 0.04 },
+  { title: 'Product', share: 0.43 },
+  { title: 'Section', share: 0.13 },
+  { title: 'W × D × H, inches', share: 0.2 },
+  { title: 'From left', share: 0.11, style: 'figure' },
+  { title: 'From floor', share: 0.09, style: 'figure' },
+];
+
+const SCHEDULE_NOTE =
+  'Positions are to the left and bottom edges of each cut-out, with left as seen from the front of its section. ' +
+  `Drop-in products are centered in the depth of the counter. ${CUTOUT_NOTE}`;
+
+/** A design without products has no installer's page. */
+export function buildInstallerPage({ spec, catalog }: DocumentDesign): Content[] {
+  const schedule = buildCutoutSchedule(spec, catalog);
+  if (schedule.length === 0) {
+    return [];
+  }
+  const rows = schedule.map(entry => buildScheduleRow(spec, entry));
+  return [
+    buildPageHeading('For the installer'),
+    buildGrid([buildGasSummary(spec, schedule), buildPowerSummary(schedule), buildWaterSummary(schedule)]),
+    { text: 'Cut-out schedule', style: 'subheading', marginTop: SPACING.medium },
+    { text: SCHEDULE_NOTE, style: 'label', marginBottom: SPACING.small },
+    { ...buildTable(SCHEDULE_COLUMNS, rows), style: 'compact' },
+  ];
+}
+
+function buildScheduleRow(spec: DesignSpec, entry: ScheduleEntry): TableCell[] {
+  const { key, product, item, section, cutoutBox } = entry;
+  const sectionLabel = getSectionLabel(spec, section);
+  return [
+    { text: key, bold: true },
+    buildUserText(`${product.brand} ${product.name}`),
+    item.sideHint === 'back' ? `${sectionLabel}, back` : sectionLabel,
+    formatCutoutSize(entry),
+    { text: cutoutBox ? formatInches(cutoutBox.minX) : '', alignment: 'right' },
+    { text: cutoutBox ? formatInches(cutoutBox.minY) : '', alignment: 'right' },
+  ];
+}
+
+function buildGasSummary({ fuelType }: DesignSpec, schedule: ScheduleEntry[]): Content {
+  const entries = schedule.filter(({ product }) => product.needsGas);
+  const totalBtuPerHour = entries.reduce((total, { product }) => total + (product.btuPerHour ?? 0), 0);
+  const isTotalComplete = entries.every(({ product }) => product.btuPerHour !== null);
+  const lines = entries.map(entry => {
+    const { btuPerHour } = entry.product;
+    return `${describeEntry(entry)}, ${btuPerHour === null ? 'see rating plate' : formatQuantity(btuPerHour)}`;
+  });
+  const requirement = `${isTotalComplete ? '' : 'Over '}${formatQuantity(totalBtuPerHour)} BTU/h`;
+  return buildUtilitySummary(`Gas load, ${FUEL_TYPE_LABELS[fuelType].toLowerCase()}`, requirement, lines);
+}
+
+function buildPowerSummary(schedule: ScheduleEntry[]): Content {
+  const entries = schedule.filter(({ product }) => product.needsPower || product.category === 'outlet');
+  return buildUtilitySummary('Power', 'GFCI-protected supply', entries.map(describeEntry));
+}
+
+function buildWaterSummary(schedule: ScheduleEntry[]): Content {
+  const entries = schedule.filter(({ product }) => product.category === 'sink');
+  return buildUtilitySummary('Water', 'Supply and drain', entries.map(describeEntry));
+}
+
+function buildUtilitySummary(label: string, requirement: string, lines: string[]): Content {
+  return [buildSpecification({ label, value: lines.length > 0 ? requirement : 'None' }), buildDetailLines(lines)];
+}
+
+function describeEntry({ key, product }: ScheduleEntry): string {
+  return `${getProductLabel(product)} (${key})`;
+}

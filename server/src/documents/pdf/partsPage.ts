@@ -1,0 +1,41 @@
+import {
+  buildQuoteLines,
+  findProduct,
+  formatLineQuantity,
+  FUEL_TYPE_LABELS,
+  isPlaceableProduct,
+  type QuoteLine,
+} from '@patiowright/core';
+import type { Content } from 'pdfmake/interfaces';
+import type { DocumentDesign } from './drawingPages';
+import { buildUserText } from './fonts';
+import { buildPageHeading, buildTable, type TableColumn } from './layout';
+
+const PART_COLUMNS: TableColumn[] = [
+  { title: 'Part', share: 0.56 },
+  { title: 'Model number', share: 0.34 },
+  { title: 'Quantity', share: 0.1, style: 'figure' },
+];
+
+export function buildPartsPage(design: DocumentDesign): Content[] {
+  const rows = buildQuoteLines(design.spec, design.catalog).map(line => [
+    buildLineDescription(line),
+    buildUserText(describeModel(line, design)),
+    { text: formatLineQuantity(line), style: 'figure' },
+  ]);
+  return [buildPageHeading('Parts'), buildTable(PART_COLUMNS, rows)];
+}
+
+export function buildLineDescription({ description, isCustomerSupplied }: QuoteLine): Content {
+  const text = buildUserText(description);
+  return isCustomerSupplied ? [text, { text: 'Supplied by the customer, not shipped', style: 'label' }] : text;
+}
+
+// A gas model exists in a version for each fuel, so its number is incomplete without the fuel.
+function describeModel({ sku = '' }: QuoteLine, { spec, catalog }: DocumentDesign): string {
+  const product = findProduct(catalog, sku);
+  if (!product || !isPlaceableProduct(product)) {
+    return '';
+  }
+  return [product.modelNumber, product.needsGas && FUEL_TYPE_LABELS[spec.fuelType]].filter(Boolean).join(' · ');
+}

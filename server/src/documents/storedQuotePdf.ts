@@ -1,0 +1,40 @@
+import { and, eq } from 'drizzle-orm';
+import type { ServerContext } from '../context';
+import { designVersions } from '../designs/schema';
+import { getMedia, storeMedia } from '../media/media';
+import { serializeQuote } from '../quotes/quoteQueries';
+import type { QuoteRow } from '../quotes/schema';
+import { renderQuotePdf } from './pdf/quotePdf';
+import { quotePdfs } from './schema';
+
+async function findThumbnailMediaId({ database }: ServerContext, quote: QuoteRow): Promise<string | null> {
+  const [{ thumbnailMediaId }] = await database
+    .select({ thumbnailMediaId: designVersions.thumbnailMediaId })
+    .from(designVersions)
+    .where(and(eq(designVersions.designId, quote.designId), eq(designVersions.version, quote.version)));
+  return thumbnailMediaId;
+}
+
+/** Returns the media id of the quote's PDF. It is rendered on first use, and once more if the thumbnail comes later. */
+export async function ensureQuotePdf(context: ServerContext, quote: QuoteRow): Promise<string> {
+  const thumbnailMediaId = await findThumbnailMediaId(context, quote);
+  const hasThumbnail = thumbnailMediaId !== null;
+  const [storedPdf] = await context.database
+    .select()
+    .from(quotePdfs)
+    .where(and(eq(quotePdfs.quoteId, quote.id), eq(quotePdfs.hasThumbnail, hasThumbnail)));
+  if (storedPdf) {
+    return storedPdf.mediaId;
+  }
+
+  const pdf = await renderQuotePdf(serializeQuote(quote), {
+    logo: quote.logoMediaId ? await getMedia(context, quote.logoMediaId) : undefined,
+    thumbnail: thumbnailMediaId ? await getMedia(context, thumbnailMediaId) : undefined,
+  });
+  const mediaId = await storeMedia(context, pdf);
+  await context.database
+    .insert(quotePdfs)
+    .values({ quoteId: quote.id, mediaId, hasThumbnail })
+    .onConflictDoUpdate({ target: quotePdfs.quoteId, set: { mediaId, hasThumbnail } });
+  return mediaId;
+}
