@@ -1,11 +1,13 @@
 import type { ServerContext } from '../../../server/src/context';
 import { users } from '../../../server/src/users/schema';
 import { seedAccounts } from './seedAccounts';
+import { seedDesigns } from './seedDesigns';
 
 /** Creates the test logins and their data through the API, so that the seed obeys every rule of the server. */
 export async function seedEmptyDatabase(context: ServerContext, baseUrl: string): Promise<void> {
   if ((await context.database.$count(users)) > 0) {
     return;
   }
-  await seedAccounts(baseUrl);
+  const accounts = await seedAccounts(baseUrl);
+  await seedDesigns(accounts);
 }
