@@ -1,0 +1,75 @@
+import type { Duration } from 'date-fns';
+import { milliseconds } from 'date-fns/milliseconds';
+import { runOnce } from 'graphile-worker';
+import { createApiClient, type ApiClient } from '../../../dev/apiClient';
+import { createDevApp } from '../../../dev/server/createDevApp';
+import { createTemporaryDatabase } from '../../../dev/server/databases';
+import { loadDevConfig } from '../../../dev/server/environment';
+import { createFakeIntegrations, type FakeIntegrations } from '../../../dev/server/fakes/createFakeIntegrations';
+import type { Clock } from '../../src/clock';
+import type { Environment } from '../../src/config';
+import { createServerContext, type ServerContext } from '../../src/context';
+import { migrateDatabase } from '../../src/db/migrate';
+import { startHttpServer } from '../../src/http/httpServer';
+import type { Integrations } from '../../src/integrations/types';
+import { createWorkerOptions } from '../../src/jobs/worker';
+
+type TestClock = Clock & { advanceTime: (duration: Duration) => void };
+
+type TestServerOptions = {
+  environment?: Environment;
+  /** Replaces some of the fakes, for example with a real adapter that calls a loopback mock. */
+  integrations?: Partial<Integrations>;
+};
+
+/** Its own `request` and `requestJson` send no token. */
+export type TestServer = ApiClient & {
+  context: ServerContext;
+  fakes: FakeIntegrations;
+  clock: TestClock;
+  logLines: string[];
+  /** Runs the jobs that are due. No worker runs in the background. */
+  runJobs: () => Promise<void>;
+  stop: () => Promise<void>;
+};
+
+function createTestClock(): TestClock {
+  let offsetMs = 0;
+  return {
+    getCurrentTime: () => new Date(Date.now() + offsetMs),
+    advanceTime(duration) {
+      offsetMs += milliseconds(duration);
+    },
+  };
+}
+
+/** Serves the app from this process, on a free loopback port and a temporary database. */
+export async function startTestServer({ environment, integrations }: TestServerOptions = {}): Promise<TestServer> {
+  const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
+  const fakes = createFakeIntegrations();
+  const clock = createTestClock();
+  const logLines: string[] = [];
+  const context = createServerContext({
+    config: loadDevConfig({
+      DATABASE_URL: databaseUrl,
+      HOST: '127.0.0.1',
+      PORT: '0',
+      LOG_LEVEL: 'info',
+      ...environment,
+    }),
+    integrations: { ...fakes, ...integrations },
+    clock,
+    logDestination: { write: line => logLines.push(line) },
+  });
+  await migrateDatabase(context);
+  const httpServer = await startHttpServer(createDevApp(context, fakes), context.config);
+  const runJobs = () => runOnce(createWorkerOptions(context));
+
+  async function stop(): Promise<void> {
+    await httpServer.close();
+    await context.pool.end();
+    await dropDatabase();
+  }
+
+  return { ...createApiClient(`http://127.0.0.1:${httpServer.port}`), context, fakes, clock, logLines, runJobs, stop };
+}
