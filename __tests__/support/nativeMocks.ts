@@ -18,6 +18,7 @@ jest.mock('expo', () => {
 });
 jest.mock('expo/virtual/env', () => ({ env: process.env }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
+jest.mock('expo-gl', () => ({ GLView: { takeSnapshotAsync: jest.fn() } }));
 jest.mock('expo-haptics', () => ({
   NotificationFeedbackType: { Success: 'success', Error: 'error' },
   notificationAsync: jest.fn(async () => undefined),

@@ -3,6 +3,7 @@ import type { KeyValueStorage } from '../../src/services/storage';
 import type { Services } from '../../src/services/types';
 import { createFakeBilling } from './billing';
 import { createLoggingServices } from './deviceLog';
+import { createFakeGraphics } from './graphics';
 import { createFakeImagePicker } from './imagePicker';
 import { createFakeNetwork } from './network';
 import { createFakePermissions } from './permissions';
@@ -15,6 +16,7 @@ export function createFakeServices(apiBaseUrl: string, backingStorage: KeyValueS
     apiBaseUrl,
     billing: createFakeBilling(),
     createUuid: (): string => crypto.randomUUID(),
+    graphics: createFakeGraphics(),
     imagePicker: createFakeImagePicker(),
     network: createFakeNetwork(),
     permissions: createFakePermissions(),

@@ -2,6 +2,7 @@ import type { ComponentType, PropsWithChildren } from 'react';
 import type { Billing } from './billing';
 import type { CrashReporter } from './crashReporter';
 import type { FileSharing, ImagePicker } from './files';
+import type { Graphics } from './graphics';
 import type { Haptics } from './haptics';
 import type { Network } from './network';
 import type { Permissions } from './permissions';
@@ -15,6 +16,7 @@ export type Services = {
   crashReporter: CrashReporter;
   createUuid: () => string;
   fileSharing: FileSharing;
+  graphics: Graphics;
   haptics: Haptics;
   imagePicker: ImagePicker;
   network: Network;

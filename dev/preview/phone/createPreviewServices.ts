@@ -1,5 +1,6 @@
 import type { KeyValueStorage } from '../../../src/services/storage';
 import { createFakeServices, type FakeServices } from '../../fakes/createFakeServices';
+import { createBrowserGraphics } from './browserGraphics';
 import { pickBrowserImage } from './pickBrowserImage';
 import { PreviewSafeAreaProvider } from './PreviewSafeAreaProvider';
 
@@ -20,6 +21,7 @@ export function createPreviewServices(): FakeServices {
   return {
     ...services,
     fileSharing: { shareFile: file => openTab(file.url) },
+    graphics: createBrowserGraphics(),
     imagePicker: { ...services.imagePicker, pickImage: pickBrowserImage },
     openUrl: openTab,
     SafeAreaProvider: PreviewSafeAreaProvider,

@@ -5,6 +5,7 @@ import type { Services } from '../types';
 import { createNativeBilling } from './billing';
 import { createNativeCrashReporter } from './crashReporter';
 import { createNativeFileSharing } from './fileSharing';
+import { createNativeGraphics } from './graphics';
 import { createNativeHaptics } from './haptics';
 import { createNativeImagePicker } from './imagePicker';
 import { createNativeNetwork } from './network';
@@ -19,6 +20,7 @@ export function createNativeServices(apiBaseUrl: string): Services {
     crashReporter: createNativeCrashReporter(),
     createUuid: randomUUID,
     fileSharing: createNativeFileSharing(),
+    graphics: createNativeGraphics(),
     haptics: createNativeHaptics(),
     imagePicker: createNativeImagePicker(),
     network: createNativeNetwork(),

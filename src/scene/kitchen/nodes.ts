@@ -1,0 +1,66 @@
+import type { ItemGeometry, MountType, Point3, StoolPosition } from '@patiowright/core';
+import { repeatMesh } from '../mesh/repeat';
+import { buildProductMesh } from '../models/productMesh';
+import { buildStoolMesh } from '../models/stool';
+import { buildBodyMesh } from './bodyMesh';
+import type { BodyShape, KitchenNode } from './types';
+
+const SECTION_ORIGIN: Point3 = { x: 0, y: 0, z: 0 };
+
+/** A dragged item has no cut-out, so it is moved out of the body to stay visible. */
+const DRAG_LIFT_BY_MOUNT_TYPE: Record<MountType, { upIn: number; outIn: number }> = {
+  slideIn: { upIn: 1, outIn: 2 },
+  inset: { upIn: 6, outIn: 0 },
+  countertop: { upIn: 1, outIn: 0 },
+  underCounter: { upIn: 0, outIn: 2 },
+  face: { upIn: 0, outIn: 2 },
+  fixture: { upIn: 0, outIn: 2 },
+};
+
+/** The displacement of an item while it is dragged, in section coordinates. */
+export function getDragLift({ item, product }: ItemGeometry): Pick<Point3, 'y' | 'z'> {
+  const { upIn, outIn } = DRAG_LIFT_BY_MOUNT_TYPE[product.mountType];
+  return { y: upIn, z: item.sideHint === 'front' ? outIn : -outIn };
+}
+
+export function createItemNode({ item, product, mountPoint }: ItemGeometry): KitchenNode {
+  return {
+    id: `item/${item.id}`,
+    geometryKey: `product/${product.sku}`,
+    buildGeometry: () => buildProductMesh(product),
+    position: mountPoint,
+    rotationYRad: item.sideHint === 'front' ? 0 : Math.PI,
+  };
+}
+
+export function createDraggedItemNode(geometry: ItemGeometry): KitchenNode {
+  const { mountPoint } = geometry;
+  const lift = getDragLift(geometry);
+  return {
+    ...createItemNode(geometry),
+    position: { ...mountPoint, y: mountPoint.y + lift.y, z: mountPoint.z + lift.z },
+  };
+}
+
+export function createBodyNode(id: string, shape: BodyShape, trimId: string): KitchenNode {
+  return {
+    id,
+    geometryKey: `body/${trimId}/${JSON.stringify(shape)}`,
+    buildGeometry: () => buildBodyMesh(shape, trimId),
+    position: SECTION_ORIGIN,
+    rotationYRad: 0,
+  };
+}
+
+/** Merges a row of one or more evenly spaced `stools` into one mesh. */
+export function createStoolRowNode(id: string, stools: StoolPosition[]): KitchenNode {
+  const [firstStool, secondStool = firstStool] = stools;
+  const repetition = { count: stools.length, spacingIn: secondStool.x - firstStool.x };
+  return {
+    id,
+    geometryKey: `stools/${firstStool.seatHeightIn}/${repetition.count}/${repetition.spacingIn}`,
+    buildGeometry: () => repeatMesh(buildStoolMesh(firstStool.seatHeightIn), repetition),
+    position: { x: firstStool.x, y: 0, z: firstStool.z },
+    rotationYRad: 0,
+  };
+}

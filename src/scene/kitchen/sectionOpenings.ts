@@ -1,0 +1,63 @@
+import {
+  COUNTERTOP_THICKNESS_IN,
+  DEPTH_CLEARANCE_IN,
+  getOverallDepthIn,
+  getPlungeBox,
+  isTopMounted,
+  type Box,
+  type ItemGeometry,
+  type Section,
+  type SectionSide,
+} from '@patiowright/core';
+import type { Bounds } from '../mesh/types';
+import { getBackNosingIn, NOSING_IN, toBounds } from './slabBounds';
+
+export type Opening = {
+  bounds: Bounds;
+  cutsWalls: boolean;
+  cutsCounter: boolean;
+  /** The slab on the floor of an opening that no product covers. */
+  shelf?: Bounds;
+};
+
+export function listSectionOpenings(section: Section, geometries: ItemGeometry[]): Opening[] {
+  const plungeBox = getPlungeBox(section);
+  const itemOpenings = geometries.flatMap(geometry => getItemOpening(section, geometry) ?? []);
+  return plungeBox ? [...itemOpenings, getPlungeOpening(section, plungeBox)] : itemOpenings;
+}
+
+function getItemOpening(section: Section, { item, product, cutoutBox }: ItemGeometry): Opening | undefined {
+  if (!cutoutBox || product.requiresPlunge) {
+    return undefined;
+  }
+  if (product.mountType !== 'slideIn') {
+    const cutsCounter = isTopMounted(product);
+    return { bounds: toBounds(cutoutBox), cutsWalls: !cutsCounter, cutsCounter };
+  }
+  const bounds = extendThroughCounterEdge(section, cutoutBox, item.sideHint);
+  return product.modelType === 'kamado' ? createRecess(bounds) : { bounds, cutsWalls: true, cutsCounter: true };
+}
+
+function extendThroughCounterEdge(section: Section, cutoutBox: Box, side: SectionSide): Bounds {
+  const bounds = toBounds(cutoutBox);
+  return side === 'front'
+    ? { ...bounds, front: NOSING_IN }
+    : { ...bounds, back: -getOverallDepthIn(section) - getBackNosingIn(section) };
+}
+
+function getPlungeOpening(section: Section, plungeBox: Box): Opening {
+  // A backsplash or an overhang continues past the plunge, so a strip of the back wall remains to carry it.
+  const hasBackStrip = !section.stepUp && (section.backsplashIn > 0 || section.overhangIn > 0);
+  const back = hasBackStrip ? plungeBox.minZ + DEPTH_CLEARANCE_IN : plungeBox.minZ - getBackNosingIn(section);
+  return createRecess({ ...toBounds(plungeBox), back, front: NOSING_IN });
+}
+
+function createRecess(bounds: Bounds): Opening {
+  const bottom = bounds.bottom - COUNTERTOP_THICKNESS_IN;
+  return {
+    bounds: { ...bounds, bottom },
+    cutsWalls: true,
+    cutsCounter: true,
+    shelf: { ...bounds, bottom, top: bounds.bottom },
+  };
+}

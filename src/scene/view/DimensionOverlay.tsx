@@ -1,0 +1,63 @@
+import { formatInches, type Catalog } from '@patiowright/core';
+import { useSyncExternalStore } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { Text } from '../../components/Text';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import type { OrbitCamera } from '../camera/OrbitCamera';
+import { lerpScreenPoints } from '../camera/poseChanges';
+import { listDimensions, type Segment } from '../interaction/dimensions';
+import type { DragPreview } from '../interaction/types';
+import { SceneMarker } from './SceneMarker';
+
+type DimensionOverlayProps = { camera: OrbitCamera; catalog: Catalog; dragPreview: DragPreview };
+
+const STROKE_WIDTHS = { extension: 1.25, line: 2, halo: 4.5 };
+const EXTENSION_DASHES = [3, 3];
+const TICK_HALF_LENGTH = 4;
+
+/** The live distances of the dragged part. */
+export function DimensionOverlay({ camera, catalog, dragPreview }: DimensionOverlayProps) {
+  const { colors } = useAppTheme();
+  const pose = useSyncExternalStore(camera.subscribe, camera.getPose);
+  const dimensions = listDimensions({ spec: dragPreview.spec, catalog, pose }, dragPreview.target);
+  const colorName = dragPreview.isBlocked ? 'error' : 'dimension';
+  const linePath = formatPath(dimensions.flatMap(({ line }) => [line, ...listTicks(line)]));
+  const extensionPath = formatPath(dimensions.flatMap(({ extensions }) => extensions));
+
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <Svg width="100%" height="100%">
+        <Path d={linePath} stroke={colors.surface} strokeWidth={STROKE_WIDTHS.halo} strokeLinecap="round" />
+        <Path d={extensionPath} stroke={colors.surface} strokeWidth={STROKE_WIDTHS.extension} />
+        <Path
+          d={extensionPath}
+          stroke={colors[colorName]}
+          strokeWidth={STROKE_WIDTHS.extension}
+          strokeDasharray={EXTENSION_DASHES}
+        />
+        <Path d={linePath} stroke={colors[colorName]} strokeWidth={STROKE_WIDTHS.line} strokeLinecap="round" />
+      </Svg>
+      {dimensions.map(({ name, lengthIn, line }) => (
+        <SceneMarker key={name} center={lerpScreenPoints(line.start, line.end, 1 / 2)} color={colorName}>
+          <Text variant="badge" color="onPrimary" isTabular>
+            {formatInches(lengthIn)}
+          </Text>
+        </SceneMarker>
+      ))}
+    </View>
+  );
+}
+
+function listTicks(line: Segment): Segment[] {
+  return [line.start, line.end].map(point => ({
+    start: { x: point.x, y: point.y - TICK_HALF_LENGTH },
+    end: { x: point.x, y: point.y + TICK_HALF_LENGTH },
+  }));
+}
+
+function formatPath(segments: Segment[]): string {
+  return segments.map(({ start, end }) => `M${start.x} ${start.y}L${end.x} ${end.y}`).join('');
+}
+
+const styles = StyleSheet.create({ overlay: { pointerEvents: 'none' } });

@@ -1,0 +1,40 @@
+import { lazy, Suspense } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { WebGLRenderer } from 'three';
+import { useIsAppActive } from '../../hooks/useIsAppActive';
+import { useServices } from '../../services/ServicesContext';
+import { CanvasErrorBoundary } from './CanvasErrorBoundary';
+import type { SceneContentProps } from './SceneContent';
+
+// Evaluating three takes a noticeable time on a phone, so the modules that import it load on first use.
+const SceneContent = lazy(async () => ({ default: (await import('./SceneContent')).SceneContent }));
+
+async function createRenderer(parameters: object): Promise<WebGLRenderer> {
+  const { KitchenRenderer } = await import('../three/KitchenRenderer');
+  return new KitchenRenderer(parameters);
+}
+
+export function KitchenCanvas({ capturesRef, ...props }: SceneContentProps) {
+  const { Canvas } = useServices().graphics;
+  // iOS runs no GL calls while the app is inactive, so a frame or a capture could block the JavaScript thread.
+  const isAppActive = useIsAppActive();
+
+  return (
+    <View style={styles.canvas}>
+      <CanvasErrorBoundary onError={props.onError}>
+        <Suspense>
+          <Canvas gl={createRenderer} frameloop={isAppActive && !props.viewProps.isPaused ? 'demand' : 'never'}>
+            <Suspense>
+              <SceneContent {...props} capturesRef={isAppActive ? capturesRef : null} />
+            </Suspense>
+          </Canvas>
+        </Suspense>
+      </CanvasErrorBoundary>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The native Canvas has its own touch responder, which would compete with the view's gestures.
+  canvas: { flex: 1, pointerEvents: 'none' },
+});
