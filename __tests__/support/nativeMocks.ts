@@ -38,6 +38,7 @@ jest.mock('react-native-keychain', () => ({
 }));
 // Under Jest, react-native-mmkv uses its own in-memory store, but still imports this package.
 jest.mock('react-native-nitro-modules', () => ({}));
+jest.mock('react-native-pdf', () => jest.fn(() => null));
 jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 

@@ -4,6 +4,7 @@ import type { Services } from '../../src/services/types';
 import { createFakeBilling } from './billing';
 import { createLoggingServices } from './deviceLog';
 import { createFakeGraphics } from './graphics';
+import { FakePdfView } from './FakePdfView';
 import { createFakeImagePicker } from './imagePicker';
 import { createFakeNetwork } from './network';
 import { createFakePermissions } from './permissions';
@@ -19,6 +20,7 @@ export function createFakeServices(apiBaseUrl: string, backingStorage: KeyValueS
     graphics: createFakeGraphics(),
     imagePicker: createFakeImagePicker(),
     network: createFakeNetwork(),
+    PdfView: FakePdfView,
     permissions: createFakePermissions(),
     SafeAreaProvider,
     secretStorage: createFakeSecretStorage(backingStorage),

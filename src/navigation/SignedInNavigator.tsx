@@ -1,3 +1,4 @@
+import { DocumentScreen } from '../screens/Document/DocumentScreen';
 import { RootStack, SCREEN_OPTIONS } from './RootStack';
 import { TabNavigator } from './TabNavigator';
 
@@ -5,6 +6,7 @@ export function SignedInNavigator() {
   return (
     <RootStack.Navigator screenOptions={SCREEN_OPTIONS}>
       <RootStack.Screen name="Tabs" component={TabNavigator} />
+      <RootStack.Screen name="Document" component={DocumentScreen} />
     </RootStack.Navigator>
   );
 }

@@ -2,6 +2,7 @@ import type { Feature } from '@patiowright/core';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
+import type { DocumentSource } from '../store/api/documentsApi';
 
 export type TabParamList = {
   Home: undefined;
@@ -24,6 +25,7 @@ export type RootStackParamList = {
   Visualize: { designId: string };
 
   Quote: { designId: string };
+  Document: { source: DocumentSource };
   CompanyProfile: undefined;
   ClientDetail: { clientId: string };
 

@@ -5,6 +5,7 @@ import type { FileSharing, ImagePicker } from './files';
 import type { Graphics } from './graphics';
 import type { Haptics } from './haptics';
 import type { Network } from './network';
+import type { PdfViewProps } from './pdfView';
 import type { Permissions } from './permissions';
 import type { KeyValueStorage, SecretStorage } from './storage';
 
@@ -22,6 +23,8 @@ export type Services = {
   network: Network;
   /** Opens an http, mailto, tel or sms URL in the app that handles it. */
   openUrl: (url: string) => Promise<void>;
+  /** Downloads a PDF and shows its pages, filling its parent. */
+  PdfView: ComponentType<PdfViewProps>;
   permissions: Permissions;
   /** Supplies the screen's insets to `useSafeAreaInsets`. */
   SafeAreaProvider: ComponentType<PropsWithChildren>;

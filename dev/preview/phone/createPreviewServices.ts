@@ -1,6 +1,7 @@
 import type { KeyValueStorage } from '../../../src/services/storage';
 import { createFakeServices, type FakeServices } from '../../fakes/createFakeServices';
 import { createBrowserGraphics } from './browserGraphics';
+import { BrowserPdfView } from './BrowserPdfView';
 import { pickBrowserImage } from './pickBrowserImage';
 import { PreviewSafeAreaProvider } from './PreviewSafeAreaProvider';
 
@@ -24,6 +25,7 @@ export function createPreviewServices(): FakeServices {
     graphics: createBrowserGraphics(),
     imagePicker: { ...services.imagePicker, pickImage: pickBrowserImage },
     openUrl: openTab,
+    PdfView: BrowserPdfView,
     SafeAreaProvider: PreviewSafeAreaProvider,
   };
 }

@@ -8,6 +8,7 @@ import { createNativeFileSharing } from './fileSharing';
 import { createNativeGraphics } from './graphics';
 import { createNativeHaptics } from './haptics';
 import { createNativeImagePicker } from './imagePicker';
+import { NativePdfView } from './NativePdfView';
 import { createNativeNetwork } from './network';
 import { createNativePermissions } from './permissions';
 import { createNativeSecretStorage } from './secretStorage';
@@ -25,6 +26,7 @@ export function createNativeServices(apiBaseUrl: string): Services {
     imagePicker: createNativeImagePicker(),
     network: createNativeNetwork(),
     openUrl: url => Linking.openURL(url),
+    PdfView: NativePdfView,
     permissions: createNativePermissions(),
     SafeAreaProvider,
     secretStorage: createNativeSecretStorage(),
