@@ -1,0 +1,3 @@
+<!doctype html>
+<title>Image renderer</title>
+<script type="module" src="./main.ts"></script>
