@@ -1,5 +1,6 @@
 /** Prefixes of the keys in a user's and team's device storage. Changing one orphans stored data. */
 export const STORAGE_KEY_PREFIXES = {
+  cachedDesign: 'design/',
   cachedQuery: 'query/',
   draft: 'draft/',
   queueEntry: 'queue/',

@@ -2,13 +2,21 @@ import { configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/t
 import { api } from './api/api';
 import { loadApiState } from './api/queryPersistence';
 import type { StoreDependencies } from './dependencies';
+import { loadDesignCacheState } from './designs/designCachePersistence';
+import { loadDraftsState } from './drafts/draftsSlice';
 import { rootReducer, type RootState } from './rootReducer';
+import { loadSaveQueueState } from './saveQueue/saveQueueSlice';
 
 /** Creates the store of one user and team, with the state that the device holds for them. */
 export function createAppStore(dependencies: StoreDependencies) {
   return configureStore({
     reducer: rootReducer,
-    preloadedState: { api: loadApiState(dependencies.storage) },
+    preloadedState: {
+      api: loadApiState(dependencies.storage),
+      designCache: loadDesignCacheState(dependencies.storage),
+      drafts: loadDraftsState(dependencies.storage),
+      saveQueue: loadSaveQueueState(dependencies.storage),
+    },
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: dependencies },

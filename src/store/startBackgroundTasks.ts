@@ -2,11 +2,24 @@ import { startQueryPersistence } from './api/queryPersistence';
 import { startConnectionMonitor } from './connection/startConnectionMonitor';
 import type { AppStore } from './createAppStore';
 import type { StoreDependencies } from './dependencies';
+import { startDesignCachePersistence } from './designs/designCachePersistence';
+import { startDraftAutosave } from './drafts/startDraftAutosave';
+import { startLockRelease } from './editLock/startLockRelease';
+import { startSaveQueue } from './saveQueue/startSaveQueue';
+import { startThumbnailUploads } from './thumbnails/startThumbnailUploads';
 
 /** Starts work that lasts as long as the store, and returns the function that stops it. */
 type StartTask = (store: AppStore, dependencies: StoreDependencies) => () => void;
 
-const BACKGROUND_TASKS: StartTask[] = [startConnectionMonitor, startQueryPersistence];
+const BACKGROUND_TASKS: StartTask[] = [
+  startConnectionMonitor,
+  startQueryPersistence,
+  startDesignCachePersistence,
+  startDraftAutosave,
+  startSaveQueue,
+  startThumbnailUploads,
+  startLockRelease,
+];
 
 export function startBackgroundTasks(store: AppStore, dependencies: StoreDependencies): () => void {
   const stopFunctions = BACKGROUND_TASKS.map(startTask => startTask(store, dependencies));

@@ -1,0 +1,26 @@
+import { selectConflictingVersion } from '../../store/designs/designSelectors';
+import { updateDraft } from '../../store/drafts/draftThunks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { discardChanges } from '../../store/workingDesign/editThunks';
+import { ConfirmDialog } from '../ConfirmDialog';
+
+/** Asks which to open when a version was saved elsewhere after the design's draft began. Dismissing keeps the draft. */
+export function DraftConflictDialog({ designId }: { designId: string }) {
+  const dispatch = useAppDispatch();
+  const version = useAppSelector(state => selectConflictingVersion(state, designId));
+  if (version === null) {
+    return null;
+  }
+
+  return (
+    <ConfirmDialog
+      isOpen
+      title="There’s a newer version"
+      message={`Someone on your team saved version ${version} after you started your draft. Open it in place of your draft, or keep your draft and save it as the next version.`}
+      confirmLabel={`Open version ${version}`}
+      cancelLabel="Keep my draft"
+      onConfirm={() => dispatch(discardChanges(designId))}
+      onCancel={() => dispatch(updateDraft(designId, { baseVersion: version }))}
+    />
+  );
+}

@@ -1,0 +1,11 @@
+import { useGetDesignQuery } from '../store/api/designsApi';
+import { selectIsLocalOnly } from '../store/designs/designSelectors';
+import { useAppSelector } from '../store/hooks';
+
+export type DesignQuery = { error?: unknown; isFetching: boolean; refetch: () => unknown };
+
+/** Keeps the cached copy of a design fresh, once the server has the design. */
+export function useDesignQuery(designId: string): DesignQuery {
+  const isLocalOnly = useAppSelector(state => selectIsLocalOnly(state, designId));
+  return useGetDesignQuery(designId, { skip: isLocalOnly });
+}

@@ -1,0 +1,25 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
+import { selectLocalDesign } from '../store/designs/designSelectors';
+import { flushDrafts } from '../store/drafts/draftThunks';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { historyCleared } from '../store/workingDesign/workingDesignSlice';
+import { useDesignQuery, type DesignQuery } from './useDesignQuery';
+
+/** Loads a design for editing, and writes its draft when the screen loses focus. It does not re-render on an edit. */
+export function useOpenDesign(designId: string): { isLoaded: boolean; query: DesignQuery } {
+  const dispatch = useAppDispatch();
+  const query = useDesignQuery(designId);
+  const isLoaded = useAppSelector(state => selectLocalDesign(state, designId) !== undefined);
+
+  useFocusEffect(useCallback(() => () => dispatch(flushDrafts()), [dispatch]));
+
+  useEffect(
+    () => () => {
+      dispatch(historyCleared(designId));
+    },
+    [dispatch, designId],
+  );
+
+  return { isLoaded, query };
+}

@@ -1,0 +1,80 @@
+import type { DesignSpec } from '@patiowright/core';
+import { createSelector } from '@reduxjs/toolkit';
+import { meApi } from '../api/meApi';
+import { selectIsOnline } from '../connection/connectionSlice';
+import { selectDraft, selectDraftsByDesignId } from '../drafts/draftsSlice';
+import type { RootState } from '../rootReducer';
+import { selectDesignEntries, selectEntriesByDesignId } from '../saveQueue/saveQueueSlice';
+import { selectCachedDesign, selectDesignCache } from './designCacheSlice';
+import { UNCREATED_VERSION } from './designSnapshot';
+import { buildLocalDesign, type LocalDesign } from './localDesign';
+
+const selectMeQuery = meApi.endpoints.getMe.select();
+
+const selectDesignSources = createSelector(
+  [
+    selectDraftsByDesignId,
+    selectEntriesByDesignId,
+    selectDesignCache,
+    (state: RootState) => state.saveQueue.failuresByDesignId,
+    selectIsOnline,
+    (state: RootState) => selectMeQuery(state).data?.team.quoteDefaults.markupPct ?? 0,
+  ],
+  (drafts, entriesByDesignId, cache, failures, isOnline, defaultMarkupPct) => ({
+    listDesignIds: () => [...new Set([...Object.keys(drafts), ...entriesByDesignId.keys(), ...Object.keys(cache)])],
+    findDesign: (designId: string) =>
+      buildLocalDesign(designId, {
+        draft: drafts[designId],
+        entries: entriesByDesignId.get(designId) ?? [],
+        cachedDesign: cache[designId],
+        isQueueBlocked: !isOnline || designId in failures,
+        defaultMarkupPct,
+      }),
+  }),
+);
+
+export const selectLocalDesign = createSelector(
+  [selectDesignSources, (_state: RootState, designId: string) => designId],
+  ({ findDesign }, designId) => findDesign(designId),
+);
+
+/** Every design that the phone knows, most recently changed first. */
+export const selectLocalDesigns = createSelector([selectDesignSources], ({ listDesignIds, findDesign }) =>
+  listDesignIds()
+    .flatMap(designId => findDesign(designId) ?? [])
+    .sort((first, second) => (first.updatedAt < second.updatedAt ? 1 : -1)),
+);
+
+export function selectLoadedDesign(state: RootState, designId: string): LocalDesign {
+  const design = selectLocalDesign(state, designId);
+  if (!design) {
+    throw new Error(`Design is not loaded: designId=${designId}`);
+  }
+  return design;
+}
+
+export function selectWorkingSpec(state: RootState, designId: string): DesignSpec {
+  return selectLoadedDesign(state, designId).spec;
+}
+
+/** Returns the server's version from which the working spec descends, or undefined for an unknown design. */
+export function selectBaseVersion(state: RootState, designId: string): number | undefined {
+  const snapshot = selectDesignEntries(state, designId).at(0) ?? selectDraft(state, designId);
+  return snapshot?.baseVersion ?? selectCachedDesign(state, designId)?.currentVersion;
+}
+
+/** True for a design that was created on this phone and has not reached the server. */
+export function selectIsLocalOnly(state: RootState, designId: string): boolean {
+  return !selectCachedDesign(state, designId) && selectBaseVersion(state, designId) === UNCREATED_VERSION;
+}
+
+/** Returns the version that someone else has saved since the design's draft began, if any. */
+export function selectConflictingVersion(state: RootState, designId: string): number | null {
+  const draft = selectDraft(state, designId);
+  const cachedDesign = selectCachedDesign(state, designId);
+  // While an entry is queued, the newer version can be that entry, stored by a request whose reply was lost.
+  if (!draft || !cachedDesign || selectDesignEntries(state, designId).length > 0) {
+    return null;
+  }
+  return cachedDesign.currentVersion > draft.baseVersion ? cachedDesign.currentVersion : null;
+}

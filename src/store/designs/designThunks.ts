@@ -1,0 +1,48 @@
+import { designsApi } from '../api/designsApi';
+import type { AppThunk } from '../createAppStore';
+import { flushDrafts, removeDraft, updateDraft } from '../drafts/draftThunks';
+import { getErrorMessage } from '../http/getErrorMessage';
+import { hasErrorCode } from '../http/requestError';
+import { dropEntries, updateEntry } from '../saveQueue/queueThunks';
+import { selectDesignEntries } from '../saveQueue/saveQueueSlice';
+import { designsEvicted, designsReceived, selectCachedDesign } from './designCacheSlice';
+import type { DesignDetails } from './designSnapshot';
+
+/** Renames the design or changes its client. Resolves to the user's error message if the server does not accept it. */
+export function updateDesignDetails(
+  designId: string,
+  changes: Partial<DesignDetails>,
+): AppThunk<Promise<string | undefined>> {
+  return async (dispatch, getState) => {
+    if (selectCachedDesign(getState(), designId)) {
+      const request = { designId, name: changes.name, clientId: changes.client && changes.client.id };
+      const { data, error } = await dispatch(designsApi.endpoints.updateDesign.initiate(request, { track: false }));
+      if (!data) {
+        return getErrorMessage(error);
+      }
+      dispatch(designsReceived([data]));
+    }
+    selectDesignEntries(getState(), designId).forEach(entry => dispatch(updateEntry(entry, changes)));
+    dispatch(updateDraft(designId, changes));
+    dispatch(flushDrafts());
+    return undefined;
+  };
+}
+
+/** Deletes the design with its draft and queued saves. Resolves to the user's error message if the server keeps it. */
+export function deleteDesign(designId: string): AppThunk<Promise<string | undefined>> {
+  return async (dispatch, getState) => {
+    // Also sent for a design that seems to be on this phone only, because the reply to its creation can have been lost.
+    const request = dispatch(designsApi.endpoints.deleteDesign.initiate(designId, { track: false }));
+    if (selectCachedDesign(getState(), designId)) {
+      const { error } = await request;
+      if (error && !hasErrorCode(error, 'notFound')) {
+        return getErrorMessage(error);
+      }
+    }
+    dispatch(dropEntries(selectDesignEntries(getState(), designId)));
+    dispatch(removeDraft(designId));
+    dispatch(designsEvicted([designId]));
+    return undefined;
+  };
+}

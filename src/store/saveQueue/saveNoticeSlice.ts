@@ -1,0 +1,23 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { SaveError } from '../drafts/draft';
+
+/** An outcome of saving that the user must learn of, whichever screen is open. */
+export type SaveNotice =
+  | { type: 'conflictResolved'; designName: string; version: number }
+  | { type: 'saveFailed'; designName: string; error: SaveError };
+
+const INITIAL_STATE: { latestNotice: SaveNotice | null } = { latestNotice: null };
+
+export const saveNoticeSlice = createSlice({
+  name: 'saveNotice',
+  initialState: INITIAL_STATE,
+  reducers: {
+    noticePublished: (state, { payload: notice }: PayloadAction<SaveNotice>) => {
+      state.latestNotice = notice;
+    },
+  },
+  selectors: { selectLatestNotice: state => state.latestNotice },
+});
+
+export const { noticePublished } = saveNoticeSlice.actions;
+export const { selectLatestNotice } = saveNoticeSlice.selectors;
