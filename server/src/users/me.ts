@@ -51,7 +51,7 @@ export async function getMe(context: ServerContext, caller: Caller): Promise<Me>
 export function updateMe(context: ServerContext, caller: Caller, changes: UpdateMeRequest): Promise<void> {
   const { displayName, hasAiConsent, accountType, teamId } = changes;
   return runInTransaction(context, async transaction => {
-    if (accountType) {
+    if (accountType && accountType !== caller.accountType) {
       requireAdmin(caller);
       await updateTeam(transaction, caller.teamId, { accountType });
     }
