@@ -28,7 +28,7 @@ export type TestServer = ApiClient & {
   fakes: FakeIntegrations;
   clock: TestClock;
   logLines: string[];
-  /** Runs the jobs that are due. No worker runs in the background. */
+  /** Runs the queued jobs in order, and retries failed ones without their backoff. No worker runs otherwise. */
   runJobs: () => Promise<void>;
   stop: () => Promise<void>;
 };
@@ -41,6 +41,13 @@ function createTestClock(): TestClock {
       offsetMs += milliseconds(duration);
     },
   };
+}
+
+async function runQueuedJobs(context: ServerContext): Promise<void> {
+  await context.pool.query(
+    'select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs where attempts > 0), run_at => now())',
+  );
+  await runOnce({ ...createWorkerOptions(context), concurrency: 1 });
 }
 
 /** Serves the app from this process, on a free loopback port and a temporary database. */
@@ -63,7 +70,7 @@ export async function startTestServer({ environment, integrations }: TestServerO
   });
   await migrateDatabase(context);
   const httpServer = await startHttpServer(createDevApp(context, fakes), context.config);
-  const runJobs = () => runOnce(createWorkerOptions(context));
+  const runJobs = () => runQueuedJobs(context);
 
   async function stop(): Promise<void> {
     await httpServer.close();

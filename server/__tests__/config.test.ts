@@ -1,0 +1,26 @@
+import { is } from 'drizzle-orm';
+import { parseConfig, serverConfigSchema } from '../src/config';
+
+const REQUIRED_VARIABLES = { DATABASE_URL: 'postgres://localhost/patiowright', SIGNING_SECRET: 's'.repeat(32) };
+
+test('optional variables have defaults', () => {
+  expect(parseConfig(serverConfigSchema, REQUIRED_VARIABLES)).toMatchObject({ HOST: '127.0.0.1', PORT: 3000 });
+});
+
+test('the error names every missing variable', () => {
+  expect(() => parseConfig(serverConfigSchema, {})).toThrow(/DATABASE_URL is not set\s+SIGNING_SECRET is not set/);
+});
+
+test('a blank variable counts as unset', () => {
+  expect(() => parseConfig(serverConfigSchema, { ...REQUIRED_VARIABLES, DATABASE_URL: ' ' })).toThrow(
+    'DATABASE_URL is not set',
+  );
+});
+
+test('the error names an invalid variable without printing its value', () => {
+  const parseShortSecret = () =>
+    parseConfig(serverConfigSchema, { ...REQUIRED_VARIABLES, SIGNING_SECRET: 'short-value' });
+
+  expect(parseShortSecret).toThrow('SIGNING_SECRET is invalid');
+  expect(parseShortSecret).not.toThrow('short-value');
+});

@@ -1,0 +1,20 @@
+import { renderEmail } from '../src/email/renderEmail';
+import type { EmailContent } from '../src/email/types';
+
+function buildContent(overrides: Partial<EmailContent> = {}): EmailContent {
+  return { subject: 'Subject', heading: 'Heading', paragraphs: ['Paragraph'], footer: 'Footer', ...overrides };
+}
+
+test('markup in a name is plain text in the HTML part', () => {
+  const { html } = renderEmail('pat@example.com', buildContent({ paragraphs: ['<b>Deck & bar</b>'] }));
+
+  expect(html).toContain('&lt;b&gt;Deck &amp; bar&lt;/b&gt;');
+});
+
+test('the text part has all of the content', () => {
+  const content = buildContent({ code: '123456', action: { label: 'Open', url: 'https://example.com/order' } });
+
+  const { text } = renderEmail('pat@example.com', content);
+
+  expect(text.split('\n\n')).toEqual(['Heading', 'Paragraph', '123456', 'Open: https://example.com/order', 'Footer']);
+});

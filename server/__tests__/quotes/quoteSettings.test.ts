@@ -1,0 +1,111 @@
+import { DEFAULT_QUOTE_SETTINGS, DELIVERY_SKU, type Design, type QuoteSettings } from '@patiowright/core';
+import {
+  createDesign,
+  getDesign,
+  getQuoteSettings,
+  saveVersion,
+  setPlan,
+  signUpTeammate,
+  signUpUser,
+  updateQuoteSettings,
+  type ApiResponse,
+  type ApiUser,
+} from '../../../dev/apiClient';
+import { expectApiError } from '../support/responses';
+import { startTestServer, type TestServer } from '../support/testServer';
+
+const PERMIT_LINE = { description: 'Permit', qty: 1, unitCents: 25_000 };
+
+let server: TestServer;
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.stop());
+
+function putSettings(user: ApiUser, design: Design, changes: Partial<QuoteSettings>): Promise<ApiResponse<unknown>> {
+  return user.request('PUT', `/v1/designs/${design.id}/quote-settings`, { ...DEFAULT_QUOTE_SETTINGS, ...changes });
+}
+
+test('settings are shared with the team and carried over to later versions', async () => {
+  const user = await signUpUser(server.baseUrl, { plan: 'pro' });
+  const teammate = await signUpTeammate(user);
+  const design = await createDesign(user);
+  const changes = { markupPct: 12.5, taxPct: 8.425, fixedDepositCents: 100_000, customLines: [PERMIT_LINE] };
+  await updateQuoteSettings(user, design.id, changes);
+
+  await saveVersion(user, design.id);
+
+  expect(await getQuoteSettings(teammate, design.id)).toMatchObject(changes);
+});
+
+test('a design carries its markup', async () => {
+  const user = await signUpUser(server.baseUrl);
+  const design = await createDesign(user);
+
+  await updateQuoteSettings(user, design.id, { markupPct: 12.125 });
+
+  expect((await getDesign(user, design.id)).markupPct).toBe(12.125);
+});
+
+test("the team's defaults apply to new designs only", async () => {
+  const user = await signUpUser(server.baseUrl);
+  const earlierDesign = await createDesign(user);
+  const quoteDefaults = { markupPct: 15, taxPct: 8.25, depositPct: 30 };
+  await user.requestJson('PUT', '/v1/team/quote-defaults', quoteDefaults);
+
+  const laterDesign = await createDesign(user);
+
+  expect(await getQuoteSettings(user, laterDesign.id)).toMatchObject(quoteDefaults);
+  expect(await getQuoteSettings(user, earlierDesign.id)).toEqual(DEFAULT_QUOTE_SETTINGS);
+});
+
+test('a contractor who becomes a homeowner has no markup', async () => {
+  const user = await signUpUser(server.baseUrl, { accountType: 'contractor' });
+  const design = await createDesign(user);
+  await updateQuoteSettings(user, design.id, { markupPct: 15 });
+
+  await user.requestJson('PATCH', '/v1/me', { accountType: 'homeowner' });
+
+  expect((await getQuoteSettings(user, design.id)).markupPct).toBe(0);
+  expect((await getDesign(user, design.id)).markupPct).toBe(0);
+});
+
+test('Free can choose add-ons', async () => {
+  const user = await signUpUser(server.baseUrl, { plan: 'free' });
+
+  const response = await putSettings(user, await createDesign(user), { addOns: [{ sku: DELIVERY_SKU, qty: 1 }] });
+
+  expect(response.status).toBe(200);
+});
+
+test('a custom line requires Pro', async () => {
+  const user = await signUpUser(server.baseUrl, { plan: 'free' });
+
+  const response = await putSettings(user, await createDesign(user), { customLines: [PERMIT_LINE] });
+
+  expectApiError(response, 402, { code: 'planRequired', feature: 'customLines', requiredPlan: 'pro' });
+});
+
+test('after a downgrade the other settings can change while the custom lines stay', async () => {
+  const user = await signUpUser(server.baseUrl, { plan: 'pro' });
+  const design = await createDesign(user);
+  await updateQuoteSettings(user, design.id, { customLines: [PERMIT_LINE] });
+  await setPlan(user, 'free');
+
+  const settings = await updateQuoteSettings(user, design.id, { taxPct: 8 });
+
+  expect(settings).toMatchObject({ taxPct: 8, customLines: [PERMIT_LINE] });
+});
+
+test.each<[string, Partial<QuoteSettings>]>([
+  ['a discount below the manufacturer total', { customLines: [{ description: 'Discount', qty: 1, unitCents: -1 }] }],
+  ['an add-on that is not in the catalog', { addOns: [{ sku: 'ADD-UNKNOWN', qty: 1 }] }],
+  ['a fixed deposit above the total', { fixedDepositCents: 99_000_000 }],
+])('%s is rejected', async (_description, changes) => {
+  const user = await signUpUser(server.baseUrl, { plan: 'pro' });
+
+  const response = await putSettings(user, await createDesign(user), changes);
+
+  expectApiError(response, 422, { code: 'invalidQuoteSettings' });
+});
