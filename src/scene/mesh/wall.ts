@@ -18,6 +18,16 @@ function listCorners({ left, right, top, back, front }: WallFace, bottom: number
   ];
 }
 
+function containsFace(solid: Bounds, face: WallFace): boolean {
+  return (
+    solid.left <= face.left &&
+    face.right <= solid.right &&
+    solid.back <= face.back &&
+    face.front <= solid.front &&
+    face.top <= solid.top
+  );
+}
+
 function addSiding(mesh: MeshBuilder, face: WallFace): void {
   const writer = selectMaterial(mesh, 'siding');
   writer.addFace(listCorners(face, face.bottom).map(corner => writer.addVertex(corner, face.normal)));
@@ -54,9 +64,7 @@ export function addWalls(mesh: MeshBuilder, solids: readonly Bounds[], cutouts: 
         normal: [normalX, 0, normalZ],
       };
       addSiding(mesh, face);
-      const owner = solids.find(
-        solid => solid.back <= face.back && face.front <= solid.front && face.bottom < solid.top,
-      );
+      const owner = solids.find(solid => containsFace(solid, face));
       if (owner) {
         addSlabShadow(mesh, face, owner.top);
       }

@@ -14,26 +14,26 @@ import { addFlames } from './parts/flames';
 import { addFlue } from './parts/flue';
 import { addTopInlay, INLAY_OFFSET_IN } from './parts/inlay';
 
-type OvenStyle = { shellSwatchId: SwatchId; legHeightIn: number; mouthWidthFraction: number; shadowOpacity: number };
+type OvenStyle = { shellSwatchId: SwatchId; legHeightIn: number; mouthWidthFraction: number; shadowFalloffIn: number };
 type Oven = OvenStyle & { radiusIn: number; domeHeightIn: number; centerZ: number; front: number; mouth: Arch };
 
 const WOOD_FIRED_STYLE: OvenStyle = {
   shellSwatchId: 'copper',
   legHeightIn: 0,
   mouthWidthFraction: 0.6,
-  shadowOpacity: 0.7,
+  shadowFalloffIn: 2,
 };
 const GAS_FIRED_STYLE: OvenStyle = {
   shellSwatchId: 'blackEnamel',
   legHeightIn: 4.5,
   mouthWidthFraction: 0.74,
-  shadowOpacity: 0.4,
+  shadowFalloffIn: 10,
 };
 
 const SEGMENT_COUNT = 32;
 const DOME_ARC = { startDeg: 0, endDeg: 90, segmentCount: 10 };
 const BASE = { heightIn: 1.7, rimIn: 0.6 };
-const SHADOW_FALLOFF_IN = 2;
+const SHADOW = { opacity: 0.7, reachIn: 2 };
 const MOUTH = { heightFraction: 0.56, flameHeightFraction: 0.5, sillDepthIn: 0.4 };
 const TUNNEL = { innerOffsetIn: 0.4, outerOffsetIn: 1 };
 const TUNNEL_LINING = { innerOffsetIn: 0, outerOffsetIn: 0.3 };
@@ -81,9 +81,9 @@ function addDome(mesh: MeshBuilder, oven: Oven): void {
     ...spanWidth(0),
     ...spanDepth(0, centerZ),
     bottom: 0,
-    opacity: oven.shadowOpacity,
-    spreadIn: radiusIn,
-    falloffIn: SHADOW_FALLOFF_IN,
+    opacity: SHADOW.opacity,
+    spreadIn: Math.max(0, radiusIn + SHADOW.reachIn - oven.shadowFalloffIn),
+    falloffIn: oven.shadowFalloffIn,
   });
 }
 

@@ -23,6 +23,7 @@ const DUAL_RING_BURNER: BurnerDisc[] = [
   { swatchId: 'brass', diameterFraction: 0.34, heightIn: 0.5 },
   { swatchId: 'castIron', diameterFraction: 0.22, heightIn: 0.65 },
 ];
+const BURNER_SEGMENT_COUNT = 24;
 const SLIDE_IN_KNOB_COUNT = 2;
 const WELL_MARGIN_IN = 1.1;
 const GRATE = { barWidthIn: 0.4, heightIn: 0.9, clearanceIn: 0.3, openingRadiusIn: 1.7 };
@@ -49,6 +50,7 @@ function addBurner(mesh: MeshBuilder, { left, right, back, front, top }: Deck, d
   for (const { swatchId, diameterFraction, heightIn } of discs) {
     addCylinder(mesh, swatchId, {
       origin: [0, top, (back + front) / 2],
+      segmentCount: BURNER_SEGMENT_COUNT,
       radiusIn: (shorterSideIn * diameterFraction) / 2,
       heightIn,
     });

@@ -6,7 +6,7 @@ import { addFrontInlay, INLAY_OFFSET_IN } from './parts/inlay';
 import { insetFrontArea } from './parts/spacing';
 
 const FRAME_WIDTH_IN = 0.85;
-const LOUVER = { nominalPitchIn: 1.1, coveredFraction: 0.66, projectionIn: 0.45 };
+const LOUVER = { nominalPitchIn: 1.1, coveredFraction: 0.6, projectionIn: 0.24 };
 
 export function addVent(mesh: MeshBuilder, product: PlaceableProduct): void {
   const plate = addFacePlate(mesh, product);
