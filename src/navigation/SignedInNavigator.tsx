@@ -1,4 +1,5 @@
 import { DocumentScreen } from '../screens/Document/DocumentScreen';
+import { DrawingsScreen } from '../screens/Drawings/DrawingsScreen';
 import { RootStack, SCREEN_OPTIONS } from './RootStack';
 import { TabNavigator } from './TabNavigator';
 
@@ -6,6 +7,7 @@ export function SignedInNavigator() {
   return (
     <RootStack.Navigator screenOptions={SCREEN_OPTIONS}>
       <RootStack.Screen name="Tabs" component={TabNavigator} />
+      <RootStack.Screen name="Drawings" component={DrawingsScreen} />
       <RootStack.Screen name="Document" component={DocumentScreen} />
     </RootStack.Navigator>
   );

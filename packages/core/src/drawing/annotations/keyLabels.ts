@@ -15,7 +15,7 @@ import { distributeExtents, LABEL_GAP } from './distribute';
 export type KeyTarget = { key: string; area: Rectangle };
 
 /** Positions to try inside an item, as fractions of its width and height from its center. */
-const INNER_OFFSETS: Point2[] = [0, 0.28, -0.28].flatMap(y => [0, -0.25, 0.25].map(x => ({ x, y })));
+const INNER_OFFSETS: Point2[] = [0, -0.28, 0.28].flatMap(y => [0, -0.25, 0.25].map(x => ({ x, y })));
 const CALLOUT_GAP = 6;
 
 /** Puts each key on or beside its item, clear of all lines and labels, or else in a row of callouts above the view. */

@@ -1,0 +1,50 @@
+import { getSvgAttributes, type DrawingView } from '@patiowright/core';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Svg from 'react-native-svg';
+import { Card } from '../../components/Card';
+import { DrawingLayer } from '../../components/drawing/DrawingLayer';
+import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { SPACING } from '../../constants/layout';
+import { useZoom } from './useZoom';
+import { getFitScale, getViewBox } from './zoom';
+
+export const DRAWING_INSET = SPACING.small;
+
+type DrawingCardProps = { view: DrawingView; drawingWidth: number };
+
+export function DrawingCard({ view: { title, drawing }, drawingWidth }: DrawingCardProps) {
+  const { bounds, primitives } = drawing;
+  const frame = { width: drawingWidth, height: getSvgAttributes(bounds).height * getFitScale(bounds, drawingWidth) };
+  const { zoom, isZoomed, gesture, toggleZoom } = useZoom(title, frame);
+
+  return (
+    <Card>
+      <Row style={styles.header}>
+        <Text role="heading" weight="semibold" isFlexible>
+          {title}
+        </Text>
+        <IconButton
+          icon={isZoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
+          label={`${isZoomed ? 'Zoom out' : 'Zoom in'}, ${title}`}
+          color="textSecondary"
+          onPress={toggleZoom}
+        />
+      </Row>
+      <GestureDetector gesture={gesture} touchAction={isZoomed ? 'none' : 'pan-y'}>
+        <View accessible role="img" aria-label={`${title} drawing`} collapsable={false} style={styles.frame}>
+          <Svg {...frame} viewBox={getViewBox(bounds, zoom, frame)}>
+            <DrawingLayer primitives={primitives} />
+          </Svg>
+        </View>
+      </GestureDetector>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingLeft: SPACING.large, paddingRight: SPACING.xsmall },
+  frame: { marginHorizontal: DRAWING_INSET, marginBottom: SPACING.medium },
+});

@@ -1,0 +1,49 @@
+import { formatSaveStatus } from '../../components/design/saveStatus';
+import { LockedFeatureState } from '../../components/LockedFeatureState';
+import { IconButton } from '../../components/IconButton';
+import { RequestErrorState } from '../../components/RequestErrorState';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useFeatureGate } from '../../hooks/useFeatureGate';
+import { useLocalDesign } from '../../hooks/useLocalDesign';
+import type { ScreenProps } from '../../navigation/routes';
+import { DrawingsSkeleton } from './DrawingsSkeleton';
+import { DrawingTabs } from './DrawingTabs';
+import { useExportDrawings } from './useExportDrawings';
+
+export function DrawingsScreen({ navigation, route }: ScreenProps<'Drawings'>) {
+  const { designId } = route.params;
+  const { design, query } = useLocalDesign(designId);
+  const exportDrawings = useExportDrawings(designId, design);
+  const { isLocked, requestFeature } = useFeatureGate('drawings', exportDrawings);
+
+  const header = (
+    <ScreenHeader
+      title="Plans"
+      subtitle={design && `${design.name} · ${formatSaveStatus(design)}`}
+      onBack={navigation.goBack}
+      actions={design && !isLocked && <IconButton icon="export-variant" label="Export PDF" onPress={requestFeature} />}
+    />
+  );
+
+  if (isLocked) {
+    return (
+      <Screen header={header}>
+        <LockedFeatureState
+          feature="drawings"
+          title="Plans come with Pro"
+          message="Get dimensioned drawings of each section, with every cut-out measured."
+          onUpgrade={requestFeature}
+        />
+      </Screen>
+    );
+  }
+  if (!design) {
+    return <Screen header={header}>{query.error ? <RequestErrorState query={query} /> : <DrawingsSkeleton />}</Screen>;
+  }
+  return (
+    <Screen header={header}>
+      <DrawingTabs spec={design.spec} />
+    </Screen>
+  );
+}

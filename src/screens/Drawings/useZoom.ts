@@ -1,0 +1,32 @@
+import type { DrawingSize } from '@patiowright/core';
+import { useMemo, useState } from 'react';
+import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { applyPan, applyPinch, NO_ZOOM, type Zoom } from './zoom';
+
+type ZoomControls = { zoom: Zoom; isZoomed: boolean; gesture: ComposedGesture; toggleZoom: () => void };
+
+const BUTTON_ZOOM: Zoom = { ...NO_ZOOM, scale: 2.5 };
+
+export function useZoom(viewTitle: string, { width, height }: DrawingSize): ZoomControls {
+  const [zoom, setZoom] = useState(NO_ZOOM);
+  const isZoomed = zoom.scale > 1;
+
+  const gesture = useMemo(() => {
+    const frame = { width, height };
+    const pinch = Gesture.Pinch()
+      .withTestId(`pinch-${viewTitle}`)
+      .runOnJS(true)
+      .onChange(({ scaleChange, focalX, focalY }) => {
+        setZoom(current => applyPinch(current, { scaleChange, focus: { x: focalX, y: focalY } }, frame));
+      });
+    // Until the drawing is zoomed, a drag scrolls the screen.
+    const pan = Gesture.Pan()
+      .enabled(isZoomed)
+      .averageTouches(true)
+      .runOnJS(true)
+      .onChange(({ changeX, changeY }) => setZoom(current => applyPan(current, { x: changeX, y: changeY }, frame)));
+    return Gesture.Simultaneous(pinch, pan);
+  }, [viewTitle, width, height, isZoomed]);
+
+  return { zoom, isZoomed, gesture, toggleZoom: () => setZoom(isZoomed ? NO_ZOOM : BUTTON_ZOOM) };
+}

@@ -1,0 +1,48 @@
+import type { DrawingSize, Point2, Rectangle } from '@patiowright/core';
+
+/** `offset` is how far the drawing's center is from the frame's center, in points. */
+export type Zoom = { scale: number; offset: Point2 };
+
+export const NO_ZOOM: Zoom = { scale: 1, offset: { x: 0, y: 0 } };
+
+const MAX_SCALE = 6;
+
+function clampMagnitude(value: number, maxMagnitude: number): number {
+  return Math.max(-maxMagnitude, Math.min(value, maxMagnitude));
+}
+
+/** Moves the drawing by `change`, but not so far that it leaves the frame. */
+export function applyPan({ scale, offset }: Zoom, change: Point2, frame: DrawingSize): Zoom {
+  const overflowRatio = (scale - 1) / 2;
+  return {
+    scale,
+    offset: {
+      x: clampMagnitude(offset.x + change.x, frame.width * overflowRatio),
+      y: clampMagnitude(offset.y + change.y, frame.height * overflowRatio),
+    },
+  };
+}
+
+/** Multiplies the scale by `scaleChange`, keeping the point of the drawing that is at `focus` in the frame there. */
+export function applyPinch(zoom: Zoom, pinch: { scaleChange: number; focus: Point2 }, frame: DrawingSize): Zoom {
+  const scale = Math.max(1, Math.min(zoom.scale * pinch.scaleChange, MAX_SCALE));
+  const growthRatio = scale / zoom.scale - 1;
+  const change = {
+    x: (frame.width / 2 + zoom.offset.x - pinch.focus.x) * growthRatio,
+    y: (frame.height / 2 + zoom.offset.y - pinch.focus.y) * growthRatio,
+  };
+  return applyPan({ ...zoom, scale }, change, frame);
+}
+
+/** The factor that fits a drawing in `frameWidth`. A narrower drawing keeps its size. */
+export function getFitScale({ minX, maxX }: Rectangle, frameWidth: number): number {
+  return Math.min(1, frameWidth / (maxX - minX));
+}
+
+/** Zooming through the view box redraws the vectors, whereas a transform would enlarge a bitmap of them. */
+export function getViewBox(bounds: Rectangle, { scale, offset }: Zoom, frame: DrawingSize): string {
+  const totalScale = scale * getFitScale(bounds, frame.width);
+  const minX = (bounds.minX + bounds.maxX) / 2 - (frame.width / 2 + offset.x) / totalScale;
+  const minY = (bounds.minY + bounds.maxY) / 2 - (frame.height / 2 + offset.y) / totalScale;
+  return `${minX} ${minY} ${frame.width / totalScale} ${frame.height / totalScale}`;
+}
