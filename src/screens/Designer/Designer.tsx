@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DraftConflictDialog } from '../../components/design/DraftConflictDialog';
+import { SaveErrorBanner } from '../../components/design/SaveErrorBanner';
+import { Screen } from '../../components/Screen';
+import { useEditLock } from '../../hooks/useEditLock';
+import { DesignerHeader } from './DesignerHeader';
+import { DesignerSheets } from './DesignerSheets';
+import { EditingPanel } from './panel/EditingPanel';
+import { PanelSlot } from './panel/PanelSlot';
+import { LockNotice } from './scene/LockNotice';
+import { SceneArea } from './scene/SceneArea';
+import { SceneControls } from './scene/SceneControls';
+import { useWorkspace } from './workspace';
+
+type DesignerProps = { designId: string; onOpenCopy: (designId: string) => void };
+
+export function Designer({ designId, onOpenCopy }: DesignerProps) {
+  const { isReadOnly, holderName } = useEditLock(designId);
+  const workspace = useWorkspace(designId, isReadOnly);
+  const [sheetHeight, setSheetHeight] = useState(0);
+
+  return (
+    <Screen background="scene" isFullWidth header={<DesignerHeader workspace={workspace} />}>
+      <View style={styles.body}>
+        <SceneArea workspace={workspace}>
+          {isReadOnly && <LockNotice designId={designId} holderName={holderName} onDuplicated={onOpenCopy} />}
+          {!isReadOnly && workspace.sheet?.kind !== 'ask' && <SceneControls workspace={workspace} />}
+          <SaveErrorBanner designId={designId} onSavedAsNew={onOpenCopy} />
+        </SceneArea>
+        <PanelSlot sheetHeight={sheetHeight}>
+          <EditingPanel workspace={workspace} />
+        </PanelSlot>
+      </View>
+      <DesignerSheets workspace={workspace} onHeightChange={setSheetHeight} />
+      <DraftConflictDialog designId={designId} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ body: { flex: 1, overflow: 'hidden' } });

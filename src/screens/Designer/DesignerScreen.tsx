@@ -1,0 +1,30 @@
+import { RequestErrorState } from '../../components/RequestErrorState';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useOpenDesign } from '../../hooks/useOpenDesign';
+import type { ScreenProps } from '../../navigation/routes';
+import { Designer } from './Designer';
+import { DesignerSkeleton } from './DesignerSkeleton';
+
+export function DesignerScreen({ navigation, route }: ScreenProps<'Designer'>) {
+  const { designId } = route.params;
+  const { isLoaded, query } = useOpenDesign(designId);
+  const openCopy = (copyId: string) => navigation.replace('Designer', { designId: copyId });
+
+  if (isLoaded) {
+    return <Designer key={designId} designId={designId} onOpenCopy={openCopy} />;
+  }
+  const header = <ScreenHeader title="Design" onBack={navigation.goBack} />;
+  if (query.error) {
+    return (
+      <Screen header={header}>
+        <RequestErrorState query={query} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen background="scene" isFullWidth header={header}>
+      <DesignerSkeleton />
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import { RenameDesignSheet } from '../../components/design/RenameDesignSheet';
+import { CatalogSheet } from './catalog/CatalogSheet';
+import { ChecksSheet } from './checks/ChecksSheet';
+import { DockedSheet } from './DockedSheet';
+import { DesignMenu } from './menus/DesignMenu';
+import { FuelSheet } from './menus/FuelSheet';
+import { LayoutSheet } from './menus/LayoutSheet';
+import { PartMenu } from './menus/PartMenu';
+import { ViewMenu } from './menus/ViewMenu';
+import { PlungeControls } from './section/PlungeControls';
+import { SectionSheet } from './section/SectionSheet';
+import type { WorkspaceProps } from './workspace';
+
+type DesignerSheetsProps = WorkspaceProps & { onHeightChange: (height: number) => void };
+
+export function DesignerSheets({ workspace, onHeightChange }: DesignerSheetsProps) {
+  const { editor, selection, sheet, openSheet, closeSheet } = workspace;
+  const dockedProps = { onHeightChange, onClose: closeSheet };
+  const sectionProps = { editor, section: selection.section };
+
+  switch (sheet?.kind) {
+    case 'section':
+      return (
+        <SectionSheet
+          {...dockedProps}
+          {...sectionProps}
+          tab={sheet.tab}
+          onTabChange={tab => openSheet({ kind: 'section', tab })}
+        />
+      );
+    case 'plunge':
+      return (
+        <DockedSheet {...dockedProps} title="Plunge area" gap="small">
+          <PlungeControls {...sectionProps} />
+        </DockedSheet>
+      );
+    case 'catalog':
+      return <CatalogSheet {...dockedProps} workspace={workspace} replacedItem={sheet.replacedItem} />;
+    case 'checks':
+      return <ChecksSheet {...dockedProps} workspace={workspace} />;
+    case 'designMenu':
+      return <DesignMenu workspace={workspace} />;
+    case 'viewMenu':
+      return <ViewMenu workspace={workspace} />;
+    case 'partMenu':
+      return <PartMenu workspace={workspace} />;
+    case 'layout':
+      return <LayoutSheet workspace={workspace} />;
+    case 'fuel':
+      return <FuelSheet workspace={workspace} />;
+    case 'rename':
+      return <RenameDesignSheet designId={editor.designId} isOpen onClose={closeSheet} />;
+    default:
+      return null;
+  }
+}

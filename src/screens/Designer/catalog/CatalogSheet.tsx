@@ -1,0 +1,82 @@
+import { listActivePlaceableProducts, type ItemGeometry, type PlaceableProduct } from '@patiowright/core';
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column } from '../../../components/Stack';
+import { useCatalog } from '../../../hooks/useCatalog';
+import { DockedSheet } from '../DockedSheet';
+import { createAddStep } from '../drag/steps';
+import type { DockedSheetProps } from '../sheetTypes';
+import { useDesignField } from '../useDesignField';
+import type { WorkspaceProps } from '../workspace';
+import { DraggedProduct } from './DraggedProduct';
+import { DRAG_HEADING, getAddHeading, getReplaceHeading } from './headings';
+import { ProductBrowser } from './ProductBrowser';
+import { listAlternatives } from './productFilter';
+import { useProductDrag } from './useProductDrag';
+
+type CatalogSheetProps = WorkspaceProps &
+  DockedSheetProps & {
+    /** Limits the catalog to this item's category, and replaces the item with the chosen product. */
+    replacedItem?: ItemGeometry;
+  };
+
+/** The Designer's header and the running price. */
+const TOP_CLEARANCE = 112;
+/** Only the sheet's header, which then covers the action bar. */
+const COLLAPSED_HEIGHT = 64;
+
+export function CatalogSheet({ workspace, replacedItem, onHeightChange, onClose }: CatalogSheetProps) {
+  const { editor, selection, drag } = workspace;
+  const markupPct = useDesignField(editor.designId, 'markupPct');
+  const products = listActivePlaceableProducts(useCatalog());
+  const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const [contentHeight, setContentHeight] = useState(0);
+  const { draggedProduct, touchPoint, dragHandlers } = useProductDrag(workspace);
+  const height = draggedProduct ? COLLAPSED_HEIGHT + insets.bottom : windowHeight - insets.top - TOP_CLEARANCE;
+
+  const placeProduct = (product: PlaceableProduct) => {
+    if (replacedItem) {
+      editor.applyEdit([{ type: 'replaceItem', itemId: replacedItem.item.id, productSku: product.sku }], {
+        onApplied: onClose,
+      });
+      return;
+    }
+    workspace.commitStep(
+      createAddStep(editor.spec, product, { sectionId: selection.section.id, side: selection.side }),
+    );
+  };
+
+  const heading = replacedItem ? getReplaceHeading(replacedItem.product) : getAddHeading(editor.spec, selection);
+  return (
+    <>
+      <DockedSheet
+        {...(draggedProduct ? DRAG_HEADING : heading)}
+        heightRatio={height / windowHeight}
+        maxHeightRatio={1}
+        // A height of 0 brings back the elevation, on which the product can be dropped.
+        onHeightChange={sheetHeight => onHeightChange(draggedProduct ? 0 : sheetHeight)}
+        isScrollable={false}
+        isPadded={false}
+        onClose={onClose}
+      >
+        {/* The list keeps its height in the collapsed sheet, or it would recycle the card that holds the gesture. */}
+        <Column
+          isFlexible
+          onLayout={event => setContentHeight(event.nativeEvent.layout.height)}
+          style={draggedProduct && { minHeight: contentHeight }}
+        >
+          <ProductBrowser
+            products={replacedItem ? listAlternatives(products, replacedItem.product) : products}
+            markupPct={markupPct}
+            isReplacing={replacedItem !== undefined}
+            dragHandlers={dragHandlers}
+            onSelect={placeProduct}
+          />
+        </Column>
+      </DockedSheet>
+      {draggedProduct && <DraggedProduct product={draggedProduct} touchPoint={touchPoint} drag={drag} />}
+    </>
+  );
+}

@@ -1,0 +1,111 @@
+import {
+  applyMarkup,
+  formatInches,
+  formatMoney,
+  getCutoutSize,
+  hasCutout,
+  isTopMounted,
+  type PlaceableProduct,
+} from '@patiowright/core';
+import { Image, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Icon } from '../../../components/Icon';
+import { Column, Row } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { getProductImage } from '../../../constants/images';
+import { BORDER_WIDTH, RADII, SPACING } from '../../../constants/layout';
+import { useAppTheme } from '../../../hooks/useAppTheme';
+import { useServices } from '../../../services/ServicesContext';
+import type { ProductDragHandlers } from './useProductDrag';
+
+export type ProductCardOptions = {
+  markupPct: number;
+  isReplacing: boolean;
+  dragHandlers: ProductDragHandlers;
+  onSelect: (product: PlaceableProduct) => void;
+};
+
+type ProductCardProps = ProductCardOptions & { product: PlaceableProduct };
+
+const DRAG_DELAY_MS = 300;
+/** A finger that has moved less than this is still on the card, so releasing it drops nothing. */
+const MIN_DRAG_DISTANCE = 12;
+
+export function ProductCard({ product, markupPct, isReplacing, dragHandlers, onSelect }: ProductCardProps) {
+  const { colors } = useAppTheme();
+  const { haptics } = useServices();
+  const price = formatMoney(applyMarkup(product.priceCents, markupPct));
+  const sizes = [`${formatInches(product.widthIn)} wide`, describeCutout(product)];
+
+  const dragGesture = Gesture.Pan()
+    .withTestId(`product-${product.sku}`)
+    .enabled(!isReplacing)
+    .runOnJS(true)
+    .activateAfterLongPress(DRAG_DELAY_MS)
+    .onStart(event => dragHandlers.onStart(product, { x: event.absoluteX, y: event.absoluteY }))
+    .onUpdate(event => {
+      if (Math.hypot(event.translationX, event.translationY) >= MIN_DRAG_DISTANCE) {
+        dragHandlers.onMove(product, { x: event.absoluteX, y: event.absoluteY });
+      }
+    })
+    .onEnd((_event, isReleased) => dragHandlers.onEnd(isReleased));
+
+  return (
+    <GestureDetector gesture={dragGesture} touchAction="pan-y">
+      <View collapsable={false} style={styles.fill}>
+        <Touchable
+          aria-label={`${isReplacing ? 'Replace with' : 'Add'} ${product.brand} ${product.name}, ${price}`}
+          accessibilityHint={sizes.join('. ')}
+          onPress={() => onSelect(product)}
+          onLongPress={haptics.playSelection}
+          delayLongPress={DRAG_DELAY_MS}
+          style={[styles.card, { borderColor: colors.border }]}
+        >
+          <View aria-hidden style={[styles.imageFrame, { backgroundColor: colors.background }]}>
+            <Image source={getProductImage(product)} resizeMode="contain" style={styles.image} />
+          </View>
+          <Column style={styles.details}>
+            <Text variant="caption" color="textSecondary">
+              {product.brand}
+            </Text>
+            <Text variant="label" weight="semibold">
+              {product.name}
+            </Text>
+            {sizes.map(size => (
+              <Text key={size} variant="badge" weight="regular" color="textSecondary">
+                {size}
+              </Text>
+            ))}
+          </Column>
+          <Row gap="xxsmall" style={styles.priceRow}>
+            <Text variant="control" isTabular isFlexible numberOfLines={1} adjustsFontSizeToFit>
+              {price}
+            </Text>
+            <View style={[styles.actionIcon, { backgroundColor: colors.primaryContainer }]}>
+              <Icon name={isReplacing ? 'swap-horizontal' : 'plus'} color="onPrimaryContainer" />
+            </View>
+          </Row>
+        </Touchable>
+      </View>
+    </GestureDetector>
+  );
+}
+
+function describeCutout(product: PlaceableProduct): string {
+  if (!hasCutout(product)) {
+    return isTopMounted(product) ? 'Sits on the counter' : 'Mounts on the siding';
+  }
+  const { widthIn, depthIn, heightIn } = getCutoutSize(product);
+  return `Cut-out ${formatInches(widthIn)} × ${formatInches(isTopMounted(product) ? depthIn : heightIn)}`;
+}
+
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
+  card: { flexGrow: 1, borderWidth: BORDER_WIDTH, borderRadius: RADII.card },
+  imageFrame: { aspectRatio: 3 / 2, pointerEvents: 'none' },
+  image: { width: '100%', height: '100%' },
+  details: { flexGrow: 1, gap: SPACING.xxsmall, paddingHorizontal: SPACING.medium, paddingTop: SPACING.small },
+  priceRow: { padding: SPACING.small, paddingTop: SPACING.xsmall, paddingLeft: SPACING.medium },
+  actionIcon: { padding: SPACING.xsmall + BORDER_WIDTH, borderRadius: RADII.pill },
+});

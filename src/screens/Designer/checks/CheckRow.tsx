@@ -1,0 +1,72 @@
+import {
+  findItem,
+  findSection,
+  getPlaceableProduct,
+  getProductLabel,
+  getSectionTitle,
+  type DesignIssue,
+} from '@patiowright/core';
+import { Image, StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { IconTile } from '../../../components/IconTile';
+import { ListRow } from '../../../components/ListRow';
+import { getProductImage } from '../../../constants/images';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../constants/layout';
+import { useCatalog } from '../../../hooks/useCatalog';
+import type { KitchenSelection } from '../../../scene/interaction/types';
+import type { DesignEditor } from '../useDesignEditor';
+
+type CheckRowProps = { editor: DesignEditor; warning: DesignIssue; onShow: (selection: KitchenSelection) => void };
+
+export function CheckRow({ editor, warning, onShow }: CheckRowProps) {
+  const catalog = useCatalog();
+  const { spec } = editor;
+  const { message, sectionId, itemId, suggestedFix } = warning;
+  const section = sectionId === undefined ? undefined : findSection(spec, sectionId);
+  const item = itemId === undefined ? undefined : findItem(spec, itemId)?.item;
+  const product = item && getPlaceableProduct(catalog, item.productSku);
+  const location = [product && getProductLabel(product), section && getSectionTitle(spec, section)]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <View>
+      <ListRow
+        aria-label={message}
+        accessibilityHint={section && `Shows it in the kitchen: ${location}`}
+        title={location || 'Whole kitchen'}
+        subtitle={message}
+        leading={
+          <View aria-hidden style={styles.leading}>
+            {product ? (
+              <Image source={getProductImage(product)} resizeMode="contain" style={styles.image} />
+            ) : (
+              <IconTile icon="alert-outline" tone="warning" />
+            )}
+          </View>
+        }
+        trailingIcon={section ? 'crosshairs-gps' : null}
+        onPress={
+          section &&
+          (() => onShow(item ? { kind: 'item', itemId: item.id } : { kind: 'section', sectionId: section.id }))
+        }
+      />
+      {suggestedFix && !editor.isReadOnly && (
+        <Button
+          label={suggestedFix.label}
+          icon="auto-fix"
+          variant="secondary"
+          isCompact
+          onPress={() => editor.applyEdit(suggestedFix.commands)}
+          style={styles.fix}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  leading: { alignItems: 'center', width: MIN_TOUCH_SIZE },
+  image: { width: MIN_TOUCH_SIZE + SPACING.large, height: MIN_TOUCH_SIZE },
+  fix: { marginHorizontal: SPACING.medium, marginBottom: SPACING.medium },
+});

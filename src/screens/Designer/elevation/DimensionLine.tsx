@@ -1,0 +1,87 @@
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../../components/Text';
+import type { ColorName } from '../../../constants/colors';
+import { BORDER_WIDTH, RADII, SPACING } from '../../../constants/layout';
+import { useAppTheme } from '../../../hooks/useAppTheme';
+import { clamp } from '../../../scene/mesh/scalar';
+import type { Dimension } from './dimensions';
+
+const TONES = {
+  neutral: { line: 'borderStrong', pill: 'surface', text: 'textSecondary' },
+  dimension: { line: 'dimension', pill: 'dimension', text: 'onPrimary' },
+  error: { line: 'error', pill: 'error', text: 'onPrimary' },
+} satisfies Record<string, Record<string, ColorName>>;
+
+type DimensionLineProps = { dimension: Dimension; tone: keyof typeof TONES };
+
+const LINE_WIDTH = 1.5;
+const TICK_HEIGHT = 10;
+const MAX_LABEL_DISTANCE = 40;
+/** Larger than any label, so that one is centered on a short line without being measured. */
+const LABEL_FRAME = { width: 80, height: 32 };
+
+export function DimensionLine({ dimension, tone }: DimensionLineProps) {
+  const { colors } = useAppTheme();
+  const { minX, maxX, y, text, description, extension } = dimension;
+  const lineColor = colors[TONES[tone].line];
+
+  return (
+    <>
+      <View style={[styles.ticks, { left: minX, top: y, width: maxX - minX + LINE_WIDTH, borderColor: lineColor }]}>
+        <View style={[styles.line, { backgroundColor: lineColor }]} />
+      </View>
+      {extension && (
+        <View
+          style={[
+            styles.extension,
+            { left: extension.x, top: y, height: Math.max(0, extension.y - y), backgroundColor: lineColor },
+          ]}
+        />
+      )}
+      <View style={[styles.labelFrame, { left: getLabelX(dimension), top: y }]}>
+        <View
+          accessible
+          aria-label={`${text} ${description}`}
+          style={[styles.label, { backgroundColor: colors[TONES[tone].pill] }]}
+        >
+          <Text variant="badge" color={TONES[tone].text} isTabular>
+            {text}
+          </Text>
+        </View>
+      </View>
+    </>
+  );
+}
+
+/** A long line's label stays near the measured part, where it does not scroll out of view. */
+function getLabelX({ minX, maxX, extension }: Dimension): number {
+  const centerX = (minX + maxX) / 2;
+  return extension ? clamp(centerX, extension.x - MAX_LABEL_DISTANCE, extension.x + MAX_LABEL_DISTANCE) : centerX;
+}
+
+const styles = StyleSheet.create({
+  ticks: {
+    position: 'absolute',
+    justifyContent: 'center',
+    height: TICK_HEIGHT,
+    marginTop: -TICK_HEIGHT / 2,
+    marginLeft: -LINE_WIDTH / 2,
+    borderLeftWidth: LINE_WIDTH,
+    borderRightWidth: LINE_WIDTH,
+  },
+  line: { height: LINE_WIDTH },
+  extension: { position: 'absolute', width: BORDER_WIDTH, marginLeft: -BORDER_WIDTH / 2, opacity: 0.45 },
+  labelFrame: {
+    ...LABEL_FRAME,
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginLeft: -LABEL_FRAME.width / 2,
+    marginTop: -LABEL_FRAME.height / 2,
+  },
+  label: {
+    paddingHorizontal: SPACING.small - BORDER_WIDTH,
+    paddingVertical: SPACING.xxsmall,
+    borderRadius: RADII.pill,
+  },
+});

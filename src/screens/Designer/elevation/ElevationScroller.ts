@@ -1,0 +1,89 @@
+import type { Span } from '@patiowright/core';
+import { createRef } from 'react';
+import type { ScrollView } from 'react-native';
+import { clamp } from '../../../scene/mesh/scalar';
+
+/** `viewportX` is the finger's position in the visible part of the elevation. */
+export type Pan = { viewportX: number; translationX: number };
+
+type ActivePan = Pan & { startScrollX: number; onShift: (shiftX: number) => void };
+
+const EDGE_WIDTH = 56;
+const MAX_POINTS_PER_FRAME = 6;
+
+/** Scrolls a long section's elevation after the dragged or selected part. */
+export class ElevationScroller {
+  readonly scrollViewRef = createRef<ScrollView>();
+  private scrollX = 0;
+  private viewportWidth = 0;
+  private maxScrollX = 0;
+  private pan: ActivePan | null = null;
+  private frameId: number | null = null;
+
+  getScrollX(): number {
+    return this.scrollX;
+  }
+
+  setWidths(viewportWidth: number, contentWidth: number): void {
+    this.viewportWidth = viewportWidth;
+    this.maxScrollX = contentWidth - viewportWidth;
+    this.scrollTo(this.scrollX);
+  }
+
+  /** Ignored during a pan, when a scroll event only repeats an earlier `scrollTo`. */
+  recordScroll(scrollX: number): void {
+    if (!this.pan) {
+      this.scrollX = scrollX;
+    }
+  }
+
+  /** Does nothing during a pan, since scrolling would move the part from under the finger. */
+  revealSpan({ minX, maxX }: Span): void {
+    if (!this.pan) {
+      this.scrollTo(clamp(this.scrollX, maxX + EDGE_WIDTH - this.viewportWidth, minX - EDGE_WIDTH), { animated: true });
+    }
+  }
+
+  /** `onShift` receives the distance that the finger has covered over the content, scrolling included. */
+  startPan(pan: Pan, onShift: ActivePan['onShift']): void {
+    this.pan = { ...pan, startScrollX: this.scrollX, onShift };
+    this.updatePan(pan);
+  }
+
+  updatePan(pan: Pan): void {
+    if (this.pan) {
+      this.pan = { ...this.pan, ...pan };
+      this.pan.onShift(pan.translationX + this.scrollX - this.pan.startScrollX);
+      this.frameId ??= requestAnimationFrame(() => this.scrollAtEdge());
+    }
+  }
+
+  endPan(): void {
+    this.pan = null;
+  }
+
+  private scrollAtEdge(): void {
+    const { pan, scrollX } = this;
+    this.frameId = null;
+    if (pan) {
+      this.scrollTo(scrollX + this.getEdgeOverlap(pan) * MAX_POINTS_PER_FRAME);
+      if (this.scrollX !== scrollX) {
+        this.updatePan(pan);
+      }
+    }
+  }
+
+  /** From -1 at the left edge to 1 at the right one. A part that is picked up near an edge does not start a scroll. */
+  private getEdgeOverlap({ viewportX, translationX }: Pan): number {
+    const overlap = viewportX - clamp(viewportX, EDGE_WIDTH, this.viewportWidth - EDGE_WIDTH);
+    return Math.sign(overlap) === Math.sign(translationX) ? clamp(overlap / EDGE_WIDTH, -1, 1) : 0;
+  }
+
+  private scrollTo(requestedX: number, { animated } = { animated: false }): void {
+    const scrollX = clamp(requestedX, 0, this.maxScrollX);
+    if (scrollX !== this.scrollX) {
+      this.scrollX = scrollX;
+      this.scrollViewRef.current?.scrollTo({ x: scrollX, animated });
+    }
+  }
+}

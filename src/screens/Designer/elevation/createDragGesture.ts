@@ -1,0 +1,33 @@
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import type { DragStep } from '../drag/DragController';
+import type { Workspace } from '../workspace';
+import type { ElevationScroller } from './ElevationScroller';
+import type { ElevationLayout } from './layout';
+
+export type ElevationContext = { workspace: Workspace; layout: ElevationLayout; scroller: ElevationScroller };
+
+/** Below the scroll view's own threshold, so that a drag on a part moves the part. */
+export const DRAG_THRESHOLD = 4;
+
+/** `createStep` receives the distance dragged along the section. The elevation spans the window's width. */
+export function createDragGesture(
+  { workspace, layout, scroller }: ElevationContext,
+  createStep: (shiftIn: number) => DragStep,
+): PanGesture {
+  const { editor, selection, drag } = workspace;
+  const previewShift = (shiftX: number) => drag.updateDrag(createStep(shiftX * layout.inchesPerPoint));
+
+  return Gesture.Pan()
+    .enabled(!editor.isReadOnly)
+    .runOnJS(true)
+    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .onStart(({ absoluteX, translationX }) => {
+      selection.selectTarget(createStep(0).target);
+      scroller.startPan({ viewportX: absoluteX, translationX }, previewShift);
+    })
+    .onUpdate(({ absoluteX, translationX }) => scroller.updatePan({ viewportX: absoluteX, translationX }))
+    .onEnd((_event, isReleased) => {
+      scroller.endPan();
+      drag.endDrag({ isReleased });
+    });
+}

@@ -1,0 +1,15 @@
+import { ActionSheet, type MenuAction } from '../../../components/ActionSheet';
+import type { WorkspaceProps } from '../workspace';
+
+export function ViewMenu({ workspace }: WorkspaceProps) {
+  const { viewRef, isPanelCollapsed, setIsPanelCollapsed, closeSheet } = workspace;
+  const actions: MenuAction[] = [
+    { label: 'Reset view', icon: 'cube-outline', onPress: () => viewRef.current?.resetView() },
+    { label: 'Front view', icon: 'countertop-outline', onPress: () => viewRef.current?.showFrontView() },
+    { label: 'Top view', icon: 'floor-plan', onPress: () => viewRef.current?.showTopView() },
+    isPanelCollapsed
+      ? { label: 'Show the drawing', icon: 'arrow-collapse', onPress: () => setIsPanelCollapsed(false) }
+      : { label: 'Enlarge the 3D view', icon: 'arrow-expand', onPress: () => setIsPanelCollapsed(true) },
+  ];
+  return <ActionSheet isOpen title="Views" actions={actions} onClose={closeSheet} />;
+}

@@ -1,0 +1,57 @@
+import {
+  DEFAULT_QUOTE_SETTINGS,
+  formatLength,
+  formatWholeDollars,
+  getOverallSize,
+  priceDesign,
+} from '@patiowright/core';
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { AnimatedPrice } from '../../../components/AnimatedPrice';
+import { Chip } from '../../../components/Chip';
+import { FloatingPill } from '../../../components/FloatingPill';
+import { Row } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { MIN_TOUCH_SIZE } from '../../../constants/layout';
+import { useCatalog } from '../../../hooks/useCatalog';
+import { useDesignField } from '../useDesignField';
+import { useIsNarrowWindow } from '../useIsNarrowWindow';
+import type { WorkspaceProps } from '../workspace';
+
+/** The running price, the overall size and the count of design checks. */
+export function DesignSummary({ workspace: { editor, warnings, sheet, proposedSpec, openSheet } }: WorkspaceProps) {
+  const catalog = useCatalog();
+  const isNarrow = useIsNarrowWindow();
+  const markupPct = useDesignField(editor.designId, 'markupPct');
+  const spec = proposedSpec ?? editor.spec;
+  const priceCents = useMemo(
+    () => priceDesign(spec, catalog, { ...DEFAULT_QUOTE_SETTINGS, markupPct }).totals.subtotalCents,
+    [spec, catalog, markupPct],
+  );
+  const { widthIn, depthIn } = getOverallSize(spec);
+  const size = `${formatLength(widthIn)} × ${formatLength(depthIn)}`;
+  const checksLabel = `${warnings.length} to check`;
+  const hasChecksChip = warnings.length > 0 && sheet?.kind !== 'checks' && sheet?.kind !== 'ask';
+
+  return (
+    <Row justify="space-between" style={styles.row}>
+      <FloatingPill isPadded accessible aria-label={`Estimate ${formatWholeDollars(priceCents)}, overall size ${size}`}>
+        <AnimatedPrice cents={priceCents} weight="semibold" />
+        <Text variant="label" weight="regular" color="textSecondary" isTabular>{`· ${size}`}</Text>
+      </FloatingPill>
+      {hasChecksChip && (
+        <Chip
+          tone="warning"
+          icon="alert-outline"
+          aria-label={checksLabel}
+          label={isNarrow ? String(warnings.length) : checksLabel}
+          onPress={() => openSheet({ kind: 'checks' })}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexWrap: 'wrap-reverse', rowGap: 0, minHeight: MIN_TOUCH_SIZE, pointerEvents: 'box-none' },
+});

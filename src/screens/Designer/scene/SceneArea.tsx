@@ -1,0 +1,55 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Column } from '../../../components/Stack';
+import { MIN_TOUCH_SIZE, SCREEN_PADDING, SPACING } from '../../../constants/layout';
+import type { WorkspaceProps } from '../workspace';
+import { DesignerScene } from './DesignerScene';
+import { DesignSummary } from './DesignSummary';
+
+type SceneAreaProps = WorkspaceProps & {
+  /** Floats over the top of the scene while there is room. */
+  children: ReactNode;
+};
+
+/** The floating controls stand in the corners, so the kitchen may reach halfway into their rows. */
+const CONTROL_INSET = MIN_TOUCH_SIZE / 2;
+const MIN_HEIGHT_FOR_CONTROLS = 2.5 * MIN_TOUCH_SIZE;
+
+/** The space between the header and the panel, in which the camera frames the kitchen. */
+export function SceneArea({ workspace, children }: SceneAreaProps) {
+  const { height: windowHeight } = useWindowDimensions();
+  const [areaHeight, setAreaHeight] = useState(windowHeight / 2);
+  const hasRoom = areaHeight >= MIN_HEIGHT_FOR_CONTROLS;
+  // Behind a tall sheet the kitchen keeps its size, ready for a product that is dragged out of the catalog.
+  const framedHeight = hasRoom ? areaHeight : windowHeight / 2;
+
+  return (
+    <>
+      {/* The canvas keeps one size under the panel, the sheets and the keyboard, since resizing it is slow. */}
+      <View style={[styles.canvas, { height: windowHeight }]}>
+        <DesignerScene
+          workspace={workspace}
+          insets={{ top: CONTROL_INSET, bottom: windowHeight - framedHeight + CONTROL_INSET }}
+        />
+      </View>
+      <View onLayout={event => setAreaHeight(event.nativeEvent.layout.height)} style={styles.area}>
+        <Column isFlexible gap="small" style={styles.controls}>
+          {hasRoom && children}
+        </Column>
+        <DesignSummary workspace={workspace} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { position: 'absolute', top: 0, left: 0, right: 0 },
+  area: {
+    flex: 1,
+    paddingHorizontal: SCREEN_PADDING,
+    paddingTop: SPACING.xsmall,
+    paddingBottom: SPACING.small,
+    pointerEvents: 'box-none',
+  },
+  controls: { pointerEvents: 'box-none' },
+});

@@ -1,0 +1,36 @@
+import type { DesignCommand } from '@patiowright/core';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Column } from '../../../components/Stack';
+import { SwitchRow } from '../../../components/SwitchRow';
+import { SELECTED_BORDER_WIDTH, SPACING } from '../../../constants/layout';
+import { useAppTheme } from '../../../hooks/useAppTheme';
+import type { DesignEditor } from '../useDesignEditor';
+
+type FeatureSwitchProps = {
+  editor: DesignEditor;
+  label: string;
+  description: string;
+  isOn: boolean;
+  createCommand: (isOn: boolean) => DesignCommand;
+  /** The feature's own controls, shown while it is on. */
+  children: ReactNode;
+};
+
+export function FeatureSwitch({ editor, createCommand, children, ...switchProps }: FeatureSwitchProps) {
+  const { colors } = useAppTheme();
+  return (
+    <>
+      <SwitchRow {...switchProps} onChange={isOn => editor.applyEdit([createCommand(isOn)])} />
+      {switchProps.isOn && (
+        <Column gap="small" style={[styles.controls, { borderColor: colors.border }]}>
+          {children}
+        </Column>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingLeft: SPACING.medium, borderLeftWidth: SELECTED_BORDER_WIDTH },
+});

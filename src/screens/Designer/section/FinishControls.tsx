@@ -1,0 +1,52 @@
+import {
+  applyMarkup,
+  formatWholeDollars,
+  listActiveParts,
+  type Finishes,
+  type Part,
+  type PartCategory,
+} from '@patiowright/core';
+import { Column } from '../../../components/Stack';
+import { getFinishImage } from '../../../constants/images';
+import { useCatalog } from '../../../hooks/useCatalog';
+import type { DesignEditor } from '../useDesignEditor';
+import { useDesignField } from '../useDesignField';
+import { FinishPicker, type FinishOption } from './FinishPicker';
+
+type FinishControlsProps = { editor: DesignEditor };
+
+export function FinishControls({ editor }: FinishControlsProps) {
+  const markupPct = useDesignField(editor.designId, 'markupPct');
+  const catalog = useCatalog();
+  const listPartOptions = (category: PartCategory) =>
+    listActiveParts(catalog, category).map(part => toFinishOption(part, markupPct));
+  const pickers: { field: keyof Finishes; title: string; options: FinishOption[] }[] = [
+    { field: 'countertopId', title: 'Countertop', options: listPartOptions('countertop') },
+    { field: 'sidingId', title: 'Siding', options: listPartOptions('siding') },
+    {
+      field: 'colorId',
+      title: 'Siding color',
+      options: catalog.colors.map(({ id, name, hex }) => ({ id, name, color: hex })),
+    },
+    { field: 'trimId', title: 'Corner trim', options: listPartOptions('trim') },
+  ];
+
+  return (
+    <Column gap="large">
+      {pickers.map(({ field, ...pickerProps }) => (
+        <FinishPicker
+          key={field}
+          {...pickerProps}
+          selectedId={editor.spec.finishes[field]}
+          onSelect={id => editor.applyEdit([{ type: 'setFinishes', [field]: id }])}
+        />
+      ))}
+    </Column>
+  );
+}
+
+function toFinishOption({ sku, name, priceCents, pricePerFtCents }: Part, markupPct: number): FinishOption {
+  const price = formatWholeDollars(applyMarkup(pricePerFtCents ?? priceCents, markupPct));
+  const unit = pricePerFtCents === undefined ? 'each' : 'per ft';
+  return { id: sku, name, priceLabel: `${price} ${unit}`, image: getFinishImage(sku) };
+}

@@ -1,0 +1,97 @@
+import type { DesignCommand, DesignIssue, DesignSpec } from '@patiowright/core';
+import { useRef } from 'react';
+import type { Action } from '../../components/action';
+import { useServices } from '../../services/ServicesContext';
+import { selectWorkingSpec } from '../../store/designs/designSelectors';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { applyDesignCommands, discardChanges, redoEdit, undoEdit } from '../../store/workingDesign/editThunks';
+import { useEditToast } from './useEditToast';
+
+type EditOptions = {
+  /** Announces a destructive edit in a toast with Undo. */
+  undoMessage?: string;
+  /** Called once the edit is applied, either at once or through its suggested fix. */
+  onApplied?: () => void;
+};
+
+export type DesignEditor = {
+  designId: string;
+  spec: DesignSpec;
+  isReadOnly: boolean;
+  /** Applies `commands` as one undo step, or tells the user why not and offers the suggested fix. */
+  applyEdit: (commands: DesignCommand[], options?: EditOptions) => void;
+  /** The edits between these two calls are one undo step, and stop at the first limit. */
+  startHold: () => void;
+  endHold: () => void;
+  undoEdit: () => void;
+  redoEdit: () => void;
+  discardChanges: () => void;
+};
+
+type Hold = { gestureId: string; isAtLimit: boolean };
+
+export function useDesignEditor(designId: string, isReadOnly: boolean): DesignEditor {
+  const dispatch = useAppDispatch();
+  const spec = useAppSelector(state => selectWorkingSpec(state, designId));
+  const { haptics, createUuid } = useServices();
+  const { showToast, hideToast } = useEditToast();
+  const holdRef = useRef<Hold | null>(null);
+  const undoAction = { label: 'Undo', onPress: () => dispatch(undoEdit(designId)) };
+
+  function reportLimit(message: string, action?: Action): void {
+    holdRef.current &&= { ...holdRef.current, isAtLimit: true };
+    haptics.playError();
+    showToast({ message, action });
+  }
+
+  function reportError({ message, suggestedFix }: DesignIssue, options: EditOptions): void {
+    reportLimit(
+      message,
+      suggestedFix && { label: suggestedFix.label, onPress: () => applyEdit(suggestedFix.commands, options) },
+    );
+  }
+
+  function applyEdit(commands: DesignCommand[], options: EditOptions = {}): void {
+    if (isReadOnly || holdRef.current?.isAtLimit) {
+      return;
+    }
+    const result = dispatch(applyDesignCommands({ designId, commands, gestureId: holdRef.current?.gestureId }));
+    if (!result.ok) {
+      reportError(result.error, options);
+      return;
+    }
+    if (result.clampMessage) {
+      reportLimit(result.clampMessage);
+    } else if (options.undoMessage) {
+      showToast({ message: options.undoMessage, action: undoAction });
+    } else {
+      hideToast();
+    }
+    options.onApplied?.();
+  }
+
+  return {
+    designId,
+    spec,
+    isReadOnly,
+    applyEdit,
+    startHold() {
+      holdRef.current = { gestureId: createUuid(), isAtLimit: false };
+    },
+    endHold() {
+      holdRef.current = null;
+    },
+    undoEdit() {
+      hideToast();
+      dispatch(undoEdit(designId));
+    },
+    redoEdit() {
+      hideToast();
+      dispatch(redoEdit(designId));
+    },
+    discardChanges() {
+      dispatch(discardChanges(designId));
+      showToast({ message: 'Changes discarded', action: undoAction });
+    },
+  };
+}
