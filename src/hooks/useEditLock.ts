@@ -1,56 +1,48 @@
 import { useEffect } from 'react';
 import { LOCK_POLLING_INTERVAL_MS, LOCK_RENEWAL_INTERVAL_MS } from '../constants/saving';
-import { editLockApi, useAcquireEditLockQuery } from '../store/api/editLockApi';
+import { editLockApi } from '../store/api/editLockApi';
 import { selectCachedDesign } from '../store/designs/designCacheSlice';
 import { selectDraft } from '../store/drafts/draftsSlice';
 import { editingEnded, editingStarted } from '../store/editLock/editLockSlice';
 import { resumeEditing } from '../store/editLock/resumeEditing';
-import { useAppDispatch, useAppSelector, useAppStore } from '../store/hooks';
-import { hasErrorCode } from '../store/http/requestError';
+import { useAppSelector, useAppStore } from '../store/hooks';
 import { observeState } from '../store/observeState';
-import { useIsOnline } from './useIsOnline';
+import { useLockStatus, type LockStatus } from './useLockStatus';
 
-type EditLock = { isReadOnly: boolean; holderName: string };
+const { useQueryState, useQuerySubscription } = editLockApi.endpoints.acquireEditLock;
 
-/** Holds the design's edit lock while mounted. The design is read-only only while a teammate is known to hold it. */
-export function useEditLock(designId: string): EditLock {
+/** Takes the design's edit lock and renews it on edits. While a teammate holds it, polls until it is free. */
+export function useEditLock(designId: string): LockStatus {
   const store = useAppStore();
-  const dispatch = useAppDispatch();
-  const isOnline = useIsOnline();
   const isOnServer = useAppSelector(state => selectCachedDesign(state, designId) !== undefined);
-  const { error } = editLockApi.endpoints.acquireEditLock.useQueryState(designId);
-  const {
-    currentData: lock,
-    startedTimeStamp,
-    refetch,
-  } = useAcquireEditLockQuery(designId, {
+  const { currentData: lock, error, startedTimeStamp } = useQueryState(designId);
+  const { refetch } = useQuerySubscription(designId, {
     skip: !isOnServer,
     pollingInterval: error ? LOCK_POLLING_INTERVAL_MS : 0,
     skipPollingIfUnfocused: true,
   });
 
   useEffect(() => {
-    dispatch(editingStarted(designId));
+    store.dispatch(editingStarted(designId));
     return () => {
-      dispatch(editingEnded(designId));
+      store.dispatch(editingEnded(designId));
     };
-  }, [dispatch, designId]);
+  }, [store, designId]);
 
   useEffect(() => {
     if (lock) {
-      dispatch(resumeEditing(designId, lock));
+      store.dispatch(resumeEditing(designId, lock));
     }
-  }, [dispatch, designId, lock]);
+  }, [store, designId, lock]);
 
   useEffect(() => {
     function renewLockIfDue(): void {
-      if (startedTimeStamp !== undefined && Date.now() - startedTimeStamp >= LOCK_RENEWAL_INTERVAL_MS) {
+      if (isOnServer && startedTimeStamp && Date.now() - startedTimeStamp >= LOCK_RENEWAL_INTERVAL_MS) {
         void refetch();
       }
     }
-    return isOnServer ? observeState(store, state => selectDraft(state, designId)?.spec, renewLockIfDue) : undefined;
+    return observeState(store, state => selectDraft(state, designId)?.spec, renewLockIfDue);
   }, [store, designId, isOnServer, startedTimeStamp, refetch]);
 
-  const lockError = isOnline && hasErrorCode(error, 'designLocked') ? error : null;
-  return { isReadOnly: lockError !== null, holderName: lockError?.holderName ?? 'a teammate' };
+  return useLockStatus(designId);
 }

@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { OverlayProvider } from '../components/OverlayProvider';
+import { SyncStatusProvider } from '../components/sync/SyncStatusProvider';
 import { getNavigationTheme } from '../constants/theme';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { SignedInGate } from './SignedInGate';
@@ -13,7 +14,9 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }) {
       <OverlayProvider>
         {isSignedIn ? (
           <SignedInGate>
-            <SignedInNavigator />
+            <SyncStatusProvider>
+              <SignedInNavigator />
+            </SyncStatusProvider>
           </SignedInGate>
         ) : (
           <SignedOutNavigator />

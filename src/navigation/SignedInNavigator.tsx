@@ -1,13 +1,21 @@
 import { DesignerScreen } from '../screens/Designer/DesignerScreen';
 import { DocumentScreen } from '../screens/Document/DocumentScreen';
 import { DrawingsScreen } from '../screens/Drawings/DrawingsScreen';
-import { RootStack, SCREEN_OPTIONS } from './RootStack';
+import { NewDesignScreen } from '../screens/NewDesign/NewDesignScreen';
+import { SaveQueueScreen } from '../screens/SaveQueue/SaveQueueScreen';
+import { VersionPreviewScreen } from '../screens/VersionPreview/VersionPreviewScreen';
+import { VersionsScreen } from '../screens/Versions/VersionsScreen';
+import { MODAL_OPTIONS, RootStack, SCREEN_OPTIONS } from './RootStack';
 import { TabNavigator } from './TabNavigator';
 
 export function SignedInNavigator() {
   return (
     <RootStack.Navigator screenOptions={SCREEN_OPTIONS}>
       <RootStack.Screen name="Tabs" component={TabNavigator} />
+      <RootStack.Screen name="NewDesign" component={NewDesignScreen} options={MODAL_OPTIONS} />
+      <RootStack.Screen name="Versions" component={VersionsScreen} />
+      <RootStack.Screen name="VersionPreview" component={VersionPreviewScreen} />
+      <RootStack.Screen name="SaveQueue" component={SaveQueueScreen} />
       <RootStack.Screen name="Drawings" component={DrawingsScreen} />
       {/* Swiping back would conflict with orbiting the kitchen and dragging items. */}
       <RootStack.Screen name="Designer" component={DesignerScreen} options={{ gestureEnabled: false }} />

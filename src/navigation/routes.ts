@@ -21,6 +21,8 @@ export type RootStackParamList = {
   NewDesign: { clientId?: string } | undefined;
   Designer: { designId: string; sheet?: 'checks' | 'ask' };
   Versions: { designId: string };
+  VersionPreview: { designId: string; version: number };
+  SaveQueue: undefined;
   Drawings: { designId: string };
   Visualize: { designId: string };
 

@@ -1,11 +1,39 @@
-import { EmptyState } from '../../components/EmptyState';
+import { useState } from 'react';
+import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { Row } from '../../components/Stack';
 import { TabHeader } from '../../components/TabHeader';
+import { useDesignList } from '../../hooks/useDesignList';
+import type { DesignClient } from '../../store/designs/designSnapshot';
+import { HomeContent } from './HomeContent';
+import { useNewDesignAction } from './useNewDesignAction';
 
 export function HomeScreen() {
+  const [search, setSearch] = useState('');
+  const [client, setClient] = useState<DesignClient | null>(null);
+  const list = useDesignList({ search, clientId: client?.id });
+  const newDesignAction = useNewDesignAction();
+
+  const isFiltered = search !== '' || client !== null;
+  const hasNoDesigns = !isFiltered && list.designs?.length === 0;
+  const clearFilters = () => {
+    setSearch('');
+    setClient(null);
+  };
+
+  const header = (
+    <TabHeader title="Designs" actions={!hasNoDesigns && <Button {...newDesignAction} isCompact />}>
+      {!hasNoDesigns && (
+        <Row>
+          <SearchField label="Search designs" value={search} onChangeText={setSearch} isFlexible />
+        </Row>
+      )}
+    </TabHeader>
+  );
   return (
-    <Screen header={<TabHeader title="Designs" />}>
-      <EmptyState icon="cube-outline" title="No designs yet. Start your first kitchen." />
+    <Screen header={header}>
+      <HomeContent list={list} isFiltered={isFiltered} onClearFilters={clearFilters} />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import type { Catalog } from '@patiowright/core';
 import type { RootState } from '../rootReducer';
 import { api } from './api';
 
-const catalogApi = api.injectEndpoints({
+export const catalogApi = api.injectEndpoints({
   endpoints: build => ({
     getCatalog: build.query<Catalog, void>({
       query: () => ({ path: '/v1/catalog' }),

@@ -1,8 +1,8 @@
 import type { CreateDesignRequest, Design, DesignListQuery, Page, UpdateDesignRequest } from '@patiowright/core';
-import { designsEvicted, designsReceived } from '../designs/designCacheSlice';
+import { cacheDesignPages, cacheDesigns } from '../designs/cacheDesigns';
+import { designsEvicted } from '../designs/designCacheSlice';
 import { hasErrorCode } from '../http/requestError';
 import { api } from './api';
-import { cacheDesignPages } from './cacheDesignPages';
 import { CURSOR_PAGINATION, type Cursor } from './pagination';
 
 export type DesignFilter = Pick<DesignListQuery, 'search' | 'clientId'>;
@@ -28,7 +28,8 @@ export const designsApi = api.injectEndpoints({
       providesTags: (_design, _error, id) => [{ type: 'Design', id }],
       onQueryStarted: async (designId, { dispatch, getCacheEntry, queryFulfilled }) => {
         try {
-          dispatch(designsReceived([(await queryFulfilled).data]));
+          const { data: design } = await queryFulfilled;
+          await dispatch(cacheDesigns([design]));
         } catch {
           if (hasErrorCode(getCacheEntry().error, 'notFound')) {
             dispatch(designsEvicted([designId]));

@@ -13,5 +13,3 @@ export const editLockApi = api.injectEndpoints({
     }),
   }),
 });
-
-export const { useAcquireEditLockQuery } = editLockApi;

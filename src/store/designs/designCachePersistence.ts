@@ -41,11 +41,9 @@ export function startDesignCachePersistence(store: AppStore, { storage }: StoreD
   const designStorage = createDesignStorage(storage);
   let persistedDesigns = selectDesignCache(store.getState());
 
-  return observeState(store, selectLocalDesigns, localDesigns => {
-    const cache = selectDesignCache(store.getState());
-    const recentDesigns = indexDesigns(
-      localDesigns.slice(0, OFFLINE_DESIGN_COUNT).flatMap(({ id }) => cache[id] ?? []),
-    );
+  return observeState(store, selectDesignCache, cache => {
+    const localDesigns = selectLocalDesigns(store.getState()).slice(0, OFFLINE_DESIGN_COUNT);
+    const recentDesigns = indexDesigns(localDesigns.flatMap(({ id }) => cache[id] ?? []));
     const removedIds = Object.keys(persistedDesigns).filter(designId => !recentDesigns[designId]);
     const changedDesigns = Object.values(recentDesigns).filter(design => design !== persistedDesigns[design.id]);
 

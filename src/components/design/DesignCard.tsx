@@ -1,0 +1,75 @@
+import { formatWholeDollars } from '@patiowright/core';
+import { StyleSheet, View } from 'react-native';
+import { MIN_TOUCH_SIZE, SPACING } from '../../constants/layout';
+import { useDesignPrice } from '../../hooks/useDesignPrice';
+import type { LocalDesign } from '../../store/designs/localDesign';
+import { Card } from '../Card';
+import { IconButton } from '../IconButton';
+import { Column, Row } from '../Stack';
+import { Text } from '../Text';
+import { DesignPreview } from './DesignPreview';
+import { formatDay } from './formatDay';
+import { formatSaveStatus } from './saveStatus';
+import { SaveStatusBadge } from './SaveStatusBadge';
+
+type DesignCardProps = { design: LocalDesign; onPress: () => void; onMenuPress?: () => void };
+
+export function DesignCard({ design, onPress, onMenuPress }: DesignCardProps) {
+  const { name, client, version } = design;
+  const priceLabel = formatWholeDollars(useDesignPrice(design.spec, design.markupPct));
+  const label = [name, client?.name, priceLabel, formatSaveStatus(design)].filter(Boolean).join(', ');
+
+  return (
+    <View>
+      <Card aria-label={label} onPress={onPress}>
+        <View>
+          <DesignPreview spec={design.spec} thumbnailUrl={design.thumbnailUrl} />
+          <Row gap="xsmall" style={styles.badges}>
+            <SaveStatusBadge design={design} />
+          </Row>
+        </View>
+        <Row style={[styles.summary, onMenuPress && styles.summaryBeforeMenu]}>
+          <Column isFlexible>
+            <Text variant="heading" numberOfLines={1}>
+              {name}
+            </Text>
+            <Row gap="xsmall">
+              {client && (
+                <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.clientName}>
+                  {client.name}
+                </Text>
+              )}
+              <Text variant="caption" color="textSecondary" style={styles.lastSave}>
+                {client && '· '}
+                {version && `v${version} · `}
+                {formatDay(design.updatedAt)}
+              </Text>
+            </Row>
+          </Column>
+          <Text variant="control" weight="semibold" isTabular>
+            {priceLabel}
+          </Text>
+        </Row>
+      </Card>
+      {onMenuPress && (
+        <View style={styles.menu}>
+          <IconButton
+            icon="dots-horizontal"
+            label={`Options for ${name}`}
+            color="textSecondary"
+            onPress={onMenuPress}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: { position: 'absolute', left: SPACING.medium, top: SPACING.medium },
+  summary: { paddingHorizontal: SPACING.large, paddingVertical: SPACING.medium },
+  summaryBeforeMenu: { paddingRight: MIN_TOUCH_SIZE + SPACING.xsmall },
+  clientName: { flexShrink: 1 },
+  lastSave: { flexShrink: 0, maxWidth: '100%' },
+  menu: { position: 'absolute', right: SPACING.xsmall, bottom: SPACING.medium },
+});

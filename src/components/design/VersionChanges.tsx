@@ -1,0 +1,62 @@
+import { diffDesignSpecs, type DesignChange } from '@patiowright/core';
+import { useMemo } from 'react';
+import { useCatalog } from '../../hooks/useCatalog';
+import type { VersionHistoryItem } from '../../hooks/useVersionHistory';
+import { Icon, type IconName } from '../Icon';
+import { Column, Row } from '../Stack';
+import { Text } from '../Text';
+
+const CHANGE_ICONS: Record<DesignChange['kind'], IconName> = {
+  added: 'plus',
+  removed: 'minus',
+  moved: 'swap-horizontal',
+  resized: 'arrow-expand-horizontal',
+  changed: 'pencil-outline',
+};
+
+type ChangeLine = { icon: IconName; title: string; detail?: string };
+
+type VersionChangesProps = { version: VersionHistoryItem; maxLineCount?: number };
+
+function describeChange({ kind, title, detail }: DesignChange): ChangeLine {
+  return { icon: CHANGE_ICONS[kind], title, detail };
+}
+
+function limitLines(lines: ChangeLine[], maxLineCount: number): ChangeLine[] {
+  if (lines.length === 0) {
+    return [{ icon: 'equal', title: 'No changes' }];
+  }
+  if (lines.length <= maxLineCount) {
+    return lines;
+  }
+  const shownLines = lines.slice(0, maxLineCount - 1);
+  return [...shownLines, { icon: 'dots-horizontal', title: `${lines.length - shownLines.length} more changes` }];
+}
+
+/** What a version changed in the version before it. */
+export function VersionChanges({ version, maxLineCount = Infinity }: VersionChangesProps) {
+  const catalog = useCatalog();
+  const { previousSpec, spec, note } = version;
+  const changeLines = useMemo<ChangeLine[]>(
+    () =>
+      previousSpec
+        ? diffDesignSpecs(previousSpec, spec, catalog).map(describeChange)
+        : [{ icon: 'flag-outline', title: 'Design created' }],
+    [previousSpec, spec, catalog],
+  );
+  const lines = limitLines(note ? [{ icon: 'history', title: note }, ...changeLines] : changeLines, maxLineCount);
+
+  return (
+    <Column gap="small">
+      {lines.map(({ icon, title, detail }, index) => (
+        <Row key={index} align="flex-start">
+          <Icon name={icon} size="small" color="textSecondary" />
+          <Text variant="label" isFlexible>
+            {title}
+            {detail ? <Text variant="label" weight="regular" color="textSecondary">{` · ${detail}`}</Text> : null}
+          </Text>
+        </Row>
+      ))}
+    </Column>
+  );
+}

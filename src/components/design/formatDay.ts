@@ -1,0 +1,20 @@
+import { formatDate } from '@patiowright/core';
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { isToday } from 'date-fns/isToday';
+import { isYesterday } from 'date-fns/isYesterday';
+
+/** Returns "Today", "Yesterday", "Jan 4", or for an earlier year "Dec 14, 2026". */
+export function formatDay(isoTime: string): string {
+  if (isToday(isoTime)) {
+    return 'Today';
+  }
+  if (isYesterday(isoTime)) {
+    return 'Yesterday';
+  }
+  return isThisYear(isoTime) ? format(isoTime, 'MMM d') : formatDate(isoTime);
+}
+
+export function formatDayAndTime(isoTime: string): string {
+  return `${formatDay(isoTime)}, ${format(isoTime, 'p')}`;
+}

@@ -1,0 +1,36 @@
+import { useEffect, type PropsWithChildren } from 'react';
+import { useToast } from '../../hooks/useToast';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppSelector } from '../../store/hooks';
+import { selectLatestNotice, type SaveNotice } from '../../store/saveQueue/saveNoticeSlice';
+import { ScreenBannerContext } from '../Screen';
+import type { ToastOptions } from '../toast/ToastContext';
+import { OfflineBanner } from './OfflineBanner';
+
+const OFFLINE_BANNER = <OfflineBanner />;
+
+function buildToast(notice: SaveNotice, openSaveQueue: () => void): ToastOptions {
+  if (notice.type === 'conflictResolved') {
+    return { message: `Someone else saved “${notice.designName}” first, so your save is version ${notice.version}.` };
+  }
+  return {
+    message: `“${notice.designName}” wasn’t saved. ${notice.error.message}`,
+    tone: 'error',
+    action: { label: 'Review', onPress: openSaveQueue },
+  };
+}
+
+/** Gives every screen below it the offline banner, and shows the save queue's notices as toasts. */
+export function SyncStatusProvider({ children }: PropsWithChildren) {
+  const { navigate } = useAppNavigation();
+  const { showToast } = useToast();
+  const notice = useAppSelector(selectLatestNotice);
+
+  useEffect(() => {
+    if (notice) {
+      showToast(buildToast(notice, () => navigate('SaveQueue')));
+    }
+  }, [notice, showToast, navigate]);
+
+  return <ScreenBannerContext value={OFFLINE_BANNER}>{children}</ScreenBannerContext>;
+}

@@ -1,0 +1,3 @@
+export function formatSaveCount(saveCount: number): string {
+  return saveCount === 1 ? '1 save' : `${saveCount} saves`;
+}

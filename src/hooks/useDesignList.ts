@@ -1,0 +1,58 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { useDebounce } from 'use-debounce';
+import { SEARCH_DEBOUNCE_MS } from '../constants/timeouts';
+import { useListDesignsInfiniteQuery, type DesignFilter } from '../store/api/designsApi';
+import { flattenPages } from '../store/api/pagination';
+import { selectLocalDesigns } from '../store/designs/designSelectors';
+import type { LocalDesign } from '../store/designs/localDesign';
+import { useAppSelector } from '../store/hooks';
+import type { DesignQuery } from './useDesignQuery';
+import { useIsOnline } from './useIsOnline';
+import { useMe } from './useMe';
+
+export type DesignList = {
+  /** Undefined while neither the phone nor the server has a result. */
+  designs: LocalDesign[] | undefined;
+  hasNextPage: boolean;
+  query: DesignQuery & { isFetchingNextPage: boolean; fetchNextPage: () => unknown };
+};
+
+/** Lists the matching designs that the phone knows, at once and also offline, while the server's pages add the rest. */
+export function useDesignList({ search = '', clientId }: DesignFilter): DesignList {
+  const isOnline = useIsOnline();
+  const { team } = useMe();
+  const searchText = search.trim().toLowerCase();
+  const [debouncedSearchText] = useDebounce(searchText, SEARCH_DEBOUNCE_MS);
+  const query = useListDesignsInfiniteQuery({ search: debouncedSearchText || undefined, clientId });
+  const listedDesigns = flattenPages(query.currentData);
+  const localDesigns = useLocalDesignsWhileFocused();
+
+  // The server can have designs between those that are older than the last page, so they wait for their own page.
+  const hasNextPage = query.hasNextPage && isOnline;
+  const oldestListedAt = (hasNextPage && listedDesigns?.at(-1)?.updatedAt) || '';
+  const designs = useMemo(
+    () =>
+      localDesigns
+        .filter(design => design.updatedAt >= oldestListedAt)
+        .filter(design => !clientId || design.client?.id === clientId)
+        .filter(({ name, client }) => [name, client?.name].some(text => text?.toLowerCase().includes(searchText))),
+    [localDesigns, oldestListedAt, clientId, searchText],
+  );
+
+  const isEmptyOnServer = listedDesigns?.length === 0 && searchText === debouncedSearchText;
+  const hasOfflineResult = !isOnline && (localDesigns.length > 0 || team.designCount === 0);
+  const hasResult = designs.length > 0 || isEmptyOnServer || hasOfflineResult;
+  return { designs: hasResult ? designs : undefined, hasNextPage, query };
+}
+
+/** A list stays mounted under the Designer, where it would otherwise be sorted and redrawn for every edit. */
+function useLocalDesignsWhileFocused(): LocalDesign[] {
+  const isFocused = useIsFocused();
+  const currentDesigns = useAppSelector(state => (isFocused ? selectLocalDesigns(state) : null));
+  const [lastDesigns, setLastDesigns] = useState(currentDesigns ?? []);
+  if (currentDesigns && currentDesigns !== lastDesigns) {
+    setLastDesigns(currentDesigns);
+  }
+  return currentDesigns ?? lastDesigns;
+}

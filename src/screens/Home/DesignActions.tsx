@@ -1,0 +1,60 @@
+import { ActionSheet, type MenuAction } from '../../components/ActionSheet';
+import { RenameDesignSheet } from '../../components/design/RenameDesignSheet';
+import { formatSaveStatus } from '../../components/design/saveStatus';
+import { useDuplicateDesign } from '../../hooks/useDuplicateDesign';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useToast } from '../../hooks/useToast';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import type { LocalDesign } from '../../store/designs/localDesign';
+import { DeleteDesignDialog } from './DeleteDesignDialog';
+
+export type DesignOverlay = 'menu' | 'rename' | 'client' | 'delete';
+
+type DesignActionsProps = {
+  design: LocalDesign;
+  overlay: DesignOverlay;
+  onOpen: (overlay: DesignOverlay) => void;
+  onClose: () => void;
+};
+
+/** The menu of a design card, and the sheets and dialogs that it leads to. */
+export function DesignActions({ design, overlay, onOpen, onClose }: DesignActionsProps) {
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+  const { showToast } = useToast();
+  const { isLocked, duplicate } = useDuplicateDesign(design.id, designId =>
+    showToast({
+      message: 'Design duplicated',
+      action: { label: 'Open', onPress: () => navigation.navigate('Designer', { designId }) },
+    }),
+  );
+
+  const needsConnection = !isOnline && design.version !== null;
+  const availability = needsConnection ? { isDisabled: true, description: 'Needs a connection' } : {};
+  const actions: MenuAction[] = [
+    { label: 'Rename', icon: 'pencil-outline', onPress: () => onOpen('rename'), ...availability },
+    { label: 'Duplicate', icon: 'content-copy', onPress: duplicate, isLocked },
+    { label: 'Versions', icon: 'history', onPress: () => navigation.navigate('Versions', { designId: design.id }) },
+    {
+      label: 'Delete',
+      icon: 'trash-can-outline',
+      onPress: () => onOpen('delete'),
+      isDestructive: true,
+      ...availability,
+    },
+  ];
+
+  return (
+    <>
+      <ActionSheet
+        isOpen={overlay === 'menu'}
+        title={design.name}
+        subtitle={formatSaveStatus(design)}
+        actions={actions}
+        onClose={onClose}
+      />
+      <RenameDesignSheet isOpen={overlay === 'rename'} designId={design.id} onClose={onClose} />
+      {overlay === 'delete' && <DeleteDesignDialog design={design} onClose={onClose} />}
+    </>
+  );
+}

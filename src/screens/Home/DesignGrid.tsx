@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { DesignCard } from '../../components/design/DesignCard';
+import { PagedList } from '../../components/PagedList';
+import type { DesignList } from '../../hooks/useDesignList';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import type { LocalDesign } from '../../store/designs/localDesign';
+import { DesignActions, type DesignOverlay } from './DesignActions';
+import { HomeNotices } from './HomeNotices';
+import { useColumnCount } from './useColumnCount';
+
+type DesignGridProps = DesignList & { designs: LocalDesign[] };
+
+export function DesignGrid({ designs, hasNextPage, query }: DesignGridProps) {
+  const navigation = useAppNavigation();
+  const columnCount = useColumnCount();
+  const [selection, setSelection] = useState<{ design: LocalDesign; overlay: DesignOverlay } | null>(null);
+
+  return (
+    <>
+      <PagedList
+        key={columnCount}
+        items={designs}
+        numColumns={columnCount}
+        keyExtractor={design => design.id}
+        renderItem={design => (
+          <DesignCard
+            design={design}
+            onPress={() => navigation.navigate('Designer', { designId: design.id })}
+            onMenuPress={() => setSelection({ design, overlay: 'menu' })}
+          />
+        )}
+        ListHeaderComponent={HomeNotices}
+        hasNextPage={hasNextPage}
+        isLoadingNextPage={query.isFetchingNextPage}
+        onLoadNextPage={query.fetchNextPage}
+        onRefresh={query.refetch}
+      />
+      {selection && (
+        <DesignActions
+          {...selection}
+          onOpen={overlay => setSelection({ ...selection, overlay })}
+          onClose={() => setSelection(null)}
+        />
+      )}
+    </>
+  );
+}

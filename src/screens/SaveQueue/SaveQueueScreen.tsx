@@ -1,0 +1,56 @@
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScrollBody } from '../../components/ScrollBody';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { ScreenProps } from '../../navigation/routes';
+import { selectLocalDesigns } from '../../store/designs/designSelectors';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { retryRequested } from '../../store/saveQueue/saveQueueSlice';
+import { UnsyncedDesignCard } from './UnsyncedDesignCard';
+
+export function SaveQueueScreen({ navigation }: ScreenProps<'SaveQueue'>) {
+  const dispatch = useAppDispatch();
+  const isOnline = useIsOnline();
+  const designs = useAppSelector(selectLocalDesigns).filter(design => design.saveStatus !== 'saved');
+  const header = <ScreenHeader title="Waiting saves" onBack={navigation.goBack} />;
+
+  if (designs.length === 0) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          icon="cloud-check-outline"
+          tone="success"
+          title="Everything is saved"
+          message="Nothing on this phone is waiting to sync."
+          secondaryAction={{ label: 'Done', onPress: navigation.goBack }}
+        />
+      </Screen>
+    );
+  }
+
+  const canSync = isOnline && designs.some(design => design.waitingSaveCount > 0);
+  const isSyncing = designs.some(design => design.saveStatus === 'saving');
+  return (
+    <Screen
+      header={header}
+      footer={canSync && <Button label="Sync now" isBusy={isSyncing} onPress={() => dispatch(retryRequested())} />}
+      isBannerHidden
+    >
+      <ScrollBody>
+        {!isOnline && (
+          <Banner
+            icon="cloud-off-outline"
+            title="Offline."
+            message="Your work is safe on this phone. Saves sync by themselves when you’re back online."
+          />
+        )}
+        {designs.map(design => (
+          <UnsyncedDesignCard key={design.id} design={design} />
+        ))}
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import type { DesignVersion } from '@patiowright/core';
+import { useState } from 'react';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { useLockStatus } from '../../hooks/useLockStatus';
+import { useStorageErrorToast } from '../../hooks/useStorageErrorToast';
+import { useToast } from '../../hooks/useToast';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import type { LocalDesign } from '../../store/designs/localDesign';
+import { useAppDispatch } from '../../store/hooks';
+import { restoreVersion } from '../../store/saveQueue/saveThunks';
+
+type RestoreButtonProps = { design: LocalDesign; version: DesignVersion };
+
+export function RestoreButton({ design, version }: RestoreButtonProps) {
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const { showToast } = useToast();
+  const showStorageError = useStorageErrorToast();
+  const { isReadOnly, holderName } = useLockStatus(design.id);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const openDesigner = () => navigation.popTo('Designer', { designId: design.id });
+
+  function queueRestore(): void {
+    setIsConfirming(false);
+    if (dispatch(restoreVersion(version))) {
+      showToast({ message: `Version ${version.version} restored`, tone: 'success' });
+      openDesigner();
+    } else {
+      showStorageError(queueRestore);
+    }
+  }
+
+  if (version.version === design.version && design.saveStatus === 'saved') {
+    return <Button label="Back to the design" variant="secondary" onPress={openDesigner} />;
+  }
+  if (isReadOnly) {
+    const message = `You can restore this version once ${holderName} finishes editing.`;
+    return <Banner tone="neutral" icon="lock-outline" message={message} />;
+  }
+  return (
+    <>
+      <Button label="Restore this version" icon="history" onPress={() => setIsConfirming(true)} />
+      <ConfirmDialog
+        isOpen={isConfirming}
+        title={`Restore version ${version.version}?`}
+        message={
+          design.hasUnsavedChanges
+            ? 'It becomes the newest version. Your unsaved changes are kept as a version of their own first.'
+            : 'It becomes the newest version. All other versions are kept.'
+        }
+        confirmLabel="Restore"
+        onConfirm={queueRestore}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
