@@ -1,4 +1,3 @@
-import { is } from 'drizzle-orm';
 import { parseConfig, serverConfigSchema } from '../src/config';
 
 const REQUIRED_VARIABLES = { DATABASE_URL: 'postgres://localhost/patiowright', SIGNING_SECRET: 's'.repeat(32) };

@@ -1,4 +1,3 @@
-import { is } from 'drizzle-orm';
 import { execFile, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';

@@ -10,7 +10,7 @@ import { companyProfiles } from './schema';
 
 const EMPTY_FIELDS = companyFieldsSchema.parse({});
 
-export type Company = { fields: CompanyFields; logoMediaId: string | null };
+type Company = { fields: CompanyFields; logoMediaId: string | null };
 
 async function upsertProfile({ database }: ServerContext, row: typeof companyProfiles.$inferInsert): Promise<void> {
   await database.insert(companyProfiles).values(row).onConflictDoUpdate({ target: companyProfiles.teamId, set: row });

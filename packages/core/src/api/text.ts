@@ -6,7 +6,7 @@ const UNPAIRED_SURROGATE_PATTERN = /[\uD800-\uDFFF]/u;
 const PHONE_PATTERN = /^[+(]*(\d[\s().-]*){7,15}((x|ext\.?)\s*\d+)?$/i;
 
 /** PostgreSQL rejects NUL in any text, and an unpaired surrogate in JSON. */
-export function isStorableText(text: string): boolean {
+function isStorableText(text: string): boolean {
   return !text.includes('\0') && !UNPAIRED_SURROGATE_PATTERN.test(text);
 }
 
