@@ -1,6 +1,6 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import BottomSheet from '@gorhom/bottom-sheet';
+import { useLayoutEffect, useMemo, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { Easing, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_SHEET_WIDTH, SCREEN_PADDING, SPACING, type SpacingName } from '../constants/layout';
@@ -9,11 +9,10 @@ import { Overlay } from './overlay/Overlay';
 import { SheetBackground } from './overlay/SheetBackground';
 import { SheetHeader, SheetHeaderContext, type SheetHeaderContent } from './overlay/SheetHeader';
 import { useSheetHeight, type SheetHeightOptions } from './overlay/useSheetHeight';
+import { useSwipeToClose } from './overlay/useSwipeToClose';
 
 const ANIMATION = { duration: DURATIONS_MS.long, easing: Easing.out(Easing.cubic) };
 const EXITING = SlideOutDown.duration(DURATIONS_MS.long);
-/** A drag moves the sheet only past this distance, which leaves held buttons and sideways scrolling alone. */
-const DRAG_THRESHOLD: [number, number] = [-12, 12];
 
 type OpenSheetProps = SheetHeaderContent &
   SheetHeightOptions & {
@@ -79,9 +78,10 @@ function OpenSheet({
             animationConfigs={ANIMATION}
             enableDynamicSizing={false}
             enablePanDownToClose
-            enableContentPanningGesture={isScrollable}
-            activeOffsetY={DRAG_THRESHOLD}
-            failOffsetX={DRAG_THRESHOLD}
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
+            // Only the header drags the sheet, so that the content keeps its own scrolls, holds and drags.
+            enableContentPanningGesture={false}
             handleComponent={SheetHeader}
             backgroundComponent={SheetBackground}
             onClose={requestClose}
@@ -90,14 +90,14 @@ function OpenSheet({
               {toolbar ? <View style={[styles.padded, styles.toolbar]}>{toolbar}</View> : null}
             </View>
             {isScrollable ? (
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
                 <View
                   onLayout={event => setPartHeight('content', event.nativeEvent.layout.height)}
                   style={[styles.content, { gap: SPACING[gap] }, isPadded && styles.padded, !footer && bottomPadding]}
                 >
                   {children}
                 </View>
-              </BottomSheetScrollView>
+              </ScrollView>
             ) : (
               <View style={[styles.fixedContent, isPadded && styles.padded]}>{children}</View>
             )}
@@ -109,24 +109,6 @@ function OpenSheet({
       </SheetHeaderContext>
     </Overlay>
   );
-}
-
-function useSwipeToClose(onClose: () => void) {
-  const sheetRef = useRef<BottomSheet>(null);
-  const [swipeCount, setSwipeCount] = useState(0);
-
-  // A sheet that is still mounted after a swipe was kept open by its owner, for example to confirm discarding edits.
-  useEffect(() => {
-    if (swipeCount > 0) {
-      sheetRef.current?.expand();
-    }
-  }, [swipeCount]);
-
-  const requestClose = () => {
-    onClose();
-    setSwipeCount(count => count + 1);
-  };
-  return { sheetRef, requestClose };
 }
 
 const styles = StyleSheet.create({

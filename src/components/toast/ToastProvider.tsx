@@ -7,7 +7,11 @@ import { ToastViewport } from './ToastViewport';
 
 export function ToastProvider({ children }: PropsWithChildren) {
   const [toast, setToast] = useState<ToastOptions | null>(null);
-  const controls = useMemo(() => ({ showToast: setToast, hideToast: () => setToast(null) }), []);
+  // The copy restarts the timer when a caller shows the same options object again.
+  const controls = useMemo(
+    () => ({ showToast: (options: ToastOptions) => setToast({ ...options }), hideToast: () => setToast(null) }),
+    [],
+  );
   const message = toast?.message;
 
   useEffect(() => {
