@@ -1,5 +1,13 @@
 /** The query endpoints whose results are kept on the device, for a cold start without a connection. */
-export const PERSISTED_ENDPOINT_NAMES: readonly string[] = ['getMe', 'getCatalog'];
+export const PERSISTED_ENDPOINT_NAMES: readonly string[] = [
+  'getMe',
+  'getCatalog',
+  'listClients',
+  'getQuoteSettings',
+  'listQuotes',
+  'getQuote',
+  'getCompanyProfile',
+];
 
 /** At launch, the least recently fetched results beyond this count are removed. */
 export const MAX_PERSISTED_QUERY_COUNT = 300;

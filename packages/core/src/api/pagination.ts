@@ -3,7 +3,7 @@ import { MAX_NAME_LENGTH } from './limits';
 import { createTextSchema } from './text';
 
 const DEFAULT_PAGE_SIZE = 30;
-const MAX_PAGE_SIZE = 100;
+export const MAX_PAGE_SIZE = 100;
 
 export const pageQuerySchema = z.object({
   cursor: z.string().optional(),

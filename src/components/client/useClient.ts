@@ -1,0 +1,14 @@
+import type { Client } from '@patiowright/core';
+import { clientsApi, useGetClientQuery } from '../../store/api/clientsApi';
+import { flattenPages } from '../../store/api/pagination';
+import { hasErrorCode } from '../../store/http/requestError';
+import type { ClientList } from './useClientList';
+
+/** Returns the client at once from the cached list, until its own request answers. Undefined once it is deleted. */
+export function useClient(clientId: string): { client: Client | undefined; query: ClientList['query'] } {
+  const query = useGetClientQuery(clientId);
+  const { data: list } = clientsApi.endpoints.listClients.useInfiniteQueryState({});
+  const listedClient = flattenPages(list)?.find(client => client.id === clientId);
+  const isDeleted = hasErrorCode(query.error, 'notFound');
+  return { client: isDeleted ? undefined : (query.currentData ?? listedClient), query };
+}

@@ -1,0 +1,44 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { clientFieldsSchema, type Client, type ClientFields, type UpdateClientRequest } from '@patiowright/core';
+import { useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import type { z } from 'zod';
+import { useServices } from '../../services/ServicesContext';
+import { useCreateClientMutation, useUpdateClientMutation } from '../../store/api/clientsApi';
+import { getErrorMessage } from '../../store/http/getErrorMessage';
+
+export type ClientForm = {
+  form: UseFormReturn<z.input<typeof clientFieldsSchema>, unknown, ClientFields>;
+  submitForm: () => void;
+};
+
+/** A client with an `id` is edited, and one without is created. */
+export type InitialClient = Partial<Client> & Pick<Client, 'name'>;
+
+const FIELD_NAMES = clientFieldsSchema.keyof().options;
+
+/** Sending only these keeps a teammate's edit of another field. */
+function getChangedFields(fields: ClientFields, initialFields: Partial<ClientFields> = {}): UpdateClientRequest {
+  const changedNames = FIELD_NAMES.filter(name => fields[name] !== initialFields[name]);
+  return Object.fromEntries(changedNames.map(name => [name, fields[name]]));
+}
+
+export function useClientForm(initialClient: InitialClient, onSaved: (client: Client) => void): ClientForm {
+  const [newClientId] = useState(useServices().createUuid);
+  const [createClient] = useCreateClientMutation();
+  const [updateClient] = useUpdateClientMutation();
+  const form = useForm({ defaultValues: initialClient, resolver: zodResolver(clientFieldsSchema) });
+
+  async function saveClient(fields: ClientFields): Promise<void> {
+    const { data: client, error } = await (initialClient.id
+      ? updateClient({ ...getChangedFields(fields, form.formState.defaultValues), clientId: initialClient.id })
+      : createClient({ ...fields, id: newClientId }));
+    if (client) {
+      onSaved(client);
+    } else {
+      form.setError('root', { message: getErrorMessage(error) });
+    }
+  }
+
+  return { form, submitForm: () => form.handleSubmit(saveClient)() };
+}

@@ -1,0 +1,22 @@
+import type { TextFieldProps } from './TextField';
+
+export const PHONE_FIELD_PROPS = {
+  label: 'Phone',
+  inputMode: 'tel',
+  placeholder: '(555) 123-4567',
+} satisfies TextFieldProps;
+
+export const EMAIL_FIELD_PROPS = {
+  label: 'Email',
+  inputMode: 'email',
+  placeholder: 'name@example.com',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+} satisfies TextFieldProps;
+
+/** Makes the return key move to the next field, without closing the keyboard in between. */
+export function getNextKeyProps(
+  focusNextField: () => void,
+): Pick<TextFieldProps, 'enterKeyHint' | 'submitBehavior' | 'onSubmitEditing'> {
+  return { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: focusNextField };
+}
