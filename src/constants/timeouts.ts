@@ -3,3 +3,4 @@ export const REQUEST_TIMEOUT_MS = 15_000;
 export const UPLOAD_IDLE_TIMEOUT_MS = 30_000;
 export const HEALTH_CHECK_INTERVAL_MS = 5_000;
 export const SEARCH_DEBOUNCE_MS = 250;
+export const RESEND_CODE_DELAY_SECONDS = 30;
