@@ -1,7 +1,9 @@
+import { useMe } from '../hooks/useMe';
 import { DesignerScreen } from '../screens/Designer/DesignerScreen';
 import { DocumentScreen } from '../screens/Document/DocumentScreen';
 import { DrawingsScreen } from '../screens/Drawings/DrawingsScreen';
 import { NewDesignScreen } from '../screens/NewDesign/NewDesignScreen';
+import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
 import { SaveQueueScreen } from '../screens/SaveQueue/SaveQueueScreen';
 import { VersionPreviewScreen } from '../screens/VersionPreview/VersionPreviewScreen';
 import { VersionsScreen } from '../screens/Versions/VersionsScreen';
@@ -9,6 +11,15 @@ import { MODAL_OPTIONS, RootStack, SCREEN_OPTIONS } from './RootStack';
 import { TabNavigator } from './TabNavigator';
 
 export function SignedInNavigator() {
+  const { user, team } = useMe();
+  if (user.displayName === null || team.accountType === null) {
+    return (
+      <RootStack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <RootStack.Screen name="Onboarding" component={OnboardingScreen} />
+      </RootStack.Navigator>
+    );
+  }
+
   return (
     <RootStack.Navigator screenOptions={SCREEN_OPTIONS}>
       <RootStack.Screen name="Tabs" component={TabNavigator} />

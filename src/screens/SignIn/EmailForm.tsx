@@ -1,0 +1,52 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { createSignInCodeRequestSchema } from '@patiowright/core';
+import { useForm } from 'react-hook-form';
+import { Button } from '../../components/Button';
+import { FormTextField } from '../../components/FormTextField';
+import { Column } from '../../components/Stack';
+import { useRequestSignInCodeMutation } from '../../store/api/authApi';
+import { getErrorMessage } from '../../store/http/getErrorMessage';
+import { hasErrorCode } from '../../store/http/requestError';
+
+type EmailFormProps = { onCodeSent: (email: string) => void };
+
+export function EmailForm({ onCodeSent }: EmailFormProps) {
+  const [requestSignInCode, codeRequest] = useRequestSignInCodeMutation();
+  const { control, handleSubmit, setError, formState } = useForm({
+    defaultValues: { email: '' },
+    resolver: zodResolver(createSignInCodeRequestSchema),
+  });
+
+  const submitForm = handleSubmit(async ({ email }) => {
+    const { error } = await requestSignInCode({ email });
+    if (error) {
+      setError('email', { message: getErrorMessage(error) });
+    } else {
+      onCodeSent(email);
+    }
+  });
+
+  return (
+    <Column gap="medium">
+      <FormTextField
+        control={control}
+        name="email"
+        label="Email"
+        isLabelHidden
+        icon="email-outline"
+        placeholder="you@example.com"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={() => submitForm()}
+      />
+      <Button
+        label={hasErrorCode(codeRequest.error, 'unreachable') ? 'Retry' : 'Send code'}
+        isBusy={formState.isSubmitting}
+        onPress={submitForm}
+      />
+    </Column>
+  );
+}
