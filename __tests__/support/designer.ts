@@ -1,5 +1,5 @@
 import type { CreateDesignRequest, DesignSpec } from '@patiowright/core';
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { createDesign, getDesign, type ApiUser, type SignUpOptions } from '../../dev/apiClient';
 import { fillField, pressButton, pressControl } from './interactions';
 import { renderApp } from './phone';
@@ -29,6 +29,11 @@ export async function addProduct(productName: string) {
 
 export function findAdjustable(label: string) {
   return screen.findByRole('adjustable', { name: label });
+}
+
+/** Selects an item or the plunge area in the elevation, as a screen reader does. */
+export async function selectPart(name: string) {
+  fireEvent(await findAdjustable(name), 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
 }
 
 export async function typeLength(stepperLabel: string, text: string) {

@@ -1,0 +1,39 @@
+import type { Locator, Page } from '@playwright/test';
+
+export type Point = { x: number; y: number };
+
+export type Touch = { moveTo: (point: Point) => Promise<void>; release: () => Promise<void> };
+
+const MOVE_STEP_COUNT = 6;
+
+export async function getCenter(locator: Locator): Promise<Point> {
+  const box = await locator.boundingBox();
+  if (!box) {
+    throw new Error(`locator must be visible, received ${locator}`);
+  }
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
+/** Puts a finger on `startPoint`. Playwright's touchscreen can only tap, so the events go through DevTools. */
+export async function startTouch(page: Page, startPoint: Point): Promise<Touch> {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [startPoint] });
+  let origin = startPoint;
+
+  return {
+    async moveTo(destination) {
+      for (let stepIndex = 1; stepIndex <= MOVE_STEP_COUNT; stepIndex++) {
+        const fraction = stepIndex / MOVE_STEP_COUNT;
+        const point = {
+          x: origin.x + (destination.x - origin.x) * fraction,
+          y: origin.y + (destination.y - origin.y) * fraction,
+        };
+        await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
+      }
+      origin = destination;
+    },
+    async release() {
+      await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    },
+  };
+}
