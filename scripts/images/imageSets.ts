@@ -1,20 +1,16 @@
 import {
   createDesignSpec,
-  DEFAULT_FINISHES,
   DESIGN_TEMPLATES,
-  getPlanBounds,
   isPlaceableProduct,
   LAYOUTS,
-  listActiveParts,
-  type Box,
   type DesignSpec,
-  type Finishes,
-  type Point3,
+  type PlaceableProduct,
 } from '@patiowright/core';
 import { STARTER_CATALOG } from '../../dev/starterCatalog';
 import { DARK_COLORS, LIGHT_COLORS } from '../../src/constants/colors';
 import { getDefaultAngles } from '../../src/scene/camera/viewAngles';
 import type { Backdrop } from '../../src/scene/three/KitchenScene';
+import { listFinishRequests } from './finishRequests';
 import type { ImageSet, RenderRequest } from './types';
 
 const NO_BACKDROP: Backdrop = { ground: 'none' };
@@ -33,47 +29,11 @@ const HERO_VIEW = {
   angles: { azimuthDeg: 30, elevationDeg: 23 },
   fillFraction: 0.93,
 };
-const SWATCH_VIEW = { size: { width: 240, height: 240 }, fillFraction: 1, backdrop: NO_BACKDROP };
 
-const SAMPLE_SPEC = createDesignSpec('straight');
-const SAMPLE_HEIGHT_IN = SAMPLE_SPEC.sections[0].heightIn;
-const SAMPLE_PLAN = getPlanBounds(SAMPLE_SPEC);
-const SAMPLE_CENTER: Point3 = {
-  x: (SAMPLE_PLAN.minX + SAMPLE_PLAN.maxX) / 2,
-  y: SAMPLE_HEIGHT_IN / 2,
-  z: (SAMPLE_PLAN.minZ + SAMPLE_PLAN.maxZ) / 2,
-};
-const COUNTERTOP_CLOSE_UP = {
-  angles: { azimuthDeg: 0, elevationDeg: 80 },
-  focusBox: createCube({ ...SAMPLE_CENTER, y: SAMPLE_HEIGHT_IN }, { sizeIn: 18 }),
-};
-const SIDING_CLOSE_UP = {
-  angles: { azimuthDeg: 0, elevationDeg: 0 },
-  focusBox: createCube({ ...SAMPLE_CENTER, z: SAMPLE_PLAN.maxZ }, { sizeIn: 16 }),
-};
-const TRIM_CLOSE_UP = {
-  angles: { azimuthDeg: 38, elevationDeg: 12 },
-  focusBox: createCube({ ...SAMPLE_CENTER, x: SAMPLE_PLAN.maxX, z: SAMPLE_PLAN.maxZ }, { sizeIn: 6 }),
-};
-
-function createCube(center: Point3, { sizeIn }: { sizeIn: number }): Box {
-  const halfSizeIn = sizeIn / 2;
-  return {
-    minX: center.x - halfSizeIn,
-    maxX: center.x + halfSizeIn,
-    minY: center.y - halfSizeIn,
-    maxY: center.y + halfSizeIn,
-    minZ: center.z - halfSizeIn,
-    maxZ: center.z + halfSizeIn,
-  };
-}
-
-function createSwatchRequest(
-  finishes: Partial<Finishes>,
-  closeUp: Pick<RenderRequest, 'angles' | 'focusBox'>,
-): RenderRequest {
-  const spec = { ...SAMPLE_SPEC, finishes: { ...DEFAULT_FINISHES, ...finishes } };
-  return { ...SWATCH_VIEW, ...closeUp, subject: { kind: 'kitchen', spec } };
+function createProductRequest(product: PlaceableProduct): RenderRequest {
+  // Without a cut-out, the model of an under-counter appliance has no dark air gap around it.
+  const overrides = product.mountType === 'underCounter' ? { cutoutWIn: null, cutoutHIn: null } : {};
+  return { ...PRODUCT_VIEW, subject: { kind: 'product', product: { ...product, ...overrides } } };
 }
 
 function createKitchenRequest(spec: DesignSpec): RenderRequest {
@@ -88,31 +48,13 @@ function createTemplateRequest(templateId: string): RenderRequest {
   return createKitchenRequest(template.spec);
 }
 
-function listFinishRequests(): ImageSet['requests'] {
-  const countertops = listActiveParts(STARTER_CATALOG, 'countertop').map(({ sku }) => ({
-    key: sku,
-    ...createSwatchRequest({ countertopId: sku }, COUNTERTOP_CLOSE_UP),
-  }));
-  const sidings = listActiveParts(STARTER_CATALOG, 'siding').flatMap(({ sku }) =>
-    STARTER_CATALOG.colors.map(color => ({
-      key: `${sku}-${color.id}`,
-      ...createSwatchRequest({ sidingId: sku, colorId: color.id }, SIDING_CLOSE_UP),
-    })),
-  );
-  const trims = listActiveParts(STARTER_CATALOG, 'trim').map(({ sku }) => ({
-    key: sku,
-    ...createSwatchRequest({ trimId: sku }, TRIM_CLOSE_UP),
-  }));
-  return [...countertops, ...sidings, ...trims];
-}
-
 export const IMAGE_SETS: ImageSet[] = [
   {
     name: 'product',
     format: 'png',
     requests: STARTER_CATALOG.products
       .filter(isPlaceableProduct)
-      .map(product => ({ key: product.sku, ...PRODUCT_VIEW, subject: { kind: 'product', product } })),
+      .map(product => ({ key: product.sku, ...createProductRequest(product) })),
   },
   { name: 'finish', format: 'jpg', requests: listFinishRequests() },
   {

@@ -53,6 +53,17 @@ describe('addWalls', () => {
     expect(measureFacingAreaSqIn(description, 'siding', FRONT_AXIS)).toBe(96 * 34 - 20 * 10);
   });
 
+  test('covers solids that stand in a row with one face per side', () => {
+    const halves = [
+      { ...BODY, right: 48 },
+      { ...BODY, left: 48 },
+    ];
+
+    const description = buildMesh(mesh => addWalls(mesh, halves));
+
+    expect(description).toEqual(buildMesh(mesh => addWalls(mesh, [BODY])));
+  });
+
   test('adds no siding between solids that touch', () => {
     const barWall = { ...BODY, top: 40, back: -36, front: -30 };
 

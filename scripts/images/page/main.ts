@@ -1,5 +1,5 @@
 import { DEFAULT_FINISHES } from '@patiowright/core';
-import { TextureLoader } from 'three';
+import { loadBrowserTexture } from '../../../dev/preview/phone/browserGraphics';
 import { STARTER_CATALOG } from '../../../dev/starterCatalog';
 import { frameBoxes, getViewport } from '../../../src/scene/camera/framing';
 import { describeKitchen } from '../../../src/scene/kitchen/describeKitchen';
@@ -11,7 +11,7 @@ import type { RenderRequest } from '../types';
 
 const canvas = document.createElement('canvas');
 const renderer = new KitchenRenderer({ canvas, antialias: true, alpha: true });
-const scenePromise = createKitchenScene(source => new TextureLoader().loadAsync(String(source)));
+const scenePromise = createKitchenScene(loadBrowserTexture);
 
 function describeSubject(subject: RenderRequest['subject']): KitchenNode[] {
   if (subject.kind === 'kitchen') {

@@ -31,6 +31,10 @@ export class PartWriter {
     }
   }
 
+  addFlatFace(normal: Vector3, corners: readonly Vector3[]): void {
+    this.addFace(corners.map(corner => this.addVertex(corner, normal)));
+  }
+
   /** Adds counter-clockwise triangles whose `relativeIndices` count from the vertex at `baseIndex`. */
   addTriangles(relativeIndices: readonly number[], baseIndex: number): void {
     for (let index = 0; index < relativeIndices.length; index += 3) {

@@ -10,12 +10,11 @@ export const INLAY_OFFSET_IN = 0.07;
 export function addFrontInlay(mesh: MeshBuilder, swatchId: SwatchId, area: Omit<Bounds, 'back'>): void {
   const { left, right, bottom, top } = area;
   const front = area.front + INLAY_OFFSET_IN;
-  const writer = selectSwatch(mesh, swatchId);
-  writer.addFace([
-    writer.addVertex([left, bottom, front], FRONT_AXIS),
-    writer.addVertex([right, bottom, front], FRONT_AXIS),
-    writer.addVertex([right, top, front], FRONT_AXIS),
-    writer.addVertex([left, top, front], FRONT_AXIS),
+  selectSwatch(mesh, swatchId).addFlatFace(FRONT_AXIS, [
+    [left, bottom, front],
+    [right, bottom, front],
+    [right, top, front],
+    [left, top, front],
   ]);
 }
 
@@ -23,11 +22,10 @@ export function addFrontInlay(mesh: MeshBuilder, swatchId: SwatchId, area: Omit<
 export function addTopInlay(mesh: MeshBuilder, swatchId: SwatchId, area: Omit<Bounds, 'bottom'>): void {
   const { left, right, back, front } = area;
   const top = area.top + INLAY_OFFSET_IN;
-  const writer = selectSwatch(mesh, swatchId);
-  writer.addFace([
-    writer.addVertex([left, top, front], UP_AXIS),
-    writer.addVertex([right, top, front], UP_AXIS),
-    writer.addVertex([right, top, back], UP_AXIS),
-    writer.addVertex([left, top, back], UP_AXIS),
+  selectSwatch(mesh, swatchId).addFlatFace(UP_AXIS, [
+    [left, top, front],
+    [right, top, front],
+    [right, top, back],
+    [left, top, back],
   ]);
 }
