@@ -37,7 +37,7 @@ function getPalette(colors: Colors, tone: Tone): DrawingPalette {
 }
 
 /** Renders core's drawing primitives inside an `Svg`. */
-export const DrawingLayer = memo(function DrawingLayer({ primitives, tone = 'neutral' }: DrawingLayerProps) {
+export const DrawingLayer = memo(({ primitives, tone = 'neutral' }: DrawingLayerProps) => {
   const palette = getPalette(useAppTheme().colors, tone);
   return (
     <G>

@@ -36,12 +36,12 @@ export function DrawingSheetView({ spec, section }: DrawingSheetViewProps) {
       {views.map(view => (
         <DrawingCard key={view.title} view={view} drawingWidth={width} />
       ))}
+      <CutoutSchedule entries={schedule} />
       <Card isPadded>
         {specifications.map(({ label, value }) => (
           <KeyValueRow key={label} label={label} value={value} />
         ))}
       </Card>
-      <CutoutSchedule entries={schedule} />
     </ScrollBody>
   );
 }

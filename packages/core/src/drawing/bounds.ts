@@ -8,7 +8,7 @@ const DRAWING_PADDING = 2;
 // Upper bounds of Inter's advance widths, in em. Core cannot measure text, and an overestimate only adds spacing.
 const GLYPH_WIDTHS = [
   { pattern: /[ ′·il]/, widthEm: 0.32 },
-  { pattern: /[″/()1frt]/, widthEm: 0.5 },
+  { pattern: /[″/()1frt]/, widthEm: 0.52 },
   { pattern: /[\da-ln-v]/, widthEm: 0.67 },
   { pattern: /[A-LN-VX-Z]/, widthEm: 0.78 },
 ];

@@ -1,4 +1,4 @@
-import { formatDate, formatMoney, listDesignSpecifications, type CompanyFields, type Quote } from '@patiowright/core';
+import { formatDate, listDesignSpecifications, type CompanyFields, type Quote } from '@patiowright/core';
 import type { Content } from 'pdfmake/interfaces';
 import type { MediaFile } from '../../media/media';
 import { buildOverallPlan } from './drawingPages';

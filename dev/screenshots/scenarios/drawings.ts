@@ -1,0 +1,85 @@
+import { createDesignSpec, type CreateDesignRequest } from '@patiowright/core';
+import type { Page } from '@playwright/test';
+import { createDesign, setPlan, signUpUser, type ApiUser } from '../../apiClient';
+import { getButton } from '../../browser/designer';
+import { test as appTest, expect } from '../../browser/fixtures';
+import { FURNISHED_L_SPEC, LARGE_U_SPEC } from '../../sampleDesigns';
+import { captureScreen, captureScreenVariants } from '../capture';
+
+const PDF_ROUTE = '**/drawings-pdf';
+
+const test = appTest.extend<{ openDrawings: (overrides?: Partial<CreateDesignRequest>) => Promise<ApiUser> }>({
+  openDrawings: ({ page, serverUrl, openApp }, provideFixture) =>
+    provideFixture(async overrides => {
+      const user = await signUpUser(serverUrl, { plan: 'pro' });
+      const design = await createDesign(user, { name: 'Lakeview patio', spec: FURNISHED_L_SPEC, ...overrides });
+      await openApp(user);
+      await page.getByText(design.name).tap();
+      await getButton(page, 'Plans').tap();
+      await expect(page.getByRole('heading', { name: 'Overall plan' })).toBeVisible();
+      return user;
+    }),
+});
+
+function setConnected(page: Page, isConnected: boolean): Promise<void> {
+  return page.evaluate(value => window.services.network.isConnected.setValue(value), isConnected);
+}
+
+test('plans of a furnished kitchen', async ({ page, openDrawings }) => {
+  await openDrawings();
+  await captureScreenVariants(page, 'plans-overall');
+  await page.getByRole('tab', { name: 'Left' }).tap();
+  await captureScreenVariants(page, 'plans-section');
+  await page.getByRole('tab', { name: 'Right' }).tap();
+  await page.getByText('Check cut-outs').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'plans-schedule');
+  await setConnected(page, false);
+  await getButton(page, 'Export PDF').tap();
+  await captureScreen(page, 'plans-offline');
+});
+
+test('plans of a crowded kitchen', async ({ page, openDrawings }) => {
+  await openDrawings({ name: 'Poolside kitchen with a raised bar and two pizza ovens', spec: LARGE_U_SPEC });
+  await page.getByRole('tab', { name: 'Middle' }).tap();
+  await captureScreen(page, 'plans-long-names');
+  await getButton(page, 'Zoom in, Front').tap();
+  await captureScreen(page, 'plans-zoomed');
+});
+
+test('plans without products', async ({ page, openDrawings }) => {
+  await openDrawings({ spec: createDesignSpec('island') });
+  await captureScreen(page, 'plans-empty');
+});
+
+test('PDF viewer', async ({ page, openDrawings }) => {
+  const user = await openDrawings();
+  await getButton(page, 'Export PDF').tap();
+  await expect(page.getByText(/\d+ pages/)).toBeVisible();
+  await captureScreenVariants(page, 'document-content');
+
+  await setConnected(page, false);
+  await setPlan(user, 'free');
+  await setConnected(page, true);
+  await expect(getButton(page, 'Upgrade to Pro')).toBeVisible();
+  await captureScreen(page, 'document-gated');
+  await getButton(page, 'Back').tap();
+  await captureScreen(page, 'plans-gated');
+});
+
+test('PDF viewer without a PDF', async ({ page, openDrawings }) => {
+  await openDrawings();
+  await page.route(PDF_ROUTE, route => route.fulfill({ status: 500, json: { error: { code: 'internalError' } } }));
+  await getButton(page, 'Export PDF').tap();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'document-error');
+
+  await setConnected(page, false);
+  await getButton(page, 'Retry').tap();
+  await captureScreen(page, 'document-offline');
+
+  await page.unroute(PDF_ROUTE);
+  await page.route('**/v1/media/**', () => {});
+  await setConnected(page, true);
+  await expect(page.getByRole('progressbar', { name: 'Preparing the PDF' })).toBeVisible();
+  await captureScreen(page, 'document-loading');
+});
