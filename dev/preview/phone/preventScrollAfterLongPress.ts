@@ -1,0 +1,22 @@
+const LONG_PRESS_MS = 300;
+
+/**
+ * On a phone, a drag that starts with a long press takes the touch from its scroll view. A browser would scroll and
+ * cancel the drag, unless the first move is prevented.
+ */
+export function preventScrollAfterLongPress(): void {
+  let touchStartMs = 0;
+  document.addEventListener('touchstart', event => {
+    touchStartMs = event.timeStamp;
+  });
+  document.addEventListener(
+    'touchmove',
+    event => {
+      const isDraggable = event.target instanceof Element && event.target.closest('[style*="touch-action: pan-y"]');
+      if (isDraggable && event.cancelable && event.timeStamp - touchStartMs >= LONG_PRESS_MS) {
+        event.preventDefault();
+      }
+    },
+    { passive: false },
+  );
+}
