@@ -68,6 +68,6 @@ export function lerpPoses(start: CameraPose, end: CameraPose, fraction: number):
   };
 }
 
-export function lerpScreenPoints(start: ScreenPoint, end: ScreenPoint, fraction: number): ScreenPoint {
+function lerpScreenPoints(start: ScreenPoint, end: ScreenPoint, fraction: number): ScreenPoint {
   return { x: lerp(start.x, end.x, fraction), y: lerp(start.y, end.y, fraction) };
 }

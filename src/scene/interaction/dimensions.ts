@@ -4,53 +4,102 @@ import {
   measureItemDistances,
   toPlanPoint,
   type Distance,
-  type ItemDistances,
+  type NeighborDistance,
+  type Point3,
 } from '@patiowright/core';
-import { projectPoint } from '../camera/projection';
+import { getScreenDistance, projectPoint } from '../camera/projection';
 import type { ScreenPoint } from '../camera/types';
 import { getFacingSide } from './rays';
 import { findSelectionGeometry } from './selectionGeometry';
 import type { DragTarget, ViewContext } from './types';
 
-export type Segment = { start: ScreenPoint; end: ScreenPoint };
+export type Polyline = ScreenPoint[];
 
 /** `extensions` join the ends of `line` to the edges that it measures. */
-export type Dimension = { name: keyof ItemDistances; lengthIn: number; line: Segment; extensions: Segment[] };
+export type Dimension = {
+  id: string;
+  lengthIn: number;
+  line: Polyline;
+  extensions: Polyline[];
+  labelCenter: ScreenPoint;
+};
 
-/** In points, so that the labels of the end distances clear those of the neighbors at any zoom. */
-const END_LINE_RISE = 44;
+type Direction = 'left' | 'right';
 
-/** The distances from `target` to the ends of its section and to its neighbors, on the side that faces the camera. */
+/** The side of a section that faces the camera, in section coordinates. */
+type Face = { project: (point: Point3) => ScreenPoint; z: number; groundLineZ: number; targetBottomY: number };
+
+// In points, so that the labels stay clear of the dragged part and of each other at any zoom.
+const GROUND_LINE_DISTANCE = 30;
+const MIN_LABEL_DISTANCE = 20;
+/** Limits the label's distance on a side that is seen edge-on. */
+const MIN_POINTS_PER_INCH = 0.3;
+
+/** The distances from `target` to the ends of its section, drawn on the ground, and to its neighbors, on the side. */
 export function listDimensions({ spec, catalog, pose }: ViewContext, target: DragTarget): Dimension[] {
   const geometry = findSelectionGeometry(target, spec, catalog);
   if (!geometry) {
     return [];
   }
   const { placement, box } = geometry;
-  const { section } = placement;
-  const faceZ = getFacingSide(pose, placement) === 'front' ? 0 : getRearFaceZ(section);
-  const projectDistance = ({ minX, maxX }: Distance, heightIn: number): Segment => ({
-    start: projectPoint(pose, toPlanPoint(placement, { x: minX, y: heightIn, z: faceZ })),
-    end: projectPoint(pose, toPlanPoint(placement, { x: maxX, y: heightIn, z: faceZ })),
-  });
+  const isFront = getFacingSide(pose, placement) === 'front';
+  const faceZ = isFront ? 0 : getRearFaceZ(placement.section);
+  const groundLineDistanceIn = (GROUND_LINE_DISTANCE * pose.distanceIn) / pose.focalLength;
+  const face: Face = {
+    project: point => projectPoint(pose, toPlanPoint(placement, point)),
+    z: faceZ,
+    groundLineZ: isFront ? faceZ + groundLineDistanceIn : faceZ - groundLineDistanceIn,
+    targetBottomY: box.minY,
+  };
 
   const itemDistances = target.kind === 'item' ? measureItemDistances(spec, target.itemId, catalog) : undefined;
-  const endDistances = itemDistances ?? measureEndDistances(box, section.widthIn);
-  const endDimensions = (['leftEnd', 'rightEnd'] as const).map(name => ({
-    name,
-    lengthIn: endDistances[name].lengthIn,
-    ...raiseSegment(projectDistance(endDistances[name], section.heightIn)),
-  }));
-  const neighborDimensions = (['leftNeighbor', 'rightNeighbor'] as const).flatMap(name => {
-    const distance = itemDistances?.[name];
-    return distance
-      ? { name, lengthIn: distance.lengthIn, line: projectDistance(distance, distance.y), extensions: [] }
-      : [];
-  });
-  return [...endDimensions, ...neighborDimensions];
+  const { leftEnd, rightEnd } = itemDistances ?? measureEndDistances(box, placement.section.widthIn);
+  return [
+    createEndDimension(leftEnd, 'left', face),
+    createEndDimension(rightEnd, 'right', face),
+    itemDistances?.leftNeighbor && createNeighborDimension(itemDistances.leftNeighbor, 'left', face),
+    itemDistances?.rightNeighbor && createNeighborDimension(itemDistances.rightNeighbor, 'right', face),
+  ].filter(dimension => dimension !== undefined);
 }
 
-function raiseSegment(edge: Segment): Pick<Dimension, 'line' | 'extensions'> {
-  const extensions = [edge.start, edge.end].map(start => ({ start, end: { x: start.x, y: start.y - END_LINE_RISE } }));
-  return { line: { start: extensions[0].end, end: extensions[1].end }, extensions };
+function createEndDimension(distance: Distance, direction: Direction, face: Face): Dimension {
+  const projectLinePoint = (x: number) => face.project({ x, y: 0, z: face.groundLineZ });
+  const projectFacePoint = (x: number, y: number) => face.project({ x, y, z: face.z });
+  const [targetX, endX] = listEdges(distance, direction);
+  return {
+    id: `${direction}End`,
+    ...createLabeledLine(distance, direction, projectLinePoint),
+    extensions: [
+      [projectFacePoint(targetX, face.targetBottomY), projectFacePoint(targetX, 0), projectLinePoint(targetX)],
+      [projectFacePoint(endX, 0), projectLinePoint(endX)],
+    ],
+  };
+}
+
+function createNeighborDimension(distance: NeighborDistance, direction: Direction, face: Face): Dimension {
+  const projectLinePoint = (x: number) => face.project({ x, y: distance.y, z: face.z });
+  return { id: `${direction}Neighbor`, ...createLabeledLine(distance, direction, projectLinePoint), extensions: [] };
+}
+
+/** The x at the dragged part, followed by the x at the other end of `distance`. */
+function listEdges({ minX, maxX }: Distance, direction: Direction): [number, number] {
+  return direction === 'left' ? [maxX, minX] : [minX, maxX];
+}
+
+function createLabeledLine(
+  distance: Distance,
+  direction: Direction,
+  projectLinePoint: (x: number) => ScreenPoint,
+): Pick<Dimension, 'lengthIn' | 'line' | 'labelCenter'> {
+  const [targetX, otherX] = listEdges(distance, direction);
+  const pointsPerInch = getScreenDistance(projectLinePoint(targetX), projectLinePoint(targetX + 1));
+  const labelDistanceIn = Math.max(
+    distance.lengthIn / 2,
+    MIN_LABEL_DISTANCE / Math.max(pointsPerInch, MIN_POINTS_PER_INCH),
+  );
+  return {
+    lengthIn: distance.lengthIn,
+    line: [projectLinePoint(targetX), projectLinePoint(otherX)],
+    labelCenter: projectLinePoint(direction === 'left' ? targetX - labelDistanceIn : targetX + labelDistanceIn),
+  };
 }

@@ -12,13 +12,18 @@ import {
   type Box,
   type Catalog,
   type DesignSpec,
+  type PlaceableCategory,
   type Point3,
   type Section,
   type SectionPlacement,
   type StoolPosition,
 } from '@patiowright/core';
+import { findCornerInfillBox } from './cornerShape';
 
 const STOOL = { radiusIn: 9, backrestHeightIn: 12 };
+
+/** A faucet or a flue rises above the product's catalog height. */
+const HEADROOM_IN_BY_CATEGORY: Partial<Record<PlaceableCategory, number>> = { sink: 12, pizzaOven: 10 };
 
 export function toPlanBox(placement: SectionPlacement, box: Box): Box {
   return { ...box, ...toPlanRectangle(placement, box) };
@@ -67,6 +72,7 @@ export function listStructureBoxes(spec: DesignSpec, section: Section): Box[] {
   return [
     getSectionBox(section),
     ...corners.map(corner => corner.box),
+    ...corners.flatMap(corner => findCornerInfillBox(corner) ?? []),
     ...(barBox ? [barBox] : []),
     ...overhangBoxes,
     ...backsplashBoxes,
@@ -79,7 +85,10 @@ export function listSilhouetteBoxes(spec: DesignSpec, catalog: Catalog): Box[] {
     const { section } = placement;
     const applianceBoxes = getSectionItemGeometries(section, spec.fuelType, catalog)
       .filter(({ product }) => isTopMounted(product))
-      .map(({ bodyBox }) => bodyBox);
+      .map(({ product, bodyBox }) => ({
+        ...bodyBox,
+        maxY: bodyBox.maxY + (HEADROOM_IN_BY_CATEGORY[product.category] ?? 0),
+      }));
     const stoolBoxes = getStoolPositions(spec, section).map(getStoolBox);
     return [...listStructureBoxes(spec, section), ...applianceBoxes, ...stoolBoxes].map(box =>
       toPlanBox(placement, box),

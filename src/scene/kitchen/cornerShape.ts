@@ -3,6 +3,7 @@ import {
   getOverallDepthIn,
   getRearFaceZ,
   getRearTopHeightIn,
+  type Box,
   type CornerUnit,
 } from '@patiowright/core';
 import { getBackNosingIn, getBarTopBackZ, getSlabBounds, getWallBounds } from './slabBounds';
@@ -11,9 +12,11 @@ import type { BodyShape } from './types';
 /** The body of `corner` in the coordinates of its next section, whose x axis is the previous section's z axis. */
 export function getCornerShape(corner: CornerUnit): BodyShape {
   const { box, previousSection, nextSection } = corner;
-  const infill = getOutsideInfill(corner);
+  const outsideFaces = { minX: getRearFaceZ(previousSection), minZ: getRearFaceZ(nextSection) };
+  const infillBox = findCornerInfillBox(corner);
+  const infillWalls = infillBox && joinsRaisedBars(corner) ? [getWallBounds({ ...infillBox, ...outsideFaces })] : [];
   return {
-    walls: [getWallBounds(box), ...infill.walls],
+    walls: [getWallBounds(box), ...infillWalls],
     wallCutouts: [],
     counter: {
       ...getSlabBounds(box),
@@ -21,12 +24,12 @@ export function getCornerShape(corner: CornerUnit): BodyShape {
       back: box.minZ - getBackNosingIn(nextSection),
     },
     counterCutouts: [],
-    slabs: infill.slabs,
+    slabs: infillBox ? [getSlabBounds(infillBox)] : [],
     overhangs: [],
     outsideEdges: [
       {
-        x: getRearFaceZ(previousSection),
-        z: getRearFaceZ(nextSection),
+        x: outsideFaces.minX,
+        z: outsideFaces.minZ,
         top: getOutsideHeightIn(corner) - COUNTERTOP_THICKNESS_IN,
         signX: -1,
         signZ: -1,
@@ -41,20 +44,19 @@ function getOutsideHeightIn({ box, previousSection, nextSection }: CornerUnit): 
   return barHeightsIn.length > 0 ? Math.min(...barHeightsIn) : box.maxY;
 }
 
-/** Closes the notch that two raised bars, or two overhangs, leave where they meet. */
-function getOutsideInfill(corner: CornerUnit): Pick<BodyShape, 'walls' | 'slabs'> {
+/** The box, with its countertop, that closes the notch where two raised bars or two overhangs meet. */
+export function findCornerInfillBox(corner: CornerUnit): Box | undefined {
   const { box, previousSection, nextSection } = corner;
-  const sections = [previousSection, nextSection];
   const notch = { maxX: box.minX, maxZ: box.minZ, minY: 0, maxY: getOutsideHeightIn(corner) };
-  if (sections.every(section => section.stepUp)) {
-    return {
-      walls: [getWallBounds({ ...notch, minX: getRearFaceZ(previousSection), minZ: getRearFaceZ(nextSection) })],
-      slabs: [getSlabBounds({ ...notch, minX: getBarTopBackZ(previousSection), minZ: getBarTopBackZ(nextSection) })],
-    };
+  if (joinsRaisedBars(corner)) {
+    return { ...notch, minX: getBarTopBackZ(previousSection), minZ: getBarTopBackZ(nextSection) };
   }
-  if (sections.every(section => !section.stepUp && section.overhangIn > 0)) {
-    const overhang = { ...notch, minX: -getOverallDepthIn(previousSection), minZ: -getOverallDepthIn(nextSection) };
-    return { walls: [], slabs: [getSlabBounds(overhang)] };
+  if ([previousSection, nextSection].every(section => !section.stepUp && section.overhangIn > 0)) {
+    return { ...notch, minX: -getOverallDepthIn(previousSection), minZ: -getOverallDepthIn(nextSection) };
   }
-  return { walls: [], slabs: [] };
+  return undefined;
+}
+
+function joinsRaisedBars({ previousSection, nextSection }: CornerUnit): boolean {
+  return Boolean(previousSection.stepUp && nextSection.stepUp);
 }

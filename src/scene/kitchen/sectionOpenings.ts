@@ -12,7 +12,9 @@ import {
 import type { Bounds } from '../mesh/types';
 import { getBackNosingIn, NOSING_IN, toBounds } from './slabBounds';
 
-export type Opening = {
+const WALL_THICKNESS_IN = 1;
+
+type Opening = {
   bounds: Bounds;
   cutsWalls: boolean;
   cutsCounter: boolean;
@@ -30,12 +32,22 @@ function getItemOpening(section: Section, { item, product, cutoutBox }: ItemGeom
   if (!cutoutBox || product.requiresPlunge) {
     return undefined;
   }
-  if (product.mountType !== 'slideIn') {
-    const cutsCounter = isTopMounted(product);
-    return { bounds: toBounds(cutoutBox), cutsWalls: !cutsCounter, cutsCounter };
+  if (!isTopMounted(product)) {
+    return { bounds: limitToWallThickness(cutoutBox, item.sideHint), cutsWalls: true, cutsCounter: false };
+  }
+  if (product.mountType === 'inset') {
+    return { bounds: toBounds(cutoutBox), cutsWalls: false, cutsCounter: true };
   }
   const bounds = extendThroughCounterEdge(section, cutoutBox, item.sideHint);
   return product.modelType === 'kamado' ? createRecess(bounds) : { bounds, cutsWalls: true, cutsCounter: true };
+}
+
+/** The product hides the rest of its cut-out, and each distinct depth would add a layer to the wall's cell grid. */
+function limitToWallThickness(cutoutBox: Box, side: SectionSide): Bounds {
+  const bounds = toBounds(cutoutBox);
+  return side === 'front'
+    ? { ...bounds, back: bounds.front - WALL_THICKNESS_IN }
+    : { ...bounds, front: bounds.back + WALL_THICKNESS_IN };
 }
 
 function extendThroughCounterEdge(section: Section, cutoutBox: Box, side: SectionSide): Bounds {

@@ -10,12 +10,14 @@ import { describeKitchen } from '../kitchen/describeKitchen';
 import type { KitchenRenderer } from './KitchenRenderer';
 import type { KitchenScene } from './KitchenScene';
 
-export type CaptureContext = {
+type CaptureContext = {
   renderer: KitchenRenderer;
   scene: KitchenScene;
   graphics: Graphics;
   spec: DesignSpec;
   catalog: Catalog;
+  /** Schedules a visible frame, which restores the scene and the drawing buffer. */
+  invalidate: () => void;
 };
 
 const THUMBNAIL = { maxWidthPx: 1080, aspectRatio: 1.6, fillFraction: 0.82, quality: 0.85 };
@@ -55,12 +57,14 @@ async function showDesign({ scene, spec, catalog }: CaptureContext): Promise<voi
 }
 
 /** Draws the scene and copies it out of the drawing buffer, which the next visible frame may overwrite at any time. */
-async function captureFrame({ renderer, scene, graphics }: CaptureContext, options: SnapshotOptions): Promise<string> {
+async function captureFrame(context: CaptureContext, options: SnapshotOptions): Promise<string> {
+  const { renderer, scene, graphics, invalidate } = context;
   const { widthPx, heightPx } = options;
   const canvasViewport = renderer.getViewport(new Vector4());
   renderer.setViewport(new Vector4(0, 0, widthPx, heightPx).divideScalar(renderer.getPixelRatio()));
   renderer.renderWithoutPresenting(scene.root, scene.camera);
   renderer.setViewport(canvasViewport);
+  invalidate();
 
   // three requires WebGL 2, but its types still allow WebGL 1.
   const gl = renderer.getContext() as WebGL2RenderingContext;

@@ -5,14 +5,13 @@ import Svg, { Path } from 'react-native-svg';
 import { Text } from '../../components/Text';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import type { OrbitCamera } from '../camera/OrbitCamera';
-import { lerpScreenPoints } from '../camera/poseChanges';
-import { listDimensions, type Segment } from '../interaction/dimensions';
+import { listDimensions, type Polyline } from '../interaction/dimensions';
 import type { DragPreview } from '../interaction/types';
 import { SceneMarker } from './SceneMarker';
 
 type DimensionOverlayProps = { camera: OrbitCamera; catalog: Catalog; dragPreview: DragPreview };
 
-const STROKE_WIDTHS = { extension: 1.25, line: 2, halo: 4.5 };
+const STROKE_WIDTHS = { extension: 1, line: 1.5, halo: 3.5 };
 const EXTENSION_DASHES = [3, 3];
 const TICK_HALF_LENGTH = 4;
 
@@ -27,7 +26,7 @@ export function DimensionOverlay({ camera, catalog, dragPreview }: DimensionOver
 
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
-      <Svg width="100%" height="100%">
+      <Svg width="100%" height="100%" fill="none">
         <Path d={linePath} stroke={colors.surface} strokeWidth={STROKE_WIDTHS.halo} strokeLinecap="round" />
         <Path d={extensionPath} stroke={colors.surface} strokeWidth={STROKE_WIDTHS.extension} />
         <Path
@@ -38,8 +37,8 @@ export function DimensionOverlay({ camera, catalog, dragPreview }: DimensionOver
         />
         <Path d={linePath} stroke={colors[colorName]} strokeWidth={STROKE_WIDTHS.line} strokeLinecap="round" />
       </Svg>
-      {dimensions.map(({ name, lengthIn, line }) => (
-        <SceneMarker key={name} center={lerpScreenPoints(line.start, line.end, 1 / 2)} color={colorName}>
+      {dimensions.map(({ id, lengthIn, labelCenter }) => (
+        <SceneMarker key={id} center={labelCenter} color={colorName}>
           <Text variant="badge" color="onPrimary" isTabular>
             {formatInches(lengthIn)}
           </Text>
@@ -49,15 +48,15 @@ export function DimensionOverlay({ camera, catalog, dragPreview }: DimensionOver
   );
 }
 
-function listTicks(line: Segment): Segment[] {
-  return [line.start, line.end].map(point => ({
-    start: { x: point.x, y: point.y - TICK_HALF_LENGTH },
-    end: { x: point.x, y: point.y + TICK_HALF_LENGTH },
-  }));
+function listTicks(line: Polyline): Polyline[] {
+  return line.map(point => [
+    { x: point.x, y: point.y - TICK_HALF_LENGTH },
+    { x: point.x, y: point.y + TICK_HALF_LENGTH },
+  ]);
 }
 
-function formatPath(segments: Segment[]): string {
-  return segments.map(({ start, end }) => `M${start.x} ${start.y}L${end.x} ${end.y}`).join('');
+function formatPath(polylines: Polyline[]): string {
+  return polylines.map(points => `M${points.map(point => `${point.x} ${point.y}`).join('L')}`).join('');
 }
 
 const styles = StyleSheet.create({ overlay: { pointerEvents: 'none' } });

@@ -17,7 +17,7 @@ export function DragHandle({ camera, spec, catalog, target }: DragHandleProps) {
   }
   return (
     <SceneMarker center={center} color="dimension" testID="kitchen-drag-handle">
-      <Icon name="arrow-left-right" size="small" color="onPrimary" />
+      <Icon name="arrow-left-right" size="medium" color="onPrimary" />
     </SceneMarker>
   );
 }

@@ -60,7 +60,7 @@ export function SceneContent({ viewProps, camera, size, viewport, capturesRef, o
   }, MANUAL_RENDER_PRIORITY);
 
   useImperativeHandle(capturesRef, () => {
-    const context = scene && { renderer, scene, graphics, spec, catalog };
+    const context = scene && { renderer, scene, graphics, spec, catalog, invalidate };
     return {
       captureThumbnail: async () => (context ? captureThumbnail(context) : null),
       captureOverlay: async () => (context ? captureOverlay(context, camera.getPose(), size) : null),

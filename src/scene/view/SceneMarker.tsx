@@ -34,8 +34,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   pill: {
-    paddingHorizontal: SPACING.small - BORDER_WIDTH,
-    paddingVertical: SPACING.xxsmall - BORDER_WIDTH,
+    paddingHorizontal: SPACING.xsmall,
     borderRadius: RADII.pill,
     borderWidth: BORDER_WIDTH,
     boxShadow: SHADOWS.control,

@@ -7,7 +7,7 @@ import type { Backdrop, SceneView } from '../three/KitchenScene';
 import type { KitchenViewProps } from './types';
 
 const OUTLINE_WIDTH = 1.25;
-const FILL_OPACITIES = { section: 0.1, item: 0.2, plunge: 0.24, blocked: 0.55 };
+const FILL_OPACITIES = { section: 0.1, item: 0.26, plunge: 0.24, blocked: 0.55 };
 
 export function useSceneAppearance(props: KitchenViewProps): Pick<SceneView, 'backdrop' | 'highlight'> {
   const { colors, dark } = useAppTheme();
