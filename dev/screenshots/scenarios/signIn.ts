@@ -1,0 +1,69 @@
+import type { Page } from '@playwright/test';
+import { createUniqueEmail, readSignInCode, signInUser } from '../../apiClient';
+import { expect, test } from '../../browser/fixtures';
+import { captureScreen, captureScreenVariants } from '../capture';
+
+async function submitEmail(page: Page, email: string): Promise<void> {
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await page.keyboard.press('Enter');
+}
+
+test('sign in', async ({ page, openApp }) => {
+  await openApp();
+  await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
+  await captureScreenVariants(page, 'sign-in-content');
+
+  await submitEmail(page, 'lakeview@');
+  await expect(page.getByText('Enter an email address')).toBeVisible();
+  await captureScreen(page, 'sign-in-error');
+
+  await page.route('**/v1/auth/codes', route => route.abort(), { times: 1 });
+  await submitEmail(page, createUniqueEmail());
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'sign-in-offline');
+
+  await submitEmail(page, `lakeview.residence.outdoor.kitchen.project.${createUniqueEmail()}`);
+  await expect(page.getByLabel('Sign-in code')).toBeVisible();
+  await captureScreen(page, 'verify-code-long-names');
+});
+
+test('verify code', async ({ page, serverUrl, openApp }) => {
+  const email = createUniqueEmail();
+  const codeField = page.getByLabel('Sign-in code');
+  await openApp();
+  await submitEmail(page, email);
+  await codeField.fill('482');
+  await captureScreenVariants(page, 'verify-code-content');
+
+  const code = await readSignInCode(serverUrl, email);
+  await codeField.fill(code === '482913' ? '482914' : '482913');
+  await expect(page.getByText('isn’t right')).toBeVisible();
+  await captureScreen(page, 'verify-code-error');
+
+  await signInUser(serverUrl, email);
+  await codeField.fill(code);
+  await expect(page.getByText('has expired')).toBeVisible();
+  await captureScreen(page, 'verify-code-expired');
+
+  await page.route('**/v1/auth/sessions', route => route.abort());
+  await codeField.clear();
+  await codeField.fill(code);
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'verify-code-offline');
+});
+
+test('onboarding', async ({ page, serverUrl, openApp }) => {
+  await openApp(await signInUser(serverUrl, createUniqueEmail()));
+  await page.getByRole('button', { name: 'Continue' }).tap();
+  await expect(page.getByText('Enter your name.')).toBeVisible();
+  await captureScreen(page, 'onboarding-error');
+
+  await page.getByLabel('Your name').fill('Pro tester');
+  await page.getByRole('radio', { name: 'Contractor' }).tap();
+  await captureScreenVariants(page, 'onboarding-content');
+
+  await page.route('**/v1/me', route => route.abort());
+  await page.getByRole('button', { name: 'Continue' }).tap();
+  await expect(page.getByText('Check your connection')).toBeVisible();
+  await captureScreen(page, 'onboarding-offline');
+});
