@@ -3,7 +3,7 @@ export const PERSISTED_ENDPOINT_NAMES: readonly string[] = [
   'getMe',
   'getCatalog',
   'listClients',
-  'getQuoteSettings',
+
   'listQuotes',
   'getQuote',
   'getCompanyProfile',

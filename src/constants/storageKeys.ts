@@ -4,4 +4,5 @@ export const STORAGE_KEY_PREFIXES = {
   cachedQuery: 'query/',
   draft: 'draft/',
   queueEntry: 'queue/',
+  quoteSettingsEdit: 'quote-settings/',
 } as const;

@@ -1,4 +1,4 @@
-import type { Feature } from '@patiowright/core';
+import type { Client, Feature } from '@patiowright/core';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
@@ -27,9 +27,12 @@ export type RootStackParamList = {
   Visualize: { designId: string };
 
   Quote: { designId: string };
+  SavedQuote: { quoteId: string };
   Document: { source: DocumentSource };
   CompanyProfile: undefined;
   ClientDetail: { clientId: string };
+  /** Edits `client`, or creates one. */
+  ClientForm: { client: Client } | undefined;
 
   OrderReview: { quoteId: string };
   OrderDetail: { orderId: string };

@@ -4,6 +4,7 @@ import { loadApiState } from './api/queryPersistence';
 import type { StoreDependencies } from './dependencies';
 import { loadDesignCacheState } from './designs/designCachePersistence';
 import { loadDraftsState } from './drafts/draftsSlice';
+import { loadQuoteSettingsState } from './quoteSettings/quoteSettingsSlice';
 import { rootReducer, type RootState } from './rootReducer';
 import { loadSaveQueueState } from './saveQueue/saveQueueSlice';
 
@@ -15,6 +16,7 @@ export function createAppStore(dependencies: StoreDependencies) {
       api: loadApiState(dependencies.storage),
       designCache: loadDesignCacheState(dependencies.storage),
       drafts: loadDraftsState(dependencies.storage),
+      quoteSettings: loadQuoteSettingsState(dependencies.storage),
       saveQueue: loadSaveQueueState(dependencies.storage),
     },
     middleware: getDefaultMiddleware =>

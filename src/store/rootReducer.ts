@@ -4,6 +4,8 @@ import { connectionSlice } from './connection/connectionSlice';
 import { designCacheSlice } from './designs/designCacheSlice';
 import { draftsSlice } from './drafts/draftsSlice';
 import { editLockSlice } from './editLock/editLockSlice';
+import { clientViewSlice } from './quoteSettings/clientViewSlice';
+import { quoteSettingsSlice } from './quoteSettings/quoteSettingsSlice';
 import { saveNoticeSlice } from './saveQueue/saveNoticeSlice';
 import { saveQueueSlice } from './saveQueue/saveQueueSlice';
 import { thumbnailsSlice } from './thumbnails/thumbnailsSlice';
@@ -11,10 +13,12 @@ import { workingDesignSlice } from './workingDesign/workingDesignSlice';
 
 export const rootReducer = combineSlices(
   api,
+  clientViewSlice,
   connectionSlice,
   designCacheSlice,
   draftsSlice,
   editLockSlice,
+  quoteSettingsSlice,
   saveNoticeSlice,
   saveQueueSlice,
   thumbnailsSlice,

@@ -5,6 +5,7 @@ import type { StoreDependencies } from './dependencies';
 import { startDesignCachePersistence } from './designs/designCachePersistence';
 import { startDraftAutosave } from './drafts/startDraftAutosave';
 import { startLockRelease } from './editLock/startLockRelease';
+import { startSettingsSync } from './quoteSettings/startSettingsSync';
 import { startSaveQueue } from './saveQueue/startSaveQueue';
 import { startThumbnailUploads } from './thumbnails/startThumbnailUploads';
 
@@ -17,6 +18,7 @@ const BACKGROUND_TASKS: StartTask[] = [
   startDesignCachePersistence,
   startDraftAutosave,
   startSaveQueue,
+  startSettingsSync,
   startThumbnailUploads,
   startLockRelease,
 ];

@@ -1,11 +1,11 @@
-import { quoteDefaultsSchema, quoteSettingsSchema } from '@patiowright/core';
+import { quoteDefaultsSchema, quoteSettingsPatchSchema, quoteSettingsSchema } from '@patiowright/core';
 import type { Router } from 'express';
 import { getAdminCaller, getCaller } from '../auth/caller';
 import type { ServerContext } from '../context';
 import { designParamsSchema } from '../designs/params';
 import { updateTeam } from '../teams/teams';
 import { removeHomeownerMarkup } from './markup';
-import { getQuoteSettings, saveQuoteSettings } from './quoteSettings';
+import { getQuoteSettings, patchQuoteSettings, saveQuoteSettings } from './quoteSettings';
 
 export function registerQuoteSettingsRoutes(router: Router, context: ServerContext): void {
   router.get('/designs/:designId/quote-settings', async (request, response) => {
@@ -17,6 +17,12 @@ export function registerQuoteSettingsRoutes(router: Router, context: ServerConte
     const { designId } = designParamsSchema.parse(request.params);
     const settings = quoteSettingsSchema.parse(request.body);
     response.json(await saveQuoteSettings(context, getCaller(request), { designId, settings }));
+  });
+
+  router.patch('/designs/:designId/quote-settings', async (request, response) => {
+    const { designId } = designParamsSchema.parse(request.params);
+    const patch = quoteSettingsPatchSchema.parse(request.body);
+    response.json(await patchQuoteSettings(context, getCaller(request), { designId, patch }));
   });
 
   router.put('/team/quote-defaults', async (request, response) => {

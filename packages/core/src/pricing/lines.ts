@@ -2,7 +2,7 @@ import { getColor, getPart, getPlaceableProduct, type Catalog, type Part } from 
 import type { DesignSpec } from '../design/schema';
 import { formatQuantity } from '../units';
 import { listPartQuantities, type QuantityUnit } from './partQuantities';
-import type { QuoteSettings } from './settings';
+import { identifyCustomLines, type QuoteSettings } from './settings';
 
 export const DELIVERY_SKU = 'ADD-DELIVERY';
 
@@ -35,7 +35,7 @@ export function buildExtraLines(settings: QuoteSettings, catalog: Catalog): Quot
     const { name, priceCents } = getPart(catalog, sku);
     return { id: sku, sku, description: name, qty, unitCents: priceCents, custom: false };
   });
-  const customLines = settings.customLines.map((line, index) => ({ ...line, id: `custom-${index}`, custom: true }));
+  const customLines = identifyCustomLines(settings).map(line => ({ ...line, custom: true }));
   return [...addOnLines, ...customLines].map(line => ({ ...line, groupId: 'extras', unit: 'each' }));
 }
 

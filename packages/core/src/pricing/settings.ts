@@ -32,7 +32,7 @@ export const fixedDepositSchema = amountSchema.min(
   `Enter a deposit of at least ${formatMoney(MIN_FIXED_DEPOSIT_CENTS)}.`,
 );
 
-const addOnSchema = z.object({ sku: identifierSchema, qty: z.int().min(1).max(MAX_ADD_ON_QUANTITY) });
+export const addOnSchema = z.object({ sku: identifierSchema, qty: z.int().min(1).max(MAX_ADD_ON_QUANTITY) });
 
 /** A discount is a custom line with a negative `unitCents`. */
 export const customLineSchema = z.object({
@@ -54,7 +54,7 @@ export const quoteSettingsSchema = z.object({
     .max(MAX_ADD_ON_COUNT)
     .refine(addOns => new Set(addOns.map(addOn => addOn.sku)).size === addOns.length, 'List each add-on once.'),
   customLines: z
-    .array(customLineSchema)
+    .array(customLineSchema.extend({ id: identifierSchema.optional() }))
     .max(MAX_CUSTOM_LINE_COUNT, `A quote can have up to ${MAX_CUSTOM_LINE_COUNT} custom lines.`),
 });
 
@@ -69,3 +69,8 @@ export const DEFAULT_QUOTE_SETTINGS: QuoteSettings = {
   addOns: [],
   customLines: [],
 };
+
+/** A line that was stored without an id is identified by its index. */
+export function identifyCustomLines({ customLines }: QuoteSettings): (CustomLine & { id: string })[] {
+  return customLines.map((line, index) => ({ ...line, id: line.id ?? `custom-${index}` }));
+}

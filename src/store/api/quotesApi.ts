@@ -1,0 +1,34 @@
+import type { CreateQuoteRequest, Page, Quote, QuoteSummary } from '@patiowright/core';
+import { hasErrorCode } from '../http/requestError';
+import { api } from './api';
+import { CURSOR_PAGINATION, type Cursor } from './pagination';
+
+export const quotesApi = api.injectEndpoints({
+  endpoints: build => ({
+    listQuotes: build.infiniteQuery<Page<QuoteSummary>, string, Cursor>({
+      infiniteQueryOptions: CURSOR_PAGINATION,
+      query: ({ queryArg: designId, pageParam }) => ({ path: '/v1/quotes', params: { designId, cursor: pageParam } }),
+      providesTags: ['Quote'],
+    }),
+    getQuote: build.query<Quote, string>({
+      query: quoteId => ({ path: `/v1/quotes/${quoteId}` }),
+    }),
+    createQuote: build.mutation<Quote, CreateQuoteRequest>({
+      query: body => ({ method: 'POST', path: '/v1/quotes', body }),
+      invalidatesTags: (_quote, error) => {
+        if (hasErrorCode(error, 'priceChanged') || hasErrorCode(error, 'productDiscontinued')) {
+          return ['Catalog', 'Design', 'Me'];
+        }
+        return error ? [] : ['Quote'];
+      },
+      onQueryStarted: async (_request, { dispatch, queryFulfilled }) => {
+        const quote = (await queryFulfilled.catch(() => null))?.data;
+        if (quote) {
+          dispatch(quotesApi.util.upsertQueryEntries([{ endpointName: 'getQuote', arg: quote.id, value: quote }]));
+        }
+      },
+    }),
+  }),
+});
+
+export const { useListQuotesInfiniteQuery, useGetQuoteQuery, useCreateQuoteMutation } = quotesApi;
