@@ -38,4 +38,7 @@ export function Designer({ designId, onOpenCopy }: DesignerProps) {
   );
 }
 
-const styles = StyleSheet.create({ body: { flex: 1, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  // Above the keyboard of a small phone the panel overflows at its top, which keeps its text field in view.
+  body: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+});

@@ -36,7 +36,7 @@ export function DesignerHeader({ workspace: { editor, viewRef, proposedSpec } }:
           {!isReadOnly && !proposedSpec && (
             <Button
               label="Save"
-              variant={design.hasUnsavedChanges ? 'primary' : 'secondary'}
+              variant={design.hasUnsavedChanges ? 'primary' : 'plain'}
               isCompact
               isBusy={design.saveStatus === 'saving'}
               isDisabled={!design.hasUnsavedChanges}

@@ -1,5 +1,4 @@
 import type { DesignSpec, ItemGeometry } from '@patiowright/core';
-import type { KitchenSelection } from '../../scene/interaction/types';
 
 export type SectionTab = 'size' | 'finishes';
 
@@ -8,8 +7,7 @@ export type DesignerSheet =
   | { kind: 'catalog'; replacedItem?: ItemGeometry }
   /** While `proposedSpec` is set, the 3D view shows it in place of the working design. */
   | { kind: 'ask'; proposedSpec?: DesignSpec }
-  | { kind: 'checks'; highlight?: KitchenSelection }
-  | { kind: 'designMenu' | 'viewMenu' | 'partMenu' | 'plunge' | 'layout' | 'fuel' | 'rename' };
+  | { kind: 'checks' | 'designMenu' | 'viewMenu' | 'partMenu' | 'plunge' | 'layout' | 'fuel' | 'rename' };
 
 /** For a sheet that takes the place of the editing panel. The camera frames the kitchen above its height. */
 export type DockedSheetProps = { onHeightChange: (height: number) => void; onClose: () => void };

@@ -1,8 +1,10 @@
 import { useWindowDimensions } from 'react-native';
+import { MAX_FONT_SCALE } from '../../constants/typography';
 
 const NARROW_WINDOW_WIDTH = 360;
 
-/** True on small phones, where the Designer's rows leave out what a menu or a sheet also offers. */
+/** True on small phones and with large text, where rows leave out what a menu or a sheet also offers. */
 export function useIsNarrowWindow(): boolean {
-  return useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  return width / Math.min(fontScale, MAX_FONT_SCALE) < NARROW_WINDOW_WIDTH;
 }

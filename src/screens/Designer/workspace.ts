@@ -20,7 +20,7 @@ export type Workspace = SheetControls & {
   elevationRef: RefObject<ElevationHandle | null>;
   isPanelCollapsed: boolean;
   setIsPanelCollapsed: (isCollapsed: boolean) => void;
-  /** Places or moves a part, then selects it and uncovers the elevation. */
+  /** Places or moves a part, then selects it. Adding a product closes the catalog. */
   commitStep: (step: DragStep) => void;
 };
 
@@ -39,7 +39,9 @@ export function useWorkspace(designId: string, isReadOnly: boolean): Workspace {
     editor.applyEdit([command], {
       onApplied() {
         selection.selectTarget(target);
-        sheetControls.closeSheet();
+        if (command.type === 'addItem') {
+          sheetControls.closeSheet();
+        }
       },
     });
   const drag = useDragController(editor.spec, commitStep);

@@ -1,6 +1,6 @@
 import { listActivePlaceableProducts, type ItemGeometry, type PlaceableProduct } from '@patiowright/core';
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '../../../components/Stack';
 import { useCatalog } from '../../../hooks/useCatalog';
@@ -24,7 +24,9 @@ type CatalogSheetProps = WorkspaceProps &
 /** The Designer's header and the running price. */
 const TOP_CLEARANCE = 112;
 /** Only the sheet's header, which then covers the action bar. */
-const COLLAPSED_HEIGHT = 64;
+const COLLAPSED_HEIGHT = 60;
+/** On a tablet the kitchen stays in view above the sheet. */
+const MAX_HEIGHT = 760;
 
 export function CatalogSheet({ workspace, replacedItem, onHeightChange, onClose }: CatalogSheetProps) {
   const { editor, selection, drag } = workspace;
@@ -34,7 +36,8 @@ export function CatalogSheet({ workspace, replacedItem, onHeightChange, onClose 
   const { height: windowHeight } = useWindowDimensions();
   const [contentHeight, setContentHeight] = useState(0);
   const { draggedProduct, touchPoint, dragHandlers } = useProductDrag(workspace);
-  const height = draggedProduct ? COLLAPSED_HEIGHT + insets.bottom : windowHeight - insets.top - TOP_CLEARANCE;
+  const expandedHeight = Math.min(windowHeight - insets.top - TOP_CLEARANCE, MAX_HEIGHT);
+  const height = draggedProduct ? COLLAPSED_HEIGHT + insets.bottom : expandedHeight;
 
   const placeProduct = (product: PlaceableProduct) => {
     if (replacedItem) {
@@ -65,7 +68,7 @@ export function CatalogSheet({ workspace, replacedItem, onHeightChange, onClose 
         <Column
           isFlexible
           onLayout={event => setContentHeight(event.nativeEvent.layout.height)}
-          style={draggedProduct && { minHeight: contentHeight }}
+          style={draggedProduct && [styles.hidden, { minHeight: contentHeight }]}
         >
           <ProductBrowser
             products={replacedItem ? listAlternatives(products, replacedItem.product) : products}
@@ -80,3 +83,5 @@ export function CatalogSheet({ workspace, replacedItem, onHeightChange, onClose 
     </>
   );
 }
+
+const styles = StyleSheet.create({ hidden: { opacity: 0 } });

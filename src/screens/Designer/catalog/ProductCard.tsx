@@ -28,6 +28,7 @@ export type ProductCardOptions = {
 
 type ProductCardProps = ProductCardOptions & { product: PlaceableProduct };
 
+const NON_BREAKING_TIMES = '\u00A0×\u00A0';
 const DRAG_DELAY_MS = 300;
 /** A finger that has moved less than this is still on the card, so releasing it drops nothing. */
 const MIN_DRAG_DISTANCE = 12;
@@ -97,7 +98,7 @@ function describeCutout(product: PlaceableProduct): string {
     return isTopMounted(product) ? 'Sits on the counter' : 'Mounts on the siding';
   }
   const { widthIn, depthIn, heightIn } = getCutoutSize(product);
-  return `Cut-out ${formatInches(widthIn)} × ${formatInches(isTopMounted(product) ? depthIn : heightIn)}`;
+  return `Cut-out ${[widthIn, isTopMounted(product) ? depthIn : heightIn].map(formatInches).join(NON_BREAKING_TIMES)}`;
 }
 
 const styles = StyleSheet.create({

@@ -1,28 +1,65 @@
 import { COOKING_CATEGORIES, getProductLabel, type PlaceableCategory, type PlaceableProduct } from '@patiowright/core';
 
-export type CatalogTab = { label: string; categories: PlaceableCategory[] };
+export type CatalogTab = 'cooking' | 'refrigeration' | 'sinks' | 'storage' | 'utilities';
 
-export const CATALOG_TABS: CatalogTab[] = [
-  { label: 'Cooking', categories: COOKING_CATEGORIES },
-  { label: 'Refrigeration', categories: ['fridge'] },
-  { label: 'Sinks', categories: ['sink'] },
-  { label: 'Doors & storage', categories: ['accessDoor', 'cabinet'] },
-  { label: 'Electrical & gas', categories: ['outlet', 'shutoff', 'vent'] },
-];
+/** A null field matches every product. */
+export type ProductFilter = {
+  tab: CatalogTab | null;
+  category: PlaceableCategory | null;
+  brand: string | null;
+  searchText: string;
+};
 
-/** True when every word of `searchText` is in the product's brand, name, model number or kind. */
-export function matchesSearch(product: PlaceableProduct, searchText: string): boolean {
-  const { brand, name, modelNumber, category } = product;
-  const productText = [brand, name, modelNumber, category, getProductLabel(product)].join(' ').toLowerCase();
-  const singularWords = searchText
-    .toLowerCase()
-    .split(/\s+/)
-    .map(word => word.replace(/(\w{3})s$/, '$1'));
-  return singularWords.every(word => productText.includes(word));
+const TAB_CATEGORIES: Record<CatalogTab, PlaceableCategory[]> = {
+  cooking: COOKING_CATEGORIES,
+  refrigeration: ['fridge'],
+  sinks: ['sink'],
+  storage: ['accessDoor', 'cabinet'],
+  utilities: ['outlet', 'shutoff', 'vent'],
+};
+
+export const CATEGORY_LABELS: Record<PlaceableCategory, string> = {
+  grill: 'Grills',
+  griddle: 'Griddles',
+  smoker: 'Smokers',
+  pizzaOven: 'Pizza ovens',
+  sideBurner: 'Side burners',
+  fridge: 'Fridges',
+  sink: 'Sinks',
+  accessDoor: 'Access doors',
+  cabinet: 'Cabinets',
+  outlet: 'Outlets',
+  shutoff: 'Shutoffs',
+  vent: 'Vents',
+};
+
+export function createFilter(tab: CatalogTab | null): ProductFilter {
+  return { tab, category: null, brand: null, searchText: '' };
 }
 
-export function listBrands(products: PlaceableProduct[]): string[] {
-  return [...new Set(products.map(product => product.brand))].sort();
+/** A search covers every category, so no tab is active during one. */
+export function getActiveTab({ tab, searchText }: ProductFilter): CatalogTab | null {
+  return searchText.trim() === '' ? tab : null;
+}
+
+export function listActiveCategories(filter: ProductFilter): PlaceableCategory[] {
+  const activeTab = getActiveTab(filter);
+  return activeTab ? TAB_CATEGORIES[activeTab] : [];
+}
+
+export function filterProducts(products: PlaceableProduct[], filter: ProductFilter): PlaceableProduct[] {
+  const brandProducts = products.filter(({ brand }) => filter.brand === null || brand === filter.brand);
+  const activeTab = getActiveTab(filter);
+  if (!activeTab) {
+    return brandProducts.filter(product => matchesSearch(product, filter.searchText));
+  }
+  const categories = filter.category ? [filter.category] : TAB_CATEGORIES[activeTab];
+  return brandProducts.filter(({ category }) => categories.includes(category));
+}
+
+/** The brands that the rest of `filter` leaves to choose from. */
+export function listBrands(products: PlaceableProduct[], filter: ProductFilter): string[] {
+  return [...new Set(filterProducts(products, { ...filter, brand: null }).map(({ brand }) => brand))].sort();
 }
 
 export function listAlternatives(
@@ -30,4 +67,16 @@ export function listAlternatives(
   { sku, category }: PlaceableProduct,
 ): PlaceableProduct[] {
   return products.filter(product => product.category === category && product.sku !== sku);
+}
+
+/** True when every word of `searchText` is in the product's brand, name, model number or kind. */
+function matchesSearch(product: PlaceableProduct, searchText: string): boolean {
+  const { brand, name, modelNumber, category } = product;
+  const productText = [brand, name, modelNumber, CATEGORY_LABELS[category], getProductLabel(product)].join(' ');
+  const words = searchText.toLowerCase().split(/\s+/);
+  return words.every(word => productText.toLowerCase().includes(removePluralSuffix(word)));
+}
+
+function removePluralSuffix(word: string): string {
+  return word.replace(/(\w{3})s$/, '$1');
 }

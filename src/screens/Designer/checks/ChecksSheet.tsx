@@ -1,18 +1,12 @@
 import { EmptyState } from '../../../components/EmptyState';
 import { ListGroup } from '../../../components/ListGroup';
-import type { KitchenSelection } from '../../../scene/interaction/types';
 import { DockedSheet } from '../DockedSheet';
 import type { DockedSheetProps } from '../sheetTypes';
 import type { WorkspaceProps } from '../workspace';
 import { CheckRow } from './CheckRow';
 
 export function ChecksSheet({ workspace, ...sheetProps }: WorkspaceProps & DockedSheetProps) {
-  const { editor, selection, warnings, openSheet } = workspace;
-
-  const showTarget = (target: KitchenSelection) => {
-    selection.revealTarget(target);
-    openSheet({ kind: 'checks', highlight: target });
-  };
+  const { editor, selection, warnings } = workspace;
 
   return (
     <DockedSheet {...sheetProps} title="Design checks" subtitle="What an installer would look for">
@@ -31,7 +25,7 @@ export function ChecksSheet({ workspace, ...sheetProps }: WorkspaceProps & Docke
               key={[warning.sectionId, warning.itemId, warning.message].join()}
               editor={editor}
               warning={warning}
-              onShow={showTarget}
+              onShow={selection.revealTarget}
             />
           ))}
         </ListGroup>

@@ -3,8 +3,7 @@ import { Text } from '../../../components/Text';
 import type { ColorName } from '../../../constants/colors';
 import { BORDER_WIDTH, RADII, SPACING } from '../../../constants/layout';
 import { useAppTheme } from '../../../hooks/useAppTheme';
-import { clamp } from '../../../scene/mesh/scalar';
-import type { Dimension } from './dimensions';
+import { getLabelX, type Dimension } from './dimensions';
 
 const TONES = {
   neutral: { line: 'borderStrong', pill: 'surface', text: 'textSecondary' },
@@ -12,15 +11,14 @@ const TONES = {
   error: { line: 'error', pill: 'error', text: 'onPrimary' },
 } satisfies Record<string, Record<string, ColorName>>;
 
-type DimensionLineProps = { dimension: Dimension; tone: keyof typeof TONES };
+type DimensionLineProps = { dimension: Dimension; tone: keyof typeof TONES; isScrollable: boolean };
 
 const LINE_WIDTH = 1.5;
 const TICK_HEIGHT = 10;
-const MAX_LABEL_DISTANCE = 40;
 /** Larger than any label, so that one is centered on a short line without being measured. */
 const LABEL_FRAME = { width: 80, height: 32 };
 
-export function DimensionLine({ dimension, tone }: DimensionLineProps) {
+export function DimensionLine({ dimension, tone, isScrollable }: DimensionLineProps) {
   const { colors } = useAppTheme();
   const { minX, maxX, y, text, description, extension } = dimension;
   const lineColor = colors[TONES[tone].line];
@@ -38,7 +36,7 @@ export function DimensionLine({ dimension, tone }: DimensionLineProps) {
           ]}
         />
       )}
-      <View style={[styles.labelFrame, { left: getLabelX(dimension), top: y }]}>
+      <View style={[styles.labelFrame, { left: getLabelX(dimension, isScrollable), top: y }]}>
         <View
           accessible
           aria-label={`${text} ${description}`}
@@ -51,12 +49,6 @@ export function DimensionLine({ dimension, tone }: DimensionLineProps) {
       </View>
     </>
   );
-}
-
-/** A long line's label stays near the measured part, where it does not scroll out of view. */
-function getLabelX({ minX, maxX, extension }: Dimension): number {
-  const centerX = (minX + maxX) / 2;
-  return extension ? clamp(centerX, extension.x - MAX_LABEL_DISTANCE, extension.x + MAX_LABEL_DISTANCE) : centerX;
 }
 
 const styles = StyleSheet.create({

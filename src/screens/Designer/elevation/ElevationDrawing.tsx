@@ -36,7 +36,12 @@ export function ElevationDrawing({ workspace, layout, scroller }: ElevationConte
         activeTone={activeTone}
       />
       {dimensions.map(dimension => (
-        <DimensionLine key={dimension.id} dimension={dimension} tone={activePart ? activeTone : 'neutral'} />
+        <DimensionLine
+          key={dimension.id}
+          dimension={dimension}
+          isScrollable={layout.isScrollable}
+          tone={activePart ? activeTone : 'neutral'}
+        />
       ))}
     </View>
   );

@@ -7,7 +7,7 @@ import type { ElevationLayout } from './layout';
 export type ElevationContext = { workspace: Workspace; layout: ElevationLayout; scroller: ElevationScroller };
 
 /** Below the scroll view's own threshold, so that a drag on a part moves the part. */
-export const DRAG_THRESHOLD = 4;
+const DRAG_THRESHOLD = 4;
 
 /** `createStep` receives the distance dragged along the section. The elevation spans the window's width. */
 export function createDragGesture(

@@ -9,6 +9,7 @@ import {
   type Distance,
   type Span,
 } from '@patiowright/core';
+import { clamp } from '../../../scene/mesh/scalar';
 import { findPart, type MovablePart } from '../parts';
 import { DIMENSION_LINE_Y, type ElevationLayout } from './layout';
 
@@ -22,6 +23,16 @@ export type Dimension = Span & {
 };
 
 type DesignContext = { spec: DesignSpec; catalog: Catalog };
+
+const MAX_LABEL_DISTANCE = 32;
+
+/** On a section that scrolls, a label stays near the measured part, where it is in view. */
+export function getLabelX({ minX, maxX, extension }: Dimension, isScrollable: boolean): number {
+  const centerX = (minX + maxX) / 2;
+  return extension && isScrollable
+    ? clamp(centerX, extension.x - MAX_LABEL_DISTANCE, extension.x + MAX_LABEL_DISTANCE)
+    : centerX;
+}
 
 export function getWidthDimension(layout: ElevationLayout): Dimension {
   const { widthIn } = layout.section;

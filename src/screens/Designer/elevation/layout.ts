@@ -13,6 +13,7 @@ import { SPACING } from '../../../constants/layout';
 export type ElevationLayout = DrawingSize & {
   section: Section;
   side: SectionSide;
+  isScrollable: boolean;
   /** From section inches to content points. */
   projection: Projection;
   /** The section inches that one point to the right covers. Negative on the back, which is mirrored. */
@@ -53,6 +54,7 @@ export function createElevationLayout(
     side,
     width,
     height: viewport.height,
+    isScrollable: width > viewport.width,
     inchesPerPoint: (side === 'front' ? 1 : -1) / scale,
     projection(point) {
       const { x, y } = projectFromOrigin(point);

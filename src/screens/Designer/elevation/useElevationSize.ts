@@ -2,7 +2,7 @@ import type { DrawingSize } from '@patiowright/core';
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-const WINDOW_HEIGHT_RATIO = 0.21;
+const WINDOW_HEIGHT_RATIO = 0.225;
 
 export function useElevationSize(): DrawingSize {
   const { width, height } = useWindowDimensions();

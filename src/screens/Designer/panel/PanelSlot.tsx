@@ -1,26 +1,42 @@
-import type { ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
+import { useOverlayEntry } from '../../../components/overlay/overlayStack';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../constants/layout';
 import { useTransitionStyle } from '../../../hooks/useTransitionStyle';
 
 type PanelSlotProps = { sheetHeight: number; children: ReactNode };
 
+const PRICE_ROW_HEIGHT = MIN_TOUCH_SIZE + SPACING.xsmall;
+
 /** Holds the editing panel, or reserves the height of the docked sheet that takes its place. */
 export function PanelSlot({ sheetHeight, children }: PanelSlotProps) {
   const transition = useTransitionStyle('opacity');
+  const [panelHeight, setPanelHeight] = useState(0);
   const isCovered = sheetHeight > 0;
+  // Registered like a sheet, so that toasts clear the panel and the running price above it.
+  useOverlayEntry({
+    isVisible: useIsFocused() && !isCovered,
+    isModal: false,
+    sheetHeight: panelHeight + PRICE_ROW_HEIGHT,
+  });
+
   return (
     <>
       <View style={{ height: sheetHeight }} />
       <Animated.View
         aria-hidden={isCovered}
-        pointerEvents={isCovered ? 'none' : 'auto'}
+        onLayout={event => setPanelHeight(event.nativeEvent.layout.height)}
         style={[transition, { opacity: Number(!isCovered) }, isCovered && styles.covered]}
       >
-        {children}
+        <View style={isCovered && styles.inert}>{children}</View>
       </Animated.View>
     </>
   );
 }
 
-const styles = StyleSheet.create({ covered: { position: 'absolute', left: 0, right: 0, bottom: 0 } });
+const styles = StyleSheet.create({
+  covered: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  inert: { pointerEvents: 'none' },
+});

@@ -1,10 +1,11 @@
-import { formatLength, getSectionLabel, getSectionTitle, type Section } from '@patiowright/core';
+import { formatLength, getSectionLabel, getSectionTitle, MAX_SECTION_COUNT, type Section } from '@patiowright/core';
 import { StyleSheet } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { HorizontalScroll } from '../../../components/HorizontalScroll';
 import { Row } from '../../../components/Stack';
 import { SCREEN_PADDING } from '../../../constants/layout';
 import { getOppositeSide } from '../parts';
+import { useIsNarrowWindow } from '../useIsNarrowWindow';
 import type { WorkspaceProps } from '../workspace';
 
 const SIDE_LABELS = { front: 'Front', back: 'Back' };
@@ -12,22 +13,25 @@ const SIDE_LABELS = { front: 'Front', back: 'Back' };
 /** The first tap on a section shows it, and a tap on the shown section opens its sheet. */
 export function SectionChips({ workspace: { editor, selection, openSheet } }: WorkspaceProps) {
   const { spec, isReadOnly } = editor;
+  const isNarrow = useIsNarrowWindow();
+  const isCompact = spec.sections.length === MAX_SECTION_COUNT;
 
   const renderChip = (section: Section) => {
     const isSelected = section === selection.section;
-    const opensSheet = isSelected && !isReadOnly;
+    const canOpenSheet = isSelected && !isReadOnly;
     const width = formatLength(section.widthIn);
+    const isWidthShown = !isCompact || (isSelected && !isNarrow);
     return (
       <Chip
         key={section.id}
         role="tab"
         aria-label={`${getSectionTitle(spec, section)}, ${width}`}
         label={getSectionLabel(spec, section)}
-        detail={width}
-        trailingIcon={opensSheet ? 'tune-variant' : undefined}
+        detail={isWidthShown ? width : undefined}
+        trailingIcon={canOpenSheet && !isCompact ? 'tune-variant' : undefined}
         isSelected={isSelected}
         onPress={() =>
-          opensSheet
+          canOpenSheet
             ? openSheet({ kind: 'section', tab: 'size' })
             : selection.revealTarget({ kind: 'section', sectionId: section.id })
         }
@@ -42,7 +46,7 @@ export function SectionChips({ workspace: { editor, selection, openSheet } }: Wo
       </HorizontalScroll>
       <Chip
         aria-label={`Show the ${getOppositeSide(selection.side)}`}
-        icon="swap-horizontal"
+        icon={isCompact && isNarrow ? undefined : 'swap-horizontal'}
         label={SIDE_LABELS[selection.side]}
         onPress={selection.revealOppositeSide}
       />

@@ -1,11 +1,4 @@
-import {
-  DEFAULT_QUOTE_SETTINGS,
-  formatLength,
-  formatWholeDollars,
-  getOverallSize,
-  priceDesign,
-} from '@patiowright/core';
-import { useMemo } from 'react';
+import { formatLength, formatWholeDollars, getOverallSize } from '@patiowright/core';
 import { StyleSheet } from 'react-native';
 import { AnimatedPrice } from '../../../components/AnimatedPrice';
 import { Chip } from '../../../components/Chip';
@@ -13,21 +6,17 @@ import { FloatingPill } from '../../../components/FloatingPill';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { MIN_TOUCH_SIZE } from '../../../constants/layout';
-import { useCatalog } from '../../../hooks/useCatalog';
+import { useDesignPrice } from '../../../hooks/useDesignPrice';
 import { useDesignField } from '../useDesignField';
 import { useIsNarrowWindow } from '../useIsNarrowWindow';
 import type { WorkspaceProps } from '../workspace';
 
 /** The running price, the overall size and the count of design checks. */
 export function DesignSummary({ workspace: { editor, warnings, sheet, proposedSpec, openSheet } }: WorkspaceProps) {
-  const catalog = useCatalog();
   const isNarrow = useIsNarrowWindow();
   const markupPct = useDesignField(editor.designId, 'markupPct');
   const spec = proposedSpec ?? editor.spec;
-  const priceCents = useMemo(
-    () => priceDesign(spec, catalog, { ...DEFAULT_QUOTE_SETTINGS, markupPct }).totals.subtotalCents,
-    [spec, catalog, markupPct],
-  );
+  const priceCents = useDesignPrice(spec, markupPct);
   const { widthIn, depthIn } = getOverallSize(spec);
   const size = `${formatLength(widthIn)} × ${formatLength(depthIn)}`;
   const checksLabel = `${warnings.length} to check`;
@@ -53,5 +42,11 @@ export function DesignSummary({ workspace: { editor, warnings, sheet, proposedSp
 }
 
 const styles = StyleSheet.create({
-  row: { flexWrap: 'wrap-reverse', rowGap: 0, minHeight: MIN_TOUCH_SIZE, pointerEvents: 'box-none' },
+  row: {
+    flexWrap: 'wrap-reverse',
+    alignContent: 'center',
+    rowGap: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    pointerEvents: 'box-none',
+  },
 });

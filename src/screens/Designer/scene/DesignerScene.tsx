@@ -50,13 +50,10 @@ export function DesignerScene({ workspace, insets }: DesignerSceneProps) {
   );
 }
 
-/** A section is outlined only while a sheet is about it, and nothing is while the kitchen's look is being judged. */
+/** Nothing is outlined while the user judges finishes or a proposed design. */
 function getHighlight({ selection, sheet }: Workspace): KitchenSelection | null {
   if (sheet?.kind === 'section') {
     return sheet.tab === 'size' ? { kind: 'section', sectionId: selection.section.id } : null;
   }
-  if (sheet?.kind === 'checks') {
-    return sheet.highlight ?? null;
-  }
-  return sheet?.kind === 'ask' ? null : (selection.part?.target ?? null);
+  return sheet?.kind === 'ask' ? null : selection.target;
 }

@@ -11,8 +11,8 @@ type SceneAreaProps = WorkspaceProps & {
   children: ReactNode;
 };
 
-/** The floating controls stand in the corners, so the kitchen may reach halfway into their rows. */
-const CONTROL_INSET = MIN_TOUCH_SIZE / 2;
+/** The controls at the top stand in the corners, so the kitchen may reach into their row. */
+const FRAME_INSETS = { top: 28, bottom: 44 };
 const MIN_HEIGHT_FOR_CONTROLS = 2.5 * MIN_TOUCH_SIZE;
 
 /** The space between the header and the panel, in which the camera frames the kitchen. */
@@ -29,7 +29,7 @@ export function SceneArea({ workspace, children }: SceneAreaProps) {
       <View style={[styles.canvas, { height: windowHeight }]}>
         <DesignerScene
           workspace={workspace}
-          insets={{ top: CONTROL_INSET, bottom: windowHeight - framedHeight + CONTROL_INSET }}
+          insets={{ top: FRAME_INSETS.top, bottom: windowHeight - framedHeight + FRAME_INSETS.bottom }}
         />
       </View>
       <View onLayout={event => setAreaHeight(event.nativeEvent.layout.height)} style={styles.area}>
