@@ -1,3 +1,4 @@
+import { MAX_NAME_LENGTH } from '@patiowright/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useDebounce } from 'use-debounce';
@@ -22,7 +23,7 @@ export type DesignList = {
 export function useDesignList({ search = '', clientId }: DesignFilter): DesignList {
   const isOnline = useIsOnline();
   const { team } = useMe();
-  const searchText = search.trim().toLowerCase();
+  const searchText = search.trim().toLowerCase().slice(0, MAX_NAME_LENGTH);
   const [debouncedSearchText] = useDebounce(searchText, SEARCH_DEBOUNCE_MS);
   const query = useListDesignsInfiniteQuery({ search: debouncedSearchText || undefined, clientId });
   const listedDesigns = flattenPages(query.currentData);

@@ -2,6 +2,7 @@ import type { Client, Feature } from '@patiowright/core';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
+import type { DesignClient } from '../store/designs/designSnapshot';
 import type { DocumentSource } from '../store/api/documentsApi';
 
 export type TabParamList = {
@@ -18,7 +19,7 @@ export type RootStackParamList = {
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
-  NewDesign: { clientId?: string } | undefined;
+  NewDesign: { client?: DesignClient } | undefined;
   Designer: { designId: string; sheet?: 'checks' | 'ask' };
   Versions: { designId: string };
   VersionPreview: { designId: string; version: number };

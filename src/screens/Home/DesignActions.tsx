@@ -1,11 +1,16 @@
 import { ActionSheet, type MenuAction } from '../../components/ActionSheet';
+import { ClientPickerSheet } from '../../components/client/ClientPickerSheet';
 import { RenameDesignSheet } from '../../components/design/RenameDesignSheet';
 import { formatSaveStatus } from '../../components/design/saveStatus';
 import { useDuplicateDesign } from '../../hooks/useDuplicateDesign';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useMe } from '../../hooks/useMe';
 import { useToast } from '../../hooks/useToast';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import type { DesignClient } from '../../store/designs/designSnapshot';
+import { updateDesignDetails } from '../../store/designs/designThunks';
 import type { LocalDesign } from '../../store/designs/localDesign';
+import { useAppDispatch } from '../../store/hooks';
 import { DeleteDesignDialog } from './DeleteDesignDialog';
 
 export type DesignOverlay = 'menu' | 'rename' | 'client' | 'delete';
@@ -20,6 +25,8 @@ type DesignActionsProps = {
 /** The menu of a design card, and the sheets and dialogs that it leads to. */
 export function DesignActions({ design, overlay, onOpen, onClose }: DesignActionsProps) {
   const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const isContractor = useMe().team.accountType === 'contractor';
   const isOnline = useIsOnline();
   const { showToast } = useToast();
   const { isLocked, duplicate } = useDuplicateDesign(design.id, designId =>
@@ -29,10 +36,23 @@ export function DesignActions({ design, overlay, onOpen, onClose }: DesignAction
     }),
   );
 
+  async function changeClient(client: DesignClient | null): Promise<void> {
+    const errorMessage = await dispatch(updateDesignDetails(design.id, { client }));
+    if (errorMessage) {
+      showToast({
+        message: errorMessage,
+        tone: 'error',
+        action: { label: 'Retry', onPress: () => changeClient(client) },
+      });
+    }
+  }
+
   const needsConnection = !isOnline && design.version !== null;
   const availability = needsConnection ? { isDisabled: true, description: 'Needs a connection' } : {};
+  const clientAction: MenuAction = { label: 'Change client', icon: 'account-outline', onPress: () => onOpen('client') };
   const actions: MenuAction[] = [
     { label: 'Rename', icon: 'pencil-outline', onPress: () => onOpen('rename'), ...availability },
+    ...(isContractor ? [{ ...clientAction, ...availability }] : []),
     { label: 'Duplicate', icon: 'content-copy', onPress: duplicate, isLocked },
     { label: 'Versions', icon: 'history', onPress: () => navigation.navigate('Versions', { designId: design.id }) },
     {
@@ -54,6 +74,13 @@ export function DesignActions({ design, overlay, onOpen, onClose }: DesignAction
         onClose={onClose}
       />
       <RenameDesignSheet isOpen={overlay === 'rename'} designId={design.id} onClose={onClose} />
+      <ClientPickerSheet
+        isOpen={overlay === 'client'}
+        title="Change client"
+        selectedClientId={design.client?.id ?? null}
+        onChange={changeClient}
+        onClose={onClose}
+      />
       {overlay === 'delete' && <DeleteDesignDialog design={design} onClose={onClose} />}
     </>
   );

@@ -12,7 +12,9 @@ import { SectionHeading } from '../../components/SectionHeading';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
 import { useCreateDesign } from '../../hooks/useCreateDesign';
+import { useMe } from '../../hooks/useMe';
 import type { ScreenProps } from '../../navigation/routes';
+import { ClientRow } from './ClientRow';
 import { DetailRow } from './DetailRow';
 import { LayoutPicker } from './LayoutPicker';
 import { nameFormSchema, NameRow } from './NameRow';
@@ -22,7 +24,9 @@ import { useStartingSpec } from './useStartingSpec';
 const FUEL_OPTIONS = FUEL_TYPES.map(value => ({ value, label: FUEL_TYPE_LABELS[value] }));
 const MAX_FUEL_CONTROL_WIDTH = 240;
 
-export function NewDesignScreen({ navigation }: ScreenProps<'NewDesign'>) {
+export function NewDesignScreen({ navigation, route }: ScreenProps<'NewDesign'>) {
+  const isContractor = useMe().team.accountType === 'contractor';
+  const [client, setClient] = useState(route.params?.client ?? null);
   const { spec, template, defaultName, selectLayout, selectTemplate, selectFuelType } = useStartingSpec();
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { name: '' },
@@ -30,7 +34,7 @@ export function NewDesignScreen({ navigation }: ScreenProps<'NewDesign'>) {
   });
   const [createdDesignId, setCreatedDesignId] = useState<string | null>(null);
   const { isLocked, requestCreation } = useCreateDesign(setCreatedDesignId);
-  const submitForm = handleSubmit(({ name }) => requestCreation({ name: name ?? defaultName, client: null, spec }));
+  const submitForm = handleSubmit(({ name }) => requestCreation({ name: name ?? defaultName, client, spec }));
 
   // The screen leaves after a render, in which UnsavedChangesGuard stops blocking.
   useEffect(() => {
@@ -53,6 +57,7 @@ export function NewDesignScreen({ navigation }: ScreenProps<'NewDesign'>) {
         <SectionHeading title="Details" />
         <ListGroup>
           <NameRow control={control} defaultName={defaultName} />
+          {isContractor && <ClientRow client={client} onChange={setClient} />}
           <DetailRow label="Fuel">
             <SegmentedControl
               label="Fuel"
