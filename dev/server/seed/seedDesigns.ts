@@ -1,4 +1,4 @@
-import { createDesignSpec, DESIGN_TEMPLATES, type DesignSpec } from '@patiowright/core';
+import { createDesignSpec } from '@patiowright/core';
 import {
   createClient,
   createDesign,
@@ -7,6 +7,7 @@ import {
   updateQuoteSettings,
   type ApiUser,
 } from '../../apiClient';
+import { getTemplateSpec, uploadTemplateThumbnail } from '../../apiClient/templates';
 import {
   HOMEOWNER_DESIGNS,
   PRO_CLIENTS,
@@ -18,14 +19,6 @@ import {
 } from './sampleData';
 import type { SeedAccounts } from './seedAccounts';
 
-function getTemplateSpec(templateId: string): DesignSpec {
-  const template = DESIGN_TEMPLATES.find(candidate => candidate.id === templateId);
-  if (!template) {
-    throw new RangeError(`templateId must name a design template, received ${templateId}`);
-  }
-  return template.spec;
-}
-
 async function seedDesign(user: ApiUser, sample: SampleDesign, clientId?: string): Promise<void> {
   const spec = getTemplateSpec(sample.templateId);
   const emptySpec = createDesignSpec(spec.layout);
@@ -34,6 +27,7 @@ async function seedDesign(user: ApiUser, sample: SampleDesign, clientId?: string
     await saveVersion(user, design.id, { spec: { ...spec, finishes: { ...emptySpec.finishes, colorId: 'sand' } } });
     await saveVersion(user, design.id, { spec, note: 'Finishes chosen from the samples' });
   }
+  await uploadTemplateThumbnail(user, design.id, sample.templateId);
   if (sample.quoteSettings) {
     await updateQuoteSettings(user, design.id, sample.quoteSettings);
     await createQuote(user, design.id);
