@@ -5,7 +5,7 @@ import type { SwatchId } from './swatches';
 import { movePoint, scaleVector, UP_AXIS, type Vector2, type Vector3 } from './vector';
 
 /** `heightIn` is measured along the axis, from the origin. */
-export type ProfilePoint = { radiusIn: number; heightIn: number };
+type ProfilePoint = { radiusIn: number; heightIn: number };
 
 /** Reads each point as [radiusIn, heightIn]. */
 export function toProfile(points: readonly Vector2[]): ProfilePoint[] {

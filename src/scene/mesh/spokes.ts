@@ -19,7 +19,7 @@ export type Revolution = {
 };
 
 /** A ray from the axis of a revolution, along which a profile is placed. */
-export type Spoke = { origin: Vector3; direction: Vector3 };
+type Spoke = { origin: Vector3; direction: Vector3 };
 
 export function listSpokes({
   origin,
