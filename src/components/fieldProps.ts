@@ -20,3 +20,11 @@ export function getNextKeyProps(
 ): Pick<TextFieldProps, 'enterKeyHint' | 'submitBehavior' | 'onSubmitEditing'> {
   return { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: focusNextField };
 }
+
+/** Returns the text of each named field. A missing value is empty, so that a cleared field counts as unchanged. */
+export function formatFieldValues<Name extends string>(
+  names: Name[],
+  values: Partial<Record<NoInfer<Name>, string | null>>,
+): Record<Name, string> {
+  return Object.fromEntries(names.map(name => [name, values[name] ?? ''])) as Record<Name, string>;
+}

@@ -1,4 +1,7 @@
 import { useMe } from '../hooks/useMe';
+import { ClientDetailScreen } from '../screens/ClientDetail/ClientDetailScreen';
+import { ClientFormScreen } from '../screens/ClientForm/ClientFormScreen';
+import { CompanyProfileScreen } from '../screens/CompanyProfile/CompanyProfileScreen';
 import { DesignerScreen } from '../screens/Designer/DesignerScreen';
 import { DocumentScreen } from '../screens/Document/DocumentScreen';
 import { DrawingsScreen } from '../screens/Drawings/DrawingsScreen';
@@ -31,6 +34,9 @@ export function SignedInNavigator() {
       {/* Swiping back would conflict with orbiting the kitchen and dragging items. */}
       <RootStack.Screen name="Designer" component={DesignerScreen} options={{ gestureEnabled: false }} />
       <RootStack.Screen name="Document" component={DocumentScreen} />
+      <RootStack.Screen name="ClientDetail" component={ClientDetailScreen} />
+      <RootStack.Screen name="ClientForm" component={ClientFormScreen} options={MODAL_OPTIONS} />
+      <RootStack.Screen name="CompanyProfile" component={CompanyProfileScreen} />
     </RootStack.Navigator>
   );
 }

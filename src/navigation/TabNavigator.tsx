@@ -1,4 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useMe } from '../hooks/useMe';
+import { ClientsScreen } from '../screens/Clients/ClientsScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
@@ -8,9 +10,11 @@ const Tab = createBottomTabNavigator<TabParamList>();
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export function TabNavigator() {
+  const isContractor = useMe().team.accountType === 'contractor';
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />
+      {isContractor && <Tab.Screen name="Clients" component={ClientsScreen} />}
     </Tab.Navigator>
   );
 }

@@ -6,32 +6,34 @@ import type { z } from 'zod';
 import { useServices } from '../../services/ServicesContext';
 import { useCreateClientMutation, useUpdateClientMutation } from '../../store/api/clientsApi';
 import { getErrorMessage } from '../../store/http/getErrorMessage';
+import { formatFieldValues } from '../fieldProps';
 
 export type ClientForm = {
   form: UseFormReturn<z.input<typeof clientFieldsSchema>, unknown, ClientFields>;
   submitForm: () => void;
 };
 
-/** A client with an `id` is edited, and one without is created. */
-export type InitialClient = Partial<Client> & Pick<Client, 'name'>;
-
 const FIELD_NAMES = clientFieldsSchema.keyof().options;
 
 /** Sending only these keeps a teammate's edit of another field. */
-function getChangedFields(fields: ClientFields, initialFields: Partial<ClientFields> = {}): UpdateClientRequest {
+function getChangedFields(fields: ClientFields, initialFields: Partial<ClientFields>): UpdateClientRequest {
   const changedNames = FIELD_NAMES.filter(name => fields[name] !== initialFields[name]);
   return Object.fromEntries(changedNames.map(name => [name, fields[name]]));
 }
 
-export function useClientForm(initialClient: InitialClient, onSaved: (client: Client) => void): ClientForm {
+/** An `initialClient` with an `id` is edited, and one without is created. */
+export function useClientForm(initialClient: Partial<Client>, onSaved: (client: Client) => void): ClientForm {
   const [newClientId] = useState(useServices().createUuid);
   const [createClient] = useCreateClientMutation();
   const [updateClient] = useUpdateClientMutation();
-  const form = useForm({ defaultValues: initialClient, resolver: zodResolver(clientFieldsSchema) });
+  const form = useForm({
+    defaultValues: formatFieldValues(FIELD_NAMES, initialClient),
+    resolver: zodResolver(clientFieldsSchema),
+  });
 
   async function saveClient(fields: ClientFields): Promise<void> {
     const { data: client, error } = await (initialClient.id
-      ? updateClient({ ...getChangedFields(fields, form.formState.defaultValues), clientId: initialClient.id })
+      ? updateClient({ ...getChangedFields(fields, initialClient), clientId: initialClient.id })
       : createClient({ ...fields, id: newClientId }));
     if (client) {
       onSaved(client);

@@ -34,7 +34,7 @@ export const clientsApi = api.injectEndpoints({
     }),
     deleteClient: build.mutation<void, string>({
       query: clientId => ({ method: 'DELETE', path: `/v1/clients/${clientId}` }),
-      invalidatesTags: (_result, error) => (error ? [] : [{ type: 'Client', id: 'LIST' }, 'Design']),
+      invalidatesTags: [{ type: 'Client', id: 'LIST' }, 'Design'],
     }),
   }),
 });

@@ -1,0 +1,66 @@
+import type { Client } from '@patiowright/core';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { DesignCard } from '../../components/design/DesignCard';
+import { EmptyState } from '../../components/EmptyState';
+import { ListSkeleton } from '../../components/ListSkeleton';
+import { RequestErrorState } from '../../components/RequestErrorState';
+import { SectionHeading } from '../../components/SectionHeading';
+import { useDesignList } from '../../hooks/useDesignList';
+import { useDesignQuota } from '../../hooks/useDesignQuota';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+
+export function ClientDesigns({ client: { id, name } }: { client: Client }) {
+  const navigation = useAppNavigation();
+  const { isExhausted, openUpgrade } = useDesignQuota();
+  const startDesign = isExhausted ? openUpgrade : () => navigation.navigate('NewDesign', { client: { id, name } });
+
+  return (
+    <>
+      <SectionHeading
+        title="Designs"
+        trailing={<Button label="New design" icon="plus" isCompact isLocked={isExhausted} onPress={startDesign} />}
+      />
+      <DesignCards clientId={id} />
+    </>
+  );
+}
+
+function DesignCards({ clientId }: { clientId: string }) {
+  const navigation = useAppNavigation();
+  const { designs, hasNextPage, query } = useDesignList({ clientId });
+
+  if (!designs) {
+    return query.error ? (
+      <RequestErrorState query={query} isInline />
+    ) : (
+      <ListSkeleton label="Loading designs" rowCount={2} />
+    );
+  }
+  if (designs.length === 0) {
+    return (
+      <Card>
+        <EmptyState isInline icon="cube-outline" title="No designs yet" message="Start a kitchen for this client." />
+      </Card>
+    );
+  }
+  return (
+    <>
+      {designs.map(design => (
+        <DesignCard
+          key={design.id}
+          design={design}
+          onPress={() => navigation.navigate('Designer', { designId: design.id })}
+        />
+      ))}
+      {hasNextPage && (
+        <Button
+          label="Show more designs"
+          variant="text"
+          isBusy={query.isFetchingNextPage}
+          onPress={query.fetchNextPage}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import type { CompanyProfile } from '@patiowright/core';
+import type { ReactNode } from 'react';
+import { Banner } from '../../components/Banner';
+import { FormFooter } from '../../components/FormFooter';
+import { Screen } from '../../components/Screen';
+import { ScrollBody } from '../../components/ScrollBody';
+import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
+import { useMe } from '../../hooks/useMe';
+import { ContactFields } from './ContactFields';
+import { LogoCard } from './LogoCard';
+import { QuoteDefaultFields } from './QuoteDefaultFields';
+import { useCompanyForm } from './useCompanyForm';
+
+type CompanyProfileFormProps = { header: ReactNode; profile: CompanyProfile };
+
+export function CompanyProfileForm({ header, profile }: CompanyProfileFormProps) {
+  const isReadOnly = useMe().user.role !== 'admin';
+  const { form, submitForm } = useCompanyForm(profile);
+
+  return (
+    <Screen
+      header={header}
+      footer={!isReadOnly && <FormFooter control={form.control} label="Save profile" onPress={submitForm} />}
+    >
+      <ScrollBody gap="large">
+        {isReadOnly && <Banner tone="neutral" icon="lock-outline" message="Only a team admin can change these." />}
+        <LogoCard logoUrl={profile.logoUrl} isReadOnly={isReadOnly} />
+        <ContactFields form={form} isReadOnly={isReadOnly} />
+        <QuoteDefaultFields form={form} isReadOnly={isReadOnly} />
+      </ScrollBody>
+      <UnsavedChangesGuard hasChanges={form.formState.isDirty} />
+    </Screen>
+  );
+}
