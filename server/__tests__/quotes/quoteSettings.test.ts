@@ -1,4 +1,11 @@
-import { DEFAULT_QUOTE_SETTINGS, DELIVERY_SKU, type Design, type QuoteSettings } from '@patiowright/core';
+import {
+  DEFAULT_QUOTE_SETTINGS,
+  DELIVERY_SKU,
+  MAX_CUSTOM_LINE_COUNT,
+  type Design,
+  type QuoteSettings,
+  type QuoteSettingsPatch,
+} from '@patiowright/core';
 import {
   createDesign,
   getDesign,
@@ -27,6 +34,10 @@ function putSettings(user: ApiUser, design: Design, changes: Partial<QuoteSettin
   return user.request('PUT', `/v1/designs/${design.id}/quote-settings`, { ...DEFAULT_QUOTE_SETTINGS, ...changes });
 }
 
+function patchSettings(user: ApiUser, design: Design, patch: QuoteSettingsPatch): Promise<ApiResponse<unknown>> {
+  return user.request('PATCH', `/v1/designs/${design.id}/quote-settings`, patch);
+}
+
 test('settings are shared with the team and carried over to later versions', async () => {
   const user = await signUpUser(server.baseUrl, { plan: 'pro' });
   const teammate = await signUpTeammate(user);
@@ -39,13 +50,13 @@ test('settings are shared with the team and carried over to later versions', asy
   expect(await getQuoteSettings(teammate, design.id)).toMatchObject(changes);
 });
 
-test('a design carries its markup', async () => {
+test('a design carries its quote settings', async () => {
   const user = await signUpUser(server.baseUrl);
   const design = await createDesign(user);
 
   await updateQuoteSettings(user, design.id, { markupPct: 12.125 });
 
-  expect((await getDesign(user, design.id)).markupPct).toBe(12.125);
+  expect((await getDesign(user, design.id)).quoteSettings.markupPct).toBe(12.125);
 });
 
 test("the team's defaults apply to new designs only", async () => {
@@ -68,7 +79,7 @@ test('a contractor who becomes a homeowner has no markup', async () => {
   await user.requestJson('PATCH', '/v1/me', { accountType: 'homeowner' });
 
   expect((await getQuoteSettings(user, design.id)).markupPct).toBe(0);
-  expect((await getDesign(user, design.id)).markupPct).toBe(0);
+  expect((await getDesign(user, design.id)).quoteSettings.markupPct).toBe(0);
 });
 
 test('Free can choose add-ons', async () => {
@@ -108,4 +119,43 @@ test.each<[string, Partial<QuoteSettings>]>([
   const response = await putSettings(user, await createDesign(user), changes);
 
   expectApiError(response, 422, { code: 'invalidQuoteSettings' });
+});
+
+test('concurrent patches are all applied', async () => {
+  const user = await signUpUser(server.baseUrl, { plan: 'pro' });
+  const design = await createDesign(user);
+  const lineIds = ['first', 'second', 'third', 'fourth'];
+
+  await Promise.all(lineIds.map(lineId => patchSettings(user, design, { customLines: { [lineId]: PERMIT_LINE } })));
+
+  expect((await getQuoteSettings(user, design.id)).customLines).toHaveLength(lineIds.length);
+});
+
+test('a patch answers with the design, updated at that time', async () => {
+  const user = await signUpUser(server.baseUrl);
+  const design = await createDesign(user);
+  server.clock.advanceTime({ seconds: 1 });
+
+  const response = await patchSettings(user, design, { taxPct: 8 });
+
+  expect(response.body).toMatchObject({ quoteSettings: { taxPct: 8 } });
+  expect(response.body).not.toMatchObject({ updatedAt: design.updatedAt });
+});
+
+test('a patch that adds a custom line requires Pro', async () => {
+  const user = await signUpUser(server.baseUrl, { plan: 'free' });
+
+  const response = await patchSettings(user, await createDesign(user), { customLines: { permit: PERMIT_LINE } });
+
+  expectApiError(response, 402, { code: 'planRequired', feature: 'customLines', requiredPlan: 'pro' });
+});
+
+test('a patch cannot exceed the limit of custom lines', async () => {
+  const user = await signUpUser(server.baseUrl, { plan: 'pro' });
+  const design = await createDesign(user);
+  await updateQuoteSettings(user, design.id, { customLines: Array(MAX_CUSTOM_LINE_COUNT).fill(PERMIT_LINE) });
+
+  const response = await patchSettings(user, design, { customLines: { permit: PERMIT_LINE } });
+
+  expectApiError(response, 400, { code: 'invalidRequest' });
 });

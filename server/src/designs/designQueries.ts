@@ -7,7 +7,7 @@ import { buildSearchCondition } from '../db/search';
 import { NotFoundError } from '../http/ApiError';
 import { buildPage, decodeCursor, timeCursorSchema } from '../http/pagination';
 import { createImageUrl } from '../media/mediaUrls';
-import { getEffectiveMarkupPct } from '../quoteSettings/markup';
+import { removeHomeownerMarkup } from '../quoteSettings/markup';
 import { designs, designVersions, type DesignRow } from './schema';
 
 type DesignDetailsRow = Awaited<ReturnType<typeof selectDesignDetails>>[number];
@@ -24,7 +24,7 @@ function selectDesignDetails({ database }: ServerContext) {
       client: { id: clients.id, name: clients.name },
       currentVersion: designs.currentVersion,
       spec: designVersions.spec,
-      markupPct: sql<number>`${designs.quoteSettings} -> 'markupPct'`,
+      quoteSettings: designs.quoteSettings,
       thumbnailMediaId: designVersions.thumbnailMediaId,
       createdAt: designs.createdAt,
       updatedAt: designs.updatedAt,
@@ -35,10 +35,10 @@ function selectDesignDetails({ database }: ServerContext) {
 }
 
 function serializeDesign(context: ServerContext, caller: Caller, row: DesignDetailsRow): Design {
-  const { markupPct, thumbnailMediaId, createdAt, updatedAt, ...fields } = row;
+  const { quoteSettings, thumbnailMediaId, createdAt, updatedAt, ...fields } = row;
   return {
     ...fields,
-    markupPct: getEffectiveMarkupPct(markupPct, caller.accountType),
+    quoteSettings: removeHomeownerMarkup(quoteSettings, caller.accountType),
     thumbnailUrl: thumbnailMediaId && createImageUrl(context, caller.origin, thumbnailMediaId),
     createdAt: createdAt.toISOString(),
     updatedAt: updatedAt.toISOString(),

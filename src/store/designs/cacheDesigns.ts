@@ -52,10 +52,11 @@ export function cacheDesignPages({ isFiltered, previousPages, queryFulfilled }: 
   };
 }
 
-function areProductsKnown({ spec }: Design, catalog: Catalog | undefined): boolean {
+function areProductsKnown({ spec, quoteSettings }: Design, catalog: Catalog | undefined): boolean {
   const { countertopId, sidingId, trimId } = spec.finishes;
   const itemSkus = spec.sections.flatMap(section => section.items.map(item => item.productSku));
-  return catalog !== undefined && [countertopId, sidingId, trimId, ...itemSkus].every(sku => findProduct(catalog, sku));
+  const skus = [countertopId, sidingId, trimId, ...itemSkus, ...quoteSettings.addOns.map(addOn => addOn.sku)];
+  return catalog !== undefined && skus.every(sku => findProduct(catalog, sku));
 }
 
 /** Returns the known designs that are recent enough to be on `pages`, and are not. */

@@ -1,4 +1,4 @@
-import { designSpecSchema, type Design } from '@patiowright/core';
+import { designSpecSchema, quoteSettingsSchema, type Design } from '@patiowright/core';
 import { z } from 'zod';
 import { OFFLINE_DESIGN_COUNT } from '../../constants/saving';
 import { STORAGE_KEY_PREFIXES } from '../../constants/storageKeys';
@@ -18,7 +18,7 @@ const cachedDesignSchema: z.ZodType<Design> = z.object({
   client: designClientSchema.nullable(),
   currentVersion: z.int(),
   spec: designSpecSchema,
-  markupPct: z.number(),
+  quoteSettings: quoteSettingsSchema,
   thumbnailUrl: z.string().nullable(),
   createdAt: z.iso.datetime(),
   updatedAt: z.iso.datetime(),

@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { meApi } from '../api/meApi';
 import { selectIsOnline } from '../connection/connectionSlice';
 import { selectDraft, selectDraftsByDesignId } from '../drafts/draftsSlice';
+import { selectPendingEdits } from '../quoteSettings/quoteSettingsSlice';
 import type { RootState } from '../rootReducer';
 import { selectDesignEntries, selectEntriesByDesignId } from '../saveQueue/saveQueueSlice';
 import { selectCachedDesign, selectDesignCache } from './designCacheSlice';
@@ -18,9 +19,10 @@ const selectDesignSources = createSelector(
     selectDesignCache,
     (state: RootState) => state.saveQueue.failuresByDesignId,
     selectIsOnline,
-    (state: RootState) => selectMeQuery(state).data?.team.quoteDefaults.markupPct ?? 0,
+    (state: RootState) => selectMeQuery(state).data?.team.quoteDefaults,
+    selectPendingEdits,
   ],
-  (drafts, entriesByDesignId, cache, failures, isOnline, defaultMarkupPct) => ({
+  (drafts, entriesByDesignId, cache, failures, isOnline, quoteDefaults, pendingEdits) => ({
     listDesignIds: () => [...new Set([...Object.keys(drafts), ...entriesByDesignId.keys(), ...Object.keys(cache)])],
     findDesign: (designId: string) =>
       buildLocalDesign(designId, {
@@ -28,7 +30,8 @@ const selectDesignSources = createSelector(
         entries: entriesByDesignId.get(designId) ?? [],
         cachedDesign: cache[designId],
         isQueueBlocked: !isOnline || designId in failures,
-        defaultMarkupPct,
+        quoteDefaults,
+        settingsPatch: pendingEdits[designId]?.patch,
       }),
   }),
 );

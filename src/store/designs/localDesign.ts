@@ -1,4 +1,12 @@
-import type { Design, DesignSpec } from '@patiowright/core';
+import {
+  applyQuoteSettingsPatch,
+  DEFAULT_QUOTE_SETTINGS,
+  type Design,
+  type DesignSpec,
+  type QuoteDefaults,
+  type QuoteSettings,
+  type QuoteSettingsPatch,
+} from '@patiowright/core';
 import type { Draft, SaveError } from '../drafts/draft';
 import type { QueueEntry } from '../saveQueue/queueEntry';
 import type { DesignDetails } from './designSnapshot';
@@ -20,6 +28,8 @@ export type LocalDesign = DesignDetails & {
   saveError: SaveError | null;
   /** Null unless the thumbnail shows `spec`. */
   thumbnailUrl: string | null;
+  /** Includes the edits that the server has not confirmed. */
+  quoteSettings: QuoteSettings;
   markupPct: number;
   updatedAt: string;
 };
@@ -30,17 +40,19 @@ export type DesignSources = {
   cachedDesign: Design | undefined;
   /** The entries wait for a connection or for a retry. */
   isQueueBlocked: boolean;
-  defaultMarkupPct: number;
+  quoteDefaults: QuoteDefaults | undefined;
+  settingsPatch: QuoteSettingsPatch | undefined;
 };
 
 export function buildLocalDesign(id: string, sources: DesignSources): LocalDesign | undefined {
-  const { draft, entries, cachedDesign, defaultMarkupPct } = sources;
+  const { draft, entries, cachedDesign } = sources;
   const lastSave = entries.at(-1) ?? cachedDesign;
   const newest = draft ?? lastSave;
   if (!newest) {
     return undefined;
   }
   const { name, client } = cachedDesign ?? newest;
+  const quoteSettings = buildQuoteSettings(sources);
   return {
     id,
     name,
@@ -53,9 +65,15 @@ export function buildLocalDesign(id: string, sources: DesignSources): LocalDesig
     waitingSaveCount: entries.length,
     saveError: draft?.saveError ?? null,
     thumbnailUrl: newest === cachedDesign ? cachedDesign.thumbnailUrl : null,
-    markupPct: cachedDesign?.markupPct ?? defaultMarkupPct,
+    quoteSettings,
+    markupPct: quoteSettings.markupPct,
     updatedAt: newest.updatedAt,
   };
+}
+
+function buildQuoteSettings({ cachedDesign, quoteDefaults, settingsPatch }: DesignSources): QuoteSettings {
+  const storedSettings = cachedDesign?.quoteSettings ?? { ...DEFAULT_QUOTE_SETTINGS, ...quoteDefaults };
+  return settingsPatch ? applyQuoteSettingsPatch(storedSettings, settingsPatch) : storedSettings;
 }
 
 function getSaveStatus({ draft, entries, isQueueBlocked }: DesignSources): SaveStatus {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { designSpecSchema, type DesignSpec } from '../design';
+import type { QuoteSettings } from '../pricing';
 import { searchQuerySchema } from './pagination';
 import { createNameSchema } from './text';
 
@@ -30,7 +31,7 @@ export type Design = {
   currentVersion: number;
   /** The spec of `currentVersion`. */
   spec: DesignSpec;
-  markupPct: number;
+  quoteSettings: QuoteSettings;
   /** The thumbnail of `currentVersion`, or null until the app uploads it. */
   thumbnailUrl: string | null;
   createdAt: string;
