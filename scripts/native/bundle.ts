@@ -1,11 +1,12 @@
+import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { relative } from 'node:path';
 import { findBundleViolations, formatMegabytes, type BundleReport } from './bundleRules';
 import { listFiles } from './listFiles';
-import { runCommand } from './runCommand';
 
 const HERMESC_DIRECTORY = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORY}/hermesc`;
+const HERMESC_FLAGS = ['-w', '-O', '-emit-binary', '-output-source-map'];
 
 function readSourcePaths(sourceMapPath: string): string[] {
   const sourceMap: { sources: string[] } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
@@ -22,8 +23,7 @@ function buildBundle(platform: string): BundleReport {
   rmSync(outputDirectory, { recursive: true, force: true });
   mkdirSync(assetsDirectory, { recursive: true });
 
-  runCommand('react-native', [
-    'bundle',
+  const metroFlags = [
     `--platform=${platform}`,
     '--entry-file=index.js',
     '--dev=false',
@@ -31,8 +31,9 @@ function buildBundle(platform: string): BundleReport {
     `--bundle-output=${scriptPath}`,
     `--sourcemap-output=${sourceMapPath}`,
     `--assets-dest=${assetsDirectory}`,
-  ]);
-  runCommand(HERMESC_PATH, ['-w', '-O', '-emit-binary', '-output-source-map', '-out', bytecodePath, scriptPath]);
+  ];
+  execFileSync('react-native', ['bundle', ...metroFlags], { stdio: 'inherit' });
+  execFileSync(HERMESC_PATH, [...HERMESC_FLAGS, '-out', bytecodePath, scriptPath], { stdio: 'inherit' });
 
   return {
     sourcePaths: readSourcePaths(sourceMapPath),

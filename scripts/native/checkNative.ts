@@ -1,13 +1,18 @@
+import { execFileSync } from 'node:child_process';
 import { readdirSync, rmSync } from 'node:fs';
 import { basename } from 'node:path';
 import { codegenConfig, dependencies } from '../../package.json';
 import { listFiles } from './listFiles';
-import { runCommand } from './runCommand';
 
 const CODEGEN_DIRECTORY = 'build/codegen';
 const NATIVE_MANIFEST_PATTERN = /\.podspec$|^expo-module\.config\.json$/;
 /** Named in ios/Podfile and android/app/build.gradle. */
 const MANUALLY_LINKED_PACKAGES = ['@reactvision/react-viro', 'react-native'];
+
+/** Returns the command's standard output, passes its standard error through, and throws on a non-zero exit code. */
+function runCommand(command: string, commandArguments: string[]): string {
+  return execFileSync(command, commandArguments, { encoding: 'utf8', stdio: ['ignore', 'pipe', 'inherit'] });
+}
 
 function assertNoneMissing(label: string, expectedNames: string[], actualNames: string[]): void {
   const missingNames = expectedNames.filter(name => !actualNames.includes(name));
