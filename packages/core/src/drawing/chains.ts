@@ -6,7 +6,7 @@ import type { ChainSegment, DimensionChain } from './annotations/dimensionChain'
 type AxisProjection = (positionIn: number) => number;
 
 /** Rounds the start and the width, not both ends, so that a chain and the schedule print the same width. */
-export function roundSpan(span: Span): Span {
+function roundSpan(span: Span): Span {
   const minX = roundToSixteenth(span.minX);
   return { minX, maxX: minX + roundToSixteenth(getSpanWidthIn(span)) };
 }

@@ -1,5 +1,6 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { openSync, type Font } from 'fontkit';
+import { create as parseFont, type Font } from 'fontkit';
 import type { ContentText } from 'pdfmake/interfaces';
 
 const { resolve } = createRequire(import.meta.url);
@@ -30,7 +31,7 @@ const LETTER_PATTERN = /\p{Letter}/u;
 const openFonts = new Map<FontName, Font>();
 
 function openFont(fontName: FontName): Font {
-  const font = openFonts.get(fontName) ?? openSync(FONTS[fontName].normal);
+  const font = openFonts.get(fontName) ?? parseFont(readFileSync(FONTS[fontName].normal));
   if ('fonts' in font) {
     throw new Error(`fontName must name a single font, received the collection ${fontName}`);
   }
