@@ -7,6 +7,8 @@ import { DocumentScreen } from '../screens/Document/DocumentScreen';
 import { DrawingsScreen } from '../screens/Drawings/DrawingsScreen';
 import { NewDesignScreen } from '../screens/NewDesign/NewDesignScreen';
 import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
+import { QuoteScreen } from '../screens/Quote/QuoteScreen';
+import { SavedQuoteScreen } from '../screens/SavedQuote/SavedQuoteScreen';
 import { SaveQueueScreen } from '../screens/SaveQueue/SaveQueueScreen';
 import { VersionPreviewScreen } from '../screens/VersionPreview/VersionPreviewScreen';
 import { VersionsScreen } from '../screens/Versions/VersionsScreen';
@@ -33,6 +35,8 @@ export function SignedInNavigator() {
       <RootStack.Screen name="Drawings" component={DrawingsScreen} />
       {/* Swiping back would conflict with orbiting the kitchen and dragging items. */}
       <RootStack.Screen name="Designer" component={DesignerScreen} options={{ gestureEnabled: false }} />
+      <RootStack.Screen name="Quote" component={QuoteScreen} />
+      <RootStack.Screen name="SavedQuote" component={SavedQuoteScreen} />
       <RootStack.Screen name="Document" component={DocumentScreen} />
       <RootStack.Screen name="ClientDetail" component={ClientDetailScreen} />
       <RootStack.Screen name="ClientForm" component={ClientFormScreen} options={MODAL_OPTIONS} />

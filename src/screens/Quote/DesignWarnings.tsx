@@ -1,0 +1,37 @@
+import { getDesignWarnings, listDiscontinuedLines } from '@patiowright/core';
+import { useMemo } from 'react';
+import { Banner } from '../../components/Banner';
+import { useCatalog } from '../../hooks/useCatalog';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import type { WorkingQuoteProps } from './useWorkingQuote';
+
+export function DesignWarnings({ quote: { design, price, editSettings } }: WorkingQuoteProps) {
+  const navigation = useAppNavigation();
+  const catalog = useCatalog();
+  const powerWarning = useMemo(
+    () => getDesignWarnings(design.spec, catalog).find(warning => warning.code === 'missingOutlet'),
+    [design.spec, catalog],
+  );
+  const fixAction = {
+    label: 'Fix',
+    onPress: () => navigation.popTo('Designer', { designId: design.id, sheet: 'checks' }),
+  };
+  const createRemoveAction = (sku: string) => ({
+    label: 'Remove',
+    onPress: () => editSettings({ addOns: { [sku]: null } }),
+  });
+
+  return (
+    <>
+      {listDiscontinuedLines(price.lines, catalog).map(line => (
+        <Banner
+          key={line.id}
+          tone="error"
+          message={`${line.description} is no longer sold.`}
+          action={line.groupId === 'extras' && line.sku ? createRemoveAction(line.sku) : fixAction}
+        />
+      ))}
+      {powerWarning && <Banner icon="power-plug-outline" message={powerWarning.message} action={fixAction} />}
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { listActiveParts, MAX_CUSTOM_LINE_COUNT } from '@patiowright/core';
+import { Button } from '../../../components/Button';
+import type { IconName } from '../../../components/Icon';
+import { IconTile } from '../../../components/IconTile';
+import { ListGroup } from '../../../components/ListGroup';
+import { ListRow } from '../../../components/ListRow';
+import { SectionHeading } from '../../../components/SectionHeading';
+import { Sheet } from '../../../components/Sheet';
+import { useCatalog } from '../../../hooks/useCatalog';
+import { useFeatureGate } from '../../../hooks/useFeatureGate';
+import { useMe } from '../../../hooks/useMe';
+import type { WorkingQuoteProps } from '../useWorkingQuote';
+import { AddOnRow } from './AddOnRow';
+import type { LineKind } from './useCustomLineForm';
+
+const NEW_LINE_ROWS: Record<LineKind, { title: string; subtitle: string; icon: IconName }> = {
+  charge: { title: 'Custom line', subtitle: 'Labor, demolition, permits', icon: 'playlist-plus' },
+  discount: { title: 'Discount', subtitle: 'Take an amount off the price', icon: 'tag-outline' },
+};
+
+type ExtrasSheetProps = WorkingQuoteProps & { onNewLine: (kind: LineKind) => void; onClose: () => void };
+type NewLineRowProps = Pick<ExtrasSheetProps, 'onNewLine'> & { kind: LineKind; isAtLimit: boolean };
+
+export function ExtrasSheet({ quote, onNewLine, onClose }: ExtrasSheetProps) {
+  const catalog = useCatalog();
+  const { accountType } = useMe().team;
+  const rowProps = { isAtLimit: quote.settings.customLines.length >= MAX_CUSTOM_LINE_COUNT, onNewLine };
+
+  return (
+    <Sheet
+      isOpen
+      title="Add to this quote"
+      gap="small"
+      footer={<Button label="Done" onPress={onClose} />}
+      onClose={onClose}
+    >
+      <ListGroup>
+        <NewLineRow {...rowProps} kind="charge" />
+        {accountType === 'contractor' && <NewLineRow {...rowProps} kind="discount" />}
+      </ListGroup>
+      <SectionHeading title="Add-ons" variant="heading" />
+      {listActiveParts(catalog, 'addOn').map(addOn => (
+        <AddOnRow key={addOn.sku} quote={quote} addOn={addOn} />
+      ))}
+    </Sheet>
+  );
+}
+
+function NewLineRow({ kind, isAtLimit, onNewLine }: NewLineRowProps) {
+  const { isLocked, requestFeature } = useFeatureGate('customLines', () => onNewLine(kind));
+  const { title, subtitle, icon } = NEW_LINE_ROWS[kind];
+  return (
+    <ListRow
+      aria-label={title}
+      accessibilityHint={isLocked ? 'Needs an upgrade' : subtitle}
+      title={title}
+      subtitle={isAtLimit ? `A quote holds up to ${MAX_CUSTOM_LINE_COUNT} lines` : subtitle}
+      leading={<IconTile icon={icon} tone="primary" />}
+      trailingIcon={isLocked ? 'lock-outline' : undefined}
+      isDisabled={isAtLimit}
+      onPress={requestFeature}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { formatWholeDollars } from '@patiowright/core';
+import { useState } from 'react';
+import { Card } from '../../../components/Card';
+import { FieldError } from '../../../components/FieldError';
+import { Icon } from '../../../components/Icon';
+import { useClientView } from '../../../components/quote/useClientView';
+import { Column, Row } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import type { WorkingQuoteProps } from '../useWorkingQuote';
+import { DepositSheet } from './DepositSheet';
+import { PercentTile } from './PercentTile';
+import { tileStyles } from './tileStyles';
+import type { PercentField } from './usePercentField';
+
+type RateTilesProps = WorkingQuoteProps & { markupField: PercentField; taxField: PercentField };
+
+export function RateTiles({ quote, markupField, taxField }: RateTilesProps) {
+  const { isContractor } = useClientView();
+  const [isDepositSheetOpen, setIsDepositSheetOpen] = useState(false);
+  const { depositPct, fixedDepositCents } = quote.settings;
+  const [depositText, depositUnit] = fixedDepositCents
+    ? [formatWholeDollars(fixedDepositCents), '']
+    : [depositPct, '%'];
+
+  return (
+    <Column gap="xsmall">
+      <Row align="stretch">
+        {isContractor && <PercentTile {...markupField} label="Markup" />}
+        <PercentTile {...taxField} label="Tax" />
+        <Card
+          aria-label={`Deposit, ${depositText}${depositUnit}`}
+          onPress={() => setIsDepositSheetOpen(true)}
+          style={tileStyles.tile}
+        >
+          <Row gap="xxsmall">
+            <Text variant="caption" color="textSecondary">
+              Deposit
+            </Text>
+            <Icon name="chevron-down" size="xsmall" color="textSecondary" />
+          </Row>
+          <Text variant="control" numberOfLines={1} adjustsFontSizeToFit>
+            {depositText}
+            <Text variant="control" color="textSecondary">{` ${depositUnit}`}</Text>
+          </Text>
+        </Card>
+      </Row>
+      <FieldError message={markupField.error} />
+      <FieldError message={taxField.error} />
+      {isDepositSheetOpen && <DepositSheet quote={quote} onClose={() => setIsDepositSheetOpen(false)} />}
+    </Column>
+  );
+}

@@ -1,0 +1,50 @@
+import {
+  priceDesign,
+  validateQuoteSettings,
+  type DesignPrice,
+  type QuoteSettings,
+  type QuoteSettingsPatch,
+} from '@patiowright/core';
+import { useMemo } from 'react';
+import { useCatalog } from '../../hooks/useCatalog';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useStorageErrorToast } from '../../hooks/useStorageErrorToast';
+import type { LocalDesign } from '../../store/designs/localDesign';
+import { useAppDispatch } from '../../store/hooks';
+import { editQuoteSettings } from '../../store/quoteSettings/settingsThunks';
+
+/** The quote on the screen: the working design at today's prices. */
+export type WorkingQuote = {
+  design: LocalDesign;
+  settings: QuoteSettings;
+  price: DesignPrice;
+  /** Why the settings do not fit the design, in the user's words. */
+  settingsError: string | undefined;
+  editSettings: (patch: QuoteSettingsPatch) => void;
+};
+
+export type WorkingQuoteProps = { quote: WorkingQuote };
+
+export function useWorkingQuote(design: LocalDesign): WorkingQuote {
+  const dispatch = useAppDispatch();
+  const catalog = useCatalog();
+  const isOnline = useIsOnline();
+  const showStorageError = useStorageErrorToast();
+  const { spec, quoteSettings: settings } = design;
+  const pricing = useMemo(
+    () => ({
+      price: priceDesign(spec, catalog, settings),
+      settingsError: validateQuoteSettings(spec, catalog, settings).at(0)?.message,
+    }),
+    [spec, catalog, settings],
+  );
+
+  function editSettings(patch: QuoteSettingsPatch): void {
+    const isStored = dispatch(editQuoteSettings(design.id, patch));
+    if (!isStored && !isOnline) {
+      showStorageError(() => editSettings(patch));
+    }
+  }
+
+  return { ...pricing, design, settings, editSettings };
+}
