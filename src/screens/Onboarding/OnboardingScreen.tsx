@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useAppDispatch } from '../../store/hooks';
 import { getErrorMessage } from '../../store/http/getErrorMessage';
+import { signOut } from '../../store/session/signOut';
 import { AccountTypeField } from './AccountTypeField';
 import { useProfileForm } from './useProfileForm';
 
@@ -16,12 +17,15 @@ export function OnboardingScreen() {
   const dispatch = useAppDispatch();
   const isShortWindow = useIsShortWindow();
   const { control, error, isSaving, submitForm } = useProfileForm();
-  const signOut = () => dispatch((_dispatch, _getState, { sessionManager }) => sessionManager.signOut());
 
   return (
     <Screen
       isBannerHidden
-      header={<ScreenHeader actions={<Button label="Sign out" variant="plain" isCompact onPress={signOut} />} />}
+      header={
+        <ScreenHeader
+          actions={<Button label="Sign out" variant="plain" isCompact onPress={() => dispatch(signOut())} />}
+        />
+      }
       footer={
         <>
           {error ? <Banner tone="error" message={getErrorMessage(error)} /> : null}

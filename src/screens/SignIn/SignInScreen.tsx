@@ -45,7 +45,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
               {'Design it, price it,\nget it built.'}
             </Text>
             <Text variant={isShortWindow ? 'caption' : 'body'} color="textSecondary">
-              Enter your email and we’ll send you a six-digit code. New here? This creates your account.
+              We’ll email you a six-digit sign-in code. New&nbsp;here? This creates your account.
             </Text>
           </Column>
           <EmailForm onCodeSent={email => navigation.navigate('VerifyCode', { email })} />

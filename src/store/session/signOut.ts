@@ -1,0 +1,5 @@
+import type { AppThunk } from '../createAppStore';
+
+export function signOut(): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, { sessionManager }) => sessionManager.signOut();
+}
