@@ -1,6 +1,7 @@
 export * from './clients';
 export * from './designs';
 export * from './inbox';
+export * from './orders';
 export * from './quotes';
 export * from './request';
 export * from './users';

@@ -4,13 +4,19 @@ import type { ServerContext } from '../../server/src/context';
 import { handleError } from '../../server/src/http/errorHandler';
 import { parseJsonBody } from '../../server/src/http/request';
 import { createRequestLogger } from '../../server/src/http/requestLogger';
+import { registerCheckoutRoutes } from './checkout/checkoutRoutes';
 import type { FakeIntegrations } from './fakes/createFakeIntegrations';
 import { registerInboxRoutes } from './routes/inboxRoutes';
+import { registerOrderSetupRoutes } from './routes/orderSetupRoutes';
+import { registerPushRoutes } from './routes/pushRoutes';
 import { registerTeamSetupRoutes } from './routes/teamSetupRoutes';
 
 function createDevRouter(context: ServerContext, fakes: FakeIntegrations): Router {
   const router = Router();
+  registerCheckoutRoutes(router, context, fakes.paymentProvider);
   registerInboxRoutes(router, fakes.mailer);
+  registerOrderSetupRoutes(router, context);
+  registerPushRoutes(router, fakes.pushSender);
   registerTeamSetupRoutes(router, context);
   return router;
 }

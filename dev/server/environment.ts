@@ -13,6 +13,8 @@ const DEV_DEFAULTS: Environment = {
   // Every test and test login arrives from the same IP address.
   RATE_LIMIT_MULTIPLIER: '1000',
   LOG_LEVEL: 'warn',
+  MANUFACTURER_EMAIL: 'orders@example.com',
+  MANUFACTURER_PHONE: '(800) 555-0126',
 };
 
 /** Each variable comes from the first of: `overrides`, the process, `.env` and the development defaults. */

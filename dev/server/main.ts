@@ -2,6 +2,7 @@ import { parseArgs } from 'node:util';
 import createPrettyStream from 'pino-pretty';
 import { createServerContext } from '../../server/src/context';
 import { runUntilTerminated, startServer } from '../../server/src/lifecycle';
+import { payments } from '../../server/src/payments/schema';
 import { createDevApp } from './createDevApp';
 import { createDatabaseIfMissing } from './databases';
 import { loadDevConfig } from './environment';
@@ -20,6 +21,7 @@ await runUntilTerminated(async () => {
   const logDestination = createPrettyStream({ ignore: 'pid,hostname', sync: true });
   const context = createServerContext({ config, integrations: fakes, logDestination });
   const server = await startServer(context, createDevApp(context, fakes));
+  fakes.paymentProvider.restoreSessions(await context.database.select().from(payments));
 
   const baseUrl = `http://${config.HOST === '0.0.0.0' ? '127.0.0.1' : config.HOST}:${server.port}`;
   if (!flags['skip-seed']) {

@@ -1,6 +1,11 @@
 import { parseConfig, serverConfigSchema } from '../src/config';
 
-const REQUIRED_VARIABLES = { DATABASE_URL: 'postgres://localhost/patiowright', SIGNING_SECRET: 's'.repeat(32) };
+const REQUIRED_VARIABLES = {
+  DATABASE_URL: 'postgres://localhost/patiowright',
+  SIGNING_SECRET: 's'.repeat(32),
+  MANUFACTURER_EMAIL: 'orders@example.com',
+  MANUFACTURER_PHONE: '(800) 555-0126',
+};
 
 test('optional variables have defaults', () => {
   expect(parseConfig(serverConfigSchema, REQUIRED_VARIABLES)).toMatchObject({ HOST: '127.0.0.1', PORT: 3000 });

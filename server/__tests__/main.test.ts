@@ -6,6 +6,7 @@ import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { createApiClient, createUniqueEmail } from '../../dev/apiClient';
 import { createTemporaryDatabase, type TemporaryDatabase } from '../../dev/server/databases';
+import { generateGoogleEnvironment } from './support/googleMock';
 import { startSmtpServer, type TestSmtpServer } from './support/smtpServer';
 
 const SERVER_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
@@ -53,6 +54,13 @@ describe('the configured built server', () => {
       DATABASE_URL: temporaryDatabase.databaseUrl,
       SIGNING_SECRET: randomUUID(),
       PORT: '0',
+      MANUFACTURER_EMAIL: 'orders@example.com',
+      MANUFACTURER_PHONE: '(800) 555-0126',
+      STRIPE_SECRET_KEY: randomUUID(),
+      STRIPE_WEBHOOK_SECRET: randomUUID(),
+      STRIPE_API_URL: `http://127.0.0.1:${smtpServer.environment.SMTP_PORT}`,
+      FCM_PROJECT_ID: 'test-project',
+      ...generateGoogleEnvironment(),
       ...smtpServer.environment,
     });
   });

@@ -15,6 +15,9 @@ export const serverConfigSchema = z.object({
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   RATE_LIMIT_MULTIPLIER: z.coerce.number().positive().default(1),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  MANUFACTURER_NAME: z.string().default('Patiowright'),
+  MANUFACTURER_EMAIL: z.email(),
+  MANUFACTURER_PHONE: z.string(),
 });
 
 export type ServerConfig = z.infer<typeof serverConfigSchema>;

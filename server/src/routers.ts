@@ -9,6 +9,10 @@ import { registerVersionRoutes } from './designs/versionRoutes';
 import { registerDocumentRoutes } from './documents/routes';
 import { registerHealthRoutes } from './health/routes';
 import { registerMediaRoutes } from './media/routes';
+import { registerOrderLinkPageRoutes } from './orders/linkPageRoutes';
+import { registerOrderRoutes } from './orders/routes';
+import { registerPaymentWebhookRoutes } from './payments/webhookRoutes';
+import { registerDeviceTokenRoutes } from './push/routes';
 import { registerQuoteRoutes } from './quotes/routes';
 import { registerQuoteSettingsRoutes } from './quoteSettings/routes';
 import { registerMeRoutes } from './users/routes';
@@ -19,6 +23,8 @@ export function createPublicRouter(context: ServerContext): Router {
   registerAuthRoutes(router, context);
   registerHealthRoutes(router, context);
   registerMediaRoutes(router, context);
+  registerOrderLinkPageRoutes(router);
+  registerPaymentWebhookRoutes(router, context);
   return router;
 }
 
@@ -29,8 +35,10 @@ export function createTeamRouter(context: ServerContext): Router {
   registerClientRoutes(router, context);
   registerCompanyProfileRoutes(router, context);
   registerDesignRoutes(router, context);
+  registerDeviceTokenRoutes(router, context);
   registerDocumentRoutes(router, context);
   registerMeRoutes(router, context);
+  registerOrderRoutes(router, context);
   registerQuoteRoutes(router, context);
   registerQuoteSettingsRoutes(router, context);
   registerVersionRoutes(router, context);

@@ -4,6 +4,7 @@ export * from './design';
 export * from './drawing';
 export * from './entitlements';
 export * from './geometry';
+export * from './orders';
 export * from './pricing';
 export * from './templates';
 export * from './units';

@@ -13,6 +13,7 @@ import { clients } from '../clients/schema';
 import type { ServerContext } from '../context';
 import { runInTransaction } from '../db/transaction';
 import { ApiError } from '../http/ApiError';
+import { requireNoOrders } from '../orders/designOrders';
 import { getTeamPlan } from '../subscriptions/subscriptions';
 import { getTeamRow, lockTeamRow } from '../teams/teams';
 import { countDesigns, getDesign, getDesignRowForUpdate, matchDesign } from './designQueries';
@@ -93,6 +94,7 @@ export function updateDesign(
 export function deleteDesign(context: ServerContext, caller: Caller, designId: string): Promise<void> {
   return runInTransaction(context, async transaction => {
     const design = await getDesignRowForUpdate(transaction, caller, designId);
+    await requireNoOrders(transaction, designId);
     await requireNoOtherEditor(transaction, caller, design);
     await transaction.database.delete(designs).where(matchDesign(caller, designId));
   });

@@ -1,6 +1,10 @@
 import type { Mailer } from './mailer/types';
+import type { PaymentProvider } from './payments/types';
+import type { PushSender } from './push/types';
 
 /** The external services. Features depend on these interfaces, and an entry point supplies the implementations. */
 export type Integrations = {
   mailer: Mailer;
+  paymentProvider: PaymentProvider;
+  pushSender: PushSender;
 };

@@ -12,6 +12,7 @@ export async function enqueueJob<Payload>(
     select graphile_worker.add_job(
       ${job.name},
       payload => ${JSON.stringify(payload)}::json,
+      run_at => now() + make_interval(secs => ${job.delaySeconds ?? 0}),
       max_attempts => ${job.maxAttempts ?? null}
     )`);
 }

@@ -2,17 +2,22 @@ import { deleteExpiredSessions } from '../auth/sessions';
 import { deleteExpiredSignInCodes } from '../auth/signInCodes';
 import { sendEmailJob } from '../email/jobs';
 import { deleteOrphanedMedia } from '../media/orphanedMedia';
+import { reconcilePaymentJob, reconcileUnsettledPayments } from '../payments/paymentJobs';
+import { sendPushJob } from '../push/jobs';
 import { deleteExpiredRateLimits } from '../rateLimits/rateLimits';
+import { deleteOldWebhookEvents } from '../webhooks/webhookEvents';
 import type { Job, ScheduledJob } from './types';
 
 const HOURLY = '0 * * * *';
 const DAILY = '0 9 * * *';
 
-export const JOBS: Job<unknown>[] = [sendEmailJob];
+export const JOBS: Job<unknown>[] = [reconcilePaymentJob, sendEmailJob, sendPushJob];
 
 export const SCHEDULED_JOBS: ScheduledJob[] = [
   { name: 'deleteExpiredRateLimits', cronPattern: HOURLY, run: deleteExpiredRateLimits },
   { name: 'deleteExpiredSessions', cronPattern: DAILY, run: deleteExpiredSessions },
   { name: 'deleteExpiredSignInCodes', cronPattern: HOURLY, run: deleteExpiredSignInCodes },
+  { name: 'deleteOldWebhookEvents', cronPattern: DAILY, run: deleteOldWebhookEvents },
   { name: 'deleteOrphanedMedia', cronPattern: DAILY, run: deleteOrphanedMedia },
+  { name: 'reconcileUnsettledPayments', cronPattern: HOURLY, run: reconcileUnsettledPayments },
 ];

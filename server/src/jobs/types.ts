@@ -7,6 +7,8 @@ export type Job<Payload> = {
   payloadSchema: z.ZodType<Payload>;
   /** Defaults to 25, which spans about three days. */
   maxAttempts?: number;
+  /** The time from enqueuing to the first attempt. Defaults to 0. */
+  delaySeconds?: number;
   run(context: ServerContext, payload: Payload): Promise<void>;
 };
 

@@ -1,3 +1,4 @@
+import { formatMoney, MAX_CHARGE_CENTS, MIN_CHARGE_CENTS } from '@patiowright/core';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { secondsToMilliseconds } from 'date-fns/secondsToMilliseconds';
 import { isRequestError } from './requestError';
@@ -52,6 +53,15 @@ export function getErrorMessage(error: unknown): string {
       return 'Prices have changed. Check the new total and try again.';
     case 'productDiscontinued':
       return `No longer sold: ${error.productNames.join(', ')}. Choose a replacement to get a quote.`;
+
+    case 'quoteExpired':
+      return 'This quote has expired. Make a new one at today’s prices to order.';
+    case 'depositOutOfRange':
+      return `The deposit must be between ${formatMoney(MIN_CHARGE_CENTS)} and ${formatMoney(MAX_CHARGE_CENTS)}. Change it on the quote.`;
+    case 'depositNotDue':
+      return 'There’s nothing to pay on this order right now.';
+    case 'designHasOrder':
+      return 'This design has an order, so it stays as the record of what was ordered.';
 
     default:
       return UNEXPECTED_ERROR_MESSAGE;

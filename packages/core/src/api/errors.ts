@@ -14,6 +14,9 @@ export type ApiErrorDetails =
   | { code: 'teamNotFound' }
   | { code: 'versionConflict'; currentVersion: number }
   | { code: 'priceChanged'; totalCents: number }
+  | { code: 'designHasOrder' }
+  | { code: 'orderStatusConflict' }
+  | { code: 'depositNotDue' }
   | { code: 'payloadTooLarge' }
   | { code: 'codeIncorrect' }
   | { code: 'codeExpired' }
@@ -21,6 +24,8 @@ export type ApiErrorDetails =
   | { code: 'invalidSpec'; issues: DesignIssue[] }
   | { code: 'invalidQuoteSettings'; fieldErrors: FieldError[] }
   | { code: 'productDiscontinued'; productNames: string[] }
+  | { code: 'quoteExpired' }
+  | { code: 'depositOutOfRange' }
   | { code: 'designLocked'; holderName: string | null }
   | { code: 'rateLimited'; retryAfterSeconds: number }
   | { code: 'internalError' }

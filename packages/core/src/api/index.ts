@@ -7,6 +7,7 @@ export * from './errors';
 export * from './limits';
 export * from './lock';
 export * from './me';
+export * from './orders';
 export * from './pagination';
 export * from './quoteSettings';
 export * from './quotes';

@@ -1,0 +1,4 @@
+export * from './amounts';
+export * from './links';
+export * from './review';
+export * from './status';

@@ -1,0 +1,64 @@
+import type Stripe from 'stripe';
+import type { CheckoutSession, PaymentEvent, PaymentState } from './types';
+
+/** The objects that `convertSession` reads besides the session. */
+export const SESSION_EXPANSIONS = ['payment_intent.latest_charge.refunds'];
+
+function getExpandedObject<Value extends object>(field: string | Value | null | undefined): Value | undefined {
+  return field && typeof field === 'object' ? field : undefined;
+}
+
+function getChargeState(charge: Stripe.Charge | undefined): PaymentState {
+  // Stripe lists the newest refund first.
+  switch (charge?.refunds?.data[0]?.status) {
+    case 'pending':
+    case 'requires_action':
+      return 'refundPending';
+    case 'failed':
+    case 'canceled':
+      return 'refundFailed';
+    default:
+      return charge?.refunded ? 'refunded' : 'paid';
+  }
+}
+
+function getUnpaidState(session: Stripe.Checkout.Session, intent: Stripe.PaymentIntent | undefined): PaymentState {
+  if (session.status !== 'complete') {
+    return session.status === 'open' ? 'open' : 'expired';
+  }
+  // A bank debit leaves the session complete and unpaid both while it clears and after it has failed.
+  const hasFailed = intent?.status === 'requires_payment_method' || intent?.status === 'canceled';
+  return hasFailed ? 'failed' : 'processing';
+}
+
+export function convertSession(session: Stripe.Checkout.Session): CheckoutSession {
+  const intent = getExpandedObject(session.payment_intent);
+  const charge = getExpandedObject(intent?.latest_charge);
+  return {
+    state: session.payment_status === 'paid' ? getChargeState(charge) : getUnpaidState(session, intent),
+    amountCents: session.amount_total,
+    currency: session.currency,
+    paymentIntentId: intent?.id ?? null,
+    refundedCents: charge?.amount_refunded ?? 0,
+    isDisputed: charge?.disputed ?? false,
+  };
+}
+
+export function convertEvent(event: Stripe.Event): PaymentEvent | undefined {
+  switch (event.type) {
+    case 'checkout.session.completed':
+    case 'checkout.session.async_payment_succeeded':
+    case 'checkout.session.async_payment_failed':
+    case 'checkout.session.expired':
+      return { eventId: event.id, objectId: event.data.object.id };
+    case 'charge.refunded':
+    case 'charge.dispute.created':
+    case 'refund.updated':
+    case 'refund.failed': {
+      const intentId = event.data.object.payment_intent;
+      return typeof intentId === 'string' ? { eventId: event.id, objectId: intentId } : undefined;
+    }
+    default:
+      return undefined;
+  }
+}

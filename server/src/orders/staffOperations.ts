@@ -1,0 +1,77 @@
+import {
+  canCancelOrder,
+  canRecordBalance,
+  formatShipDate,
+  getNextStaffStatus,
+  isAwaitingShipment,
+  type OrderStatus,
+} from '@patiowright/core';
+import { eq } from 'drizzle-orm';
+import type { ServerContext } from '../context';
+import { ApiError } from '../http/ApiError';
+import { reversePayments } from '../payments/paymentJobs';
+import { enqueueOrderPush } from '../push/orderPush';
+import { changeOrderStatus } from './changeOrderStatus';
+import { enqueueCancellationEmail } from './orderEmails';
+import { runWithOrderLock } from './orderRecords';
+import { orders, type OrderRow } from './schema';
+
+/** The buyer sees `note`. */
+type StaffChange = { note: string | null; staffEmail: string };
+
+function createConflictError({ id, status }: OrderRow, operation: string): ApiError {
+  return new ApiError({ code: 'orderStatusConflict' }, `Cannot ${operation}: orderId=${id}, status=${status}`);
+}
+
+/** `change.status` must be the next step, so that a repeated or outdated request cannot advance the order twice. */
+export function advanceOrder(
+  context: ServerContext,
+  orderId: string,
+  change: StaffChange & { status: OrderStatus },
+): Promise<void> {
+  return runWithOrderLock(context, orderId, async (transaction, order) => {
+    if (getNextStaffStatus(order.status) !== change.status) {
+      throw createConflictError(order, `advance the order to ${change.status}`);
+    }
+    await changeOrderStatus(transaction, order, change);
+  });
+}
+
+/** Also closes an open checkout and refunds a paid deposit. */
+export function cancelOrder(context: ServerContext, orderId: string, change: StaffChange): Promise<void> {
+  return runWithOrderLock(context, orderId, async (transaction, order) => {
+    if (!canCancelOrder(order.status)) {
+      throw createConflictError(order, 'cancel the order');
+    }
+    await changeOrderStatus(transaction, order, { ...change, status: 'cancelled' });
+    await reversePayments(transaction, order.payments);
+    await enqueueCancellationEmail(transaction, order, change.note);
+  });
+}
+
+/** `estimatedShipDate` is a calendar date, `2027-02-05`, or null to clear it. */
+export function setShipDate(context: ServerContext, orderId: string, estimatedShipDate: string | null): Promise<void> {
+  return runWithOrderLock(context, orderId, async (transaction, order) => {
+    if (!isAwaitingShipment(order.status)) {
+      throw createConflictError(order, 'set the ship date');
+    }
+    await transaction.database.update(orders).set({ estimatedShipDate }).where(eq(orders.id, orderId));
+    if (estimatedShipDate && estimatedShipDate !== order.estimatedShipDate) {
+      const headline = `Ships around ${formatShipDate(estimatedShipDate)}`;
+      await enqueueOrderPush(transaction, order, { topic: 'shipDate', headline });
+    }
+  });
+}
+
+export function recordBalanceReceived(context: ServerContext, orderId: string): Promise<void> {
+  return runWithOrderLock(context, orderId, async ({ database, clock }, order) => {
+    if (!canRecordBalance(order)) {
+      throw createConflictError(order, `record balanceCents=${order.amounts.balanceCents}`);
+    }
+    const balanceReceivedCents = order.balanceReceivedCents + order.amounts.balanceCents;
+    await database
+      .update(orders)
+      .set({ balanceReceivedCents, balanceReceivedAt: clock.getCurrentTime() })
+      .where(eq(orders.id, orderId));
+  });
+}

@@ -1,0 +1,28 @@
+import type { DepositState } from '@patiowright/core';
+import { desc, eq, inArray } from 'drizzle-orm';
+import type { ServerContext } from '../context';
+import { payments, type PaymentRow } from './schema';
+
+/** Newest first. */
+export function listPayments({ database }: ServerContext, orderIds: string[]): Promise<PaymentRow[]> {
+  return database.select().from(payments).where(inArray(payments.orderId, orderIds)).orderBy(desc(payments.createdAt));
+}
+
+export async function updatePayment(
+  context: ServerContext,
+  paymentId: string,
+  changes: Partial<PaymentRow>,
+): Promise<void> {
+  await context.database.update(payments).set(changes).where(eq(payments.id, paymentId));
+}
+
+/** The state of the accepted payment, or else of the first one in `orderPayments`, which is the newest. */
+export function getDepositState(orderPayments: PaymentRow[]): DepositState {
+  const state = (orderPayments.find(payment => payment.isAccepted) ?? orderPayments.at(0))?.state;
+  return !state || state === 'open' || state === 'expired' ? 'unpaid' : state;
+}
+
+export function getNetDepositCents(orderPayments: PaymentRow[]): number {
+  const deposit = orderPayments.find(payment => payment.isAccepted);
+  return deposit ? deposit.amountCents - deposit.refundedCents : 0;
+}
