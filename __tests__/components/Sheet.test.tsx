@@ -1,8 +1,8 @@
 import { useNavigation, type NavigationProp, type ParamListBase } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { useState, type ComponentProps } from 'react';
-import { Dimensions } from 'react-native';
+import { BackHandler, Dimensions, Platform } from 'react-native';
 import { Button } from '../../src/components/Button';
 import { Sheet } from '../../src/components/Sheet';
 import { Text } from '../../src/components/Text';
@@ -64,6 +64,23 @@ test('reports its height when it opens and 0 when it closes', async () => {
   await pressButton('Close');
 
   expect(onHeightChange.mock.calls).toEqual([[Dimensions.get('window').height / 2], [0]]);
+});
+
+describe('on Android', () => {
+  afterEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
+
+  test('the back button closes only the top sheet', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+    renderComponent(<SheetOwner footer={<SheetOwner title="Countertop" />} />);
+    await pressButton('Open');
+    await pressButton('Open');
+
+    const newestListener = addBackListener.mock.lastCall?.[1];
+    act(() => newestListener?.({ type: 'hardwareBackPress', timeStamp: 0 }));
+
+    expect(screen.getByRole('heading')).toHaveTextContent('Left section');
+  });
 });
 
 describe('in a navigator', () => {

@@ -77,6 +77,15 @@ test('keeps the value and shows the message when the typed text does not parse',
   expect(getWidthIn()).toBe(96);
 });
 
+test('shows the stepped value when a button is pressed during typing', async () => {
+  renderComponent(<WidthStepper />);
+  await userEvent.press(getStepper());
+
+  await userEvent.press(getIncreaseButton());
+
+  expect(getWidthIn()).toBe(97);
+});
+
 describe('while a button is held', () => {
   /** Advances the clock frame by frame, so that each step renders before the next. */
   function countStepsDuring(durationMs: number): number {

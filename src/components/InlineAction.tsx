@@ -11,7 +11,7 @@ type InlineActionProps = Action & { color: ColorName };
 export function InlineAction({ label, color, onPress }: InlineActionProps) {
   return (
     <Touchable onPress={onPress} style={styles.action}>
-      <Text variant="label" weight="semibold" color={color}>
+      <Text variant="label" weight="semibold" color={color} align="right">
         {label}
       </Text>
     </Touchable>
@@ -21,8 +21,10 @@ export function InlineAction({ label, color, onPress }: InlineActionProps) {
 const styles = StyleSheet.create({
   action: {
     justifyContent: 'center',
+    maxWidth: '50%',
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACING.large,
+    paddingVertical: SPACING.small,
     borderRadius: RADII.control,
   },
 });

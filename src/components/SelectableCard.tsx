@@ -27,7 +27,7 @@ export function SelectableCard({ label, isSelected, style, ...cardProps }: Selec
           StyleSheet.absoluteFill,
           styles.outline,
           transition,
-          { borderColor: colors.text, opacity: Number(isSelected) },
+          { borderColor: colors.selectionOutline, opacity: Number(isSelected) },
         ]}
       />
     </View>

@@ -79,6 +79,7 @@ function OpenSheet({
             enableDynamicSizing={false}
             enablePanDownToClose
             enableOverDrag={false}
+            // The library pads the content in proportion to this factor, even with over-drag disabled.
             overDragResistanceFactor={0}
             // Only the header drags the sheet, so that the content keeps its own scrolls, holds and drags.
             enableContentPanningGesture={false}

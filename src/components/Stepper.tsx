@@ -48,6 +48,7 @@ export function Stepper({
   const icons = VARIANT_ICONS[variant];
 
   const changeValue = (requestedValue: number) => {
+    setIsTyping(false);
     const clampedValue = Math.min(max, Math.max(min, requestedValue));
     if (clampedValue !== value) {
       onChange(clampedValue);

@@ -18,9 +18,12 @@ export const MAX_CONTENT_WIDTH = 720;
 export const MAX_SHEET_WIDTH = 600;
 export const MAX_DIALOG_WIDTH = 400;
 
+/** Outlines a raised surface in the dark theme, where its shadow does not show. */
+const EDGE_HIGHLIGHT = '0 0 0 1px rgba(255, 255, 255, 0.1)';
+
 export const SHADOWS = {
   control: '0 1px 3px rgba(20, 19, 18, 0.16)',
-  floating: '0 2px 10px rgba(20, 19, 18, 0.12)',
-  sheet: '0 -4px 24px rgba(20, 19, 18, 0.12)',
-  overlay: '0 8px 24px rgba(20, 19, 18, 0.24)',
+  floating: `${EDGE_HIGHLIGHT}, 0 2px 10px rgba(20, 19, 18, 0.12)`,
+  sheet: `${EDGE_HIGHLIGHT}, 0 -4px 24px rgba(20, 19, 18, 0.12)`,
+  overlay: `${EDGE_HIGHLIGHT}, 0 8px 24px rgba(20, 19, 18, 0.24)`,
 } as const;

@@ -2,6 +2,7 @@ import { createContext, useContext, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { RADII, SCREEN_PADDING, SPACING } from '../../constants/layout';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { DragIndicator } from '../DragIndicator';
 import { Icon } from '../Icon';
 import { InsetPressable } from '../InsetPressable';
 import { Column, Row } from '../Stack';
@@ -30,7 +31,7 @@ export function SheetHeader() {
 
   return (
     <View onLayout={onLayout} style={styles.header}>
-      <View style={[styles.dragIndicator, { backgroundColor: colors.border }]} />
+      <DragIndicator />
       <Row>
         <Column isFlexible>
           <Row>
@@ -65,7 +66,6 @@ const styles = StyleSheet.create({
     paddingLeft: SCREEN_PADDING,
     paddingRight: SPACING.medium,
   },
-  dragIndicator: { alignSelf: 'center', width: 36, height: 5, borderRadius: RADII.pill },
   title: { flexShrink: 1 },
   closeButton: { borderRadius: RADII.pill },
 });
