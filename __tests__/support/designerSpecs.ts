@@ -4,6 +4,7 @@ import type { ElevationPart } from './drags';
 type SectionDefinition = DesignDefinition['sections'][number];
 
 export const SINK: ElevationPart = { id: 'sink', name: 'Drop-in sink', widthIn: 15 };
+export const SINK_PRODUCT_NAME = '15 in drop-in sink with faucet';
 export const SINK_ITEM = { id: SINK.id, productSku: 'SNK-SUMMERSET-15', offsetIn: 10 };
 
 /** Each section is 96 in wide unless it says otherwise. */

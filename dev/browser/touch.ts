@@ -37,3 +37,9 @@ export async function startTouch(page: Page, ...startPoints: Point[]): Promise<T
     },
   };
 }
+
+export async function dragByTouch(page: Page, startPoint: Point, endPoint: Point): Promise<void> {
+  const touch = await startTouch(page, startPoint);
+  await touch.moveTo(endPoint);
+  await touch.release();
+}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DraftConflictDialog } from '../../components/design/DraftConflictDialog';
 import { SaveErrorBanner } from '../../components/design/SaveErrorBanner';
 import { Screen } from '../../components/Screen';
@@ -8,10 +8,11 @@ import { DesignerHeader } from './DesignerHeader';
 import { DesignerSheets } from './DesignerSheets';
 import { EditingPanel } from './panel/EditingPanel';
 import { PanelSlot } from './panel/PanelSlot';
+import { SUMMARY_HEIGHT } from './scene/DesignSummary';
 import { LockNotice } from './scene/LockNotice';
 import { SceneArea } from './scene/SceneArea';
 import { SceneControls } from './scene/SceneControls';
-import { useWorkspace } from './workspace';
+import { useWorkspace } from './useWorkspace';
 
 type DesignerProps = { designId: string; onOpenCopy: (designId: string) => void };
 
@@ -19,10 +20,11 @@ export function Designer({ designId, onOpenCopy }: DesignerProps) {
   const { isReadOnly, holderName } = useEditLock(designId);
   const workspace = useWorkspace(designId, isReadOnly);
   const [sheetHeight, setSheetHeight] = useState(0);
+  const [bodyHeight, setBodyHeight] = useState(useWindowDimensions().height);
 
   return (
     <Screen background="scene" isFullWidth header={<DesignerHeader workspace={workspace} />}>
-      <View style={styles.body}>
+      <View onLayout={event => setBodyHeight(event.nativeEvent.layout.height)} style={styles.body}>
         <SceneArea workspace={workspace}>
           {isReadOnly && <LockNotice designId={designId} holderName={holderName} onDuplicated={onOpenCopy} />}
           {!isReadOnly && workspace.sheet?.kind !== 'ask' && <SceneControls workspace={workspace} />}
@@ -32,7 +34,7 @@ export function Designer({ designId, onOpenCopy }: DesignerProps) {
           <EditingPanel workspace={workspace} />
         </PanelSlot>
       </View>
-      <DesignerSheets workspace={workspace} onHeightChange={setSheetHeight} />
+      <DesignerSheets workspace={workspace} maxHeight={bodyHeight - SUMMARY_HEIGHT} onHeightChange={setSheetHeight} />
       <DraftConflictDialog designId={designId} />
     </Screen>
   );

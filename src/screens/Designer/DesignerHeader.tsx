@@ -9,7 +9,7 @@ import { selectLoadedDesign } from '../../store/designs/designSelectors';
 import type { LocalDesign } from '../../store/designs/localDesign';
 import { useAppSelector } from '../../store/hooks';
 import { useIsNarrowWindow } from './useIsNarrowWindow';
-import type { WorkspaceProps } from './workspace';
+import type { WorkspaceProps } from './useWorkspace';
 
 export function DesignerHeader({ workspace: { editor, viewRef, proposedSpec } }: WorkspaceProps) {
   const { designId, isReadOnly } = editor;
@@ -36,7 +36,7 @@ export function DesignerHeader({ workspace: { editor, viewRef, proposedSpec } }:
           {!isReadOnly && !proposedSpec && (
             <Button
               label="Save"
-              variant={design.hasUnsavedChanges ? 'primary' : 'plain'}
+
               isCompact
               isBusy={design.saveStatus === 'saving'}
               isDisabled={!design.hasUnsavedChanges}

@@ -9,11 +9,11 @@ import { PartMenu } from './menus/PartMenu';
 import { ViewMenu } from './menus/ViewMenu';
 import { PlungeControls } from './section/PlungeControls';
 import { SectionSheet } from './section/SectionSheet';
-import type { WorkspaceProps } from './workspace';
+import type { WorkspaceProps } from './useWorkspace';
 
-type DesignerSheetsProps = WorkspaceProps & { onHeightChange: (height: number) => void };
+type DesignerSheetsProps = WorkspaceProps & { maxHeight: number; onHeightChange: (height: number) => void };
 
-export function DesignerSheets({ workspace, onHeightChange }: DesignerSheetsProps) {
+export function DesignerSheets({ workspace, maxHeight, onHeightChange }: DesignerSheetsProps) {
   const { editor, selection, sheet, openSheet, closeSheet } = workspace;
   const dockedProps = { onHeightChange, onClose: closeSheet };
   const sectionProps = { editor, section: selection.section };
@@ -35,7 +35,9 @@ export function DesignerSheets({ workspace, onHeightChange }: DesignerSheetsProp
         </DockedSheet>
       );
     case 'catalog':
-      return <CatalogSheet {...dockedProps} workspace={workspace} replacedItem={sheet.replacedItem} />;
+      return (
+        <CatalogSheet {...dockedProps} workspace={workspace} maxHeight={maxHeight} replacedItem={sheet.replacedItem} />
+      );
     case 'checks':
       return <ChecksSheet {...dockedProps} workspace={workspace} />;
     case 'designMenu':

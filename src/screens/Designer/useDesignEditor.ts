@@ -5,6 +5,7 @@ import { useServices } from '../../services/ServicesContext';
 import { selectWorkingSpec } from '../../store/designs/designSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { applyDesignCommands, discardChanges, redoEdit, undoEdit } from '../../store/workingDesign/editThunks';
+import { useDesignField } from './useDesignField';
 import { useEditToast } from './useEditToast';
 
 type EditOptions = {
@@ -17,6 +18,7 @@ type EditOptions = {
 export type DesignEditor = {
   designId: string;
   spec: DesignSpec;
+  markupPct: number;
   isReadOnly: boolean;
   /** Applies `commands` as one undo step, or tells the user why not and offers the suggested fix. */
   applyEdit: (commands: DesignCommand[], options?: EditOptions) => void;
@@ -33,6 +35,7 @@ type Hold = { gestureId: string; isAtLimit: boolean };
 export function useDesignEditor(designId: string, isReadOnly: boolean): DesignEditor {
   const dispatch = useAppDispatch();
   const spec = useAppSelector(state => selectWorkingSpec(state, designId));
+  const markupPct = useDesignField(designId, 'markupPct');
   const { haptics, createUuid } = useServices();
   const { showToast, hideToast } = useEditToast();
   const holdRef = useRef<Hold | null>(null);
@@ -73,6 +76,7 @@ export function useDesignEditor(designId: string, isReadOnly: boolean): DesignEd
   return {
     designId,
     spec,
+    markupPct,
     isReadOnly,
     applyEdit,
     startHold() {

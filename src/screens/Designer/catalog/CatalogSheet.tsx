@@ -7,8 +7,7 @@ import { useCatalog } from '../../../hooks/useCatalog';
 import { DockedSheet } from '../DockedSheet';
 import { createAddStep } from '../drag/steps';
 import type { DockedSheetProps } from '../sheetTypes';
-import { useDesignField } from '../useDesignField';
-import type { WorkspaceProps } from '../workspace';
+import type { WorkspaceProps } from '../useWorkspace';
 import { DraggedProduct } from './DraggedProduct';
 import { DRAG_HEADING, getAddHeading, getReplaceHeading } from './headings';
 import { ProductBrowser } from './ProductBrowser';
@@ -17,27 +16,24 @@ import { useProductDrag } from './useProductDrag';
 
 type CatalogSheetProps = WorkspaceProps &
   DockedSheetProps & {
+    maxHeight: number;
     /** Limits the catalog to this item's category, and replaces the item with the chosen product. */
     replacedItem?: ItemGeometry;
   };
 
-/** The Designer's header and the running price. */
-const TOP_CLEARANCE = 112;
 /** Only the sheet's header, which then covers the action bar. */
 const COLLAPSED_HEIGHT = 60;
 /** On a tablet the kitchen stays in view above the sheet. */
-const MAX_HEIGHT = 760;
+const TABLET_HEIGHT = 760;
 
-export function CatalogSheet({ workspace, replacedItem, onHeightChange, onClose }: CatalogSheetProps) {
+export function CatalogSheet({ workspace, maxHeight, replacedItem, onHeightChange, onClose }: CatalogSheetProps) {
   const { editor, selection, drag } = workspace;
-  const markupPct = useDesignField(editor.designId, 'markupPct');
   const products = listActivePlaceableProducts(useCatalog());
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const [contentHeight, setContentHeight] = useState(0);
   const { draggedProduct, touchPoint, dragHandlers } = useProductDrag(workspace);
-  const expandedHeight = Math.min(windowHeight - insets.top - TOP_CLEARANCE, MAX_HEIGHT);
-  const height = draggedProduct ? COLLAPSED_HEIGHT + insets.bottom : expandedHeight;
+  const height = draggedProduct ? COLLAPSED_HEIGHT + insets.bottom : Math.min(maxHeight, TABLET_HEIGHT);
 
   const placeProduct = (product: PlaceableProduct) => {
     if (replacedItem) {
@@ -72,7 +68,7 @@ export function CatalogSheet({ workspace, replacedItem, onHeightChange, onClose 
         >
           <ProductBrowser
             products={replacedItem ? listAlternatives(products, replacedItem.product) : products}
-            markupPct={markupPct}
+            markupPct={editor.markupPct}
             isReplacing={replacedItem !== undefined}
             dragHandlers={dragHandlers}
             onSelect={placeProduct}

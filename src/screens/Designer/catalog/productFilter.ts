@@ -49,11 +49,10 @@ export function listActiveCategories(filter: ProductFilter): PlaceableCategory[]
 
 export function filterProducts(products: PlaceableProduct[], filter: ProductFilter): PlaceableProduct[] {
   const brandProducts = products.filter(({ brand }) => filter.brand === null || brand === filter.brand);
-  const activeTab = getActiveTab(filter);
-  if (!activeTab) {
+  if (!getActiveTab(filter)) {
     return brandProducts.filter(product => matchesSearch(product, filter.searchText));
   }
-  const categories = filter.category ? [filter.category] : TAB_CATEGORIES[activeTab];
+  const categories = filter.category ? [filter.category] : listActiveCategories(filter);
   return brandProducts.filter(({ category }) => categories.includes(category));
 }
 

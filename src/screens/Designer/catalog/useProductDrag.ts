@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import type { ScreenPoint } from '../../../scene/camera/types';
 import { createAddStep } from '../drag/steps';
-import type { Workspace } from '../workspace';
+import type { Workspace } from '../useWorkspace';
 
 export type ProductDragHandlers = {
   onStart: (product: PlaceableProduct, windowPoint: ScreenPoint) => void;

@@ -2,7 +2,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { ListGroup } from '../../../components/ListGroup';
 import { DockedSheet } from '../DockedSheet';
 import type { DockedSheetProps } from '../sheetTypes';
-import type { WorkspaceProps } from '../workspace';
+import type { WorkspaceProps } from '../useWorkspace';
 import { CheckRow } from './CheckRow';
 
 export function ChecksSheet({ workspace, ...sheetProps }: WorkspaceProps & DockedSheetProps) {

@@ -1,7 +1,7 @@
 import type { DesignIssue, DesignSpec } from '@patiowright/core';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { findPart, type MovablePart } from '../parts';
-import type { Workspace } from '../workspace';
+import type { Workspace } from '../useWorkspace';
 import { useDragState } from './useDragState';
 
 type ActivePart = { spec: DesignSpec; part: MovablePart | undefined; error?: DesignIssue };

@@ -2,7 +2,7 @@ import { getSectionItemGeometries } from '@patiowright/core';
 import { useLayoutEffect, useMemo, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useCatalog } from '../../../hooks/useCatalog';
-import type { WorkspaceProps } from '../workspace';
+import type { WorkspaceProps } from '../useWorkspace';
 import { ElevationDrawing } from './ElevationDrawing';
 import { ElevationScroller } from './ElevationScroller';
 import { EmptySectionPrompt } from './EmptySectionPrompt';

@@ -3,10 +3,8 @@ import { createRef } from 'react';
 import type { ScrollView } from 'react-native';
 import { clamp } from '../../../scene/mesh/scalar';
 
-/** `viewportX` is the finger's position in the visible part of the elevation. */
-export type Pan = { viewportX: number; translationX: number };
-
-type ActivePan = Pan & { startScrollX: number; onShift: (shiftX: number) => void };
+/** `touchX` is the finger's position in the visible part of the elevation. */
+type Pan = { touchX: number; startScrollX: number; onShift: (shiftX: number) => void };
 
 const EDGE_WIDTH = 56;
 const MAX_POINTS_PER_FRAME = 6;
@@ -17,7 +15,8 @@ export class ElevationScroller {
   private scrollX = 0;
   private viewportWidth = 0;
   private maxScrollX = 0;
-  private pan: ActivePan | null = null;
+  private touchStartX = 0;
+  private pan: Pan | null = null;
   private frameId: number | null = null;
 
   getScrollX(): number {
@@ -44,16 +43,21 @@ export class ElevationScroller {
     }
   }
 
-  /** `onShift` receives the distance that the finger has covered over the content, scrolling included. */
-  startPan(pan: Pan, onShift: ActivePan['onShift']): void {
-    this.pan = { ...pan, startScrollX: this.scrollX, onShift };
-    this.updatePan(pan);
+  /** A gesture's own translation omits the movement before it activates, which would leave the part behind. */
+  recordTouchStart(touchX: number): void {
+    this.touchStartX = touchX;
   }
 
-  updatePan(pan: Pan): void {
+  /** `onShift` receives the distance that the finger has covered over the content, scrolling included. */
+  startPan(touchX: number, onShift: Pan['onShift']): void {
+    this.pan = { touchX, startScrollX: this.scrollX, onShift };
+    this.updatePan(touchX);
+  }
+
+  updatePan(touchX: number): void {
     if (this.pan) {
-      this.pan = { ...this.pan, ...pan };
-      this.pan.onShift(pan.translationX + this.scrollX - this.pan.startScrollX);
+      this.pan.touchX = touchX;
+      this.pan.onShift(touchX - this.touchStartX + this.scrollX - this.pan.startScrollX);
       this.frameId ??= requestAnimationFrame(() => this.scrollAtEdge());
     }
   }
@@ -66,17 +70,17 @@ export class ElevationScroller {
     const { pan, scrollX } = this;
     this.frameId = null;
     if (pan) {
-      this.scrollTo(scrollX + this.getEdgeOverlap(pan) * MAX_POINTS_PER_FRAME);
+      this.scrollTo(scrollX + this.getEdgeOverlap(pan.touchX) * MAX_POINTS_PER_FRAME);
       if (this.scrollX !== scrollX) {
-        this.updatePan(pan);
+        this.updatePan(pan.touchX);
       }
     }
   }
 
   /** From -1 at the left edge to 1 at the right one. A part that is picked up near an edge does not start a scroll. */
-  private getEdgeOverlap({ viewportX, translationX }: Pan): number {
-    const overlap = viewportX - clamp(viewportX, EDGE_WIDTH, this.viewportWidth - EDGE_WIDTH);
-    return Math.sign(overlap) === Math.sign(translationX) ? clamp(overlap / EDGE_WIDTH, -1, 1) : 0;
+  private getEdgeOverlap(touchX: number): number {
+    const overlap = touchX - clamp(touchX, EDGE_WIDTH, this.viewportWidth - EDGE_WIDTH);
+    return Math.sign(overlap) === Math.sign(touchX - this.touchStartX) ? clamp(overlap / EDGE_WIDTH, -1, 1) : 0;
   }
 
   private scrollTo(requestedX: number, { animated } = { animated: false }): void {

@@ -32,6 +32,8 @@ type SectionDrawingProps = {
 type ItemSymbolProps = { layout: ElevationLayout; geometry: ItemGeometry; tone?: Tone };
 type HighlightProps = { layout: ElevationLayout; part: MovablePart; tone: Tone };
 
+const PLUNGE_FILL_OPACITY = 0.15;
+
 export function SectionDrawing({ layout, section, fuelType, activePart, activeTone }: SectionDrawingProps) {
   const { side, projection, width, height } = layout;
   const geometries = getSectionItemGeometries(section, fuelType, useCatalog());
@@ -42,7 +44,7 @@ export function SectionDrawing({ layout, section, fuelType, activePart, activeTo
     side,
   );
   const renderItem = (geometry: ItemGeometry) => (
-    <ItemSymbol key={geometry.item.id} layout={layout} geometry={geometry} />
+    <MemoizedItemSymbol key={geometry.item.id} layout={layout} geometry={geometry} />
   );
 
   return (
@@ -55,13 +57,13 @@ export function SectionDrawing({ layout, section, fuelType, activePart, activeTo
   );
 }
 
-// Compared by value, because a drag step rebuilds the geometry of the items that did not move.
-const ItemSymbol = memo(function ItemSymbol({ layout, geometry, tone }: ItemSymbolProps) {
+function ItemSymbol({ layout, geometry, tone }: ItemSymbolProps) {
   const shapes = drawItemSymbol(geometry, layout.section, layout.side);
   return <DrawingLayer primitives={projectShapes(shapes, layout.projection)} tone={tone} />;
-}, isEqual);
+}
 
-const PLUNGE_FILL_OPACITY = 0.15;
+// Compared by value, because a drag step rebuilds the geometry of the items that did not move.
+const MemoizedItemSymbol = memo(ItemSymbol, isEqual);
 
 function Highlight({ layout, part, tone }: HighlightProps) {
   const color = useAppTheme().colors[TONE_COLORS[tone].content];

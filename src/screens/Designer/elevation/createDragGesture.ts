@@ -1,6 +1,6 @@
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import type { DragStep } from '../drag/DragController';
-import type { Workspace } from '../workspace';
+import type { Workspace } from '../useWorkspace';
 import type { ElevationScroller } from './ElevationScroller';
 import type { ElevationLayout } from './layout';
 
@@ -21,11 +21,12 @@ export function createDragGesture(
     .enabled(!editor.isReadOnly)
     .runOnJS(true)
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .onStart(({ absoluteX, translationX }) => {
+    .onBegin(event => scroller.recordTouchStart(event.absoluteX))
+    .onStart(event => {
       selection.selectTarget(createStep(0).target);
-      scroller.startPan({ viewportX: absoluteX, translationX }, previewShift);
+      scroller.startPan(event.absoluteX, previewShift);
     })
-    .onUpdate(({ absoluteX, translationX }) => scroller.updatePan({ viewportX: absoluteX, translationX }))
+    .onUpdate(event => scroller.updatePan(event.absoluteX))
     .onEnd((_event, isReleased) => {
       scroller.endPan();
       drag.endDrag({ isReleased });

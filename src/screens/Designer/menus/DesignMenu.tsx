@@ -7,7 +7,7 @@ import {
 } from '@patiowright/core';
 import { ActionSheet, type MenuAction } from '../../../components/ActionSheet';
 import { useDesignField } from '../useDesignField';
-import type { Workspace, WorkspaceProps } from '../workspace';
+import type { Workspace, WorkspaceProps } from '../useWorkspace';
 
 export function DesignMenu({ workspace }: WorkspaceProps) {
   const { editor, openSheet, closeSheet } = workspace;

@@ -1,7 +1,7 @@
 import { FUEL_TYPE_LABELS, type FuelType } from '@patiowright/core';
 import type { Option } from '../../../components/option';
 import { OptionSheet } from '../../../components/OptionSheet';
-import type { WorkspaceProps } from '../workspace';
+import type { WorkspaceProps } from '../useWorkspace';
 
 const FUEL_OPTIONS: Option<FuelType>[] = [
   {

@@ -7,7 +7,7 @@ import {
   type Layout,
 } from '@patiowright/core';
 import { OptionSheet } from '../../../components/OptionSheet';
-import type { WorkspaceProps } from '../workspace';
+import type { WorkspaceProps } from '../useWorkspace';
 
 export function LayoutSheet({ workspace: { editor, closeSheet } }: WorkspaceProps) {
   const options = LAYOUTS.map(layout => {

@@ -2,7 +2,7 @@ import { getSectionTitle, type DesignCommand } from '@patiowright/core';
 import { ActionSheet, type MenuAction } from '../../../components/ActionSheet';
 import { getOppositeSide, type ItemPart } from '../parts';
 import { removePart } from '../removePart';
-import type { Workspace, WorkspaceProps } from '../workspace';
+import type { Workspace, WorkspaceProps } from '../useWorkspace';
 
 export function PartMenu({ workspace }: WorkspaceProps) {
   const {

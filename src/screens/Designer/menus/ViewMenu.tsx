@@ -1,5 +1,5 @@
 import { ActionSheet, type MenuAction } from '../../../components/ActionSheet';
-import type { WorkspaceProps } from '../workspace';
+import type { WorkspaceProps } from '../useWorkspace';
 
 export function ViewMenu({ workspace }: WorkspaceProps) {
   const { viewRef, isPanelCollapsed, setIsPanelCollapsed, closeSheet } = workspace;

@@ -2,7 +2,7 @@ import { BarButton } from '../../../components/BarButton';
 import { BottomBar } from '../../../components/BottomBar';
 import { useFeatureGate } from '../../../hooks/useFeatureGate';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import type { WorkspaceProps } from '../workspace';
+import type { WorkspaceProps } from '../useWorkspace';
 
 export function ActionBar({ workspace: { editor, openSheet } }: WorkspaceProps) {
   const { designId, isReadOnly } = editor;

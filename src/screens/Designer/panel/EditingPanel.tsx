@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { MAX_CONTENT_WIDTH, RADII, SPACING } from '../../../constants/layout';
-import { useAppTheme } from '../../../hooks/useAppTheme';
+import { DragIndicator } from '../../../components/DragIndicator';
+import { MAX_CONTENT_WIDTH, SPACING } from '../../../constants/layout';
 import { Elevation } from '../elevation/Elevation';
-import type { WorkspaceProps } from '../workspace';
+import type { WorkspaceProps } from '../useWorkspace';
 import { ActionBar } from './ActionBar';
 import { PanelSurface } from './PanelSurface';
 import { SectionChips } from './SectionChips';
@@ -13,7 +13,6 @@ const SWIPE_THRESHOLD: [number, number] = [-16, 16];
 
 /** Swiping its top down hides the elevation and leaves the screen to the 3D view. */
 export function EditingPanel({ workspace }: WorkspaceProps) {
-  const { colors } = useAppTheme();
   const { isPanelCollapsed, setIsPanelCollapsed } = workspace;
   const swipe = Gesture.Pan()
     .runOnJS(true)
@@ -24,8 +23,8 @@ export function EditingPanel({ workspace }: WorkspaceProps) {
   return (
     <PanelSurface>
       <GestureDetector gesture={swipe}>
-        <View collapsable={false} style={styles.controls}>
-          <View style={[styles.dragIndicator, { backgroundColor: colors.border }]} />
+        <View collapsable={false} style={[styles.controls, styles.header]}>
+          <DragIndicator />
           <SectionChips workspace={workspace} />
         </View>
       </GestureDetector>
@@ -40,12 +39,5 @@ export function EditingPanel({ workspace }: WorkspaceProps) {
 
 const styles = StyleSheet.create({
   controls: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
-  dragIndicator: {
-    alignSelf: 'center',
-    width: 36,
-    height: 5,
-    marginTop: SPACING.small,
-    marginBottom: SPACING.xxsmall,
-    borderRadius: RADII.pill,
-  },
+  header: { gap: SPACING.xxsmall, paddingTop: SPACING.small },
 });

@@ -3,12 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useOverlayEntry } from '../../../components/overlay/overlayStack';
-import { MIN_TOUCH_SIZE, SPACING } from '../../../constants/layout';
 import { useTransitionStyle } from '../../../hooks/useTransitionStyle';
+import { SUMMARY_HEIGHT } from '../scene/DesignSummary';
 
 type PanelSlotProps = { sheetHeight: number; children: ReactNode };
-
-const PRICE_ROW_HEIGHT = MIN_TOUCH_SIZE + SPACING.xsmall;
 
 /** Holds the editing panel, or reserves the height of the docked sheet that takes its place. */
 export function PanelSlot({ sheetHeight, children }: PanelSlotProps) {
@@ -19,7 +17,7 @@ export function PanelSlot({ sheetHeight, children }: PanelSlotProps) {
   useOverlayEntry({
     isVisible: useIsFocused() && !isCovered,
     isModal: false,
-    sheetHeight: panelHeight + PRICE_ROW_HEIGHT,
+    sheetHeight: panelHeight + SUMMARY_HEIGHT,
   });
 
   return (

@@ -4,20 +4,18 @@ import { createMoveStep } from '../drag/steps';
 import { LengthStepper } from '../LengthStepper';
 import { convertOffsetForSide, type MovablePart } from '../parts';
 import { removePart } from '../removePart';
-import { useDesignField } from '../useDesignField';
 import { useIsNarrowWindow } from '../useIsNarrowWindow';
-import type { WorkspaceProps } from '../workspace';
+import type { WorkspaceProps } from '../useWorkspace';
 import { PanelRow } from './PanelRow';
 
 type PartRowProps = WorkspaceProps & { part: MovablePart };
 
 export function PartRow({ workspace: { editor, selection, openSheet }, part }: PartRowProps) {
-  const markupPct = useDesignField(editor.designId, 'markupPct');
   const hasRemoveButton = !useIsNarrowWindow();
   const convertOffset = (offsetIn: number) => convertOffsetForSide(part, offsetIn, selection.side);
 
   return (
-    <PanelRow title={part.name} subtitle={describePart(part, markupPct)}>
+    <PanelRow title={part.name} subtitle={describePart(part, editor.markupPct)}>
       {!editor.isReadOnly && (
         <>
           <LengthStepper

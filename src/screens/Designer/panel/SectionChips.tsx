@@ -6,7 +6,7 @@ import { Row } from '../../../components/Stack';
 import { SCREEN_PADDING } from '../../../constants/layout';
 import { getOppositeSide } from '../parts';
 import { useIsNarrowWindow } from '../useIsNarrowWindow';
-import type { WorkspaceProps } from '../workspace';
+import type { WorkspaceProps } from '../useWorkspace';
 
 const SIDE_LABELS = { front: 'Front', back: 'Back' };
 

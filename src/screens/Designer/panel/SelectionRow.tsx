@@ -4,7 +4,7 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { CONTROL_HEIGHT, SCREEN_PADDING, SPACING } from '../../../constants/layout';
 import { useActivePart } from '../drag/useActivePart';
-import type { WorkspaceProps } from '../workspace';
+import type { WorkspaceProps } from '../useWorkspace';
 import { PanelRow } from './PanelRow';
 import { PartRow } from './PartRow';
 

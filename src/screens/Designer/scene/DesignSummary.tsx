@@ -7,16 +7,17 @@ import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { MIN_TOUCH_SIZE } from '../../../constants/layout';
 import { useDesignPrice } from '../../../hooks/useDesignPrice';
-import { useDesignField } from '../useDesignField';
 import { useIsNarrowWindow } from '../useIsNarrowWindow';
-import type { WorkspaceProps } from '../workspace';
+import type { WorkspaceProps } from '../useWorkspace';
+
+/** With its margins. Sheets and toasts leave this much room for the summary. */
+export const SUMMARY_HEIGHT = 56;
 
 /** The running price, the overall size and the count of design checks. */
 export function DesignSummary({ workspace: { editor, warnings, sheet, proposedSpec, openSheet } }: WorkspaceProps) {
   const isNarrow = useIsNarrowWindow();
-  const markupPct = useDesignField(editor.designId, 'markupPct');
   const spec = proposedSpec ?? editor.spec;
-  const priceCents = useDesignPrice(spec, markupPct);
+  const priceCents = useDesignPrice(spec, editor.markupPct);
   const { widthIn, depthIn } = getOverallSize(spec);
   const size = `${formatLength(widthIn)} × ${formatLength(depthIn)}`;
   const checksLabel = `${warnings.length} to check`;

@@ -6,7 +6,7 @@ import { KitchenView } from '../../../scene/view/KitchenView';
 import { createMoveStep } from '../drag/steps';
 import { useDragState } from '../drag/useDragState';
 import { findPart } from '../parts';
-import type { Workspace, WorkspaceProps } from '../workspace';
+import type { Workspace, WorkspaceProps } from '../useWorkspace';
 import { useThumbnailBackfill } from './useThumbnailBackfill';
 
 type DesignerSceneProps = WorkspaceProps & { insets: Partial<Insets> };

@@ -4,7 +4,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Stack';
 import { useAppSelector } from '../../../store/hooks';
 import { selectCanRedo, selectCanUndo } from '../../../store/workingDesign/workingDesignSlice';
-import type { WorkspaceProps } from '../workspace';
+import type { WorkspaceProps } from '../useWorkspace';
 
 export function SceneControls({ workspace: { editor, openSheet } }: WorkspaceProps) {
   const canUndo = useAppSelector(state => selectCanUndo(state, editor.designId));

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useAppDispatch } from '../../../store/hooks';
 import { attachThumbnail } from '../../../store/thumbnails/attachThumbnail';
-import type { Workspace } from '../workspace';
+import type { Workspace } from '../useWorkspace';
 
 /** Captures the thumbnail of a version that another screen saved. Call the result once the scene has drawn. */
 export function useThumbnailBackfill({ editor: { designId }, viewRef }: Workspace): () => void {

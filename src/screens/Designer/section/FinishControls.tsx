@@ -10,16 +10,14 @@ import { Column } from '../../../components/Stack';
 import { getFinishImage } from '../../../constants/images';
 import { useCatalog } from '../../../hooks/useCatalog';
 import type { DesignEditor } from '../useDesignEditor';
-import { useDesignField } from '../useDesignField';
 import { FinishPicker, type FinishOption } from './FinishPicker';
 
 type FinishControlsProps = { editor: DesignEditor };
 
 export function FinishControls({ editor }: FinishControlsProps) {
-  const markupPct = useDesignField(editor.designId, 'markupPct');
   const catalog = useCatalog();
   const listPartOptions = (category: PartCategory) =>
-    listActiveParts(catalog, category).map(part => toFinishOption(part, markupPct));
+    listActiveParts(catalog, category).map(part => toFinishOption(part, editor.markupPct));
   const pickers: { field: keyof Finishes; title: string; options: FinishOption[] }[] = [
     { field: 'countertopId', title: 'Countertop', options: listPartOptions('countertop') },
     { field: 'sidingId', title: 'Siding', options: listPartOptions('siding') },

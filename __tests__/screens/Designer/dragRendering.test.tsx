@@ -1,0 +1,42 @@
+import { screen } from '@testing-library/react-native';
+import type { ElementType } from 'react';
+import { FURNISHED_L_SPEC } from '../../../dev/sampleDesigns';
+import { DrawingLayer } from '../../../src/components/drawing/DrawingLayer';
+import { ElevationDrawing } from '../../../src/screens/Designer/elevation/ElevationDrawing';
+import { SelectionRow } from '../../../src/screens/Designer/panel/SelectionRow';
+import { DesignerScene } from '../../../src/screens/Designer/scene/DesignerScene';
+import { renderDesigner } from '../../support/designer';
+import { SINK } from '../../support/designerSpecs';
+import { holdPart } from '../../support/drags';
+
+type Instance = typeof screen.root;
+
+/** A render gives new props to the children, so these are the instances whose parent rendered during `action`. */
+function listUpdatedInstances(action: () => void): Instance[] {
+  const listInstances = (): Instance[] => screen.UNSAFE_root.findAll(() => true);
+  const previousProps = new Set(listInstances().map(instance => instance.props));
+  action();
+  return listInstances().filter(instance => !previousProps.has(instance.props));
+}
+
+async function listInstancesUpdatedByDragStep() {
+  await renderDesigner({ spec: FURNISHED_L_SPEC });
+  const moveSink = await holdPart(SINK);
+  return listUpdatedInstances(() => moveSink(1));
+}
+
+test('a drag step re-renders only the 3D view, the drawing and the selection row', async () => {
+  const instances = await listInstancesUpdatedByDragStep();
+  const hasUpdatedAncestor = ({ parent }: Instance): boolean =>
+    parent !== null && (instances.includes(parent) || hasUpdatedAncestor(parent));
+
+  const renderRoots = instances.filter(instance => !hasUpdatedAncestor(instance)).map(({ parent }) => parent?.type);
+
+  expect(renderRoots).toEqual<ElementType[]>([DesignerScene, ElevationDrawing, SelectionRow]);
+});
+
+test('a drag step redraws the section and the dragged item, and no other item', async () => {
+  const instances = await listInstancesUpdatedByDragStep();
+
+  expect(instances.filter(instance => instance.type === DrawingLayer.type)).toHaveLength(2);
+});
