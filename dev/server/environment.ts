@@ -10,6 +10,7 @@ import {
 const DEV_DEFAULTS: Environment = {
   DATABASE_URL: 'postgres://postgres:postgres@localhost:5432/patiowright',
   SIGNING_SECRET: 'development-only-signing-secret-0123456789',
+  SUPPORT_EMAIL: 'support@example.com',
   // Every test and test login arrives from the same IP address.
   RATE_LIMIT_MULTIPLIER: '1000',
   LOG_LEVEL: 'warn',

@@ -53,6 +53,7 @@ describe('the configured built server', () => {
     server = await startBuiltServer({
       DATABASE_URL: temporaryDatabase.databaseUrl,
       SIGNING_SECRET: randomUUID(),
+      SUPPORT_EMAIL: 'support@example.com',
       PORT: '0',
       MANUFACTURER_EMAIL: 'orders@example.com',
       MANUFACTURER_PHONE: '(800) 555-0126',

@@ -10,6 +10,7 @@ export const serverConfigSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
   SIGNING_SECRET: z.string().min(MIN_SECRET_LENGTH),
+  SUPPORT_EMAIL: z.email(),
   HOST: z.string().default('127.0.0.1'),
   PORT: portSchema.default(3000),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),

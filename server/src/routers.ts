@@ -8,6 +8,7 @@ import { registerDesignRoutes } from './designs/routes';
 import { registerVersionRoutes } from './designs/versionRoutes';
 import { registerDocumentRoutes } from './documents/routes';
 import { registerHealthRoutes } from './health/routes';
+import { registerLegalRoutes } from './legal/routes';
 import { registerMediaRoutes } from './media/routes';
 import { registerOrderLinkPageRoutes } from './orders/linkPageRoutes';
 import { registerOrderRoutes } from './orders/routes';
@@ -16,13 +17,16 @@ import { registerDeviceTokenRoutes } from './push/routes';
 import { registerQuoteRoutes } from './quotes/routes';
 import { registerQuoteSettingsRoutes } from './quoteSettings/routes';
 import { registerMeRoutes } from './users/routes';
+import { registerStaticRoutes } from './web/staticRoutes';
 
 /** Routes that need no team membership. Each states its full path and mounts the body parser that it needs. */
 export function createPublicRouter(context: ServerContext): Router {
   const router = Router();
   registerAuthRoutes(router, context);
   registerHealthRoutes(router, context);
+  registerLegalRoutes(router, context);
   registerMediaRoutes(router, context);
+  registerStaticRoutes(router);
   registerOrderLinkPageRoutes(router);
   registerPaymentWebhookRoutes(router, context);
   return router;

@@ -39,14 +39,22 @@ export function handleUnknownRoute(request: Request): never {
   throw new NotFoundError(`Route not found: ${request.method} ${request.path}`);
 }
 
-/** Express recognizes error middleware by its four parameters. */
-export function handleError(error: unknown, request: Request, response: Response, _next: NextFunction): void {
-  const { status, details, message } = convertError(error);
+/** Sets the status and headers for `error` and logs a server fault. The caller sends the body. */
+export function prepareErrorResponse(error: unknown, response: Response): ApiError {
+  const apiError = convertError(error);
+  const { status, details } = apiError;
   if (status >= MIN_SERVER_ERROR_STATUS) {
-    request.log.error({ err: error }, 'Request failed');
+    response.req.log.error({ err: error }, 'Request failed');
   }
   if (details.code === 'rateLimited') {
     response.set('Retry-After', String(details.retryAfterSeconds));
   }
-  response.status(status).json({ error: { ...details, message } } satisfies ApiErrorBody);
+  response.status(status);
+  return apiError;
+}
+
+/** Express recognizes error middleware by its four parameters. */
+export function handleError(error: unknown, _request: Request, response: Response, _next: NextFunction): void {
+  const { details, message } = prepareErrorResponse(error, response);
+  response.json({ error: { ...details, message } } satisfies ApiErrorBody);
 }

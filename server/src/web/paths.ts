@@ -1,0 +1,5 @@
+export const PAGE_PATHS = {
+  terms: '/legal/terms',
+  privacyPolicy: '/legal/privacy',
+  accountDeletion: '/account/delete',
+} as const;
