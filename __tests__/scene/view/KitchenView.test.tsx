@@ -129,6 +129,13 @@ test('a drop position follows the current view', async () => {
   expect(position).toMatchObject({ sectionId: 'section-1', offsetIn: 47 });
 });
 
+test('three is not evaluated until the canvas mounts its children', async () => {
+  await renderKitchenView();
+
+  // three defines this global when it is evaluated.
+  expect('__THREE__' in globalThis).toBe(false);
+});
+
 test('there is no thumbnail before the scene has loaded', async () => {
   const { ref } = await renderKitchenView();
 

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useServices } from '../../services/ServicesContext';
 
-export type SceneStatus = 'loading' | 'ready' | 'failed';
+type SceneStatus = 'loading' | 'ready' | 'failed';
 
 type SceneStatusState = {
   status: SceneStatus;
