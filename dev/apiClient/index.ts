@@ -4,4 +4,5 @@ export * from './inbox';
 export * from './orders';
 export * from './quotes';
 export * from './request';
+export * from './teams';
 export * from './users';

@@ -8,6 +8,7 @@ import {
 } from '@patiowright/core';
 import { readSignInCode } from './inbox';
 import { createApiClient, type ApiClient } from './request';
+import { acceptInvitation, sendInvitation } from './teams';
 
 /** A signed-in user whose requests name `team`. `user` and `team` are as they were at sign-in. */
 export type ApiUser = ApiClient & Me & { email: string; tokens: SessionTokens };
@@ -57,12 +58,13 @@ export async function signUpUser(baseUrl: string, options: SignUpOptions = {}): 
   return loadApiUser(baseUrl, user.tokens);
 }
 
-/** Creates an account and adds it to the team of `admin`, which becomes its default team. */
+/** Creates an account that accepts an invitation to the team of `admin`, which becomes its default team. */
 export async function signUpTeammate(
   admin: ApiUser,
   { role = 'member', ...options }: SignUpOptions & { role?: TeamRole } = {},
 ): Promise<ApiUser> {
-  const { user, tokens } = await signUpUser(admin.baseUrl, { displayName: 'Test teammate', ...options });
-  await admin.requestJson('POST', `/dev/teams/${admin.team.id}/members`, { userId: user.id, role });
-  return loadApiUser(admin.baseUrl, tokens);
+  const teammate = await signUpUser(admin.baseUrl, { displayName: 'Test teammate', ...options });
+  const invitation = await sendInvitation(admin, teammate.email, role);
+  await acceptInvitation(teammate, invitation.id);
+  return loadApiUser(admin.baseUrl, teammate.tokens);
 }

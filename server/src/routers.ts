@@ -8,6 +8,7 @@ import { registerDesignRoutes } from './designs/routes';
 import { registerVersionRoutes } from './designs/versionRoutes';
 import { registerDocumentRoutes } from './documents/routes';
 import { registerHealthRoutes } from './health/routes';
+import { registerInvitationRoutes } from './invitations/routes';
 import { registerLegalRoutes } from './legal/routes';
 import { registerMediaRoutes } from './media/routes';
 import { registerOrderLinkPageRoutes } from './orders/linkPageRoutes';
@@ -16,12 +17,15 @@ import { registerPaymentWebhookRoutes } from './payments/webhookRoutes';
 import { registerDeviceTokenRoutes } from './push/routes';
 import { registerQuoteRoutes } from './quotes/routes';
 import { registerQuoteSettingsRoutes } from './quoteSettings/routes';
+import { registerTeamRoutes } from './teams/routes';
+import { registerAccountDeletionRoutes } from './users/deletionRoutes';
 import { registerMeRoutes } from './users/routes';
 import { registerStaticRoutes } from './web/staticRoutes';
 
 /** Routes that need no team membership. Each states its full path and mounts the body parser that it needs. */
 export function createPublicRouter(context: ServerContext): Router {
   const router = Router();
+  registerAccountDeletionRoutes(router, context);
   registerAuthRoutes(router, context);
   registerHealthRoutes(router, context);
   registerLegalRoutes(router, context);
@@ -41,10 +45,12 @@ export function createTeamRouter(context: ServerContext): Router {
   registerDesignRoutes(router, context);
   registerDeviceTokenRoutes(router, context);
   registerDocumentRoutes(router, context);
+  registerInvitationRoutes(router, context);
   registerMeRoutes(router, context);
   registerOrderRoutes(router, context);
   registerQuoteRoutes(router, context);
   registerQuoteSettingsRoutes(router, context);
+  registerTeamRoutes(router, context);
   registerVersionRoutes(router, context);
   return router;
 }

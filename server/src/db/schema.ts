@@ -4,6 +4,7 @@ export * from '../clients/schema';
 export * from '../companyProfiles/schema';
 export * from '../designs/schema';
 export * from '../documents/schema';
+export * from '../invitations/schema';
 export * from '../media/schema';
 export * from '../orders/schema';
 export * from '../payments/schema';

@@ -5,6 +5,7 @@ import type { Caller } from '../auth/caller';
 import type { ServerContext } from '../context';
 import { runInTransaction } from '../db/transaction';
 import { ApiError } from '../http/ApiError';
+import type { MembershipKey } from '../teams/memberships';
 import { memberships } from '../teams/schema';
 import { users } from '../users/schema';
 import { getDesignRow, getDesignRowForUpdate, matchDesign } from './designQueries';
@@ -49,4 +50,14 @@ export async function releaseEditLock(context: ServerContext, caller: Caller, de
     .update(designs)
     .set({ lockHolderId: null, lockExpiresAt: null })
     .where(and(eq(designs.id, design.id), eq(designs.lockHolderId, caller.userId)));
+}
+
+export async function releaseMemberLocks(
+  { database }: ServerContext,
+  { teamId, userId }: MembershipKey,
+): Promise<void> {
+  await database
+    .update(designs)
+    .set({ lockHolderId: null, lockExpiresAt: null })
+    .where(and(eq(designs.teamId, teamId), eq(designs.lockHolderId, userId)));
 }

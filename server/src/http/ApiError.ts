@@ -14,6 +14,8 @@ const STATUS_BY_CODE: Record<ApiErrorCode, number> = {
   orderStatusConflict: 409,
   depositNotDue: 409,
   payloadTooLarge: 413,
+  alreadyMember: 422,
+  lastAdmin: 422,
   codeIncorrect: 422,
   codeExpired: 422,
   invalidImage: 422,

@@ -1,6 +1,7 @@
 import { deleteExpiredSessions } from '../auth/sessions';
 import { deleteExpiredSignInCodes } from '../auth/signInCodes';
 import { sendEmailJob } from '../email/jobs';
+import { deleteExpiredInvitations } from '../invitations/invitations';
 import { deleteOrphanedMedia } from '../media/orphanedMedia';
 import { reconcilePaymentJob, reconcileUnsettledPayments } from '../payments/paymentJobs';
 import { sendPushJob } from '../push/jobs';
@@ -14,6 +15,7 @@ const DAILY = '0 9 * * *';
 export const JOBS: Job<unknown>[] = [reconcilePaymentJob, sendEmailJob, sendPushJob];
 
 export const SCHEDULED_JOBS: ScheduledJob[] = [
+  { name: 'deleteExpiredInvitations', cronPattern: DAILY, run: deleteExpiredInvitations },
   { name: 'deleteExpiredRateLimits', cronPattern: HOURLY, run: deleteExpiredRateLimits },
   { name: 'deleteExpiredSessions', cronPattern: DAILY, run: deleteExpiredSessions },
   { name: 'deleteExpiredSignInCodes', cronPattern: HOURLY, run: deleteExpiredSignInCodes },

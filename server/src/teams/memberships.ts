@@ -1,12 +1,18 @@
 import type { AccountType, TeamRole, TeamSummary } from '@patiowright/core';
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/ApiError';
 import { memberships, teams } from './schema';
 
-type NewMembership = { userId: string; teamId: string; role: TeamRole };
+export type MembershipKey = { userId: string; teamId: string };
+
+type NewMembership = MembershipKey & { role: TeamRole };
 
 export type Membership = NewMembership & { accountType: AccountType | null };
+
+export function matchMembership({ userId, teamId }: MembershipKey): SQL | undefined {
+  return and(eq(memberships.userId, userId), eq(memberships.teamId, teamId));
+}
 
 /** Returns the user's membership of `teamId`, or of the user's default team when `teamId` is undefined. */
 export async function getMembership(
@@ -41,7 +47,7 @@ export async function selectDefaultTeam(context: ServerContext, userId: string, 
   await context.database
     .update(memberships)
     .set({ selectedAt: context.clock.getCurrentTime() })
-    .where(and(eq(memberships.userId, membership.userId), eq(memberships.teamId, membership.teamId)));
+    .where(matchMembership(membership));
 }
 
 /** The default team comes first. */

@@ -1,4 +1,4 @@
-import { DEFAULT_QUOTE_SETTINGS, quoteDefaultsSchema } from '@patiowright/core';
+import { DEFAULT_QUOTE_SETTINGS, quoteDefaultsSchema, type AccountType } from '@patiowright/core';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/ApiError';
@@ -20,7 +20,7 @@ export async function getTeamRow({ database }: ServerContext, teamId: string): P
   return team;
 }
 
-/** Serializes the transactions that check a team-wide limit and then write. Take it before any other row lock. */
+/** Serializes the transactions that check a team-wide rule and then write. Lock order: user, team, the team's rows. */
 export async function lockTeamRow(transaction: ServerContext, teamId: string): Promise<void> {
   await transaction.database.select({ id: teams.id }).from(teams).where(eq(teams.id, teamId)).for('no key update');
 }
@@ -29,11 +29,16 @@ export async function updateTeam(context: ServerContext, teamId: string, changes
   await context.database.update(teams).set(changes).where(eq(teams.id, teamId));
 }
 
-export async function createPersonalTeam(transaction: ServerContext, owner: TeamOwner): Promise<void> {
+export async function createPersonalTeam(
+  transaction: ServerContext,
+  owner: TeamOwner,
+  accountType: AccountType | null = null,
+): Promise<void> {
   const [team] = await transaction.database
     .insert(teams)
     .values({
       name: getPersonalTeamName(owner.displayName),
+      accountType,
       quoteDefaults: quoteDefaultsSchema.parse(DEFAULT_QUOTE_SETTINGS),
       createdAt: transaction.clock.getCurrentTime(),
     })

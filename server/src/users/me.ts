@@ -9,7 +9,7 @@ import { getTeamPlan } from '../subscriptions/subscriptions';
 import { listMemberIds, listUserTeams, selectDefaultTeam } from '../teams/memberships';
 import { getTeamRow, renamePersonalTeam, updateTeam } from '../teams/teams';
 import { users } from './schema';
-import { getUserRow } from './users';
+import { getUserRow, getUserRowForUpdate } from './users';
 
 async function getUser(context: ServerContext, { userId, role }: Caller): Promise<User> {
   const { id, email, displayName, hasAiConsent, createdAt } = await getUserRow(context, userId);
@@ -51,6 +51,7 @@ export async function getMe(context: ServerContext, caller: Caller): Promise<Me>
 export function updateMe(context: ServerContext, caller: Caller, changes: UpdateMeRequest): Promise<void> {
   const { displayName, hasAiConsent, accountType, teamId } = changes;
   return runInTransaction(context, async transaction => {
+    const user = await getUserRowForUpdate(transaction, caller.userId);
     if (accountType && accountType !== caller.accountType) {
       requireAdmin(caller);
       await updateTeam(transaction, caller.teamId, { accountType });
@@ -59,7 +60,7 @@ export function updateMe(context: ServerContext, caller: Caller, changes: Update
       await selectDefaultTeam(transaction, caller.userId, teamId);
     }
     if (displayName) {
-      await renamePersonalTeam(transaction, await getUserRow(transaction, caller.userId), displayName);
+      await renamePersonalTeam(transaction, user, displayName);
     }
     if (displayName || hasAiConsent !== undefined) {
       await transaction.database.update(users).set({ displayName, hasAiConsent }).where(eq(users.id, caller.userId));

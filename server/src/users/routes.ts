@@ -3,6 +3,7 @@ import type { Router } from 'express';
 import { getCaller } from '../auth/caller';
 import type { ServerContext } from '../context';
 import { getMembership } from '../teams/memberships';
+import { deleteAccount } from './deleteAccount';
 import { getMe, updateMe } from './me';
 
 export function registerMeRoutes(router: Router, context: ServerContext): void {
@@ -17,5 +18,10 @@ export function registerMeRoutes(router: Router, context: ServerContext): void {
     // After a switch of teams, the response describes the new team.
     const membership = await getMembership(context, caller.userId, changes.teamId ?? caller.teamId);
     response.json(await getMe(context, { ...caller, ...membership }));
+  });
+
+  router.delete('/me', async (request, response) => {
+    await deleteAccount(context, getCaller(request).userId);
+    response.sendStatus(204);
   });
 }

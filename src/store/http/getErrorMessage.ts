@@ -38,6 +38,10 @@ export function getErrorMessage(error: unknown): string {
 
     case 'teamNotFound':
       return 'You’re no longer a member of this team.';
+    case 'alreadyMember':
+      return 'This person is already on the team.';
+    case 'lastAdmin':
+      return 'A team needs an admin. Make someone else an admin first.';
     case 'adminRequired':
       return 'Only a team admin can do that.';
     case 'planRequired':

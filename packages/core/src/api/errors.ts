@@ -12,6 +12,8 @@ export type ApiErrorDetails =
   | { code: 'adminRequired' }
   | { code: 'notFound' }
   | { code: 'teamNotFound' }
+  | { code: 'alreadyMember' }
+  | { code: 'lastAdmin' }
   | { code: 'versionConflict'; currentVersion: number }
   | { code: 'priceChanged'; totalCents: number }
   | { code: 'designHasOrder' }

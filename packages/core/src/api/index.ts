@@ -11,5 +11,6 @@ export * from './orders';
 export * from './pagination';
 export * from './quoteSettings';
 export * from './quotes';
+export * from './teams';
 export * from './text';
 export * from './versions';
