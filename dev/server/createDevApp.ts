@@ -6,6 +6,7 @@ import { parseJsonBody } from '../../server/src/http/request';
 import { createRequestLogger } from '../../server/src/http/requestLogger';
 import { registerCheckoutRoutes } from './checkout/checkoutRoutes';
 import type { FakeIntegrations } from './fakes/createFakeIntegrations';
+import { registerImageModelRoutes } from './routes/imageModelRoutes';
 import { registerInboxRoutes } from './routes/inboxRoutes';
 import { registerOrderSetupRoutes } from './routes/orderSetupRoutes';
 import { registerPushRoutes } from './routes/pushRoutes';
@@ -14,6 +15,7 @@ import { registerTeamSetupRoutes } from './routes/teamSetupRoutes';
 function createDevRouter(context: ServerContext, fakes: FakeIntegrations): Router {
   const router = Router();
   registerCheckoutRoutes(router, context, fakes.paymentProvider);
+  registerImageModelRoutes(router, fakes.imageModel);
   registerInboxRoutes(router, fakes.mailer);
   registerOrderSetupRoutes(router, context);
   registerPushRoutes(router, fakes.pushSender);

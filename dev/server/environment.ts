@@ -16,6 +16,7 @@ const DEV_DEFAULTS: Environment = {
   LOG_LEVEL: 'warn',
   MANUFACTURER_EMAIL: 'orders@example.com',
   MANUFACTURER_PHONE: '(800) 555-0126',
+  AI_PROVIDER_NAME: 'Example AI',
 };
 
 /** Each variable comes from the first of: `overrides`, the process, `.env` and the development defaults. */

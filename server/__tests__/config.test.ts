@@ -5,6 +5,7 @@ const REQUIRED_VARIABLES = {
   SIGNING_SECRET: 's'.repeat(32),
   MANUFACTURER_EMAIL: 'orders@example.com',
   MANUFACTURER_PHONE: '(800) 555-0126',
+  AI_PROVIDER_NAME: 'Example AI',
 };
 
 test('optional variables have defaults', () => {

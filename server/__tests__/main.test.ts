@@ -6,6 +6,7 @@ import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { createApiClient, createUniqueEmail } from '../../dev/apiClient';
 import { createTemporaryDatabase, type TemporaryDatabase } from '../../dev/server/databases';
+import { buildAiConfig } from './support/aiMock';
 import { generateGoogleEnvironment } from './support/googleMock';
 import { startSmtpServer, type TestSmtpServer } from './support/smtpServer';
 
@@ -61,6 +62,8 @@ describe('the configured built server', () => {
       STRIPE_WEBHOOK_SECRET: randomUUID(),
       STRIPE_API_URL: `http://127.0.0.1:${smtpServer.environment.SMTP_PORT}`,
       FCM_PROJECT_ID: 'test-project',
+      AI_PROVIDER_NAME: 'Example AI',
+      ...buildAiConfig(`http://127.0.0.1:${smtpServer.environment.SMTP_PORT}`),
       ...generateGoogleEnvironment(),
       ...smtpServer.environment,
     });

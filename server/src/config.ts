@@ -19,6 +19,7 @@ export const serverConfigSchema = z.object({
   MANUFACTURER_NAME: z.string().default('Patiowright'),
   MANUFACTURER_EMAIL: z.email(),
   MANUFACTURER_PHONE: z.string(),
+  AI_PROVIDER_NAME: z.string(),
 });
 
 export type ServerConfig = z.infer<typeof serverConfigSchema>;

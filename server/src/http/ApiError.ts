@@ -6,6 +6,7 @@ const STATUS_BY_CODE: Record<ApiErrorCode, number> = {
   planRequired: 402,
   planLimitExceeded: 402,
   adminRequired: 403,
+  aiConsentRequired: 403,
   notFound: 404,
   teamNotFound: 404,
   versionConflict: 409,
@@ -19,6 +20,7 @@ const STATUS_BY_CODE: Record<ApiErrorCode, number> = {
   codeIncorrect: 422,
   codeExpired: 422,
   invalidImage: 422,
+  invalidAudio: 422,
   invalidSpec: 422,
   invalidQuoteSettings: 422,
   productDiscontinued: 422,
@@ -28,7 +30,9 @@ const STATUS_BY_CODE: Record<ApiErrorCode, number> = {
   rateLimited: 429,
   internalError: 500,
   emailNotSent: 502,
+  aiUnavailable: 502,
   serviceUnavailable: 503,
+  aiTimeout: 504,
 };
 
 /** An expected failure. The error handler sends its details and message to the caller. */

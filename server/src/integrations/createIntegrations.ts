@@ -1,4 +1,7 @@
 import { z } from 'zod';
+import { aiConfigSchema } from './ai/openAiClient';
+import { createOpenAiImageModel } from './ai/openAiImageModel';
+import { createOpenAiSpeechModel } from './ai/openAiSpeechModel';
 import { createSmtpMailer, smtpConfigSchema } from './mailer/smtpMailer';
 import { createStripeProvider, stripeConfigSchema } from './payments/stripeProvider';
 import { createFcmPushSender, fcmConfigSchema } from './push/fcmPushSender';
@@ -8,12 +11,15 @@ export const integrationsConfigSchema = z.object({
   ...smtpConfigSchema.shape,
   ...stripeConfigSchema.shape,
   ...fcmConfigSchema.shape,
+  ...aiConfigSchema.shape,
 });
 
 export function createIntegrations(config: z.infer<typeof integrationsConfigSchema>): Integrations {
   return {
+    imageModel: createOpenAiImageModel(config),
     mailer: createSmtpMailer(config),
     paymentProvider: createStripeProvider(config),
     pushSender: createFcmPushSender(config, fetch),
+    speechModel: createOpenAiSpeechModel(config),
   };
 }

@@ -1,10 +1,13 @@
+import type { ImageModel, SpeechModel } from './ai/types';
 import type { Mailer } from './mailer/types';
 import type { PaymentProvider } from './payments/types';
 import type { PushSender } from './push/types';
 
 /** The external services. Features depend on these interfaces, and an entry point supplies the implementations. */
 export type Integrations = {
+  imageModel: ImageModel;
   mailer: Mailer;
   paymentProvider: PaymentProvider;
   pushSender: PushSender;
+  speechModel: SpeechModel;
 };

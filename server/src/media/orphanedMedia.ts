@@ -6,6 +6,7 @@ import type { ServerContext } from '../context';
 import { designVersions } from '../designs/schema';
 import { quotePdfs } from '../documents/schema';
 import { quotes } from '../quotes/schema';
+import { contentReports } from '../reports/schema';
 import { media } from './schema';
 
 // A file is stored before the row that refers to it.
@@ -13,6 +14,7 @@ const MIN_ORPHAN_AGE_HOURS = 1;
 
 /** Every column that holds a media id. */
 export const MEDIA_REFERENCES: PgColumn[] = [
+  contentReports.imageMediaId,
   companyProfiles.logoMediaId,
   designVersions.thumbnailMediaId,
   quotePdfs.mediaId,

@@ -45,7 +45,7 @@ async function getTeam(context: ServerContext, teamId: string): Promise<Team> {
 
 export async function getMe(context: ServerContext, caller: Caller): Promise<Me> {
   const [user, team] = await Promise.all([getUser(context, caller), getTeam(context, caller.teamId)]);
-  return { user, team };
+  return { user, team, aiProviderName: context.config.AI_PROVIDER_NAME };
 }
 
 export function updateMe(context: ServerContext, caller: Caller, changes: UpdateMeRequest): Promise<void> {

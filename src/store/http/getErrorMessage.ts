@@ -67,6 +67,15 @@ export function getErrorMessage(error: unknown): string {
     case 'designHasOrder':
       return 'This design has an order, so it stays as the record of what was ordered.';
 
+    case 'aiConsentRequired':
+      return 'AI features are turned off for your account. Try again to allow them.';
+    case 'aiUnavailable':
+      return 'The AI service isn’t answering right now. Try again in a moment.';
+    case 'aiTimeout':
+      return 'That took too long. Try again, or ask for less at once.';
+    case 'invalidAudio':
+      return 'We couldn’t make out that recording. Try again, or type instead.';
+
     default:
       return UNEXPECTED_ERROR_MESSAGE;
   }

@@ -10,6 +10,7 @@ export type ApiErrorDetails =
   | { code: 'planRequired'; feature: Feature; requiredPlan: SubscriptionPlan }
   | { code: 'planLimitExceeded'; limit: number }
   | { code: 'adminRequired' }
+  | { code: 'aiConsentRequired' }
   | { code: 'notFound' }
   | { code: 'teamNotFound' }
   | { code: 'alreadyMember' }
@@ -23,6 +24,7 @@ export type ApiErrorDetails =
   | { code: 'codeIncorrect' }
   | { code: 'codeExpired' }
   | { code: 'invalidImage' }
+  | { code: 'invalidAudio' }
   | { code: 'invalidSpec'; issues: DesignIssue[] }
   | { code: 'invalidQuoteSettings'; fieldErrors: FieldError[] }
   | { code: 'productDiscontinued'; productNames: string[] }
@@ -32,6 +34,8 @@ export type ApiErrorDetails =
   | { code: 'rateLimited'; retryAfterSeconds: number }
   | { code: 'internalError' }
   | { code: 'emailNotSent' }
+  | { code: 'aiUnavailable' }
+  | { code: 'aiTimeout' }
   | { code: 'serviceUnavailable' };
 
 export type ApiErrorCode = ApiErrorDetails['code'];

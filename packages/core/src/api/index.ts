@@ -11,6 +11,7 @@ export * from './orders';
 export * from './pagination';
 export * from './quoteSettings';
 export * from './quotes';
+export * from './reports';
 export * from './teams';
 export * from './text';
 export * from './versions';

@@ -51,4 +51,9 @@ export type Team = {
   quoteDefaults: QuoteDefaults;
 };
 
-export type Me = { user: User; team: Team };
+export type Me = {
+  user: User;
+  team: Team;
+  /** The recipient of the content that `user.hasAiConsent` covers. */
+  aiProviderName: string;
+};
