@@ -1,0 +1,73 @@
+import { DEFAULT_QUOTE_SETTINGS, DESIGN_TEMPLATES, formatMoney, priceDesign } from '@patiowright/core';
+import type { Page } from '@playwright/test';
+import { createUniqueEmail, readSignInCode, signUpUser } from '../../dev/apiClient';
+import { addProduct, getButton, getSlider, openDesigner } from '../../dev/browser/designer';
+import { expect, test } from '../../dev/browser/fixtures';
+import { dragByTouch, getCenter } from '../../dev/browser/touch';
+import { STARTER_CATALOG } from '../../dev/starterCatalog';
+import { SINK_PRODUCT_NAME } from '../support/designerSpecs';
+
+const MAX_TAP_COUNT = 6;
+
+async function signUp(page: Page, serverUrl: string): Promise<void> {
+  const email = createUniqueEmail();
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await getButton(page, 'Send code').tap();
+  const codeField = page.getByRole('textbox', { name: 'Sign-in code' });
+  await codeField.waitFor();
+  await codeField.fill(await readSignInCode(serverUrl, email));
+  await page.getByRole('textbox', { name: 'Your name' }).fill('Test user');
+  await page.getByRole('radio', { name: 'Homeowner' }).tap();
+  await getButton(page, 'Continue').tap();
+}
+
+test('a new user builds an L, saves it, restarts, resumes and reads a correct quote', async ({
+  page,
+  serverUrl,
+  openApp,
+}) => {
+  await openApp();
+  await signUp(page, serverUrl);
+  await getButton(page, 'New design').tap();
+  await page.getByRole('radio', { name: 'L-shaped' }).tap();
+  await getButton(page, 'Start designing').tap();
+
+  await addProduct(page, 'Premium LTE+ 32 in gas grill');
+  await getButton(page, 'Add one').tap();
+  await addProduct(page, '32 in double door');
+  await getSlider(page, 'Double door').tap();
+  await dragByTouch(page, await getCenter(getSlider(page, 'Double door')), await getCenter(getSlider(page, 'Grill')));
+  await expect(getSlider(page, 'Double door')).toHaveAttribute('aria-valuenow', '32');
+  await page.getByRole('tab', { name: 'Right section' }).tap();
+  await addProduct(page, SINK_PRODUCT_NAME);
+  await addProduct(page, '21 in refrigerator');
+  await getButton(page, 'Save').tap();
+  await expect(page.getByText('Version 2 · Saved')).toBeVisible();
+
+  await page.reload();
+  await openDesigner(page, 'L-shaped kitchen');
+  await getButton(page, 'Quote').tap();
+
+  // The empty L $11,490, the plunge area $225, the grill $2,099.99, the door $377.99, the sink $290, the fridge $1,349.
+  await expect(page.getByLabel('Total $15,831.98, $7,915.99 deposit')).toBeVisible();
+});
+
+test('a furnished kitchen goes from Home to its quote in at most 6 taps', async ({ page, serverUrl, openApp }) => {
+  const [template] = DESIGN_TEMPLATES.filter(({ spec }) => spec.layout === 'U');
+  const { totalCents } = priceDesign(template.spec, STARTER_CATALOG, DEFAULT_QUOTE_SETTINGS).totals;
+  await openApp(await signUpUser(serverUrl));
+
+  const controls = [
+    getButton(page, 'New design'),
+    page.getByRole('radio', { name: 'U-shaped' }),
+    page.getByRole('radio', { name: template.name }),
+    getButton(page, 'Start designing'),
+    getButton(page, 'Quote'),
+  ];
+  for (const control of controls) {
+    await control.tap();
+  }
+
+  await expect(page.getByLabel(`Total ${formatMoney(totalCents)},`)).toBeVisible();
+  expect(controls.length).toBeLessThanOrEqual(MAX_TAP_COUNT);
+});

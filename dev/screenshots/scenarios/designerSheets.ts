@@ -1,0 +1,38 @@
+import { createDesignSpec } from '@patiowright/core';
+import { getButton, test } from '../../browser/designer';
+import { ALL_FIELDS_SPEC, FURNISHED_L_SPEC } from '../../sampleDesigns';
+import { captureScreen, captureScreenVariants } from '../capture';
+
+const FURNISHED_DESIGN = { name: 'Lakeview patio', spec: FURNISHED_L_SPEC };
+
+test('section sheet', async ({ page, launchDesigner }) => {
+  await launchDesigner(FURNISHED_DESIGN);
+  await getButton(page, 'Size and shape').tap();
+  await captureScreenVariants(page, 'designer-section');
+  await page.getByRole('tab', { name: 'Finishes' }).tap();
+  await captureScreenVariants(page, 'designer-finishes');
+});
+
+test('catalog sheet', async ({ page, launchDesigner }) => {
+  await launchDesigner({ spec: createDesignSpec('L') });
+  await getButton(page, 'Add').tap();
+  await captureScreenVariants(page, 'designer-catalog');
+  await getButton(page, /^Add Blaze Prelude/).tap();
+  await captureScreen(page, 'designer-catalog-error');
+  await page.getByRole('searchbox').fill('hot tub');
+  await captureScreen(page, 'designer-catalog-no-results');
+});
+
+test('checks sheet and design menu', async ({ page, launchDesigner }) => {
+  await launchDesigner({ spec: ALL_FIELDS_SPEC });
+  await getButton(page, '3 to check').tap();
+  await getButton(page, /^The grill needs/)
+    .first()
+    .tap();
+  await captureScreenVariants(page, 'designer-checks');
+
+  await getButton(page, 'Design options').tap();
+  await captureScreen(page, 'designer-menu');
+  await getButton(page, 'Layout').tap();
+  await captureScreen(page, 'designer-layout');
+});
