@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider as StoreProvider } from 'react-redux';
 import { UiProvider } from './components/UiProvider';
+import { DeepLinkProvider } from './navigation/deepLinks/DeepLinkProvider';
 import { RootNavigator } from './navigation/RootNavigator';
 import { LaunchScreen } from './screens/Launch/LaunchScreen';
 import { ServicesContext, useServices } from './services/ServicesContext';
@@ -15,7 +16,9 @@ export function App({ services }: { services: Services }) {
       <GestureHandlerRootView style={styles.root}>
         <services.SafeAreaProvider>
           <UiProvider>
-            <AccountRoot />
+            <DeepLinkProvider>
+              <AccountRoot />
+            </DeepLinkProvider>
           </UiProvider>
         </services.SafeAreaProvider>
       </GestureHandlerRootView>

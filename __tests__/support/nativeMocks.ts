@@ -1,6 +1,15 @@
 // Replaces every library that needs a device. Import this module before an adapter or an entry point.
-import { NativeModules } from 'react-native';
+import { Linking, NativeModules } from 'react-native';
 
+jest.mock('@notifee/react-native', () => ({
+  AndroidImportance: { HIGH: 4 },
+  EventType: { DISMISSED: 0, PRESS: 1 },
+  createChannel: jest.fn(),
+  displayNotification: jest.fn(),
+  getInitialNotification: jest.fn(async () => null),
+  onBackgroundEvent: jest.fn(),
+  onForegroundEvent: jest.fn(() => jest.fn()),
+}));
 jest.mock('@react-native-community/netinfo', () => ({
   addEventListener: jest.fn(() => jest.fn()),
   configure: jest.fn(),
@@ -9,6 +18,16 @@ jest.mock('@react-native-firebase/app', () => ({ getApps: jest.fn(() => [{ name:
 jest.mock('@react-native-firebase/crashlytics', () => ({
   getCrashlytics: jest.fn(() => ({})),
   recordError: jest.fn(),
+}));
+jest.mock('@react-native-firebase/messaging', () => ({
+  deleteToken: jest.fn(async () => undefined),
+  getInitialNotification: jest.fn(async () => null),
+  getMessaging: jest.fn(() => ({})),
+  getToken: jest.fn(async () => 'device-token'),
+  onMessage: jest.fn(() => jest.fn()),
+  onNotificationOpenedApp: jest.fn(() => jest.fn()),
+  onTokenRefresh: jest.fn(() => jest.fn()),
+  setBackgroundMessageHandler: jest.fn(),
 }));
 
 // Like the real package, this one overwrites fetch with an implementation that the app cannot use.
@@ -41,6 +60,10 @@ jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('react-native-pdf', () => jest.fn(() => null));
 jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
+jest.mock('react-native-webview', () => ({ WebView: jest.fn(() => null) }));
+
+// React Native's own mock returns no promise.
+jest.mocked(Linking.getInitialURL).mockResolvedValue(null);
 
 // react-native-keychain, whose real enums the mock above keeps, requires this module at import.
 NativeModules.RNKeychainManager = {};

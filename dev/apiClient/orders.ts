@@ -4,6 +4,7 @@ import {
   type CreateDesignRequest,
   type Order,
   type OrderStatus,
+  type OrderStep,
   type QuoteSettings,
   type SubmitOrderRequest,
 } from '@patiowright/core';
@@ -69,7 +70,7 @@ export async function setOrderShipDate(user: ApiUser, orderId: string, shipDate:
 export async function progressOrder(
   user: ApiUser,
   orderId: string,
-  { status, notes = {} }: { status: (typeof ORDER_STEPS)[number]; notes?: Partial<Record<OrderStatus, string>> },
+  { status, notes = {} }: { status: OrderStep; notes?: Partial<Record<OrderStatus, string>> },
 ): Promise<void> {
   for (const step of ORDER_STEPS.slice(1, ORDER_STEPS.indexOf(status) + 1)) {
     if (step === 'depositPaid') {

@@ -3,11 +3,14 @@ import type { KeyValueStorage } from '../../src/services/storage';
 import type { Services } from '../../src/services/types';
 import { createFakeBilling } from './billing';
 import { createLoggingServices } from './deviceLog';
+import { FakeCheckoutView } from './FakeCheckoutView';
 import { createFakeGraphics } from './graphics';
 import { FakePdfView } from './FakePdfView';
 import { createFakeImagePicker } from './imagePicker';
+import { createFakeLinkSource } from './links';
 import { createFakeNetwork } from './network';
 import { createFakePermissions } from './permissions';
+import { createFakeNotifications, createFakePush } from './push';
 import { createFakeSecretStorage, createFakeStorage, createMemoryStorage } from './storage';
 
 /** A phone without a device, for Jest and the preview. Each fake adds its own controls to the service. */
@@ -16,12 +19,16 @@ export function createFakeServices(apiBaseUrl: string, backingStorage: KeyValueS
     ...createLoggingServices(),
     apiBaseUrl,
     billing: createFakeBilling(),
+    CheckoutView: FakeCheckoutView,
     createUuid: (): string => crypto.randomUUID(),
     graphics: createFakeGraphics(),
     imagePicker: createFakeImagePicker(),
+    links: createFakeLinkSource(),
     network: createFakeNetwork(),
+    notifications: createFakeNotifications(),
     PdfView: FakePdfView,
     permissions: createFakePermissions(),
+    push: createFakePush(apiBaseUrl, () => crypto.randomUUID()),
     SafeAreaProvider,
     secretStorage: createFakeSecretStorage(backingStorage),
     storage: createFakeStorage(backingStorage),

@@ -6,6 +6,8 @@ export const PERSISTED_ENDPOINT_NAMES: readonly string[] = [
 
   'listQuotes',
   'getQuote',
+  'listOrders',
+  'getOrder',
   'getCompanyProfile',
 ];
 

@@ -1,4 +1,5 @@
 import { useMe } from '../hooks/useMe';
+import { CheckoutScreen } from '../screens/Checkout/CheckoutScreen';
 import { ClientDetailScreen } from '../screens/ClientDetail/ClientDetailScreen';
 import { ClientFormScreen } from '../screens/ClientForm/ClientFormScreen';
 import { CompanyProfileScreen } from '../screens/CompanyProfile/CompanyProfileScreen';
@@ -7,6 +8,8 @@ import { DocumentScreen } from '../screens/Document/DocumentScreen';
 import { DrawingsScreen } from '../screens/Drawings/DrawingsScreen';
 import { NewDesignScreen } from '../screens/NewDesign/NewDesignScreen';
 import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
+import { OrderDetailScreen } from '../screens/OrderDetail/OrderDetailScreen';
+import { OrderReviewScreen } from '../screens/OrderReview/OrderReviewScreen';
 import { QuoteScreen } from '../screens/Quote/QuoteScreen';
 import { SavedQuoteScreen } from '../screens/SavedQuote/SavedQuoteScreen';
 import { SaveQueueScreen } from '../screens/SaveQueue/SaveQueueScreen';
@@ -38,6 +41,9 @@ export function SignedInNavigator() {
       <RootStack.Screen name="Quote" component={QuoteScreen} />
       <RootStack.Screen name="SavedQuote" component={SavedQuoteScreen} />
       <RootStack.Screen name="Document" component={DocumentScreen} />
+      <RootStack.Screen name="OrderReview" component={OrderReviewScreen} />
+      <RootStack.Screen name="OrderDetail" component={OrderDetailScreen} />
+      <RootStack.Screen name="Checkout" component={CheckoutScreen} options={MODAL_OPTIONS} />
       <RootStack.Screen name="ClientDetail" component={ClientDetailScreen} />
       <RootStack.Screen name="ClientForm" component={ClientFormScreen} options={MODAL_OPTIONS} />
       <RootStack.Screen name="CompanyProfile" component={CompanyProfileScreen} />

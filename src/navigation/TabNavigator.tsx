@@ -2,6 +2,8 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import { useMe } from '../hooks/useMe';
 import { ClientsScreen } from '../screens/Clients/ClientsScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
+import { OrdersScreen } from '../screens/Orders/OrdersScreen';
+import { useDeepLinkNavigation } from './deepLinks/useDeepLinkNavigation';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
 
@@ -10,11 +12,13 @@ const Tab = createBottomTabNavigator<TabParamList>();
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export function TabNavigator() {
+  useDeepLinkNavigation();
   const isContractor = useMe().team.accountType === 'contractor';
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />
       {isContractor && <Tab.Screen name="Clients" component={ClientsScreen} />}
+      <Tab.Screen name="Orders" component={OrdersScreen} />
     </Tab.Navigator>
   );
 }

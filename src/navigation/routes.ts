@@ -36,7 +36,9 @@ export type RootStackParamList = {
   ClientForm: { client: Client } | undefined;
 
   OrderReview: { quoteId: string };
-  OrderDetail: { orderId: string };
+  /** `isCheckoutCompleted` is set from the end of checkout until the server confirms the payment. */
+  OrderDetail: { orderId: string; isCheckoutCompleted?: boolean };
+  Checkout: { orderId: string };
 
   Team: undefined;
   /** `feature` is the locked feature that led here. */

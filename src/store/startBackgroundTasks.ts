@@ -5,6 +5,7 @@ import type { StoreDependencies } from './dependencies';
 import { startDesignCachePersistence } from './designs/designCachePersistence';
 import { startDraftAutosave } from './drafts/startDraftAutosave';
 import { startLockRelease } from './editLock/startLockRelease';
+import { startPushNotifications } from './push/startPushNotifications';
 import { startSettingsSync } from './quoteSettings/startSettingsSync';
 import { startSaveQueue } from './saveQueue/startSaveQueue';
 import { startThumbnailUploads } from './thumbnails/startThumbnailUploads';
@@ -21,6 +22,7 @@ const BACKGROUND_TASKS: StartTask[] = [
   startSettingsSync,
   startThumbnailUploads,
   startLockRelease,
+  startPushNotifications,
 ];
 
 export function startBackgroundTasks(store: AppStore, dependencies: StoreDependencies): () => void {

@@ -4,6 +4,7 @@ import { createObservable } from '../../fakes/observable';
 import { Checkbox, useObservable } from './controls';
 import { DeviceControls } from './DeviceControls';
 import { Inbox } from './Inbox';
+import { NotificationList } from './NotificationList';
 
 const isDarkMode = createObservable(false);
 
@@ -23,6 +24,7 @@ export function Preview() {
         <h2>Phone</h2>
         <Checkbox label="Dark mode" value={isDarkMode} />
         {services && <DeviceControls services={services} />}
+        {services && <NotificationList notifications={services.notifications} />}
         <Inbox />
       </aside>
     </main>

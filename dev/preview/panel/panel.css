@@ -88,3 +88,17 @@ small {
     border-radius: 0;
   }
 }
+
+.notification {
+  display: grid;
+  width: 100%;
+  margin-bottom: 8px;
+  padding: 10px 14px;
+  border: 1px solid #e2dfd8;
+  border-radius: 14px;
+  background: #fff;
+  color: inherit;
+  font: inherit;
+  text-align: left;
+  cursor: pointer;
+}

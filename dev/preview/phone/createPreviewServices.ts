@@ -1,5 +1,7 @@
 import type { KeyValueStorage } from '../../../src/services/storage';
 import { createFakeServices, type FakeServices } from '../../fakes/createFakeServices';
+import { startPushPolling } from '../../fakes/push';
+import { BrowserCheckoutView } from './BrowserCheckoutView';
 import { createBrowserGraphics } from './browserGraphics';
 import { BrowserPdfView } from './BrowserPdfView';
 import { pickBrowserImage } from './pickBrowserImage';
@@ -19,8 +21,10 @@ async function openTab(url: string): Promise<void> {
 /** The fake phone, with what a browser can do for real in place of the plain fakes. */
 export function createPreviewServices(): FakeServices {
   const services = createFakeServices(location.origin, browserStorage);
+  startPushPolling(services.push);
   return {
     ...services,
+    CheckoutView: BrowserCheckoutView,
     fileSharing: { shareFile: file => openTab(file.url) },
     graphics: createBrowserGraphics(),
     imagePicker: { ...services.imagePicker, pickImage: pickBrowserImage },

@@ -4,8 +4,11 @@ import type { Request, Router } from 'express';
 import { getCaller, type Caller } from '../auth/caller';
 import type { ServerContext } from '../context';
 import { versionParamsSchema } from '../designs/params';
+import { getOrderRecord } from '../orders/orderRecords';
+import { orderParamsSchema } from '../orders/routes';
 import { getQuoteRow } from '../quotes/quoteQueries';
 import { quoteParamsSchema } from '../quotes/routes';
+import type { QuoteRow } from '../quotes/schema';
 import { consumeRateLimit, type RateLimit } from '../rateLimits/rateLimits';
 import { requireEntitlement } from '../subscriptions/subscriptions';
 import { createQuoteDrawingsPdfLink, createQuotePdfLink, createVersionDrawingsPdfLink } from './documents';
@@ -20,6 +23,14 @@ async function authorizePdfRequest(context: ServerContext, request: Request, fea
   return caller;
 }
 
+/** Needs no plan, because a team that has left Pro keeps the documents of its orders. */
+async function getOrderedQuote(context: ServerContext, request: Request): Promise<QuoteRow> {
+  const caller = getCaller(request);
+  await consumeRateLimit(context, PDFS_PER_USER, caller.userId);
+  const order = await getOrderRecord(context, orderParamsSchema.parse(request.params).orderId, caller.teamId);
+  return getQuoteRow(context, caller, order.quoteId);
+}
+
 export function registerDocumentRoutes(router: Router, context: ServerContext): void {
   router.post('/quotes/:quoteId/pdf', async (request, response) => {
     const caller = await authorizePdfRequest(context, request, 'quotePdf');
@@ -31,6 +42,16 @@ export function registerDocumentRoutes(router: Router, context: ServerContext): 
     const caller = await authorizePdfRequest(context, request, 'drawings');
     const quote = await getQuoteRow(context, caller, quoteParamsSchema.parse(request.params).quoteId);
     response.json(await createQuoteDrawingsPdfLink(context, caller.origin, quote));
+  });
+
+  router.post('/orders/:orderId/quote-pdf', async (request, response) => {
+    const quote = await getOrderedQuote(context, request);
+    response.json(await createQuotePdfLink(context, getCaller(request).origin, quote));
+  });
+
+  router.post('/orders/:orderId/drawings-pdf', async (request, response) => {
+    const quote = await getOrderedQuote(context, request);
+    response.json(await createQuoteDrawingsPdfLink(context, getCaller(request).origin, quote));
   });
 
   router.post('/designs/:designId/versions/:version/drawings-pdf', async (request, response) => {

@@ -13,7 +13,10 @@ export type HttpServer = {
   close: () => Promise<void>;
 };
 
-export async function startHttpServer(app: RequestListener, config: ServerConfig): Promise<HttpServer> {
+export async function startHttpServer(
+  app: RequestListener,
+  config: Pick<ServerConfig, 'HOST' | 'PORT'>,
+): Promise<HttpServer> {
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
   await once(server.listen(config.PORT, config.HOST), 'listening');
 

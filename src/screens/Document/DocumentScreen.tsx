@@ -15,6 +15,8 @@ import { useShareDocument } from './useShareDocument';
 const DOCUMENT_TYPES: Record<DocumentSource['type'], { title: string; feature: Feature }> = {
   quote: { title: 'Quote PDF', feature: 'quotePdf' },
   quoteDrawings: { title: 'Plans PDF', feature: 'drawings' },
+  orderQuote: { title: 'Quote PDF', feature: 'quotePdf' },
+  orderDrawings: { title: 'Plans PDF', feature: 'drawings' },
   versionDrawings: { title: 'Plans PDF', feature: 'drawings' },
 };
 
@@ -26,7 +28,9 @@ export function DocumentScreen({ navigation, route }: ScreenProps<'Document'>) {
   const { source } = route.params;
   const { title, feature } = DOCUMENT_TYPES[source.type];
   const { shareDocument, isSharing } = useShareDocument(source);
-  const { isLocked, requestFeature } = useFeatureGate(feature, shareDocument);
+  const { isLocked: isFeatureLocked, requestFeature } = useFeatureGate(feature, shareDocument);
+  // A team that has left Pro keeps the documents of its orders.
+  const isLocked = isFeatureLocked && !('orderId' in source);
   const { linkQuery, pageCount, hasViewerFailed, retryViewer, viewerCallbacks } = useDocument(source, { isLocked });
   const subtitle = pageCount ? formatPageCount(pageCount) : undefined;
   const header = <ScreenHeader title={title} subtitle={subtitle} onBack={navigation.goBack} />;

@@ -8,9 +8,13 @@ import { createNativeFileSharing } from './fileSharing';
 import { createNativeGraphics } from './graphics';
 import { createNativeHaptics } from './haptics';
 import { createNativeImagePicker } from './imagePicker';
+import { createNativeLinks } from './links';
+import { NativeCheckoutView } from './NativeCheckoutView';
 import { NativePdfView } from './NativePdfView';
 import { createNativeNetwork } from './network';
+import { createNativeNotifications } from './notifications';
 import { createNativePermissions } from './permissions';
+import { createNativePush } from './push';
 import { createNativeSecretStorage } from './secretStorage';
 import { createNativeStorage } from './storage';
 
@@ -18,16 +22,20 @@ export function createNativeServices(apiBaseUrl: string): Services {
   return {
     apiBaseUrl,
     billing: createNativeBilling(),
+    CheckoutView: NativeCheckoutView,
     crashReporter: createNativeCrashReporter(),
     createUuid: randomUUID,
     fileSharing: createNativeFileSharing(),
     graphics: createNativeGraphics(),
     haptics: createNativeHaptics(),
     imagePicker: createNativeImagePicker(),
+    links: createNativeLinks(),
     network: createNativeNetwork(),
+    notifications: createNativeNotifications(),
     openUrl: url => Linking.openURL(url),
     PdfView: NativePdfView,
     permissions: createNativePermissions(),
+    push: createNativePush(),
     SafeAreaProvider,
     secretStorage: createNativeSecretStorage(),
     storage: createNativeStorage(),

@@ -5,6 +5,7 @@ import { api } from './api';
 export type DocumentSource =
   | { type: 'quote'; quoteId: string }
   | { type: 'quoteDrawings'; quoteId: string }
+  | { type: 'orderQuote' | 'orderDrawings'; orderId: string }
   | { type: 'versionDrawings'; designId: string; version: number };
 
 function getPdfPath(source: DocumentSource): string {
@@ -13,6 +14,10 @@ function getPdfPath(source: DocumentSource): string {
       return `/v1/quotes/${source.quoteId}/pdf`;
     case 'quoteDrawings':
       return `/v1/quotes/${source.quoteId}/drawings-pdf`;
+    case 'orderQuote':
+      return `/v1/orders/${source.orderId}/quote-pdf`;
+    case 'orderDrawings':
+      return `/v1/orders/${source.orderId}/drawings-pdf`;
     case 'versionDrawings':
       return `/v1/designs/${source.designId}/versions/${source.version}/drawings-pdf`;
   }

@@ -2,6 +2,7 @@
 export const ORDER_STEPS = ['submitted', 'depositPaid', 'inProduction', 'shipped', 'delivered', 'installed'] as const;
 export const ORDER_STATUSES = [...ORDER_STEPS, 'cancelled'] as const;
 
+export type OrderStep = (typeof ORDER_STEPS)[number];
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
 export type DepositState = 'unpaid' | 'processing' | 'failed' | 'paid' | 'refundPending' | 'refunded' | 'refundFailed';
 

@@ -1,0 +1,20 @@
+import { formatMoney, type OrderCharges } from '@patiowright/core';
+import { useMe } from '../../hooks/useMe';
+import { Text } from '../Text';
+
+type ChargesCaptionProps = { charges: OrderCharges; quoteTotalCents: number };
+
+/** Explains why the manufacturer's amounts differ from the quote's. */
+export function ChargesCaption({ charges, quoteTotalCents }: ChargesCaptionProps) {
+  const isContractor = useMe().team.accountType === 'contractor';
+  if (quoteTotalCents === charges.manufacturerTotalCents) {
+    return null;
+  }
+  const additions = isContractor ? 'markup, tax and custom lines' : 'tax and custom lines';
+  return (
+    <Text variant="caption" color="textSecondary">
+      {`The quote’s ${formatMoney(quoteTotalCents)} also covers your ${additions}.`}
+      {charges.isDepositCapped && ' Its deposit is more than the manufacturer is owed, so you pay only their total.'}
+    </Text>
+  );
+}

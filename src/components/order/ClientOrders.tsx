@@ -1,0 +1,42 @@
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useListOrdersInfiniteQuery } from '../../store/api/ordersApi';
+import { flattenPages } from '../../store/api/pagination';
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { SectionHeading } from '../SectionHeading';
+import { OrderCard } from './OrderCard';
+
+/** A section for a scrolling screen. Most clients have no order, so it takes no room until one has loaded. */
+export function ClientOrders({ clientId }: { clientId: string }) {
+  const navigation = useAppNavigation();
+  const query = useListOrdersInfiniteQuery({ clientId });
+  const orders = flattenPages(query.currentData);
+
+  if (!orders && query.error) {
+    const action = { label: 'Try again', onPress: query.refetch };
+    return <Banner tone="neutral" message="We couldn’t load this client’s orders." action={action} />;
+  }
+  if (!orders?.length) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeading title="Orders" />
+      {orders.map(order => (
+        <OrderCard
+          key={order.id}
+          order={order}
+          onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
+        />
+      ))}
+      {query.hasNextPage && (
+        <Button
+          label="Show more orders"
+          variant="text"
+          isBusy={query.isFetchingNextPage}
+          onPress={query.fetchNextPage}
+        />
+      )}
+    </>
+  );
+}

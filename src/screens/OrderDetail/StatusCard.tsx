@@ -1,0 +1,54 @@
+import {
+  DEPOSIT_STATE_LABELS,
+  formatMoney,
+  ORDER_STATUS_LABELS,
+  type DepositState,
+  type Order,
+} from '@patiowright/core';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/Card';
+import { DesignPreview } from '../../components/design/DesignPreview';
+import type { IconName } from '../../components/Icon';
+import { Column, Row } from '../../components/Stack';
+import { StatusBadge } from '../../components/StatusBadge';
+import { Text } from '../../components/Text';
+import type { Tone } from '../../constants/colors';
+import { SPACING } from '../../constants/layout';
+
+const DEPOSIT_APPEARANCES: Record<DepositState, { tone: Tone; icon: IconName }> = {
+  unpaid: { tone: 'warning', icon: 'clock-outline' },
+  processing: { tone: 'neutral', icon: 'timer-sand' },
+  failed: { tone: 'error', icon: 'alert-circle-outline' },
+  paid: { tone: 'success', icon: 'check' },
+  refundPending: { tone: 'neutral', icon: 'timer-sand' },
+  refunded: { tone: 'neutral', icon: 'undo-variant' },
+  refundFailed: { tone: 'error', icon: 'alert-circle-outline' },
+};
+
+export function StatusCard({ order }: { order: Order }) {
+  const { status, depositState, clientName } = order;
+  const hasDeposit = status !== 'cancelled' || depositState !== 'unpaid';
+  return (
+    <Card>
+      <DesignPreview spec={order.spec} thumbnailUrl={order.thumbnailUrl} />
+      <Column gap="xxsmall" style={styles.summary}>
+        <Row gap="xsmall" justify="space-between" style={styles.statusRow}>
+          <Text role="heading" aria-live="polite" variant="title">
+            {ORDER_STATUS_LABELS[status]}
+          </Text>
+          {hasDeposit && (
+            <StatusBadge label={DEPOSIT_STATE_LABELS[depositState]} {...DEPOSIT_APPEARANCES[depositState]} />
+          )}
+        </Row>
+        <Text variant="caption" color="textSecondary" isTabular>
+          {[clientName, formatMoney(order.totalCents)].filter(Boolean).join(' · ')}
+        </Text>
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { paddingHorizontal: SPACING.large, paddingVertical: SPACING.medium },
+  statusRow: { flexWrap: 'wrap' },
+});
