@@ -35,7 +35,7 @@ export function useDesignList({ search = '', clientId }: DesignFilter): DesignLi
   const designs = useMemo(
     () =>
       localDesigns
-        .filter(design => design.updatedAt >= oldestListedAt)
+        .filter(design => design.saveStatus !== 'saved' || design.updatedAt >= oldestListedAt)
         .filter(design => !clientId || design.client?.id === clientId)
         .filter(({ name, client }) => [name, client?.name].some(text => text?.toLowerCase().includes(searchText))),
     [localDesigns, oldestListedAt, clientId, searchText],

@@ -1,4 +1,4 @@
-import { formatDate } from '@patiowright/core';
+import { formatDate, type DesignVersion } from '@patiowright/core';
 import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
@@ -17,4 +17,8 @@ export function formatDay(isoTime: string): string {
 
 export function formatDayAndTime(isoTime: string): string {
   return `${formatDay(isoTime)}, ${format(isoTime, 'p')}`;
+}
+
+export function formatTimeAndAuthor({ createdAt, authorName }: DesignVersion): string {
+  return [formatDayAndTime(createdAt), authorName].filter(Boolean).join(' · ');
 }

@@ -13,7 +13,8 @@ type DesignGridProps = DesignList & { designs: LocalDesign[] };
 export function DesignGrid({ designs, hasNextPage, query }: DesignGridProps) {
   const navigation = useAppNavigation();
   const columnCount = useColumnCount();
-  const [selection, setSelection] = useState<{ design: LocalDesign; overlay: DesignOverlay } | null>(null);
+  const [selection, setSelection] = useState<{ designId: string; overlay: DesignOverlay } | null>(null);
+  const selectedDesign = selection && designs.find(design => design.id === selection.designId);
 
   return (
     <>
@@ -26,7 +27,7 @@ export function DesignGrid({ designs, hasNextPage, query }: DesignGridProps) {
           <DesignCard
             design={design}
             onPress={() => navigation.navigate('Designer', { designId: design.id })}
-            onMenuPress={() => setSelection({ design, overlay: 'menu' })}
+            onMenuPress={() => setSelection({ designId: design.id, overlay: 'menu' })}
           />
         )}
         ListHeaderComponent={HomeNotices}
@@ -35,9 +36,10 @@ export function DesignGrid({ designs, hasNextPage, query }: DesignGridProps) {
         onLoadNextPage={query.fetchNextPage}
         onRefresh={query.refetch}
       />
-      {selection && (
+      {selectedDesign && (
         <DesignActions
-          {...selection}
+          design={selectedDesign}
+          overlay={selection.overlay}
           onOpen={overlay => setSelection({ ...selection, overlay })}
           onClose={() => setSelection(null)}
         />

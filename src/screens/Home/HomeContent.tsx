@@ -36,7 +36,7 @@ export function HomeContent({ list: { designs, ...list }, isFiltered, onClearFil
     <EmptyState
       image={EMPTY_STATE_IMAGE}
       title={'No designs yet.\nStart your first kitchen.'}
-      message="Pick a layout, drop in a grill and see the price as you go."
+      message={'Pick a layout, drop in a grill\nand see the price as you go.'}
       action={newDesignAction}
     />
   );

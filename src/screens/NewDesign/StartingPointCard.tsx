@@ -5,7 +5,7 @@ import { Text } from '../../components/Text';
 import { SPACING } from '../../constants/layout';
 
 /** On a phone, part of the third card stays in view to show that the row scrolls. */
-const MIN_CARD_WIDTH = 160;
+const MIN_CARD_WIDTH = 164;
 const IMAGE_ASPECT_RATIO = 1.4;
 
 type StartingPointCardProps = {

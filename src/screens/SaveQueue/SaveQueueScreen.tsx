@@ -44,7 +44,7 @@ export function SaveQueueScreen({ navigation }: ScreenProps<'SaveQueue'>) {
           <Banner
             icon="cloud-off-outline"
             title="Offline."
-            message="Your work is safe on this phone. Saves sync by themselves when you’re back online."
+            message="Your work is safe on this phone. Saves sync when you’re back online."
           />
         )}
         {designs.map(design => (

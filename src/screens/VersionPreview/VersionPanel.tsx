@@ -1,7 +1,7 @@
 import { formatLength, formatWholeDollars, getOverallSize } from '@patiowright/core';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { formatDayAndTime } from '../../components/design/formatDay';
+import { formatTimeAndAuthor } from '../../components/design/formatDay';
 import { VersionChanges } from '../../components/design/VersionChanges';
 import { Divider } from '../../components/Divider';
 import { Column, Row } from '../../components/Stack';
@@ -30,7 +30,7 @@ export function VersionPanel({ design, version }: VersionPanelProps) {
               Version {version.version}
             </Text>
             <Text variant="caption" color="textSecondary">
-              {[formatDayAndTime(version.createdAt), version.authorName].filter(Boolean).join(' · ')}
+              {formatTimeAndAuthor(version)}
             </Text>
           </Column>
           <Column align="flex-end">
@@ -55,12 +55,13 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: MAX_SHEET_WIDTH,
-    maxHeight: '52%',
+    maxHeight: '48%',
+    gap: SPACING.small,
     paddingHorizontal: SCREEN_PADDING,
     paddingTop: SPACING.xsmall,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     boxShadow: SHADOWS.sheet,
   },
-  content: { gap: SPACING.medium, paddingVertical: SPACING.large },
+  content: { gap: SPACING.medium, paddingTop: SPACING.large, paddingBottom: SPACING.small },
 });

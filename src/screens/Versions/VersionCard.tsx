@@ -2,7 +2,7 @@ import { formatWholeDollars } from '@patiowright/core';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { DesignPreview } from '../../components/design/DesignPreview';
-import { formatDayAndTime } from '../../components/design/formatDay';
+import { formatTimeAndAuthor } from '../../components/design/formatDay';
 import { VersionChanges } from '../../components/design/VersionChanges';
 import { Divider } from '../../components/Divider';
 import { Column, Row } from '../../components/Stack';
@@ -33,7 +33,7 @@ export function VersionCard({ version, markupPct, isLatest, onPress }: VersionCa
             {formatWholeDollars(priceCents)}
           </Text>
           <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            {[formatDayAndTime(version.createdAt), version.authorName].filter(Boolean).join(' · ')}
+            {formatTimeAndAuthor(version)}
           </Text>
         </Column>
       </Row>

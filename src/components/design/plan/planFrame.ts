@@ -11,7 +11,7 @@ import {
 export const PLAN_VIEW_SIZE = { width: 360, height: 225 };
 
 const MARGIN = { horizontal: 56, vertical: 36 };
-const MAX_POINTS_PER_INCH = 2.2;
+const MAX_POINTS_PER_INCH = 1.8;
 const STOOL_RADIUS_IN = 7;
 
 export type PlanArea = { x: number; y: number; width: number; height: number };

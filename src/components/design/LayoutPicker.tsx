@@ -1,11 +1,11 @@
 import { LAYOUT_LABELS, LAYOUTS, type Layout } from '@patiowright/core';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { SelectableCard } from '../../components/SelectableCard';
-import { Column, Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
 import { SPACING } from '../../constants/layout';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { SelectableCard } from '../SelectableCard';
+import { Column, Row } from '../Stack';
+import { Text } from '../Text';
 
 const GLYPH_SIZE = { width: 52, height: 40 };
 /** A stroke with round joins rounds the corners of each glyph. */
@@ -42,7 +42,7 @@ export function LayoutPicker({ value, onChange }: LayoutPickerProps) {
                 strokeLinejoin="round"
               />
             </Svg>
-            <Text variant="badge" numberOfLines={1} adjustsFontSizeToFit>
+            <Text variant="badge" weight="medium" numberOfLines={1} adjustsFontSizeToFit>
               {LAYOUT_LABELS[layout]}
             </Text>
           </Column>
