@@ -11,3 +11,4 @@ export * from './lookup';
 export * from './schema';
 export * from './validation/validateDesignSpec';
 export * from './warnings/getDesignWarnings';
+export * from './warnings/missingItems';
