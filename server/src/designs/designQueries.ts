@@ -7,6 +7,7 @@ import { buildSearchCondition } from '../db/search';
 import { NotFoundError } from '../http/ApiError';
 import { buildPage, decodeCursor, timeCursorSchema } from '../http/pagination';
 import { createImageUrl } from '../media/mediaUrls';
+import { selectDesignOrderStatus } from '../orders/designOrders';
 import { removeHomeownerMarkup } from '../quoteSettings/markup';
 import { designs, designVersions, type DesignRow } from './schema';
 
@@ -26,6 +27,7 @@ function selectDesignDetails({ database }: ServerContext) {
       spec: designVersions.spec,
       quoteSettings: designs.quoteSettings,
       thumbnailMediaId: designVersions.thumbnailMediaId,
+      orderStatus: selectDesignOrderStatus(database),
       createdAt: designs.createdAt,
       updatedAt: designs.updatedAt,
     })

@@ -1,10 +1,11 @@
-import { formatWholeDollars } from '@patiowright/core';
+import { formatWholeDollars, ORDER_STATUS_LABELS } from '@patiowright/core';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/layout';
 import { useDesignPrice } from '../../hooks/useDesignPrice';
 import type { LocalDesign } from '../../store/designs/localDesign';
 import { Card } from '../Card';
 import { IconButton } from '../IconButton';
+import { OrderStatusBadge } from '../order/OrderStatusBadge';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 import { DesignPreview } from './DesignPreview';
@@ -17,7 +18,9 @@ type DesignCardProps = { design: LocalDesign; onPress: () => void; onMenuPress?:
 export function DesignCard({ design, onPress, onMenuPress }: DesignCardProps) {
   const { name, client, version } = design;
   const priceLabel = formatWholeDollars(useDesignPrice(design.spec, design.markupPct));
-  const label = [name, client?.name, priceLabel, formatSaveStatus(design)].filter(Boolean).join(', ');
+  const orderStatus = design.orderStatus === 'cancelled' ? null : design.orderStatus;
+  const orderLabel = orderStatus && ORDER_STATUS_LABELS[orderStatus];
+  const label = [name, client?.name, priceLabel, formatSaveStatus(design), orderLabel].filter(Boolean).join(', ');
 
   return (
     <View>
@@ -25,6 +28,7 @@ export function DesignCard({ design, onPress, onMenuPress }: DesignCardProps) {
         <View>
           <DesignPreview spec={design.spec} thumbnailUrl={design.thumbnailUrl} />
           <Row gap="xsmall" style={styles.badges}>
+            {orderStatus && <OrderStatusBadge status={orderStatus} />}
             <SaveStatusBadge design={design} />
           </Row>
         </View>

@@ -20,6 +20,19 @@ export function DeleteDesignDialog({ design, onClose }: DeleteDesignDialogProps)
     }
   }
 
+  if (design.orderStatus) {
+    return (
+      <ConfirmDialog
+        isOpen
+        title="This design can’t be deleted"
+        message={`“${design.name}” has an order, so it stays as the record of what was ordered.`}
+        confirmLabel="OK"
+        cancelLabel={null}
+        onConfirm={onClose}
+        onCancel={onClose}
+      />
+    );
+  }
   return (
     <ConfirmDialog
       {...request}

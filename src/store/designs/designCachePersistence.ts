@@ -1,4 +1,4 @@
-import { designSpecSchema, quoteSettingsSchema, type Design } from '@patiowright/core';
+import { designSpecSchema, ORDER_STATUSES, quoteSettingsSchema, type Design } from '@patiowright/core';
 import { z } from 'zod';
 import { OFFLINE_DESIGN_COUNT } from '../../constants/saving';
 import { STORAGE_KEY_PREFIXES } from '../../constants/storageKeys';
@@ -20,6 +20,7 @@ const cachedDesignSchema: z.ZodType<Design> = z.object({
   spec: designSpecSchema,
   quoteSettings: quoteSettingsSchema,
   thumbnailUrl: z.string().nullable(),
+  orderStatus: z.enum(ORDER_STATUSES).nullable().default(null),
   createdAt: z.iso.datetime(),
   updatedAt: z.iso.datetime(),
 });

@@ -3,6 +3,7 @@ import {
   DEFAULT_QUOTE_SETTINGS,
   type Design,
   type DesignSpec,
+  type OrderStatus,
   type QuoteDefaults,
   type QuoteSettings,
   type QuoteSettingsPatch,
@@ -31,6 +32,7 @@ export type LocalDesign = DesignDetails & {
   /** Includes the edits that the server has not confirmed. */
   quoteSettings: QuoteSettings;
   markupPct: number;
+  orderStatus: OrderStatus | null;
   updatedAt: string;
 };
 
@@ -67,6 +69,7 @@ export function buildLocalDesign(id: string, sources: DesignSources): LocalDesig
     thumbnailUrl: newest === cachedDesign ? cachedDesign.thumbnailUrl : null,
     quoteSettings,
     markupPct: quoteSettings.markupPct,
+    orderStatus: cachedDesign?.orderStatus ?? null,
     updatedAt: newest.updatedAt,
   };
 }

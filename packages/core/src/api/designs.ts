@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { designSpecSchema, type DesignSpec } from '../design';
+import type { OrderStatus } from '../orders';
 import type { QuoteSettings } from '../pricing';
 import { searchQuerySchema } from './pagination';
 import { createNameSchema } from './text';
@@ -34,6 +35,8 @@ export type Design = {
   quoteSettings: QuoteSettings;
   /** The thumbnail of `currentVersion`, or null until the app uploads it. */
   thumbnailUrl: string | null;
+  /** The status of the newest active order, `cancelled` if every order is, and null without orders. */
+  orderStatus: OrderStatus | null;
   createdAt: string;
   updatedAt: string;
 };
