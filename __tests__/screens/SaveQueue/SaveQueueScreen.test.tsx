@@ -1,0 +1,92 @@
+import { screen } from '@testing-library/react-native';
+import { createDesign, setPlan, signUpTeammate } from '../../../dev/apiClient';
+import { pressButton } from '../../support/interactions';
+import { changeAppState, setAirplaneMode } from '../../support/phone';
+import {
+  buildStraightSpec,
+  deleteDesignOnServer,
+  findDesignCard,
+  listDesigns,
+  listVersionWidths,
+  readStoredDrafts,
+  releaseLock,
+  renderHome,
+  saveWidthFromHome,
+  takeLock,
+} from '../../support/saving';
+
+async function saveEachOffline(designNames: string[]) {
+  const home = await renderHome(designNames);
+  await setAirplaneMode(home.phone, true);
+  for (const designName of designNames) {
+    await saveWidthFromHome(designName, '120');
+  }
+  return home;
+}
+
+test('lists each waiting save with its state', async () => {
+  await saveEachOffline(['Lakeview patio']);
+  await saveWidthFromHome('Lakeview patio', '144');
+
+  await pressButton('View');
+
+  expect(await screen.findByText('Waiting for a connection')).toBeOnTheScreen();
+  expect(screen.getByText('Next in line')).toBeOnTheScreen();
+});
+
+test('shows the reason and keeps the draft of a rejected design, and sends the others once', async () => {
+  const { user, designs, phone } = await saveEachOffline(['Design A', 'Design B', 'Design C']);
+  await deleteDesignOnServer(user, designs[0].id);
+
+  await setAirplaneMode(phone, false);
+
+  expect(await screen.findByText(/^“Design A” wasn’t saved\. This design was deleted\./)).toBeOnTheScreen();
+  await findDesignCard('Design A', 'Not saved');
+  await findDesignCard('Design C', 'Version 2');
+  expect(readStoredDrafts(phone, user)).toMatchObject([{ name: 'Design A', spec: buildStraightSpec(120) }]);
+  expect(await listVersionWidths(user, designs[1].id)).toEqual([96, 120]);
+  expect(await listVersionWidths(user, designs[2].id)).toEqual([96, 120]);
+});
+
+test('offers to save as a new design when a teammate deleted the design', async () => {
+  const { user, designs, phone } = await saveEachOffline(['Lakeview patio']);
+  await deleteDesignOnServer(await signUpTeammate(user), designs[0].id);
+  await setAirplaneMode(phone, false);
+  await pressButton('Review');
+
+  await pressButton('Save as new');
+
+  await screen.findByText('Version 1 · Saved');
+  expect(await listDesigns(user)).toMatchObject([{ name: 'Lakeview patio', spec: buildStraightSpec(120) }]);
+  expect(readStoredDrafts(phone, user)).toEqual([]);
+});
+
+test('names the teammate whose lock blocks a save, and sends it once the lock is free', async () => {
+  const { user, designs, phone } = await saveEachOffline(['Lakeview patio']);
+  const teammate = await signUpTeammate(user);
+  await takeLock(teammate, designs[0].id);
+  await pressButton('View');
+  await setAirplaneMode(phone, false);
+  await screen.findByText(/^Test teammate is editing this design\./);
+
+  await releaseLock(teammate, designs[0].id);
+
+  expect(await screen.findByText('Everything is saved')).toBeOnTheScreen();
+});
+
+test('saves a design that exceeded the Free limit once the team has upgraded', async () => {
+  const { user, phone } = await renderHome(['Lakeview patio']);
+  await setAirplaneMode(phone, true);
+  await pressButton('Options for Lakeview patio');
+  await pressButton('Duplicate');
+  await Promise.all([createDesign(user), createDesign(user)]);
+  await setAirplaneMode(phone, false);
+  await pressButton('Review');
+  await setPlan(user, 'pro');
+  await changeAppState('active');
+
+  await pressButton('Save again');
+
+  await screen.findByText('Everything is saved');
+  expect(await listDesigns(user)).toHaveLength(4);
+});

@@ -1,0 +1,92 @@
+import { screen } from '@testing-library/react-native';
+import { createDesign, saveVersion, signUpTeammate } from '../../../dev/apiClient';
+import { ALL_FIELDS_SPEC } from '../../../dev/sampleDesigns';
+import { openDesigner, renderDesigner, setSectionWidth } from '../../support/designer';
+import { pressButton } from '../../support/interactions';
+import { renderApp, restartApp, setAirplaneMode } from '../../support/phone';
+import {
+  buildStraightSpec,
+  findDesignCard,
+  leaveDesigner,
+  listDesigns,
+  listVersionSpecs,
+  listVersionWidths,
+  openVersion,
+  restoreVersion,
+  takeLock,
+} from '../../support/saving';
+import { createUser } from '../../support/server';
+
+/** Opens a design whose version 2, by a teammate, widened it from 96 in to 108 in. */
+async function openDesignWithTwoVersions({ isLocked = false } = {}) {
+  const user = await createUser();
+  const teammate = await signUpTeammate(user);
+  const design = await createDesign(user);
+  await saveVersion(teammate, design.id, { spec: buildStraightSpec(108) });
+  if (isLocked) {
+    await takeLock(teammate, design.id);
+  }
+  const phone = await renderApp(user);
+  await openDesigner(design.name);
+  return { user, design, phone };
+}
+
+test('lists a version with its price, author and changes', async () => {
+  await openDesignWithTwoVersions();
+
+  await pressButton('Versions');
+
+  expect(await screen.findByRole('button', { name: /^Version 2/ })).toHaveTextContent(
+    /\$[\d,]+Today, .* · Test teammate.*Width 96 → 108 in/,
+  );
+});
+
+test('says that the list needs a connection', async () => {
+  const { phone } = await openDesignWithTwoVersions();
+  await setAirplaneMode(phone, true);
+
+  await pressButton('Versions');
+
+  expect(await screen.findByRole('heading', { name: 'You’re offline' })).toBeOnTheScreen();
+});
+
+test('keeps unsaved changes as a version before the restored one', async () => {
+  const { user, design } = await openDesignWithTwoVersions();
+  await setSectionWidth('144');
+
+  await restoreVersion(1);
+
+  await screen.findByText('Version 4 · Saved');
+  expect(await listVersionWidths(user, design.id)).toEqual([96, 108, 144, 96]);
+});
+
+test('does not offer to restore while a teammate holds the lock', async () => {
+  await openDesignWithTwoVersions({ isLocked: true });
+
+  await openVersion(1);
+
+  expect(await screen.findByText(/once Test teammate finishes editing\.$/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Restore this version' })).not.toBeOnTheScreen();
+});
+
+test('a design that uses every field comes back identical after save, reopen, restore and duplicate', async () => {
+  const { user, design, phone } = await renderDesigner({ spec: ALL_FIELDS_SPEC });
+  await setSectionWidth('240');
+  await pressButton('Save');
+  await pressButton('Undo last change');
+
+  await restartApp(phone);
+  await openDesigner(design.name);
+  await pressButton('Save');
+  await screen.findByText('Version 3 · Saved');
+  await restoreVersion(1);
+  await screen.findByText('Version 4 · Saved');
+  await leaveDesigner();
+  await pressButton(`Options for ${design.name}`);
+  await pressButton('Duplicate');
+  await findDesignCard(`${design.name} copy`, 'Version 1');
+
+  const [, , savedSpec, restoredSpec] = await listVersionSpecs(user, design.id);
+  const [copy] = await listDesigns(user);
+  expect([savedSpec, restoredSpec, copy.spec]).toEqual([ALL_FIELDS_SPEC, ALL_FIELDS_SPEC, ALL_FIELDS_SPEC]);
+});
