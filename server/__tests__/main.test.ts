@@ -7,8 +7,10 @@ import { promisify } from 'node:util';
 import { createApiClient, createUniqueEmail } from '../../dev/apiClient';
 import { createTemporaryDatabase, type TemporaryDatabase } from '../../dev/server/databases';
 import { buildAiConfig } from './support/aiMock';
+import { createAppleSigner } from './support/appleSigner';
 import { generateGoogleEnvironment } from './support/googleMock';
 import { startSmtpServer, type TestSmtpServer } from './support/smtpServer';
+import { generateAppStoreEnvironment, GOOGLE_PLAY_ENVIRONMENT } from './support/storeEnvironments';
 
 const SERVER_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 const BUNDLE_PATH = `${SERVER_DIRECTORY}dist/main.js`;
@@ -51,6 +53,7 @@ describe('the configured built server', () => {
   beforeEach(async () => {
     temporaryDatabase = await createTemporaryDatabase();
     smtpServer = await startSmtpServer();
+    const { rootCertificate } = await createAppleSigner();
     server = await startBuiltServer({
       DATABASE_URL: temporaryDatabase.databaseUrl,
       SIGNING_SECRET: randomUUID(),
@@ -65,6 +68,8 @@ describe('the configured built server', () => {
       AI_PROVIDER_NAME: 'Example AI',
       ...buildAiConfig(`http://127.0.0.1:${smtpServer.environment.SMTP_PORT}`),
       ...generateGoogleEnvironment(),
+      ...GOOGLE_PLAY_ENVIRONMENT,
+      ...generateAppStoreEnvironment(rootCertificate, `http://127.0.0.1:${smtpServer.environment.SMTP_PORT}`),
       ...smtpServer.environment,
     });
   });

@@ -5,6 +5,12 @@ const MAX_PORT = 65_535;
 
 export const portSchema = z.coerce.number().int().min(0).max(MAX_PORT);
 
+/** A PEM key on one line, with its line breaks escaped. */
+export const privateKeySchema = z
+  .string()
+  .includes('PRIVATE KEY')
+  .transform(key => key.replaceAll('\\n', '\n'));
+
 /** The variables that every entry point needs. Each integration declares its own beside its adapter. */
 export const serverConfigSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
@@ -20,6 +26,8 @@ export const serverConfigSchema = z.object({
   MANUFACTURER_EMAIL: z.email(),
   MANUFACTURER_PHONE: z.string(),
   AI_PROVIDER_NAME: z.string(),
+  PRO_PRODUCT_ID: z.string().default('patiowright.pro.monthly'),
+  PRO_PLUS_PRODUCT_ID: z.string().default('patiowright.proplus.monthly'),
 });
 
 export type ServerConfig = z.infer<typeof serverConfigSchema>;

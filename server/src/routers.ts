@@ -17,6 +17,7 @@ import { registerPaymentWebhookRoutes } from './payments/webhookRoutes';
 import { registerDeviceTokenRoutes } from './push/routes';
 import { registerQuoteRoutes } from './quotes/routes';
 import { registerQuoteSettingsRoutes } from './quoteSettings/routes';
+import { registerBillingRoutes, registerStoreWebhookRoutes } from './subscriptions/routes';
 import { registerTeamRoutes } from './teams/routes';
 import { registerAccountDeletionRoutes } from './users/deletionRoutes';
 import { registerMeRoutes } from './users/routes';
@@ -33,12 +34,14 @@ export function createPublicRouter(context: ServerContext): Router {
   registerStaticRoutes(router);
   registerOrderLinkPageRoutes(router);
   registerPaymentWebhookRoutes(router, context);
+  registerStoreWebhookRoutes(router, context);
   return router;
 }
 
 /** Routes under /v1 for a signed-in team member, whom `getCaller` returns. JSON bodies arrive parsed. */
 export function createTeamRouter(context: ServerContext): Router {
   const router = Router();
+  registerBillingRoutes(router, context);
   registerCatalogRoutes(router, context);
   registerClientRoutes(router, context);
   registerCompanyProfileRoutes(router, context);

@@ -1,12 +1,17 @@
+import { SYSTEM_CLOCK, type Clock } from '../../../server/src/clock';
 import type { SpeechModel } from '../../../server/src/integrations/ai/types';
+import type { SubscriptionStore } from '../../../server/src/integrations/stores/types';
 import { createFakeImageModel, type FakeImageModel } from './fakeImageModel';
 import { createFakeMailer, type FakeMailer } from './fakeMailer';
 import { createFakePaymentProvider, type FakePaymentProvider } from './fakePaymentProvider';
 import { createFakePushSender, type FakePushSender } from './fakePushSender';
 import { createFakeSpeechModel } from './fakeSpeechModel';
+import { createFakeSubscriptionStore } from './fakeSubscriptionStore';
 
 /** The server's `Integrations`, each with the controls that dev routes and tests use. */
 export type FakeIntegrations = {
+  appStore: SubscriptionStore;
+  googlePlay: SubscriptionStore;
   imageModel: FakeImageModel;
   mailer: FakeMailer;
   paymentProvider: FakePaymentProvider;
@@ -14,8 +19,10 @@ export type FakeIntegrations = {
   speechModel: SpeechModel;
 };
 
-export function createFakeIntegrations(): FakeIntegrations {
+export function createFakeIntegrations(clock: Clock = SYSTEM_CLOCK): FakeIntegrations {
   return {
+    appStore: createFakeSubscriptionStore(clock),
+    googlePlay: createFakeSubscriptionStore(clock),
     imageModel: createFakeImageModel(),
     mailer: createFakeMailer(),
     paymentProvider: createFakePaymentProvider(),

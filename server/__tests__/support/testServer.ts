@@ -53,8 +53,8 @@ async function runQueuedJobs(context: ServerContext): Promise<void> {
 /** Serves the app from this process, on a free loopback port and a temporary database. */
 export async function startTestServer({ environment, integrations }: TestServerOptions = {}): Promise<TestServer> {
   const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
-  const fakes = createFakeIntegrations();
   const clock = createTestClock();
+  const fakes = createFakeIntegrations(clock);
   const logLines: string[] = [];
   const context = createServerContext({
     config: loadDevConfig({

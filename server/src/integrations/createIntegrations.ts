@@ -5,17 +5,24 @@ import { createOpenAiSpeechModel } from './ai/openAiSpeechModel';
 import { createSmtpMailer, smtpConfigSchema } from './mailer/smtpMailer';
 import { createStripeProvider, stripeConfigSchema } from './payments/stripeProvider';
 import { createFcmPushSender, fcmConfigSchema } from './push/fcmPushSender';
+import { createAppStore } from './stores/appStore';
+import { appStoreConfigSchema } from './stores/appStoreEnvironment';
+import { createGooglePlay, googlePlayConfigSchema } from './stores/googlePlay';
 import type { Integrations } from './types';
 
 export const integrationsConfigSchema = z.object({
   ...smtpConfigSchema.shape,
   ...stripeConfigSchema.shape,
   ...fcmConfigSchema.shape,
+  ...appStoreConfigSchema.shape,
+  ...googlePlayConfigSchema.shape,
   ...aiConfigSchema.shape,
 });
 
 export function createIntegrations(config: z.infer<typeof integrationsConfigSchema>): Integrations {
   return {
+    appStore: createAppStore(config, { shouldCheckRevocation: true }),
+    googlePlay: createGooglePlay(config, fetch),
     imageModel: createOpenAiImageModel(config),
     mailer: createSmtpMailer(config),
     paymentProvider: createStripeProvider(config),

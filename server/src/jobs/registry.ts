@@ -6,13 +6,21 @@ import { deleteOrphanedMedia } from '../media/orphanedMedia';
 import { reconcilePaymentJob, reconcileUnsettledPayments } from '../payments/paymentJobs';
 import { sendPushJob } from '../push/jobs';
 import { deleteExpiredRateLimits } from '../rateLimits/rateLimits';
+import { enqueueSubscriptionSyncs } from '../subscriptions/catchUp';
+import { acknowledgePurchaseJob, syncSubscriptionJob } from '../subscriptions/syncSubscription';
 import { deleteOldWebhookEvents } from '../webhooks/webhookEvents';
 import type { Job, ScheduledJob } from './types';
 
 const HOURLY = '0 * * * *';
 const DAILY = '0 9 * * *';
 
-export const JOBS: Job<unknown>[] = [reconcilePaymentJob, sendEmailJob, sendPushJob];
+export const JOBS: Job<unknown>[] = [
+  acknowledgePurchaseJob,
+  reconcilePaymentJob,
+  sendEmailJob,
+  sendPushJob,
+  syncSubscriptionJob,
+];
 
 export const SCHEDULED_JOBS: ScheduledJob[] = [
   { name: 'deleteExpiredInvitations', cronPattern: DAILY, run: deleteExpiredInvitations },
@@ -21,5 +29,6 @@ export const SCHEDULED_JOBS: ScheduledJob[] = [
   { name: 'deleteExpiredSignInCodes', cronPattern: HOURLY, run: deleteExpiredSignInCodes },
   { name: 'deleteOldWebhookEvents', cronPattern: DAILY, run: deleteOldWebhookEvents },
   { name: 'deleteOrphanedMedia', cronPattern: DAILY, run: deleteOrphanedMedia },
+  { name: 'enqueueSubscriptionSyncs', cronPattern: DAILY, run: enqueueSubscriptionSyncs },
   { name: 'reconcileUnsettledPayments', cronPattern: HOURLY, run: reconcileUnsettledPayments },
 ];

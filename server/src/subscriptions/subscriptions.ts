@@ -1,31 +1,67 @@
 import {
   getRequiredPlan,
   hasEntitlement,
-  SUBSCRIPTION_PLANS,
+  isHigherPlan,
   type Feature,
+  type Subscription,
   type SubscriptionPlan,
 } from '@patiowright/core';
-import { and, desc, eq, gt } from 'drizzle-orm';
+import { and, desc, eq, gt, ne, notExists } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/ApiError';
-import { subscriptions } from './schema';
+import { subscriptions, type SubscriptionRow } from './schema';
 
 type TeamPlan = { plan: SubscriptionPlan; expiresAt: Date | null; isRenewing: boolean };
 
 const FREE_PLAN: TeamPlan = { plan: 'free', expiresAt: null, isRenewing: false };
 
-function selectHigherPlan(first: TeamPlan, second: TeamPlan): TeamPlan {
-  return SUBSCRIPTION_PLANS.indexOf(second.plan) > SUBSCRIPTION_PLANS.indexOf(first.plan) ? second : first;
+const replacements = alias(subscriptions, 'replacements');
+
+/** The row with the highest plan among those that grant access. It is derived on read, so an expiry needs no job. */
+async function findActiveRow({ database, clock }: ServerContext, teamId: string): Promise<SubscriptionRow | null> {
+  const replacement = database
+    .select({ id: replacements.id })
+    .from(replacements)
+    .where(
+      and(eq(replacements.store, subscriptions.store), eq(replacements.replacedPurchaseId, subscriptions.purchaseId)),
+    );
+  const rows = await database
+    .select()
+    .from(subscriptions)
+    .where(
+      and(
+        eq(subscriptions.teamId, teamId),
+        ne(subscriptions.status, 'inactive'),
+        gt(subscriptions.expiresAt, clock.getCurrentTime()),
+        notExists(replacement),
+      ),
+    )
+    .orderBy(desc(subscriptions.expiresAt));
+  if (rows.length === 0) {
+    return null;
+  }
+  return rows.reduce((highest, row) => (isHigherPlan(row.plan, highest.plan) ? row : highest));
 }
 
-/** The highest plan among the team's unexpired subscriptions. It is derived on read, so an expiry needs no job. */
-export async function getTeamPlan({ database, clock }: ServerContext, teamId: string): Promise<TeamPlan> {
-  const activePlans = await database
-    .select({ plan: subscriptions.plan, expiresAt: subscriptions.expiresAt, isRenewing: subscriptions.isRenewing })
-    .from(subscriptions)
-    .where(and(eq(subscriptions.teamId, teamId), gt(subscriptions.expiresAt, clock.getCurrentTime())))
-    .orderBy(desc(subscriptions.expiresAt));
-  return activePlans.reduce(selectHigherPlan, FREE_PLAN);
+export async function findActiveSubscription(context: ServerContext, teamId: string): Promise<Subscription | null> {
+  const row = await findActiveRow(context, teamId);
+  if (!row) {
+    return null;
+  }
+  const { store, plan, scheduledPlan, expiresAt, isRenewing, status } = row;
+  return {
+    store,
+    plan,
+    scheduledPlan,
+    expiresAt: expiresAt.toISOString(),
+    isRenewing,
+    isInGracePeriod: status === 'gracePeriod',
+  };
+}
+
+export async function getTeamPlan(context: ServerContext, teamId: string): Promise<TeamPlan> {
+  return (await findActiveRow(context, teamId)) ?? FREE_PLAN;
 }
 
 /** Throws `planRequired` unless the team's plan includes `feature`. */

@@ -20,6 +20,7 @@ export type ApiErrorDetails =
   | { code: 'designHasOrder' }
   | { code: 'orderStatusConflict' }
   | { code: 'depositNotDue' }
+  | { code: 'purchaseOwnedByOtherTeam' }
   | { code: 'payloadTooLarge' }
   | { code: 'codeIncorrect' }
   | { code: 'codeExpired' }
@@ -30,6 +31,7 @@ export type ApiErrorDetails =
   | { code: 'productDiscontinued'; productNames: string[] }
   | { code: 'quoteExpired' }
   | { code: 'depositOutOfRange' }
+  | { code: 'purchaseInvalid' }
   | { code: 'designLocked'; holderName: string | null }
   | { code: 'rateLimited'; retryAfterSeconds: number }
   | { code: 'internalError' }

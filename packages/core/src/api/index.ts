@@ -1,4 +1,5 @@
 export * from './auth';
+export * from './billing';
 export * from './clients';
 export * from './companyProfile';
 export * from './designs';

@@ -1,8 +1,9 @@
+export const PAID_PLANS = ['pro', 'proPlus'] as const;
 /** In ascending order: each plan includes the features of those before it. */
-export const SUBSCRIPTION_PLANS = ['free', 'pro', 'proPlus'] as const;
+export const SUBSCRIPTION_PLANS = ['free', ...PAID_PLANS] as const;
 
 export type SubscriptionPlan = (typeof SUBSCRIPTION_PLANS)[number];
-export type PaidPlan = Exclude<SubscriptionPlan, 'free'>;
+export type PaidPlan = (typeof PAID_PLANS)[number];
 
 export const PLAN_LABELS: Record<SubscriptionPlan, string> = { free: 'Free', pro: 'Pro', proPlus: 'Pro+' };
 
@@ -28,8 +29,12 @@ export function getRequiredPlan(feature: Feature): PaidPlan {
   return REQUIRED_PLAN_BY_FEATURE[feature];
 }
 
+export function isHigherPlan(plan: SubscriptionPlan, otherPlan: SubscriptionPlan): boolean {
+  return SUBSCRIPTION_PLANS.indexOf(plan) > SUBSCRIPTION_PLANS.indexOf(otherPlan);
+}
+
 export function hasEntitlement(plan: SubscriptionPlan, feature: Feature): boolean {
-  return SUBSCRIPTION_PLANS.indexOf(plan) >= SUBSCRIPTION_PLANS.indexOf(getRequiredPlan(feature));
+  return !isHigherPlan(getRequiredPlan(feature), plan);
 }
 
 export function canCreateDesign(plan: SubscriptionPlan, designCount: number): boolean {
