@@ -1,15 +1,13 @@
-import { SUBSCRIPTION_PLANS, TEAM_ROLES, type SubscriptionPlan } from '@patiowright/core';
+import { SUBSCRIPTION_PLANS, type SubscriptionPlan } from '@patiowright/core';
 import { addYears } from 'date-fns/addYears';
 import { eq } from 'drizzle-orm';
 import type { Router } from 'express';
 import { z } from 'zod';
 import type { ServerContext } from '../../../server/src/context';
 import { subscriptions } from '../../../server/src/subscriptions/schema';
-import { addMembership } from '../../../server/src/teams/memberships';
 
 const teamParamsSchema = z.object({ teamId: z.uuid() });
 const planRequestSchema = z.object({ plan: z.enum(SUBSCRIPTION_PLANS) });
-const memberRequestSchema = z.object({ userId: z.uuid(), role: z.enum(TEAM_ROLES) });
 
 async function setTeamPlan({ database, clock }: ServerContext, teamId: string, plan: SubscriptionPlan): Promise<void> {
   await database.delete(subscriptions).where(eq(subscriptions.teamId, teamId));
@@ -21,17 +19,11 @@ async function setTeamPlan({ database, clock }: ServerContext, teamId: string, p
   }
 }
 
-/** Lets tests and the seed give a team a plan without a purchase, and a member without an invitation. */
+/** Lets tests and the seed give a team a plan without a purchase. */
 export function registerTeamSetupRoutes(router: Router, context: ServerContext): void {
   router.put('/teams/:teamId/plan', async (request, response) => {
     const { teamId } = teamParamsSchema.parse(request.params);
     await setTeamPlan(context, teamId, planRequestSchema.parse(request.body).plan);
-    response.sendStatus(204);
-  });
-
-  router.post('/teams/:teamId/members', async (request, response) => {
-    const { teamId } = teamParamsSchema.parse(request.params);
-    await addMembership(context, { ...memberRequestSchema.parse(request.body), teamId });
     response.sendStatus(204);
   });
 }
