@@ -5,7 +5,7 @@ export function getTeam(member: ApiClient): Promise<TeamDetails> {
   return member.requestJson('GET', '/v1/team');
 }
 
-export function sendInvitation(admin: ApiClient, email: string, role?: TeamRole): Promise<SentInvitation> {
+export function sendInvitation(admin: ApiClient, email: string, role: TeamRole = 'member'): Promise<SentInvitation> {
   return admin.requestJson('POST', '/v1/team/invitations', { email, role });
 }
 

@@ -3,6 +3,7 @@ export const STORAGE_KEY_PREFIXES = {
   cachedDesign: 'design/',
   cachedQuery: 'query/',
   draft: 'draft/',
+  formerTeam: 'former-team/',
   queueEntry: 'queue/',
   quoteSettingsEdit: 'quote-settings/',
 } as const;

@@ -13,6 +13,7 @@ import { OrderReviewScreen } from '../screens/OrderReview/OrderReviewScreen';
 import { QuoteScreen } from '../screens/Quote/QuoteScreen';
 import { SavedQuoteScreen } from '../screens/SavedQuote/SavedQuoteScreen';
 import { SaveQueueScreen } from '../screens/SaveQueue/SaveQueueScreen';
+import { TeamScreen } from '../screens/Team/TeamScreen';
 import { VersionPreviewScreen } from '../screens/VersionPreview/VersionPreviewScreen';
 import { VersionsScreen } from '../screens/Versions/VersionsScreen';
 import { MODAL_OPTIONS, RootStack, SCREEN_OPTIONS } from './RootStack';
@@ -46,6 +47,7 @@ export function SignedInNavigator() {
       <RootStack.Screen name="Checkout" component={CheckoutScreen} options={MODAL_OPTIONS} />
       <RootStack.Screen name="ClientDetail" component={ClientDetailScreen} />
       <RootStack.Screen name="ClientForm" component={ClientFormScreen} options={MODAL_OPTIONS} />
+      <RootStack.Screen name="Team" component={TeamScreen} />
       <RootStack.Screen name="CompanyProfile" component={CompanyProfileScreen} />
     </RootStack.Navigator>
   );

@@ -1,5 +1,8 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { FormerTeamDialog } from '../components/team/FormerTeamDialog';
+import { InvitationPrompt } from '../components/team/InvitationPrompt';
 import { useMe } from '../hooks/useMe';
+import { AccountScreen } from '../screens/Account/AccountScreen';
 import { ClientsScreen } from '../screens/Clients/ClientsScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { OrdersScreen } from '../screens/Orders/OrdersScreen';
@@ -15,10 +18,15 @@ export function TabNavigator() {
   useDeepLinkNavigation();
   const isContractor = useMe().team.accountType === 'contractor';
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      <Tab.Screen name="Home" component={HomeScreen} />
-      {isContractor && <Tab.Screen name="Clients" component={ClientsScreen} />}
-      <Tab.Screen name="Orders" component={OrdersScreen} />
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+        <Tab.Screen name="Home" component={HomeScreen} />
+        {isContractor && <Tab.Screen name="Clients" component={ClientsScreen} />}
+        <Tab.Screen name="Orders" component={OrdersScreen} />
+        <Tab.Screen name="Account" component={AccountScreen} />
+      </Tab.Navigator>
+      <InvitationPrompt />
+      <FormerTeamDialog />
+    </>
   );
 }

@@ -2,7 +2,7 @@ import type { KeyValueStorage } from '../services/storage';
 import type { Services } from '../services/types';
 import { sendRequest, type ApiRequest, type ApiResult } from './http/sendRequest';
 import type { SessionManager } from './session/SessionManager';
-import { createPrefixedStorage, getScopeKey } from './storage/scopedStorage';
+import { createScopedStorage } from './storage/scopedStorage';
 
 /** The `extra` argument of thunks, listeners and endpoints. */
 export type StoreDependencies = {
@@ -19,7 +19,7 @@ export function createStoreDependencies(services: Services, sessionManager: Sess
   return {
     services,
     sessionManager,
-    storage: createPrefixedStorage(services.storage, getScopeKey(scope)),
+    storage: createScopedStorage(services.storage, scope),
     sendRequest: request =>
       scope ? sessionManager.sendAuthorizedRequest(scope, request) : sendRequest(services, request),
   };

@@ -4,6 +4,7 @@ import { connectionSlice } from './connection/connectionSlice';
 import { designCacheSlice } from './designs/designCacheSlice';
 import { draftsSlice } from './drafts/draftsSlice';
 import { editLockSlice } from './editLock/editLockSlice';
+import { membershipSlice } from './membership/membershipSlice';
 import { clientViewSlice } from './quoteSettings/clientViewSlice';
 import { quoteSettingsSlice } from './quoteSettings/quoteSettingsSlice';
 import { saveNoticeSlice } from './saveQueue/saveNoticeSlice';
@@ -18,6 +19,7 @@ export const rootReducer = combineSlices(
   designCacheSlice,
   draftsSlice,
   editLockSlice,
+  membershipSlice,
   quoteSettingsSlice,
   saveNoticeSlice,
   saveQueueSlice,

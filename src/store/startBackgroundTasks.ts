@@ -5,6 +5,7 @@ import type { StoreDependencies } from './dependencies';
 import { startDesignCachePersistence } from './designs/designCachePersistence';
 import { startDraftAutosave } from './drafts/startDraftAutosave';
 import { startLockRelease } from './editLock/startLockRelease';
+import { startMembershipMonitor } from './membership/startMembershipMonitor';
 import { startPushNotifications } from './push/startPushNotifications';
 import { startSettingsSync } from './quoteSettings/startSettingsSync';
 import { startSaveQueue } from './saveQueue/startSaveQueue';
@@ -15,6 +16,7 @@ type StartTask = (store: AppStore, dependencies: StoreDependencies) => () => voi
 
 const BACKGROUND_TASKS: StartTask[] = [
   startConnectionMonitor,
+  startMembershipMonitor,
   startQueryPersistence,
   startDesignCachePersistence,
   startDraftAutosave,

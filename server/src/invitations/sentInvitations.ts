@@ -1,4 +1,9 @@
-import { INVITATION_LIFETIME_DAYS, type CreateInvitationRequest, type SentInvitation } from '@patiowright/core';
+import {
+  getUserName,
+  INVITATION_LIFETIME_DAYS,
+  type CreateInvitationRequest,
+  type SentInvitation,
+} from '@patiowright/core';
 import { addDays } from 'date-fns/addDays';
 import { secondsInDay } from 'date-fns/constants';
 import { and, eq } from 'drizzle-orm';
@@ -30,7 +35,7 @@ async function enqueueInvitationEmail(transaction: ServerContext, caller: Caller
   const content = buildInvitationEmail({
     email,
     teamName: team.name,
-    inviterName: inviter.displayName ?? inviter.email,
+    inviterName: getUserName(inviter),
     inviterEmail: inviter.email,
   });
   await enqueueJob(transaction, sendEmailJob, renderEmail(email, content));

@@ -5,19 +5,13 @@ import { FieldError } from '../../components/FieldError';
 import { SelectableCard } from '../../components/SelectableCard';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { ACCOUNT_TYPE_TEXTS } from '../../constants/accounts';
 import { getTemplateImage } from '../../constants/images';
 import { SPACING } from '../../constants/layout';
 
 const FIELD_LABEL = 'Which describes you?';
 
-const CHOICES: Record<AccountType, { title: string; description: string; templateId: string }> = {
-  homeowner: {
-    title: 'Homeowner',
-    description: 'I’m planning a kitchen for my own yard.',
-    templateId: 'social-island',
-  },
-  contractor: { title: 'Contractor', description: 'I design and quote kitchens for clients.', templateId: 'courtyard' },
-};
+const TEMPLATE_IDS: Record<AccountType, string> = { homeowner: 'social-island', contractor: 'courtyard' };
 
 type AccountTypeFieldProps = { control: Control<Profile> };
 
@@ -33,20 +27,20 @@ export function AccountTypeField({ control }: AccountTypeFieldProps) {
       <Text variant="label">{FIELD_LABEL}</Text>
       <Row role="radiogroup" aria-label={FIELD_LABEL} gap="medium" align="stretch">
         {ACCOUNT_TYPES.map(accountType => {
-          const { title, description, templateId } = CHOICES[accountType];
+          const { label, description } = ACCOUNT_TYPE_TEXTS[accountType];
           return (
             <SelectableCard
               key={accountType}
-              label={`${title}. ${description}`}
+              label={`${label}. ${description}`}
               isSelected={field.value === accountType}
               onPress={() => selectAccountType(accountType)}
               style={styles.card}
             >
               <View style={styles.imageFrame}>
-                <Image source={getTemplateImage(templateId)} style={styles.image} />
+                <Image source={getTemplateImage(TEMPLATE_IDS[accountType])} style={styles.image} />
               </View>
               <Column gap="xxsmall" style={styles.caption}>
-                <Text weight="semibold">{title}</Text>
+                <Text weight="semibold">{label}</Text>
                 <Text variant="caption" color="textSecondary">
                   {description}
                 </Text>

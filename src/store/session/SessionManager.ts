@@ -5,6 +5,9 @@ import { readSession, writeSession, type AccountScope, type Session } from './st
 
 const UNAUTHENTICATED_RESULT = { error: { code: 'unauthenticated' } } as const;
 
+/** Without `teamId`, the server answers for the user's default team. */
+type RequestScope = { userId: string; teamId?: string };
+
 /** Owns the tokens, which stay out of the Redux state, and tells its listeners when the user or team changes. */
 export class SessionManager {
   private readonly listeners = new Set<() => void>();
@@ -60,7 +63,7 @@ export class SessionManager {
   }
 
   /** Sends `request` for `scope`, and once more with new tokens if the access token has expired. */
-  async sendAuthorizedRequest<Data>(scope: AccountScope, request: ApiRequest): Promise<ApiResult<Data>> {
+  async sendAuthorizedRequest<Data>(scope: RequestScope, request: ApiRequest): Promise<ApiResult<Data>> {
     const sentTokens = this.session?.tokens;
     const result = await this.sendWithCurrentTokens<Data>(scope, request);
     if (result.error?.code !== 'unauthenticated' || this.session?.userId !== scope.userId) {
@@ -77,12 +80,13 @@ export class SessionManager {
     return this.sendWithCurrentTokens(scope, request);
   }
 
-  private async sendWithCurrentTokens<Data>(scope: AccountScope, request: ApiRequest): Promise<ApiResult<Data>> {
+  private async sendWithCurrentTokens<Data>(scope: RequestScope, request: ApiRequest): Promise<ApiResult<Data>> {
     // A request of the previous user must not go out under the tokens of the next.
     if (this.session?.userId !== scope.userId) {
       return UNAUTHENTICATED_RESULT;
     }
-    const headers = { [TEAM_ID_HEADER]: scope.teamId, ...buildAuthorization(this.session.tokens), ...request.headers };
+    const teamHeader = scope.teamId ? { [TEAM_ID_HEADER]: scope.teamId } : undefined;
+    const headers = { ...teamHeader, ...buildAuthorization(this.session.tokens), ...request.headers };
     return sendRequest(this.services, { ...request, headers });
   }
 

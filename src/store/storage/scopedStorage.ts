@@ -18,3 +18,13 @@ export function createPrefixedStorage(storage: KeyValueStorage, prefix: string):
 export function getScopeKey(scope: AccountScope | null): string {
   return scope ? `${scope.userId}/${scope.teamId}/` : 'signed-out/';
 }
+
+export function createScopedStorage(storage: KeyValueStorage, scope: AccountScope | null): KeyValueStorage {
+  return createPrefixedStorage(storage, getScopeKey(scope));
+}
+
+/** Removes the data of every scope of the user. */
+export function removeUserData(storage: KeyValueStorage, userId: string): void {
+  const userStorage = createPrefixedStorage(storage, `${userId}/`);
+  userStorage.getAllKeys().forEach(key => userStorage.remove(key));
+}

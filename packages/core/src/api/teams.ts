@@ -8,7 +8,7 @@ const teamRoleSchema = z.enum(TEAM_ROLES, 'Choose admin or member.');
 
 export const updateTeamRequestSchema = z.object({ name: createNameSchema('Enter a name for the team.') });
 export const updateMemberRequestSchema = z.object({ role: teamRoleSchema });
-export const createInvitationRequestSchema = z.object({ email: emailSchema, role: teamRoleSchema.default('member') });
+export const createInvitationRequestSchema = z.object({ email: emailSchema, role: teamRoleSchema });
 
 export type UpdateTeamRequest = z.infer<typeof updateTeamRequestSchema>;
 export type UpdateMemberRequest = z.infer<typeof updateMemberRequestSchema>;
@@ -31,6 +31,10 @@ export type ReceivedInvitation = {
 
 /** Both lists are oldest first. */
 export type TeamDetails = { name: string; members: TeamMember[]; invitations: SentInvitation[] };
+
+export function getUserName({ displayName, email }: Pick<TeamMember, 'displayName' | 'email'>): string {
+  return displayName ?? email;
+}
 
 export function isLastAdmin(members: TeamMember[], userId: string): boolean {
   const admins = members.filter(member => member.role === 'admin');

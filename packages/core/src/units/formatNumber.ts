@@ -28,3 +28,8 @@ export function formatPercent(percent: number): string {
 export function formatQuantity(quantity: number): string {
   return DECIMAL_FORMAT.format(quantity);
 }
+
+/** Formats `1 design` or `3 designs`. The plural of `noun` must be regular. */
+export function formatCount(count: number, noun: string): string {
+  return count === 1 ? `1 ${noun}` : `${count} ${noun}s`;
+}

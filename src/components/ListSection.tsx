@@ -1,0 +1,20 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../constants/layout';
+import { ListGroup } from './ListGroup';
+import { Column } from './Stack';
+import { Text } from './Text';
+
+/** A ListGroup under a small heading, as in a settings screen. */
+export function ListSection({ title, children }: PropsWithChildren<{ title: string }>) {
+  return (
+    <Column gap="small">
+      <Text role="heading" variant="label" weight="semibold" color="textSecondary" style={styles.title}>
+        {title}
+      </Text>
+      <ListGroup>{children}</ListGroup>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ title: { marginTop: SPACING.small, marginHorizontal: SPACING.xsmall } });

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { ListRow } from '../../components/ListRow';
+import { OptionSheet } from '../../components/OptionSheet';
+import { TEAM_ROLE_TEXTS } from '../../constants/accounts';
+import { useMe } from '../../hooks/useMe';
+import { useSwitchTeam } from '../../hooks/useSwitchTeam';
+
+export function SwitchTeamRow() {
+  const { user, team } = useMe();
+  const switchTeam = useSwitchTeam();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const options = user.teams.map(({ id, name, role }) => ({
+    value: id,
+    label: name,
+    description: TEAM_ROLE_TEXTS[role].label,
+  }));
+
+  return (
+    <>
+      <ListRow
+        title="Switch team"
+        subtitle={`Working in ${team.name}`}
+        icon="swap-horizontal"
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <OptionSheet
+        isOpen={isSheetOpen}
+        title="Switch team"
+        subtitle="Each has its own designs and plan."
+        options={options}
+        value={team.id}
+        onChange={switchTeam}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </>
+  );
+}

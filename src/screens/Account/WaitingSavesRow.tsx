@@ -1,0 +1,26 @@
+import { formatCount } from '@patiowright/core';
+import { ListRow } from '../../components/ListRow';
+import { StatusBadge } from '../../components/StatusBadge';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { selectLocalDesigns } from '../../store/designs/designSelectors';
+import { useAppSelector } from '../../store/hooks';
+import type { RootState } from '../../store/rootReducer';
+
+function selectUnsyncedCount(state: RootState): number {
+  return selectLocalDesigns(state).filter(design => design.saveStatus !== 'saved').length;
+}
+
+export function WaitingSavesRow() {
+  const navigation = useAppNavigation();
+  const unsyncedCount = useAppSelector(selectUnsyncedCount);
+  const isSynced = unsyncedCount === 0;
+  return (
+    <ListRow
+      title="Waiting saves"
+      icon={isSynced ? 'cloud-check-outline' : 'cloud-sync-outline'}
+      value={isSynced ? 'None' : undefined}
+      trailing={!isSynced && <StatusBadge label={formatCount(unsyncedCount, 'design')} tone="warning" />}
+      onPress={() => navigation.navigate('SaveQueue')}
+    />
+  );
+}
