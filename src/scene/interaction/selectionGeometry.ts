@@ -15,7 +15,7 @@ import {
 import type { KitchenSelection } from './types';
 
 /** `box` is in section coordinates. `itemGeometry` is present for an item. */
-export type SelectionGeometry = { placement: SectionPlacement; box: Box; itemGeometry?: ItemGeometry };
+type SelectionGeometry = { placement: SectionPlacement; box: Box; itemGeometry?: ItemGeometry };
 
 /** The body of an item, raised to the counter for a sink that is shallower than its cut-out. */
 export function getItemBox({ bodyBox, mountPoint }: ItemGeometry): Box {
