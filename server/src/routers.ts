@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import { registerAskRoutes } from './ask/routes';
 import { registerAuthRoutes } from './auth/routes';
 import { registerCatalogRoutes } from './catalog/routes';
 import { registerClientRoutes } from './clients/routes';
@@ -42,6 +43,7 @@ export function createPublicRouter(context: ServerContext): Router {
 export function createTeamRouter(context: ServerContext): Router {
   const router = Router();
   registerBillingRoutes(router, context);
+  registerAskRoutes(router, context);
   registerCatalogRoutes(router, context);
   registerClientRoutes(router, context);
   registerCompanyProfileRoutes(router, context);

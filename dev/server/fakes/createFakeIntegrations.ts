@@ -1,11 +1,12 @@
 import { SYSTEM_CLOCK, type Clock } from '../../../server/src/clock';
-import type { SpeechModel } from '../../../server/src/integrations/ai/types';
+import type { LanguageModel, SpeechModel } from '../../../server/src/integrations/ai/types';
 import type { SubscriptionStore } from '../../../server/src/integrations/stores/types';
 import { createFakeImageModel, type FakeImageModel } from './fakeImageModel';
 import { createFakeMailer, type FakeMailer } from './fakeMailer';
 import { createFakePaymentProvider, type FakePaymentProvider } from './fakePaymentProvider';
 import { createFakePushSender, type FakePushSender } from './fakePushSender';
 import { createFakeSpeechModel } from './fakeSpeechModel';
+import { createFakeLanguageModel } from './languageModel/fakeLanguageModel';
 import { createFakeSubscriptionStore } from './fakeSubscriptionStore';
 
 /** The server's `Integrations`, each with the controls that dev routes and tests use. */
@@ -13,6 +14,7 @@ export type FakeIntegrations = {
   appStore: SubscriptionStore;
   googlePlay: SubscriptionStore;
   imageModel: FakeImageModel;
+  languageModel: LanguageModel;
   mailer: FakeMailer;
   paymentProvider: FakePaymentProvider;
   pushSender: FakePushSender;
@@ -24,6 +26,7 @@ export function createFakeIntegrations(clock: Clock = SYSTEM_CLOCK): FakeIntegra
     appStore: createFakeSubscriptionStore(clock),
     googlePlay: createFakeSubscriptionStore(clock),
     imageModel: createFakeImageModel(),
+    languageModel: createFakeLanguageModel(),
     mailer: createFakeMailer(),
     paymentProvider: createFakePaymentProvider(),
     pushSender: createFakePushSender(),

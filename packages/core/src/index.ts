@@ -1,4 +1,5 @@
 export * from './api';
+export * from './ask';
 export * from './catalog';
 export * from './design';
 export * from './drawing';

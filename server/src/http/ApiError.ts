@@ -23,6 +23,7 @@ const STATUS_BY_CODE: Record<ApiErrorCode, number> = {
   invalidImage: 422,
   invalidAudio: 422,
   invalidSpec: 422,
+  editRejected: 422,
   invalidQuoteSettings: 422,
   productDiscontinued: 422,
   quoteExpired: 422,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { aiConfigSchema } from './ai/openAiClient';
 import { createOpenAiImageModel } from './ai/openAiImageModel';
+import { createOpenAiLanguageModel } from './ai/openAiLanguageModel';
 import { createOpenAiSpeechModel } from './ai/openAiSpeechModel';
 import { createSmtpMailer, smtpConfigSchema } from './mailer/smtpMailer';
 import { createStripeProvider, stripeConfigSchema } from './payments/stripeProvider';
@@ -24,6 +25,7 @@ export function createIntegrations(config: z.infer<typeof integrationsConfigSche
     appStore: createAppStore(config, { shouldCheckRevocation: true }),
     googlePlay: createGooglePlay(config, fetch),
     imageModel: createOpenAiImageModel(config),
+    languageModel: createOpenAiLanguageModel(config),
     mailer: createSmtpMailer(config),
     paymentProvider: createStripeProvider(config),
     pushSender: createFcmPushSender(config, fetch),

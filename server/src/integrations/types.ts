@@ -1,4 +1,4 @@
-import type { ImageModel, SpeechModel } from './ai/types';
+import type { ImageModel, LanguageModel, SpeechModel } from './ai/types';
 import type { Mailer } from './mailer/types';
 import type { PaymentProvider } from './payments/types';
 import type { PushSender } from './push/types';
@@ -9,6 +9,7 @@ export type Integrations = {
   appStore: SubscriptionStore;
   googlePlay: SubscriptionStore;
   imageModel: ImageModel;
+  languageModel: LanguageModel;
   mailer: Mailer;
   paymentProvider: PaymentProvider;
   pushSender: PushSender;

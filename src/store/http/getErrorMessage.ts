@@ -51,6 +51,8 @@ export function getErrorMessage(error: unknown): string {
 
     case 'invalidSpec':
       return error.issues[0].message;
+    case 'editRejected':
+      return error.reason;
     case 'designLocked':
       return `${error.holderName ?? 'A teammate'} is editing this design.`;
     case 'priceChanged':

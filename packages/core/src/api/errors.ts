@@ -27,6 +27,7 @@ export type ApiErrorDetails =
   | { code: 'invalidImage' }
   | { code: 'invalidAudio' }
   | { code: 'invalidSpec'; issues: DesignIssue[] }
+  | { code: 'editRejected'; reason: string }
   | { code: 'invalidQuoteSettings'; fieldErrors: FieldError[] }
   | { code: 'productDiscontinued'; productNames: string[] }
   | { code: 'quoteExpired' }

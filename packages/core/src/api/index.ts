@@ -1,3 +1,4 @@
+export * from './ask';
 export * from './auth';
 export * from './billing';
 export * from './clients';

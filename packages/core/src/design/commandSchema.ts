@@ -9,14 +9,8 @@ const productSku = identifierSchema;
 const lengthSchema = z.number();
 const itemPosition = { offsetIn: lengthSchema.optional(), sideHint: sectionSideSchema.optional() };
 
-export const designCommandSchema = z.discriminatedUnion('type', [
-  z.object({
-    type: z.literal('resizeSection'),
-    sectionId,
-    widthIn: lengthSchema.optional(),
-    heightIn: lengthSchema.optional(),
-    depthIn: lengthSchema.optional(),
-  }),
+/** The commands that have no optional field, which `designIntentSchema` shares. */
+export const REQUIRED_FIELD_COMMAND_SCHEMAS = [
   z.object({
     type: z.literal('setStepUp'),
     sectionId,
@@ -29,17 +23,28 @@ export const designCommandSchema = z.discriminatedUnion('type', [
   }),
   z.object({ type: z.literal('setOverhang'), sectionId, overhangIn: lengthSchema }),
   z.object({ type: z.literal('setBacksplash'), sectionId, backsplashIn: lengthSchema }),
-  z.object({ type: z.literal('addItem'), sectionId, itemId, productSku, ...itemPosition }),
-  z.object({ type: z.literal('moveItem'), itemId, sectionId, ...itemPosition }),
   z.object({ type: z.literal('replaceItem'), itemId, productSku }),
   z.object({ type: z.literal('removeItem'), itemId }),
   z.object({ type: z.literal('setCustomerSupplied'), itemId, isCustomerSupplied: z.boolean() }),
   z.object({ type: z.literal('addSection') }),
   z.object({ type: z.literal('removeSection'), sectionId }),
   z.object({ type: z.literal('setLayout'), layout: layoutSchema }),
-  z.object({ type: z.literal('setFinishes'), ...finishesSchema.partial().shape }),
   z.object({ type: z.literal('setFuelType'), fuelType: fuelTypeSchema }),
   z.object({ type: z.literal('mirrorDesign') }),
+] as const;
+
+export const designCommandSchema = z.discriminatedUnion('type', [
+  ...REQUIRED_FIELD_COMMAND_SCHEMAS,
+  z.object({
+    type: z.literal('resizeSection'),
+    sectionId,
+    widthIn: lengthSchema.optional(),
+    heightIn: lengthSchema.optional(),
+    depthIn: lengthSchema.optional(),
+  }),
+  z.object({ type: z.literal('addItem'), sectionId, itemId, productSku, ...itemPosition }),
+  z.object({ type: z.literal('moveItem'), itemId, sectionId, ...itemPosition }),
+  z.object({ type: z.literal('setFinishes'), ...finishesSchema.partial().shape }),
 ]);
 
 export type DesignCommand = z.infer<typeof designCommandSchema>;

@@ -4,6 +4,8 @@ export * from './defaultPlunge';
 export * from './defaults';
 export * from './diff/change';
 export * from './diff/diffDesignSpecs';
+export * from './intents/applyIntents';
+export * from './intents/intentSchema';
 export * from './issue';
 export * from './labels';
 export * from './limits';

@@ -7,7 +7,7 @@ import type { SectionContext } from '../sectionContext';
 import type { CheckedDesign, Finding } from './check';
 
 const WIDE_LANDING_IN = 24;
-const NARROW_LANDING_IN = 12;
+export const NARROW_LANDING_IN = 12;
 
 /** The clear counter on each side of a plunge area. */
 type Landing = { leftIn: number; rightIn: number };

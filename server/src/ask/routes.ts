@@ -1,0 +1,28 @@
+import { askReportRequestSchema, askRequestSchema, MAX_AUDIO_BYTES } from '@patiowright/core';
+import type { Router } from 'express';
+import { getCaller } from '../auth/caller';
+import type { ServerContext } from '../context';
+import { receiveFiles } from '../media/fileUpload';
+import { createContentReport } from '../reports/reports';
+import { requireAskAccess } from './access';
+import { answerRequest } from './answerRequest';
+import { transcribeRecording } from './transcribeRecording';
+
+export function registerAskRoutes(router: Router, context: ServerContext): void {
+  router.post('/ask', async (request, response) => {
+    await requireAskAccess(context, getCaller(request));
+    response.json(await answerRequest(context, askRequestSchema.parse(request.body)));
+  });
+
+  router.post('/ask/transcriptions', async (request, response) => {
+    await requireAskAccess(context, getCaller(request));
+    const [audio] = await receiveFiles(request, response, { fieldNames: ['audio'], maxFileBytes: MAX_AUDIO_BYTES });
+    response.json(await transcribeRecording(context, audio.buffer));
+  });
+
+  router.post('/ask/reports', async (request, response) => {
+    const body = askReportRequestSchema.parse(request.body);
+    await createContentReport(context, getCaller(request), { ...body, kind: 'ask' });
+    response.sendStatus(204);
+  });
+}
