@@ -11,6 +11,7 @@ import { createFakeLinkSource } from './links';
 import { createFakeNetwork } from './network';
 import { createFakePermissions } from './permissions';
 import { createFakeNotifications, createFakePush } from './push';
+import { createFakeSpeech } from './speech';
 import { createFakeSecretStorage, createFakeStorage, createMemoryStorage } from './storage';
 
 /** A phone without a device, for Jest and the preview. Each fake adds its own controls to the service. */
@@ -31,6 +32,7 @@ export function createFakeServices(apiBaseUrl: string, backingStorage: KeyValueS
     push: createFakePush(apiBaseUrl, () => crypto.randomUUID()),
     SafeAreaProvider,
     secretStorage: createFakeSecretStorage(backingStorage),
+    speech: createFakeSpeech(),
     storage: createFakeStorage(backingStorage),
   } satisfies Services;
 }

@@ -20,6 +20,8 @@ export type TextFieldProps = Omit<TextInputProps, 'style'> & {
   /** A control at the end of the field, such as an IconButton. */
   trailing?: ReactNode;
   isFlexible?: boolean;
+  /** A multiline field starts one line high and grows with its text. */
+  isCompact?: boolean;
 };
 
 export function TextField({
@@ -32,6 +34,7 @@ export function TextField({
   suffix,
   trailing,
   isFlexible,
+  isCompact,
   onFocus,
   onBlur,
   ...inputProps
@@ -62,7 +65,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={inputProps.multiline ? styles.multilineInput : styles.input}
+          style={inputProps.multiline ? [styles.multilineInput, isCompact && styles.compactInput] : styles.input}
         />
         {suffix ? <Text color="textSecondary">{suffix}</Text> : null}
         {trailing}
@@ -83,4 +86,5 @@ const styles = StyleSheet.create({
   frameWithTrailing: { paddingRight: SPACING.small },
   input: { minHeight: CONTROL_HEIGHT - 2 * BORDER_WIDTH },
   multilineInput: { minHeight: 88, maxHeight: 176, paddingVertical: SPACING.medium, textAlignVertical: 'top' },
+  compactInput: { minHeight: CONTROL_HEIGHT, paddingVertical: SPACING.large },
 });

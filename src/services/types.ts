@@ -10,6 +10,7 @@ import type { Network } from './network';
 import type { PdfViewProps } from './pdfView';
 import type { Permissions } from './permissions';
 import type { Notifications, Push } from './push';
+import type { Speech } from './speech';
 import type { KeyValueStorage, SecretStorage } from './storage';
 
 /** Everything that needs a device. Each entry point builds one and passes it to `App`. */
@@ -38,5 +39,6 @@ export type Services = {
   /** Supplies the screen's insets to `useSafeAreaInsets`. */
   SafeAreaProvider: ComponentType<PropsWithChildren>;
   secretStorage: SecretStorage;
+  speech: Speech;
   storage: KeyValueStorage;
 };

@@ -9,6 +9,7 @@ export function DeviceControls({ services }: { services: FakeServices }) {
     <>
       <Checkbox label="Network" value={services.network.isConnected} />
       <Checkbox label="Storage is full" value={services.storage.isFull} />
+      <Checkbox label="Speech recognizer" value={services.speech.hasRecognizer} />
 
       <h2>Permissions</h2>
       {Object.entries(services.permissions.statuses).map(([name, status]) => (

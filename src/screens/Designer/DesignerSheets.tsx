@@ -1,4 +1,5 @@
 import { RenameDesignSheet } from '../../components/design/RenameDesignSheet';
+import { AskSheet } from './ask/AskSheet';
 import { CatalogSheet } from './catalog/CatalogSheet';
 import { ChecksSheet } from './checks/ChecksSheet';
 import { DockedSheet } from './DockedSheet';
@@ -38,6 +39,8 @@ export function DesignerSheets({ workspace, maxHeight, onHeightChange }: Designe
       return (
         <CatalogSheet {...dockedProps} workspace={workspace} maxHeight={maxHeight} replacedItem={sheet.replacedItem} />
       );
+    case 'ask':
+      return <AskSheet {...dockedProps} workspace={workspace} />;
     case 'checks':
       return <ChecksSheet {...dockedProps} workspace={workspace} />;
     case 'designMenu':

@@ -16,6 +16,7 @@ import { createNativeNotifications } from './notifications';
 import { createNativePermissions } from './permissions';
 import { createNativePush } from './push';
 import { createNativeSecretStorage } from './secretStorage';
+import { createNativeSpeech } from './speech';
 import { createNativeStorage } from './storage';
 
 export function createNativeServices(apiBaseUrl: string): Services {
@@ -38,6 +39,7 @@ export function createNativeServices(apiBaseUrl: string): Services {
     push: createNativePush(),
     SafeAreaProvider,
     secretStorage: createNativeSecretStorage(),
+    speech: createNativeSpeech(),
     storage: createNativeStorage(),
   };
 }
