@@ -6,9 +6,12 @@ import {
   type SubscriptionPlan,
   type TeamRole,
 } from '@patiowright/core';
+import { submitFakePurchase } from './billing';
 import { readSignInCode } from './inbox';
 import { createApiClient, type ApiClient } from './request';
 import { acceptInvitation, sendInvitation } from './teams';
+
+const STATUS_UNAUTHORIZED = 401;
 
 /** A signed-in user whose requests name `team`. `user` and `team` are as they were at sign-in. */
 export type ApiUser = ApiClient & Me & { email: string; tokens: SessionTokens };
@@ -43,8 +46,11 @@ export async function signInUser(baseUrl: string, email: string): Promise<ApiUse
   return loadApiUser(baseUrl, await requestJson<SessionTokens>('POST', '/v1/auth/sessions', { email, code }));
 }
 
+/** Changes the plan through the fake App Store. Signs in again if an advanced clock has expired the access token. */
 export async function setPlan(user: ApiUser, plan: SubscriptionPlan): Promise<void> {
-  await user.requestJson('PUT', `/dev/teams/${user.team.id}/plan`, { plan });
+  const { status } = await user.request('GET', '/v1/me');
+  const { tokens } = status === STATUS_UNAUTHORIZED ? await signInUser(user.baseUrl, user.email) : user;
+  await submitFakePurchase(createSessionClient(user.baseUrl, tokens, user.team.id), plan);
 }
 
 /** Creates an account and completes sign-up. The default is a contractor on Free with a unique address. */
@@ -53,7 +59,7 @@ export async function signUpUser(baseUrl: string, options: SignUpOptions = {}): 
   const user = await signInUser(baseUrl, email);
   await user.requestJson('PATCH', '/v1/me', { displayName, accountType });
   if (plan !== 'free') {
-    await setPlan(user, plan);
+    await submitFakePurchase(user, plan);
   }
   return loadApiUser(baseUrl, user.tokens);
 }

@@ -10,7 +10,6 @@ import { registerImageModelRoutes } from './routes/imageModelRoutes';
 import { registerInboxRoutes } from './routes/inboxRoutes';
 import { registerOrderSetupRoutes } from './routes/orderSetupRoutes';
 import { registerPushRoutes } from './routes/pushRoutes';
-import { registerTeamSetupRoutes } from './routes/teamSetupRoutes';
 
 function createDevRouter(context: ServerContext, fakes: FakeIntegrations): Router {
   const router = Router();
@@ -19,7 +18,6 @@ function createDevRouter(context: ServerContext, fakes: FakeIntegrations): Route
   registerInboxRoutes(router, fakes.mailer);
   registerOrderSetupRoutes(router, context);
   registerPushRoutes(router, fakes.pushSender);
-  registerTeamSetupRoutes(router, context);
   return router;
 }
 

@@ -40,7 +40,8 @@ export function createAppStoreEnvironment(
       ...[path, query, method, body, headers]: Parameters<FetchRequest>
     ): ReturnType<FetchRequest> {
       const signal = AbortSignal.timeout(APP_STORE_TIMEOUT_MS);
-      const response: unknown = await fetch(new URL(`${path}?${query}`, apiUrl), { method, body, headers, signal });
+      const request = { method, headers, signal, body: body && Buffer.from(body) };
+      const response: unknown = await fetch(new URL(`${path}?${query}`, apiUrl), request);
       // The library declares node-fetch's Response, but reads only `ok`, `status` and `json`.
       return response as Awaited<ReturnType<FetchRequest>>;
     }

@@ -1,10 +1,10 @@
-import type { Me, SubscriptionPlan } from '@patiowright/core';
+import type { Me, PaidPlan } from '@patiowright/core';
 import { addDays } from 'date-fns/addDays';
 import { randomUUID } from 'node:crypto';
-import { signUpUser } from '../../dev/apiClient';
-import { subscriptions } from '../src/subscriptions/schema';
-import { getTeamPlan, requireEntitlement } from '../src/subscriptions/subscriptions';
-import { startTestServer, type TestServer } from './support/testServer';
+import { signUpUser } from '../../../dev/apiClient';
+import { subscriptions } from '../../src/subscriptions/schema';
+import { getTeamPlan, requireEntitlement } from '../../src/subscriptions/subscriptions';
+import { startTestServer, type TestServer } from '../support/testServer';
 
 let server: TestServer;
 
@@ -13,7 +13,7 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-async function insertSubscription(teamId: string, plan: SubscriptionPlan, durationDays: number): Promise<Date> {
+async function insertSubscription(teamId: string, plan: PaidPlan, durationDays: number): Promise<Date> {
   const expiresAt = addDays(server.clock.getCurrentTime(), durationDays);
   await server.context.database
     .insert(subscriptions)
