@@ -16,10 +16,11 @@ import { createFakeSecretStorage, createFakeStorage, createMemoryStorage } from 
 
 /** A phone without a device, for Jest and the preview. Each fake adds its own controls to the service. */
 export function createFakeServices(apiBaseUrl: string, backingStorage: KeyValueStorage = createMemoryStorage()) {
+  const secretStorage = createFakeSecretStorage(backingStorage);
   return {
     ...createLoggingServices(),
     apiBaseUrl,
-    billing: createFakeBilling(),
+    billing: createFakeBilling({ apiBaseUrl, secretStorage }),
     CheckoutView: FakeCheckoutView,
     createUuid: (): string => crypto.randomUUID(),
     graphics: createFakeGraphics(),
@@ -31,7 +32,7 @@ export function createFakeServices(apiBaseUrl: string, backingStorage: KeyValueS
     permissions: createFakePermissions(),
     push: createFakePush(apiBaseUrl, () => crypto.randomUUID()),
     SafeAreaProvider,
-    secretStorage: createFakeSecretStorage(backingStorage),
+    secretStorage,
     speech: createFakeSpeech(),
     storage: createFakeStorage(backingStorage),
   } satisfies Services;

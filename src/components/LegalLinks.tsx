@@ -1,7 +1,5 @@
-import { StyleSheet } from 'react-native';
 import { useLegalPages } from '../hooks/useLegalPages';
-import type { Action } from './action';
-import { Text } from './Text';
+import { CaptionLink } from './CaptionLink';
 
 /** The words "Terms and Privacy Policy" with their links, to nest in a caption. */
 export function LegalLinks() {
@@ -14,13 +12,3 @@ export function LegalLinks() {
     </>
   );
 }
-
-function CaptionLink({ label, onPress }: Action) {
-  return (
-    <Text role="link" variant="caption" color="textSecondary" onPress={onPress} style={styles.link}>
-      {label}
-    </Text>
-  );
-}
-
-const styles = StyleSheet.create({ link: { textDecorationLine: 'underline' } });

@@ -1,6 +1,7 @@
 /** The query endpoints whose results are kept on the device, for a cold start without a connection. */
 export const PERSISTED_ENDPOINT_NAMES: readonly string[] = [
   'getMe',
+  'getBillingAccount',
   'getTeam',
   'getCatalog',
   'listClients',

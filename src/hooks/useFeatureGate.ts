@@ -1,15 +1,15 @@
 import { hasEntitlement, type Feature } from '@patiowright/core';
-import { useAppNavigation } from '../navigation/useAppNavigation';
 import { useMe } from './useMe';
+import { useUpgradeFlow } from './useUpgradeFlow';
 
 type FeatureGate = {
   isLocked: boolean;
-  /** Runs `openFeature`, or opens Upgrade when the team's plan lacks the feature. */
+  /** Runs `openFeature`. When the team's plan lacks the feature, opens Upgrade and runs it after the purchase. */
   requestFeature: () => void;
 };
 
 export function useFeatureGate(feature: Feature, openFeature: () => void): FeatureGate {
-  const navigation = useAppNavigation();
   const isLocked = !hasEntitlement(useMe().team.plan, feature);
-  return { isLocked, requestFeature: () => (isLocked ? navigation.navigate('Upgrade', { feature }) : openFeature()) };
+  const startUpgrade = useUpgradeFlow(feature, openFeature);
+  return { isLocked, requestFeature: () => (isLocked ? startUpgrade() : openFeature()) };
 }

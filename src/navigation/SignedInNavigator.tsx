@@ -14,6 +14,7 @@ import { QuoteScreen } from '../screens/Quote/QuoteScreen';
 import { SavedQuoteScreen } from '../screens/SavedQuote/SavedQuoteScreen';
 import { SaveQueueScreen } from '../screens/SaveQueue/SaveQueueScreen';
 import { TeamScreen } from '../screens/Team/TeamScreen';
+import { UpgradeScreen } from '../screens/Upgrade/UpgradeScreen';
 import { VersionPreviewScreen } from '../screens/VersionPreview/VersionPreviewScreen';
 import { VersionsScreen } from '../screens/Versions/VersionsScreen';
 import { MODAL_OPTIONS, RootStack, SCREEN_OPTIONS } from './RootStack';
@@ -49,6 +50,7 @@ export function SignedInNavigator() {
       <RootStack.Screen name="ClientForm" component={ClientFormScreen} options={MODAL_OPTIONS} />
       <RootStack.Screen name="Team" component={TeamScreen} />
       <RootStack.Screen name="CompanyProfile" component={CompanyProfileScreen} />
+      <RootStack.Screen name="Upgrade" component={UpgradeScreen} options={MODAL_OPTIONS} />
     </RootStack.Navigator>
   );
 }

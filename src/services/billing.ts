@@ -1,4 +1,4 @@
-export type BillingStore = 'appStore' | 'googlePlay';
+import type { BillingStore } from '@patiowright/core';
 
 export type StoreProduct = {
   productId: string;

@@ -1,4 +1,5 @@
 import { startQueryPersistence } from './api/queryPersistence';
+import { startPurchaseDelivery } from './billing/startPurchaseDelivery';
 import { startConnectionMonitor } from './connection/startConnectionMonitor';
 import type { AppStore } from './createAppStore';
 import type { StoreDependencies } from './dependencies';
@@ -24,6 +25,7 @@ const BACKGROUND_TASKS: StartTask[] = [
   startSettingsSync,
   startThumbnailUploads,
   startLockRelease,
+  startPurchaseDelivery,
   startPushNotifications,
 ];
 

@@ -1,5 +1,6 @@
 import type { PermissionStatus } from '../../../src/services/permissions';
 import type { FakeServices } from '../../fakes/createFakeServices';
+import { BillingControls } from './BillingControls';
 import { Checkbox, Select } from './controls';
 
 const PERMISSION_STATUSES: PermissionStatus[] = ['undetermined', 'granted', 'denied'];
@@ -15,6 +16,8 @@ export function DeviceControls({ services }: { services: FakeServices }) {
       {Object.entries(services.permissions.statuses).map(([name, status]) => (
         <Select key={name} label={name} options={PERMISSION_STATUSES} value={status} />
       ))}
+
+      <BillingControls billing={services.billing} />
     </>
   );
 }

@@ -1,11 +1,11 @@
-import type { Feature } from '@patiowright/core';
+import { hasEntitlement, type Feature } from '@patiowright/core';
 import { Button } from '../../components/Button';
 import { LockedFeatureState } from '../../components/LockedFeatureState';
 import { RequestErrorState } from '../../components/RequestErrorState';
 import { ErrorState } from '../../components/ErrorState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useFeatureGate } from '../../hooks/useFeatureGate';
+import { useMe } from '../../hooks/useMe';
 import type { ScreenProps } from '../../navigation/routes';
 import type { DocumentSource } from '../../store/api/documentsApi';
 import { DocumentPages } from './DocumentPages';
@@ -28,9 +28,9 @@ export function DocumentScreen({ navigation, route }: ScreenProps<'Document'>) {
   const { source } = route.params;
   const { title, feature } = DOCUMENT_TYPES[source.type];
   const { shareDocument, isSharing } = useShareDocument(source);
-  const { isLocked: isFeatureLocked, requestFeature } = useFeatureGate(feature, shareDocument);
+  const { plan } = useMe().team;
   // A team that has left Pro keeps the documents of its orders.
-  const isLocked = isFeatureLocked && !('orderId' in source);
+  const isLocked = !hasEntitlement(plan, feature) && !('orderId' in source);
   const { linkQuery, pageCount, hasViewerFailed, retryViewer, viewerCallbacks } = useDocument(source, { isLocked });
   const subtitle = pageCount ? formatPageCount(pageCount) : undefined;
   const header = <ScreenHeader title={title} subtitle={subtitle} onBack={navigation.goBack} />;
@@ -42,7 +42,7 @@ export function DocumentScreen({ navigation, route }: ScreenProps<'Document'>) {
           feature={feature}
           title="PDFs come with Pro"
           message="Send a finished proposal, or plans that an installer can build from."
-          onUpgrade={requestFeature}
+          onUpgrade={() => navigation.navigate('Upgrade', { feature })}
         />
       </Screen>
     );

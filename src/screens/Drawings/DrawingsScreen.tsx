@@ -33,7 +33,7 @@ export function DrawingsScreen({ navigation, route }: ScreenProps<'Drawings'>) {
           feature="drawings"
           title="Plans come with Pro"
           message="Get dimensioned drawings of each section, with every cut-out measured."
-          onUpgrade={requestFeature}
+          onUpgrade={() => navigation.navigate('Upgrade', { feature: 'drawings' })}
         />
       </Screen>
     );

@@ -1,0 +1,72 @@
+import { isHigherPlan, PLAN_LABELS, type PaidPlan } from '@patiowright/core';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../components/Button';
+import { CaptionLink } from '../../components/CaptionLink';
+import { Column } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { SCREEN_PADDING, SPACING } from '../../constants/layout';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { useLegalPages } from '../../hooks/useLegalPages';
+import { useMe } from '../../hooks/useMe';
+import { describeBillingPeriod } from './billingPeriod';
+import { PurchaseNotice } from './PurchaseNotice';
+import type { PlanOffer } from './usePlanOffer';
+import type { PurchaseActions } from './usePurchaseActions';
+
+type PurchaseFooterProps = { selectedPlan: PaidPlan; offer: PlanOffer; actions: PurchaseActions };
+
+export function PurchaseFooter({ selectedPlan, offer, actions }: PurchaseFooterProps) {
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const { openTerms, openPrivacyPolicy } = useLegalPages();
+  const canManagePlan = offer.status !== 'adminRequired' && offer.status !== 'otherStore';
+  const frequency =
+    offer.status === 'ready'
+      ? describeBillingPeriod(offer.products[selectedPlan].billingPeriod).frequency
+      : 'automatically';
+
+  return (
+    <Column
+      gap="small"
+      style={[styles.footer, { backgroundColor: colors.surface, paddingBottom: insets.bottom + SPACING.small }]}
+    >
+      <PurchaseNotice offer={offer} actions={actions} />
+      {canManagePlan && <PlanButton selectedPlan={selectedPlan} offer={offer} actions={actions} />}
+      <Column gap="xxsmall">
+        <Text variant="caption" color="textSecondary" align="center">
+          Renews {frequency} until you cancel.
+        </Text>
+        <Text variant="caption" color="textSecondary" align="center">
+          {canManagePlan && (
+            <>
+              <CaptionLink label="Manage or cancel" onPress={actions.openManagement} />
+              {' · '}
+            </>
+          )}
+          <CaptionLink label="Terms" onPress={openTerms} />
+          {' · '}
+          <CaptionLink label="Privacy" onPress={openPrivacyPolicy} />
+        </Text>
+      </Column>
+    </Column>
+  );
+}
+
+function PlanButton({ selectedPlan, offer, actions }: PurchaseFooterProps) {
+  const { plan } = useMe().team;
+  if (selectedPlan === plan || selectedPlan === offer.account?.subscription?.scheduledPlan) {
+    return <Button label="Manage subscription" variant="secondary" onPress={actions.openManagement} />;
+  }
+  const planLabel = PLAN_LABELS[selectedPlan];
+  return (
+    <Button
+      label={isHigherPlan(selectedPlan, plan) ? `Upgrade to ${planLabel}` : `Switch to ${planLabel} at renewal`}
+      isBusy={actions.runningAction === 'buy'}
+      isDisabled={offer.status !== 'ready' || actions.runningAction === 'restore'}
+      onPress={() => offer.account && actions.startPurchase(offer.account, selectedPlan)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ footer: { paddingHorizontal: SCREEN_PADDING, paddingTop: SPACING.small } });
