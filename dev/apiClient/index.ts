@@ -5,6 +5,7 @@ export * from './designs';
 export * from './inbox';
 export * from './orders';
 export * from './quotes';
+export * from './renders';
 export * from './request';
 export * from './teams';
 export * from './users';

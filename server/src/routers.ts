@@ -18,6 +18,7 @@ import { registerPaymentWebhookRoutes } from './payments/webhookRoutes';
 import { registerDeviceTokenRoutes } from './push/routes';
 import { registerQuoteRoutes } from './quotes/routes';
 import { registerQuoteSettingsRoutes } from './quoteSettings/routes';
+import { registerRenderRoutes } from './renders/routes';
 import { registerBillingRoutes, registerStoreWebhookRoutes } from './subscriptions/routes';
 import { registerTeamRoutes } from './teams/routes';
 import { registerAccountDeletionRoutes } from './users/deletionRoutes';
@@ -55,6 +56,7 @@ export function createTeamRouter(context: ServerContext): Router {
   registerOrderRoutes(router, context);
   registerQuoteRoutes(router, context);
   registerQuoteSettingsRoutes(router, context);
+  registerRenderRoutes(router, context);
   registerTeamRoutes(router, context);
   registerVersionRoutes(router, context);
   return router;

@@ -11,6 +11,7 @@ export * from '../payments/schema';
 export * from '../push/schema';
 export * from '../quotes/schema';
 export * from '../rateLimits/schema';
+export * from '../renders/schema';
 export * from '../reports/schema';
 export * from '../subscriptions/schema';
 export * from '../teams/schema';

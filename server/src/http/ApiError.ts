@@ -5,6 +5,7 @@ const STATUS_BY_CODE: Record<ApiErrorCode, number> = {
   unauthenticated: 401,
   planRequired: 402,
   planLimitExceeded: 402,
+  renderLimitExceeded: 402,
   adminRequired: 403,
   aiConsentRequired: 403,
   notFound: 404,

@@ -6,16 +6,20 @@ import { deleteOrphanedMedia } from '../media/orphanedMedia';
 import { reconcilePaymentJob, reconcileUnsettledPayments } from '../payments/paymentJobs';
 import { sendPushJob } from '../push/jobs';
 import { deleteExpiredRateLimits } from '../rateLimits/rateLimits';
+import { generateRenderJob } from '../renders/renderJob';
+import { failStalledRenders } from '../renders/renderStates';
 import { enqueueSubscriptionSyncs } from '../subscriptions/catchUp';
 import { acknowledgePurchaseJob, syncSubscriptionJob } from '../subscriptions/syncSubscription';
 import { deleteOldWebhookEvents } from '../webhooks/webhookEvents';
 import type { Job, ScheduledJob } from './types';
 
+const EVERY_MINUTE = '* * * * *';
 const HOURLY = '0 * * * *';
 const DAILY = '0 9 * * *';
 
 export const JOBS: Job<unknown>[] = [
   acknowledgePurchaseJob,
+  generateRenderJob,
   reconcilePaymentJob,
   sendEmailJob,
   sendPushJob,
@@ -30,5 +34,6 @@ export const SCHEDULED_JOBS: ScheduledJob[] = [
   { name: 'deleteOldWebhookEvents', cronPattern: DAILY, run: deleteOldWebhookEvents },
   { name: 'deleteOrphanedMedia', cronPattern: DAILY, run: deleteOrphanedMedia },
   { name: 'enqueueSubscriptionSyncs', cronPattern: DAILY, run: enqueueSubscriptionSyncs },
+  { name: 'failStalledRenders', cronPattern: EVERY_MINUTE, run: failStalledRenders },
   { name: 'reconcileUnsettledPayments', cronPattern: HOURLY, run: reconcileUnsettledPayments },
 ];

@@ -16,6 +16,15 @@ function getFile({ files }: Request, fieldName: string): Express.Multer.File {
   return file;
 }
 
+/** Refuses a body that cannot fit the limits before any of it is read, which could take minutes on a phone. */
+function assertContentLength(request: Request, { fieldNames, maxFileBytes }: UploadOptions): void {
+  const maxBodyBytes = fieldNames.length * maxFileBytes + MAX_TEXT_FIELD_COUNT * MAX_JSON_BODY_BYTES;
+  const bodyBytes = Number(request.get('Content-Length'));
+  if (bodyBytes > maxBodyBytes) {
+    throw new ApiError({ code: 'payloadTooLarge' }, `Content-Length ${bodyBytes} exceeds ${maxBodyBytes} bytes`);
+  }
+}
+
 /**
  * Reads a multipart body into memory, so call it after the role and plan checks. Returns one file for each of
  * `fieldNames`, in order, and leaves the text fields in `request.body`.
@@ -25,6 +34,7 @@ export async function receiveFiles(
   response: Response,
   { fieldNames, maxFileBytes }: UploadOptions,
 ): Promise<Express.Multer.File[]> {
+  assertContentLength(request, { fieldNames, maxFileBytes });
   const parseMultipartBody = multer({
     storage: multer.memoryStorage(),
     limits: { fileSize: maxFileBytes, fields: MAX_TEXT_FIELD_COUNT, fieldSize: MAX_JSON_BODY_BYTES },

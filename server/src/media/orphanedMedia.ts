@@ -6,6 +6,7 @@ import type { ServerContext } from '../context';
 import { designVersions } from '../designs/schema';
 import { quotePdfs } from '../documents/schema';
 import { quotes } from '../quotes/schema';
+import { renders } from '../renders/schema';
 import { contentReports } from '../reports/schema';
 import { media } from './schema';
 
@@ -19,6 +20,9 @@ export const MEDIA_REFERENCES: PgColumn[] = [
   designVersions.thumbnailMediaId,
   quotePdfs.mediaId,
   quotes.logoMediaId,
+  renders.compositeMediaId,
+  renders.photoMediaId,
+  renders.resultMediaId,
 ];
 
 export async function deleteOrphanedMedia({ database, clock }: ServerContext): Promise<void> {

@@ -75,6 +75,8 @@ export function getErrorMessage(error: unknown): string {
       return 'The AI service isn’t answering right now. Try again in a moment.';
     case 'aiTimeout':
       return 'That took too long. Try again, or ask for less at once.';
+    case 'renderLimitExceeded':
+      return `You’ve used all ${error.limit} renders for this month.`;
     case 'invalidAudio':
       return 'We couldn’t make out that recording. Try again, or type instead.';
 

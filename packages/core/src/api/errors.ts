@@ -9,6 +9,7 @@ export type ApiErrorDetails =
   | { code: 'unauthenticated' }
   | { code: 'planRequired'; feature: Feature; requiredPlan: SubscriptionPlan }
   | { code: 'planLimitExceeded'; limit: number }
+  | { code: 'renderLimitExceeded'; limit: number }
   | { code: 'adminRequired' }
   | { code: 'aiConsentRequired' }
   | { code: 'notFound' }

@@ -13,6 +13,7 @@ export * from './orders';
 export * from './pagination';
 export * from './quoteSettings';
 export * from './quotes';
+export * from './renders';
 export * from './reports';
 export * from './teams';
 export * from './text';

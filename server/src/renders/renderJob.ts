@@ -1,0 +1,65 @@
+import type { DesignSpec, RenderError } from '@patiowright/core';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { and, eq } from 'drizzle-orm';
+import { z } from 'zod';
+import { getCatalog } from '../catalog/catalog';
+import type { ServerContext } from '../context';
+import { designVersions } from '../designs/schema';
+import { ModelError } from '../integrations/ai/types';
+import type { Job } from '../jobs/types';
+import { getMedia, storeMedia, type MediaFile } from '../media/media';
+import { labelResult } from './renderImages';
+import { buildRenderPrompt } from './renderPrompt';
+import { changeRenderState, failRenders, matchRenderInState } from './renderStates';
+import type { RenderRow } from './schema';
+
+const MODEL_TIMEOUT_MS = 3 * millisecondsInMinute;
+
+async function getRenderSpec({ database }: ServerContext, { designId, version }: RenderRow): Promise<DesignSpec> {
+  const [{ spec }] = await database
+    .select({ spec: designVersions.spec })
+    .from(designVersions)
+    .where(and(eq(designVersions.designId, designId), eq(designVersions.version, version)));
+  return spec;
+}
+
+async function generateResult(context: ServerContext, render: RenderRow): Promise<MediaFile> {
+  const { content, contentType } = await getMedia(context, render.compositeMediaId);
+  const result = await context.integrations.imageModel.editImage({
+    image: { content, name: 'yard.jpg', mimeType: contentType },
+    referenceImages: [],
+    prompt: buildRenderPrompt(await getRenderSpec(context, render), await getCatalog(context)),
+    timeoutMs: MODEL_TIMEOUT_MS,
+  });
+  return labelResult(result, render);
+}
+
+function classifyError(error: unknown): RenderError {
+  if (!(error instanceof ModelError)) {
+    return 'interrupted';
+  }
+  return error.reason === 'invalidInput' ? 'photoRejected' : 'modelUnavailable';
+}
+
+export const generateRenderJob: Job<{ renderId: string }> = {
+  name: 'generateRender',
+  payloadSchema: z.object({ renderId: z.uuid() }),
+  // The provider bills every attempt, so only the user starts another.
+  maxAttempts: 1,
+  // A render takes minutes, and a backlog of them must not delay payments and emails.
+  priority: 1,
+  async run(context, { renderId }) {
+    const [render] = await changeRenderState(context, matchRenderInState(renderId, 'queued'), { state: 'running' });
+    if (!render) {
+      return;
+    }
+    const isStillRunning = matchRenderInState(renderId, 'running');
+    try {
+      const resultMediaId = await storeMedia(context, await generateResult(context, render));
+      await changeRenderState(context, isStillRunning, { state: 'done', resultMediaId });
+    } catch (error) {
+      context.logger.error({ err: error, renderId }, 'Render failed');
+      await failRenders(context, isStillRunning, classifyError(error));
+    }
+  },
+};
