@@ -1,8 +1,8 @@
 import { DEFAULT_QUOTE_SETTINGS, DESIGN_TEMPLATES, formatMoney, priceDesign } from '@patiowright/core';
 import type { Page } from '@playwright/test';
-import { createUniqueEmail, readSignInCode, signUpUser } from '../../dev/apiClient';
-import { addProduct, getButton, getSlider, openDesigner } from '../../dev/browser/designer';
-import { expect, test } from '../../dev/browser/fixtures';
+import { createUniqueEmail, getDesign, readSignInCode, signUpUser } from '../../dev/apiClient';
+import { addProduct, getButton, getSlider, openDesigner, test } from '../../dev/browser/designer';
+import { expect } from '../../dev/browser/fixtures';
 import { dragByTouch, getCenter } from '../../dev/browser/touch';
 import { STARTER_CATALOG } from '../../dev/starterCatalog';
 import { SINK_PRODUCT_NAME } from '../support/designerSpecs';
@@ -70,4 +70,15 @@ test('a furnished kitchen goes from Home to its quote in at most 6 taps', async 
 
   await expect(page.getByLabel(`Total ${formatMoney(totalCents)},`)).toBeVisible();
   expect(controls.length).toBeLessThanOrEqual(MAX_TAP_COUNT);
+});
+
+test('saving uploads a thumbnail of the new version from the 3D view', async ({ page, launchDesigner }) => {
+  const { user, design } = await launchDesigner({});
+  await addProduct(page, SINK_PRODUCT_NAME);
+
+  await getButton(page, 'Save').tap();
+
+  await expect
+    .poll(() => getDesign(user, design.id))
+    .toMatchObject({ currentVersion: 2, thumbnailUrl: expect.any(String) });
 });

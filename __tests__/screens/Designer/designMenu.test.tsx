@@ -18,14 +18,13 @@ test('a new layout adds the sections that it needs', async () => {
   expect(await screen.findAllByRole('tab', { name: /section/ })).toHaveLength(3);
 });
 
-test('a layout says which sections it would remove', async () => {
+test('a smaller layout says which sections it removed', async () => {
   await renderDesigner({ spec: createDesignSpec('U') });
-
   await chooseOption('Layout');
 
-  expect(await screen.findByRole('radio', { name: 'Island' })).toHaveTextContent(
-    /Removes the middle and right sections/,
-  );
+  await pressControl('radio', 'Island');
+
+  expect(await screen.findByText('Removed the middle and right sections')).toBeOnTheScreen();
 });
 
 test('the fuel is changed', async () => {

@@ -54,6 +54,15 @@ describe('dragging an item', () => {
     expect(await findAdjustable(SINK.name)).toHaveAccessibilityValue({ now: 10 });
   });
 
+  test('is cancelled when a second finger switches the side', async () => {
+    await renderDesigner({ spec: SINK_SPEC });
+    await holdPart(SINK);
+
+    await pressButton('Show the back');
+
+    expect(screen.queryByLabelText(/from the left end/)).not.toBeOnTheScreen();
+  });
+
   test('follows the finger on the back, where the section is mirrored', async () => {
     const designer = await renderDesigner({ spec: SINK_SPEC });
     await pressButton('Show the back');

@@ -1,3 +1,4 @@
+import { getSectionTitle } from '@patiowright/core';
 import { RenameDesignSheet } from '../../components/design/RenameDesignSheet';
 import { AskSheet } from './ask/AskSheet';
 import { CatalogSheet } from './catalog/CatalogSheet';
@@ -31,7 +32,7 @@ export function DesignerSheets({ workspace, maxHeight, onHeightChange }: Designe
       );
     case 'plunge':
       return (
-        <DockedSheet {...dockedProps} title="Plunge area" gap="small">
+        <DockedSheet {...dockedProps} title={getSectionTitle(editor.spec, selection.section)} gap="small">
           <PlungeControls {...sectionProps} />
         </DockedSheet>
       );

@@ -23,7 +23,7 @@ const ALL_BRANDS_OPTION = { value: null, label: 'All brands' };
 export function ProductFilterBar({ filter, brands, onChange }: ProductFilterBarProps) {
   const [isBrandSheetOpen, setIsBrandSheetOpen] = useState(false);
   return (
-    <Column gap="small" style={styles.bar}>
+    <Column gap="small" style={[styles.bar, !filter.tab && styles.barWithoutTabs]}>
       {filter.tab && (
         <Tabs
           label="Categories"
@@ -58,4 +58,7 @@ export function ProductFilterBar({ filter, brands, onChange }: ProductFilterBarP
   );
 }
 
-const styles = StyleSheet.create({ bar: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.xsmall } });
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.xsmall },
+  barWithoutTabs: { paddingTop: SPACING.small },
+});

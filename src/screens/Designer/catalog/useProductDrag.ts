@@ -1,5 +1,5 @@
 import type { PlaceableProduct } from '@patiowright/core';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import type { ScreenPoint } from '../../../scene/camera/types';
@@ -21,6 +21,9 @@ type ProductDrag = {
 export function useProductDrag({ editor, drag, viewRef, elevationRef }: Workspace): ProductDrag {
   const [draggedProduct, setDraggedProduct] = useState<PlaceableProduct | null>(null);
   const touchPoint = useSharedValue<ScreenPoint>({ x: 0, y: 0 });
+
+  // A gesture that unmounts, as when Android's back button closes the sheet, reports no end.
+  useEffect(() => () => drag.endDrag({ isReleased: false }), [drag]);
 
   const dragHandlers: ProductDragHandlers = {
     onStart(product, windowPoint) {

@@ -18,6 +18,9 @@ import type { DesignEditor } from '../useDesignEditor';
 
 type CheckRowProps = { editor: DesignEditor; warning: DesignIssue; onShow: (selection: KitchenSelection) => void };
 
+/** Where ListRow's text starts, after its padding and the image. */
+const TEXT_INSET = SPACING.large + MIN_TOUCH_SIZE + SPACING.medium;
+
 export function CheckRow({ editor, warning, onShow }: CheckRowProps) {
   const catalog = useCatalog();
   const { spec } = editor;
@@ -67,6 +70,6 @@ export function CheckRow({ editor, warning, onShow }: CheckRowProps) {
 
 const styles = StyleSheet.create({
   leading: { alignItems: 'center', width: MIN_TOUCH_SIZE },
-  image: { width: MIN_TOUCH_SIZE + SPACING.large, height: MIN_TOUCH_SIZE },
-  fix: { marginHorizontal: SPACING.medium, marginBottom: SPACING.medium },
+  image: { width: MIN_TOUCH_SIZE + SPACING.medium, height: MIN_TOUCH_SIZE },
+  fix: { alignSelf: 'flex-start', marginLeft: TEXT_INSET, marginRight: SPACING.large, marginBottom: SPACING.medium },
 });

@@ -1,5 +1,8 @@
+import { listAdditiveFixes, listMissingItemCommands } from '@patiowright/core';
+import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListGroup } from '../../../components/ListGroup';
+import { useCatalog } from '../../../hooks/useCatalog';
 import { DockedSheet } from '../DockedSheet';
 import type { DockedSheetProps } from '../sheetTypes';
 import type { WorkspaceProps } from '../useWorkspace';
@@ -7,9 +10,17 @@ import { CheckRow } from './CheckRow';
 
 export function ChecksSheet({ workspace, ...sheetProps }: WorkspaceProps & DockedSheetProps) {
   const { editor, selection, warnings } = workspace;
+  const catalog = useCatalog();
+  const canAddAll = !editor.isReadOnly && listAdditiveFixes(warnings).length > 1;
+  const addMissingItems = () => editor.applyEdit(listMissingItemCommands(editor.spec, catalog));
 
   return (
-    <DockedSheet {...sheetProps} title="Design checks" subtitle="What an installer would look for">
+    <DockedSheet
+      {...sheetProps}
+      title="Design checks"
+      subtitle="What an installer would look for"
+      footer={canAddAll && <Button label="Add everything that’s missing" isCompact onPress={addMissingItems} />}
+    >
       {warnings.length === 0 ? (
         <EmptyState
           isInline

@@ -46,7 +46,7 @@ export function createMoveStep(
   if (part.kind === 'plunge') {
     return { target, command: { type: 'setPlunge', sectionId, plunge: { ...part.plunge, startIn: offsetIn } } };
   }
-  return { target, command: { type: 'moveItem', itemId: part.geometry.item.id, sectionId, offsetIn, sideHint: side } };
+  return { target, command: { type: 'moveItem', itemId: part.id, sectionId, offsetIn, sideHint: side } };
 }
 
 export function createShiftStep(part: MovablePart, shiftIn: number): DragStep {

@@ -3,7 +3,7 @@ import { Text } from '../../../components/Text';
 import type { ColorName } from '../../../constants/colors';
 import { BORDER_WIDTH, RADII, SPACING } from '../../../constants/layout';
 import { useAppTheme } from '../../../hooks/useAppTheme';
-import { getLabelX, type Dimension } from './dimensions';
+import type { Dimension } from './dimensions';
 
 const TONES = {
   neutral: { line: 'borderStrong', pill: 'surface', text: 'textSecondary' },
@@ -11,16 +11,16 @@ const TONES = {
   error: { line: 'error', pill: 'error', text: 'onPrimary' },
 } satisfies Record<string, Record<string, ColorName>>;
 
-type DimensionLineProps = { dimension: Dimension; tone: keyof typeof TONES; isScrollable: boolean };
+type DimensionLineProps = { dimension: Dimension; tone: keyof typeof TONES };
 
 const LINE_WIDTH = 1.5;
 const TICK_HEIGHT = 10;
 /** Larger than any label, so that one is centered on a short line without being measured. */
 const LABEL_FRAME = { width: 80, height: 32 };
 
-export function DimensionLine({ dimension, tone, isScrollable }: DimensionLineProps) {
+export function DimensionLine({ dimension, tone }: DimensionLineProps) {
   const { colors } = useAppTheme();
-  const { minX, maxX, y, text, description, extension } = dimension;
+  const { minX, maxX, y, labelX, text, description, extension } = dimension;
   const lineColor = colors[TONES[tone].line];
 
   return (
@@ -36,7 +36,7 @@ export function DimensionLine({ dimension, tone, isScrollable }: DimensionLinePr
           ]}
         />
       )}
-      <View style={[styles.labelFrame, { left: getLabelX(dimension, isScrollable), top: y }]}>
+      <View style={[styles.labelFrame, { left: labelX, top: y }]}>
         <View
           accessible
           aria-label={`${text} ${description}`}

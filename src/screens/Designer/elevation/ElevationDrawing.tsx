@@ -39,7 +39,7 @@ export function ElevationDrawing({ workspace, layout, scroller }: ElevationConte
         <DimensionLine
           key={dimension.id}
           dimension={dimension}
-          isScrollable={layout.isScrollable}
+
           tone={activePart ? activeTone : 'neutral'}
         />
       ))}

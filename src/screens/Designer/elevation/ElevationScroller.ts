@@ -23,6 +23,10 @@ export class ElevationScroller {
     return this.scrollX;
   }
 
+  isPanning(): boolean {
+    return this.pan !== null;
+  }
+
   setWidths(viewportWidth: number, contentWidth: number): void {
     this.viewportWidth = viewportWidth;
     this.maxScrollX = contentWidth - viewportWidth;

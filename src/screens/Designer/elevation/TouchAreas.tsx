@@ -1,4 +1,5 @@
 import { getElevationLayers, getSpanWidthIn, type ItemGeometry } from '@patiowright/core';
+import { useEffect } from 'react';
 import { createItemPart, findPlungePart, type MovablePart } from '../parts';
 import type { ElevationContext } from './createDragGesture';
 import type { ElevationLayout } from './layout';
@@ -9,11 +10,24 @@ type TouchAreasProps = ElevationContext & { geometries: ItemGeometry[] };
 
 /** Invisible views at the parts' committed positions, which a drag therefore does not re-render. */
 export function TouchAreas({ geometries, ...context }: TouchAreasProps) {
-  const { editor, selection } = context.workspace;
+  const { workspace, layout, scroller } = context;
+  const { editor, selection, drag } = workspace;
   const resizedPlunge = selection.part?.kind === 'plunge' && !editor.isReadOnly ? selection.part : undefined;
+
+  // A second finger can replace these views during a drag, and a gesture that unmounts reports no end.
+  useEffect(
+    () => () => {
+      if (scroller.isPanning()) {
+        scroller.endPan();
+        drag.endDrag({ isReleased: false });
+      }
+    },
+    [layout, scroller, drag],
+  );
+
   return (
     <>
-      {listTouchableParts(context.layout, geometries).map(part => (
+      {listTouchableParts(layout, geometries).map(part => (
         <PartTouchArea key={part.id} {...context} part={part} />
       ))}
       {resizedPlunge && <PlungeHandle {...context} part={resizedPlunge} edge="minX" />}

@@ -1,44 +1,45 @@
 import {
   formatInches,
   formatLength,
+  getSpanCenterX,
   measureEndDistances,
   measureItemDistances,
   projectRectangle,
   type Catalog,
   type DesignSpec,
   type Distance,
+  type Point2,
   type Span,
 } from '@patiowright/core';
 import { clamp } from '../../../scene/mesh/scalar';
 import { findPart, type MovablePart } from '../parts';
 import { DIMENSION_LINE_Y, type ElevationLayout } from './layout';
 
-/** A horizontal dimension line in content points. `extension` drops from the line to the edge that it measures. */
+/** A horizontal dimension line in content points. */
 export type Dimension = Span & {
   id: string;
   y: number;
+  labelX: number;
   text: string;
+  /** Follows `text` for screen readers. */
   description: string;
-  extension?: { x: number; y: number };
+  /** Where an extension line from the dimension line meets the edge that it measures. */
+  extension?: Point2;
 };
 
 type DesignContext = { spec: DesignSpec; catalog: Catalog };
 
-const MAX_LABEL_DISTANCE = 32;
-
-/** On a section that scrolls, a label stays near the measured part, where it is in view. */
-export function getLabelX({ minX, maxX, extension }: Dimension, isScrollable: boolean): number {
-  const centerX = (minX + maxX) / 2;
-  return extension && isScrollable
-    ? clamp(centerX, extension.x - MAX_LABEL_DISTANCE, extension.x + MAX_LABEL_DISTANCE)
-    : centerX;
-}
+/** From the part's edge to a label's center: clear of the part, and on a section that scrolls, in view with it. */
+const LABEL_DISTANCE = { min: 16, maxWhenScrollable: 32 };
 
 export function getWidthDimension(layout: ElevationLayout): Dimension {
   const { widthIn } = layout.section;
+  const span = projectSpan(layout, { minX: 0, maxX: widthIn });
   return {
-    ...projectDistance(layout, { minX: 0, maxX: widthIn, lengthIn: widthIn }),
+    ...span,
     id: 'width',
+    y: DIMENSION_LINE_Y,
+    labelX: getSpanCenterX(span),
     text: formatLength(widthIn),
     description: 'wide',
   };
@@ -48,24 +49,21 @@ export function listPartDimensions(layout: ElevationLayout, part: MovablePart, c
   return [...listEndDimensions(layout, part), ...listNeighborDimensions(layout, part, context)];
 }
 
-function listEndDimensions(layout: ElevationLayout, { box, section }: MovablePart): Dimension[] {
-  const { leftEnd, rightEnd } = measureEndDistances(box, section.widthIn);
+function listEndDimensions(layout: ElevationLayout, part: MovablePart): Dimension[] {
+  const { leftEnd, rightEnd } = measureEndDistances(part.box, part.section.widthIn);
   const [left, right] = layout.side === 'front' ? [leftEnd, rightEnd] : [rightEnd, leftEnd];
-  const { minX, maxX, minY } = projectRectangle(box, layout.projection);
-  return [
-    {
-      ...projectDistance(layout, left),
-      id: 'leftEnd',
-      description: 'from the left end',
-      extension: { x: minX, y: minY },
-    },
-    {
-      ...projectDistance(layout, right),
-      id: 'rightEnd',
-      description: 'from the right end',
-      extension: { x: maxX, y: minY },
-    },
+  const { minX, maxX, minY } = projectRectangle(part.box, layout.projection);
+  const ends = [
+    { end: 'left', distance: left, edgeX: minX },
+    { end: 'right', distance: right, edgeX: maxX },
   ];
+  return ends.map(({ end, distance, edgeX }) => ({
+    ...projectDistance(layout, part, distance),
+    id: `${end}End`,
+    y: DIMENSION_LINE_Y,
+    description: `from the ${end} end`,
+    extension: { x: edgeX, y: minY },
+  }));
 }
 
 function listNeighborDimensions(
@@ -76,7 +74,7 @@ function listNeighborDimensions(
   if (part.kind !== 'item') {
     return [];
   }
-  const { leftNeighbor, rightNeighbor } = measureItemDistances(spec, part.geometry.item.id, catalog);
+  const { leftNeighbor, rightNeighbor } = measureItemDistances(spec, part.id, catalog);
   return [leftNeighbor, rightNeighbor].flatMap(distance => {
     const neighbor = distance && findPart(spec, { kind: 'item', itemId: distance.itemId }, catalog);
     if (!neighbor) {
@@ -84,15 +82,28 @@ function listNeighborDimensions(
     }
     const { y } = layout.projection({ x: distance.minX, y: distance.y });
     return {
-      ...projectDistance(layout, distance),
-      id: distance.itemId,
+      ...projectDistance(layout, part, distance),
+      id: neighbor.id,
       y,
       description: `from the ${neighbor.name.toLowerCase()}`,
     };
   });
 }
 
-function projectDistance({ projection }: ElevationLayout, distance: Distance): Omit<Dimension, 'id' | 'description'> {
-  const { minX, maxX } = projectRectangle({ ...distance, minY: 0, maxY: 0 }, projection);
-  return { minX, maxX, y: DIMENSION_LINE_Y, text: formatInches(distance.lengthIn) };
+function projectDistance(
+  layout: ElevationLayout,
+  part: MovablePart,
+  distance: Distance,
+): Span & Pick<Dimension, 'labelX' | 'text'> {
+  const span = projectSpan(layout, distance);
+  const maxLabelDistance = layout.isScrollable ? LABEL_DISTANCE.maxWhenScrollable : Infinity;
+  const labelDistance = clamp((span.maxX - span.minX) / 2, LABEL_DISTANCE.min, maxLabelDistance);
+  const isLeftOfPart = span.maxX < getSpanCenterX(projectSpan(layout, part.box));
+  const labelX = isLeftOfPart ? span.maxX - labelDistance : span.minX + labelDistance;
+  return { ...span, labelX, text: formatInches(distance.lengthIn) };
+}
+
+function projectSpan({ projection }: ElevationLayout, span: Span): Span {
+  const { minX, maxX } = projectRectangle({ ...span, minY: 0, maxY: 0 }, projection);
+  return { minX, maxX };
 }

@@ -1,42 +1,26 @@
-import {
-  getSectionLabel,
-  LAYOUT_LABELS,
-  LAYOUTS,
-  SECTION_COUNT_LIMITS,
-  type DesignSpec,
-  type Layout,
-} from '@patiowright/core';
-import { OptionSheet } from '../../../components/OptionSheet';
+import { getSectionLabel, SECTION_COUNT_LIMITS, type DesignSpec, type Layout } from '@patiowright/core';
+import { LayoutPicker } from '../../../components/design/LayoutPicker';
+import { Sheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
 import type { WorkspaceProps } from '../useWorkspace';
 
 export function LayoutSheet({ workspace: { editor, closeSheet } }: WorkspaceProps) {
-  const options = LAYOUTS.map(layout => {
-    const removedSections = describeRemovedSections(editor.spec, layout);
-    return {
-      value: layout,
-      label: LAYOUT_LABELS[layout],
-      description: removedSections && `Removes ${removedSections}`,
-    };
-  });
-
   const changeLayout = (layout: Layout) => {
-    const removedSections = describeRemovedSections(editor.spec, layout);
-    editor.applyEdit([{ type: 'setLayout', layout }], { undoMessage: removedSections && `Removed ${removedSections}` });
+    closeSheet();
+    editor.applyEdit([{ type: 'setLayout', layout }], { undoMessage: describeRemovedSections(editor.spec, layout) });
   };
 
   return (
-    <OptionSheet
-      isOpen
-      title="Layout"
-      options={options}
-      value={editor.spec.layout}
-      onChange={changeLayout}
-      onClose={closeSheet}
-    />
+    <Sheet isOpen title="Layout" onClose={closeSheet}>
+      <LayoutPicker value={editor.spec.layout} onChange={changeLayout} />
+      <Text variant="caption" color="textSecondary">
+        A layout with fewer sections keeps those on the left, with everything on them.
+      </Text>
+    </Sheet>
   );
 }
 
-/** Such as "the middle and right sections". Undefined when `layout` keeps every section. */
+/** Undefined when `layout` keeps every section. */
 function describeRemovedSections(spec: DesignSpec, layout: Layout): string | undefined {
   const labels = spec.sections
     .slice(SECTION_COUNT_LIMITS[layout].max)
@@ -44,5 +28,5 @@ function describeRemovedSections(spec: DesignSpec, layout: Layout): string | und
   if (labels.length === 0) {
     return undefined;
   }
-  return `the ${labels.join(' and ')} ${labels.length === 1 ? 'section' : 'sections'}`;
+  return `Removed the ${labels.join(' and ')} ${labels.length === 1 ? 'section' : 'sections'}`;
 }

@@ -45,9 +45,7 @@ function listProductActions({ editor, openSheet }: Workspace, { id: itemId, geom
     },
     {
       label: isCustomerSupplied ? 'Include it in the price' : 'I already own this',
-      description: isCustomerSupplied
-        ? 'It is marked as already owned'
-        : 'Keeps its cut-out, and leaves it out of the price',
+      description: isCustomerSupplied ? 'It is marked as already owned' : 'Stays in the design, but not in the price',
       icon: isCustomerSupplied ? 'tag-plus-outline' : 'tag-off-outline',
       onPress: () =>
         editor.applyEdit([{ type: 'setCustomerSupplied', itemId, isCustomerSupplied: !isCustomerSupplied }]),

@@ -18,7 +18,7 @@ export function EditingPanel({ workspace }: WorkspaceProps) {
     .runOnJS(true)
     .activeOffsetY(SWIPE_THRESHOLD)
     .failOffsetX(SWIPE_THRESHOLD)
-    .onStart(event => setIsPanelCollapsed(event.velocityY > 0));
+    .onEnd(event => setIsPanelCollapsed(event.translationY > 0));
 
   return (
     <PanelSurface>

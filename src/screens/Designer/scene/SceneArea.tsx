@@ -4,7 +4,7 @@ import { Column } from '../../../components/Stack';
 import { MIN_TOUCH_SIZE, SCREEN_PADDING, SPACING } from '../../../constants/layout';
 import type { WorkspaceProps } from '../useWorkspace';
 import { DesignerScene } from './DesignerScene';
-import { DesignSummary } from './DesignSummary';
+import { DesignSummary, SUMMARY_HEIGHT } from './DesignSummary';
 
 type SceneAreaProps = WorkspaceProps & {
   /** Floats over the top of the scene while there is room. */
@@ -13,7 +13,7 @@ type SceneAreaProps = WorkspaceProps & {
 
 /** The controls at the top stand in the corners, so the kitchen may reach into their row. */
 const FRAME_INSETS = { top: 28, bottom: 44 };
-const MIN_HEIGHT_FOR_CONTROLS = 2.5 * MIN_TOUCH_SIZE;
+const MIN_HEIGHT_FOR_CONTROLS = MIN_TOUCH_SIZE + SUMMARY_HEIGHT;
 
 /** The space between the header and the panel, in which the camera frames the kitchen. */
 export function SceneArea({ workspace, children }: SceneAreaProps) {
