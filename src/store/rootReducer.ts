@@ -9,6 +9,7 @@ import { clientViewSlice } from './quoteSettings/clientViewSlice';
 import { quoteSettingsSlice } from './quoteSettings/quoteSettingsSlice';
 import { saveNoticeSlice } from './saveQueue/saveNoticeSlice';
 import { saveQueueSlice } from './saveQueue/saveQueueSlice';
+import { draftPreviewSlice } from './thumbnails/draftPreviewSlice';
 import { thumbnailsSlice } from './thumbnails/thumbnailsSlice';
 import { workingDesignSlice } from './workingDesign/workingDesignSlice';
 
@@ -17,6 +18,7 @@ export const rootReducer = combineSlices(
   clientViewSlice,
   connectionSlice,
   designCacheSlice,
+  draftPreviewSlice,
   draftsSlice,
   editLockSlice,
   membershipSlice,
