@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { createInvitationRequestSchema, TEAM_ROLES } from '@patiowright/core';
+import { createInvitationRequestSchema, TEAM_ROLES, type CreateInvitationRequest } from '@patiowright/core';
 import { useController, useForm } from 'react-hook-form';
 import { EMAIL_FIELD_PROPS } from '../../components/fieldProps';
 import { FormFooter } from '../../components/FormFooter';
@@ -19,7 +19,7 @@ const ROLE_OPTIONS = TEAM_ROLES.map(role => ({ value: role, label: TEAM_ROLE_TEX
 export function InviteSheet({ onClose }: { onClose: () => void }) {
   const [sendInvitation] = useSendInvitationMutation();
   const { showToast } = useToast();
-  const { control, handleSubmit, setError, formState } = useForm({
+  const { control, handleSubmit, setError, formState } = useForm<CreateInvitationRequest>({
     defaultValues: { email: '', role: 'member' },
     resolver: zodResolver(createInvitationRequestSchema),
   });

@@ -1,0 +1,53 @@
+import { DARK_COLORS, LIGHT_COLORS } from '../../../src/constants/colors';
+import { startTestServer, type TestServer } from '../support/testServer';
+
+const PAGE_PATHS = ['/legal/terms', '/legal/privacy', '/account/delete'];
+const COLOR_VARIABLE_PATTERN = /--([\w-]+): (#\w+);/g;
+
+let server: TestServer;
+
+beforeAll(async () => {
+  server = await startTestServer({ environment: { SUPPORT_EMAIL: 'help@example.com' } });
+});
+afterAll(() => server.stop());
+
+const fetchText = (path: string) => server.requestJson<string>('GET', path);
+
+function parseColorVariables(css: string): Record<string, string> {
+  const convertToCamelCase = (name: string) => name.replace(/-(\w)/g, (_match, letter) => letter.toUpperCase());
+  const matches = [...css.matchAll(COLOR_VARIABLE_PATTERN)];
+  return Object.fromEntries(matches.map(([, name, color]) => [convertToCamelCase(name), color.toUpperCase()]));
+}
+
+test.each(['/legal/terms', '/legal/privacy'])('%s is public and names the support address', async path => {
+  expect(await fetchText(path)).toContain('mailto:help@example.com');
+});
+
+test('/account leads to the account deletion page', async () => {
+  expect(await fetchText('/account')).toContain('<h1>Delete your account</h1>');
+});
+
+test.each(PAGE_PATHS)('%s has no inline script or style', async path => {
+  expect(await fetchText(path)).not.toMatch(/<script|<style| style=/);
+});
+
+test('an unknown page is answered with a page', async () => {
+  const response = await server.request('GET', '/legal/unknown');
+
+  expect(response).toMatchObject({ status: 404, body: expect.stringContaining('<h1>Page not found</h1>') });
+});
+
+test('every font of the stylesheet is served', async () => {
+  const fontPaths = (await fetchText('/static/pages.css')).match(/fonts\/[\w.-]+/g) ?? [];
+
+  const responses = await Promise.all(fontPaths.map(path => server.request('GET', `/static/${path}`)));
+
+  expect(responses.map(({ headers }) => headers.get('Content-Type'))).toEqual(['font/ttf', 'font/ttf', 'font/ttf']);
+});
+
+test("the stylesheet has the app's light and dark colors", async () => {
+  const [lightCss, darkCss] = (await fetchText('/static/pages.css')).split('prefers-color-scheme: dark');
+
+  expect(LIGHT_COLORS).toMatchObject(parseColorVariables(lightCss));
+  expect(DARK_COLORS).toMatchObject(parseColorVariables(darkCss));
+});
