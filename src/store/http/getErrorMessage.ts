@@ -15,6 +15,8 @@ export function getErrorMessage(error: unknown): string {
       return 'We couldn’t reach Patiowright. Check your connection and try again.';
     case 'serviceUnavailable':
       return 'Patiowright is unavailable right now. Try again in a moment.';
+    case 'internalError':
+      return 'We ran into a problem on our side. Please try again.';
     case 'rateLimited':
       return `Too many tries. Try again in ${formatWaitTime(error.retryAfterSeconds)}.`;
     case 'invalidRequest':
