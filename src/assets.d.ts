@@ -11,3 +11,8 @@ declare module '*.jpg' {
   const source: ImageRequireSource;
   export default source;
 }
+
+declare module '*.hdr' {
+  const assetId: number;
+  export default assetId;
+}

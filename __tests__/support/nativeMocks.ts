@@ -29,6 +29,17 @@ jest.mock('@react-native-firebase/messaging', () => ({
   onTokenRefresh: jest.fn(() => jest.fn()),
   setBackgroundMessageHandler: jest.fn(),
 }));
+jest.mock('@reactvision/react-viro', () => ({
+  isARSupportedOnDevice: jest.fn(async () => ({ isARSupported: true })),
+  ViroARScene: jest.fn(({ children }) => children),
+  ViroARSceneNavigator: jest.fn(({ initialScene }) => jest.requireActual('react').createElement(initialScene.scene)),
+  ViroDirectionalLight: jest.fn(() => null),
+  ViroGeometry: jest.fn(() => null),
+  ViroLightingEnvironment: jest.fn(() => null),
+  ViroMaterials: { createMaterials: jest.fn() },
+  ViroNode: jest.fn(({ children }) => children),
+  ViroTrackingStateConstants: { TRACKING_UNAVAILABLE: 1, TRACKING_LIMITED: 2, TRACKING_NORMAL: 3 },
+}));
 
 // Like the real package, this one overwrites fetch with an implementation that the app cannot use.
 jest.mock('expo', () => {

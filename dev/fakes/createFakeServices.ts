@@ -1,6 +1,7 @@
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { KeyValueStorage } from '../../src/services/storage';
 import type { Services } from '../../src/services/types';
+import { createFakeAr } from './ar';
 import { createFakeBilling } from './billing';
 import { createLoggingServices } from './deviceLog';
 import { FakeCheckoutView } from './FakeCheckoutView';
@@ -20,6 +21,7 @@ export function createFakeServices(apiBaseUrl: string, backingStorage: KeyValueS
   return {
     ...createLoggingServices(),
     apiBaseUrl,
+    ar: createFakeAr(),
     billing: createFakeBilling({ apiBaseUrl, secretStorage }),
     CheckoutView: FakeCheckoutView,
     createUuid: (): string => crypto.randomUUID(),

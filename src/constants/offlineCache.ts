@@ -10,6 +10,7 @@ export const PERSISTED_ENDPOINT_NAMES: readonly string[] = [
   'getQuote',
   'listOrders',
   'getOrder',
+  'listRenders',
   'getCompanyProfile',
 ];
 

@@ -10,13 +10,16 @@ import { NewDesignScreen } from '../screens/NewDesign/NewDesignScreen';
 import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
 import { OrderDetailScreen } from '../screens/OrderDetail/OrderDetailScreen';
 import { OrderReviewScreen } from '../screens/OrderReview/OrderReviewScreen';
+import { PhotoPlacementScreen } from '../screens/PhotoPlacement/PhotoPlacementScreen';
 import { QuoteScreen } from '../screens/Quote/QuoteScreen';
+import { RenderDetailScreen } from '../screens/RenderDetail/RenderDetailScreen';
 import { SavedQuoteScreen } from '../screens/SavedQuote/SavedQuoteScreen';
 import { SaveQueueScreen } from '../screens/SaveQueue/SaveQueueScreen';
 import { TeamScreen } from '../screens/Team/TeamScreen';
 import { UpgradeScreen } from '../screens/Upgrade/UpgradeScreen';
 import { VersionPreviewScreen } from '../screens/VersionPreview/VersionPreviewScreen';
 import { VersionsScreen } from '../screens/Versions/VersionsScreen';
+import { VisualizeScreen } from '../screens/Visualize/VisualizeScreen';
 import { MODAL_OPTIONS, RootStack, SCREEN_OPTIONS } from './RootStack';
 import { TabNavigator } from './TabNavigator';
 
@@ -38,8 +41,11 @@ export function SignedInNavigator() {
       <RootStack.Screen name="VersionPreview" component={VersionPreviewScreen} />
       <RootStack.Screen name="SaveQueue" component={SaveQueueScreen} />
       <RootStack.Screen name="Drawings" component={DrawingsScreen} />
-      {/* Swiping back would conflict with orbiting the kitchen and dragging items. */}
+      {/* Swiping back would conflict with the drags on these screens. */}
       <RootStack.Screen name="Designer" component={DesignerScreen} options={{ gestureEnabled: false }} />
+      <RootStack.Screen name="Visualize" component={VisualizeScreen} options={{ gestureEnabled: false }} />
+      <RootStack.Screen name="PhotoPlacement" component={PhotoPlacementScreen} options={{ gestureEnabled: false }} />
+      <RootStack.Screen name="RenderDetail" component={RenderDetailScreen} options={{ gestureEnabled: false }} />
       <RootStack.Screen name="Quote" component={QuoteScreen} />
       <RootStack.Screen name="SavedQuote" component={SavedQuoteScreen} />
       <RootStack.Screen name="Document" component={DocumentScreen} />

@@ -1,7 +1,8 @@
-import type { Client, Feature } from '@patiowright/core';
+import type { Client, Feature, Render } from '@patiowright/core';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
+import type { LocalImage } from '../services/files';
 import type { DesignClient } from '../store/designs/designSnapshot';
 import type { DocumentSource } from '../store/api/documentsApi';
 
@@ -26,6 +27,8 @@ export type RootStackParamList = {
   SaveQueue: undefined;
   Drawings: { designId: string };
   Visualize: { designId: string };
+  PhotoPlacement: { designId: string; photo: LocalImage };
+  RenderDetail: { render: Render & { resultUrl: string }; designName: string };
 
   Quote: { designId: string };
   SavedQuote: { quoteId: string };

@@ -1,4 +1,5 @@
 import type { ComponentType, PropsWithChildren } from 'react';
+import type { Ar } from './ar';
 import type { Billing } from './billing';
 import type { CheckoutViewProps } from './checkoutView';
 import type { CrashReporter } from './crashReporter';
@@ -17,6 +18,7 @@ import type { KeyValueStorage, SecretStorage } from './storage';
 export type Services = {
   /** Origin of the server, without a trailing slash. */
   apiBaseUrl: string;
+  ar: Ar;
   billing: Billing;
   /** Shows the payment provider's web page, filling its parent. */
   CheckoutView: ComponentType<CheckoutViewProps>;

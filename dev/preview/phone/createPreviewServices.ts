@@ -1,11 +1,14 @@
 import type { KeyValueStorage } from '../../../src/services/storage';
+import { createFakeAr } from '../../fakes/ar';
 import { createFakeServices, type FakeServices } from '../../fakes/createFakeServices';
 import { startPushPolling } from '../../fakes/push';
+import { BrowserArPicture } from './BrowserArPicture';
 import { BrowserCheckoutView } from './BrowserCheckoutView';
 import { createBrowserGraphics } from './browserGraphics';
 import { BrowserPdfView } from './BrowserPdfView';
 import { pickBrowserImage } from './pickBrowserImage';
 import { PreviewSafeAreaProvider } from './PreviewSafeAreaProvider';
+import { takeYardPhoto } from './sampleYard';
 
 const browserStorage: KeyValueStorage = {
   getString: key => localStorage.getItem(key) ?? undefined,
@@ -24,10 +27,14 @@ export function createPreviewServices(): FakeServices {
   startPushPolling(services.push);
   return {
     ...services,
+    ar: createFakeAr(BrowserArPicture),
     CheckoutView: BrowserCheckoutView,
     fileSharing: { shareFile: file => openTab(file.url) },
     graphics: createBrowserGraphics(),
-    imagePicker: { ...services.imagePicker, pickImage: pickBrowserImage },
+    imagePicker: {
+      ...services.imagePicker,
+      pickImage: source => (source === 'camera' ? takeYardPhoto() : pickBrowserImage()),
+    },
     openUrl: openTab,
     PdfView: BrowserPdfView,
     SafeAreaProvider: PreviewSafeAreaProvider,

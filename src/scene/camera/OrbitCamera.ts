@@ -73,7 +73,11 @@ export class OrbitCamera {
   }
 
   orbitBy(translation: ScreenPoint): void {
-    this.setClampedPose(orbitPose(this.pose, toAngleChange(translation), this.getPivot()));
+    this.turnBy(toAngleChange(translation));
+  }
+
+  turnBy(change: ViewAngles): void {
+    this.setClampedPose(orbitPose(this.pose, change, this.getPivot()));
   }
 
   panBy(translation: ScreenPoint): void {

@@ -9,3 +9,7 @@ export function lerp(start: number, end: number, fraction: number): number {
 export function toRadians(angleDeg: number): number {
   return (angleDeg * Math.PI) / 180;
 }
+
+export function toDegrees(angleRad: number): number {
+  return (angleRad * 180) / Math.PI;
+}

@@ -34,7 +34,7 @@ export function KitchenView(props: KitchenViewProps) {
       style={[styles.fill, hasPatio && { backgroundColor: colors.scene }]}
     >
       {status !== 'failed' && (
-        <GestureDetector gesture={gesture}>
+        <GestureDetector gesture={props.gesture ?? gesture}>
           <View
             accessible
             role="img"

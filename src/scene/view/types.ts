@@ -1,10 +1,13 @@
 import type { Catalog, DesignSpec, PlaceableProduct, SectionSide } from '@patiowright/core';
 import type { Ref } from 'react';
+import type { ComposedGesture } from 'react-native-gesture-handler';
 import type { LocalFile } from '../../services/files';
+import type { OrbitCamera } from '../camera/OrbitCamera';
 import type { Insets, ScreenPoint } from '../camera/types';
 import type { DragHandlers, DragPosition, DragPreview, KitchenSelection } from '../interaction/types';
 
 export type KitchenViewHandle = {
+  camera: OrbitCamera;
   resetView: () => void;
   showFrontView: () => void;
   showTopView: () => void;
@@ -38,5 +41,7 @@ export type KitchenViewProps = {
   onSelect?: (selection: KitchenSelection | null) => void;
   /** Without them nothing can be dragged. */
   dragHandlers?: DragHandlers;
+  /** Replaces the view's own gestures. */
+  gesture?: ComposedGesture;
   ref?: Ref<KitchenViewHandle>;
 };

@@ -17,6 +17,7 @@ export function useKitchenViewHandle(camera: OrbitCamera, { ref, spec, catalog }
   useImperativeHandle(
     ref,
     () => ({
+      camera,
       resetView: () => camera.frameKitchen(getDefaultAngles(spec)),
       showFrontView: () => camera.frameKitchen(FRONT_ANGLES),
       showTopView: () => camera.frameKitchen(TOP_ANGLES),

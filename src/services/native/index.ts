@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { Linking } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Services } from '../types';
+import { createNativeAr } from './ar/createNativeAr';
 import { createNativeBilling } from './billing';
 import { createNativeCrashReporter } from './crashReporter';
 import { createNativeFileSharing } from './fileSharing';
@@ -22,6 +23,7 @@ import { createNativeStorage } from './storage';
 export function createNativeServices(apiBaseUrl: string): Services {
   return {
     apiBaseUrl,
+    ar: createNativeAr(),
     billing: createNativeBilling(),
     CheckoutView: NativeCheckoutView,
     crashReporter: createNativeCrashReporter(),

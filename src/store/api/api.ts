@@ -18,7 +18,19 @@ const sendQuery: BaseQueryFn<ApiRequest, unknown, RequestError> = async (request
 /** Each resource injects its endpoints from its own module in this directory. */
 export const api = createApi({
   baseQuery: sendQuery,
-  tagTypes: ['Me', 'Team', 'Invitation', 'Catalog', 'Design', 'Version', 'Client', 'Quote', 'Order', 'CompanyProfile'],
+  tagTypes: [
+    'Me',
+    'Team',
+    'Invitation',
+    'Catalog',
+    'Design',
+    'Version',
+    'Client',
+    'Quote',
+    'Order',
+    'CompanyProfile',
+    'Render',
+  ],
   // Cached data shows at once, also offline, while a request refreshes it.
   keepUnusedDataFor: Infinity,
   refetchOnMountOrArgChange: true,

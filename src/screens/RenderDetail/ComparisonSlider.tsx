@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { ErrorState } from '../../components/ErrorState';
+import { FloatingPill } from '../../components/FloatingPill';
+import { Icon } from '../../components/Icon';
+import { StatusBadge } from '../../components/StatusBadge';
+import { MIN_TOUCH_SIZE, SPACING } from '../../constants/layout';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import type { Size } from '../../scene/camera/types';
+import { clamp } from '../../scene/mesh/scalar';
+
+const INITIAL_FRACTION = 0.3;
+const FRACTION_STEP = 0.1;
+const DIVIDER_WIDTH = 2;
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+type ComparisonSliderProps = { beforeUrl: string; afterUrl: string; size: Size };
+
+/** Shows the photo left of a divider that the user drags, and the result right of it. */
+export function ComparisonSlider({ beforeUrl, afterUrl, size }: ComparisonSliderProps) {
+  const { colors } = useAppTheme();
+  const [beforeFraction, setBeforeFraction] = useState(INITIAL_FRACTION);
+  const [hasFailed, setHasFailed] = useState(false);
+  const beforeWidth = beforeFraction * size.width;
+  const beforePct = Math.round(beforeFraction * 100);
+  const moveDivider = (fraction: number) => setBeforeFraction(clamp(fraction));
+  const pan = Gesture.Pan()
+    .withTestId('comparison-pan')
+    .runOnJS(true)
+    .minDistance(0)
+    .onUpdate(event => moveDivider(event.x / size.width));
+
+  if (hasFailed) {
+    return <ErrorState message="We couldn’t load this picture." onRetry={() => setHasFailed(false)} />;
+  }
+  return (
+    <GestureDetector gesture={pan}>
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label="Before and after"
+        aria-valuenow={beforePct}
+        aria-valuetext={`${beforePct}% before`}
+        accessibilityActions={ADJUST_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          moveDivider(beforeFraction + (nativeEvent.actionName === 'increment' ? FRACTION_STEP : -FRACTION_STEP))
+        }
+      >
+        <Image source={{ uri: afterUrl }} onError={() => setHasFailed(true)} style={size} />
+        <View style={styles.afterLabel}>
+          <StatusBadge label="After" />
+        </View>
+        <View style={[styles.beforeClip, { width: beforeWidth }]}>
+          <View style={size}>
+            <Image source={{ uri: beforeUrl }} onError={() => setHasFailed(true)} style={size} />
+            <View style={styles.beforeLabel}>
+              <StatusBadge label="Before" />
+            </View>
+          </View>
+        </View>
+        <View style={[styles.divider, { left: beforeWidth - DIVIDER_WIDTH / 2, backgroundColor: colors.surface }]}>
+          <FloatingPill style={styles.handle}>
+            <Icon name="unfold-more-vertical" />
+          </FloatingPill>
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  beforeClip: { position: 'absolute', top: 0, left: 0, overflow: 'hidden' },
+  beforeLabel: { position: 'absolute', top: SPACING.medium, left: SPACING.medium },
+  afterLabel: { position: 'absolute', top: SPACING.medium, right: SPACING.medium },
+  divider: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: DIVIDER_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  handle: { justifyContent: 'center', width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
+});

@@ -1,0 +1,16 @@
+import { ScrollBody } from '../../../components/ScrollBody';
+import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
+import { RADII } from '../../../constants/layout';
+
+const CARD_HEIGHT = 300;
+
+export function GallerySkeleton() {
+  return (
+    <ScrollBody>
+      <SkeletonGroup>
+        <Skeleton height={CARD_HEIGHT} radius={RADII.card} />
+        <Skeleton height={CARD_HEIGHT} radius={RADII.card} />
+      </SkeletonGroup>
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,46 @@
+import { EmptyState } from '../../../components/EmptyState';
+import { PagedList } from '../../../components/PagedList';
+import { RequestErrorState } from '../../../components/RequestErrorState';
+import { EMPTY_STATE_IMAGE } from '../../../constants/images';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { GallerySkeleton } from './GallerySkeleton';
+import { RenderCard } from './RenderCard';
+import { useLiveRenders } from './useLiveRenders';
+
+type RenderGalleryProps = { designId: string; designName: string };
+
+export function RenderGallery({ designId, designName }: RenderGalleryProps) {
+  const navigation = useAppNavigation();
+  const { renders, query } = useLiveRenders(designId);
+
+  if (!renders) {
+    return query.error ? <RequestErrorState query={query} /> : <GallerySkeleton />;
+  }
+  if (renders.length === 0) {
+    return (
+      <EmptyState
+        image={EMPTY_STATE_IMAGE}
+        title="Picture it in your yard"
+        message="Take a photo of the spot and put your kitchen on it. AI turns the two into one realistic picture."
+      />
+    );
+  }
+  return (
+    <PagedList
+      items={renders}
+      keyExtractor={render => render.id}
+      renderItem={render => (
+        <RenderCard
+          // The list recycles its cells, which would carry an open dialog over to another render.
+          key={render.id}
+          render={render}
+          onOpen={resultUrl => navigation.navigate('RenderDetail', { render: { ...render, resultUrl }, designName })}
+        />
+      )}
+      hasNextPage={query.hasNextPage}
+      isLoadingNextPage={query.isFetchingNextPage}
+      onLoadNextPage={query.fetchNextPage}
+      onRefresh={query.refetch}
+    />
+  );
+}
