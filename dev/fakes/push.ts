@@ -6,8 +6,7 @@ const POLL_INTERVAL_MS = 1000;
 
 export type FakePush = Push &
   FakeLinkSource & {
-    /** Null until the app asks for one. Setting it imitates a refresh. */
-    token: Observable<string | null>;
+    refreshToken: () => void;
     /** Delivers the messages that wait at the dev server's fake push sender. */
     fetchMessages: () => Promise<void>;
   };
@@ -19,25 +18,25 @@ export type FakeNotifications = Notifications & {
 };
 
 export function createFakePush(apiBaseUrl: string, createToken: () => string): FakePush {
-  const token = createObservable<string | null>(null);
+  const refreshCount = createObservable(0);
   const lastMessage = createObservable<PushNotification | null>(null);
+  let token: string | undefined;
   return {
     ...createFakeLinkSource(),
-    token,
-    async getToken() {
-      const currentToken = token.getValue() ?? createToken();
-      if (currentToken !== token.getValue()) {
-        token.setValue(currentToken);
-      }
-      return currentToken;
+    getToken: async () => (token ??= createToken()),
+    async deleteToken() {
+      token = undefined;
     },
-    deleteToken: async () => token.setValue(null),
-    subscribeToTokenRefresh: token.subscribe,
+    refreshToken() {
+      token = createToken();
+      refreshCount.setValue(refreshCount.getValue() + 1);
+    },
+    subscribeToTokenRefresh: refreshCount.subscribe,
     subscribeToMessages: listener => lastMessage.subscribe(message => message && listener(message)),
     async fetchMessages() {
-      if (token.getValue()) {
-        const response = await fetch(`${apiBaseUrl}/dev/push/${token.getValue()}/deliveries`, { method: 'POST' });
-        const messages: PushNotification[] = JSON.parse(await response.text());
+      if (token) {
+        const response = await fetch(`${apiBaseUrl}/dev/push/${token}/deliveries`, { method: 'POST' });
+        const messages: PushNotification[] = await response.json();
         messages.forEach(lastMessage.setValue);
       }
     },

@@ -20,12 +20,16 @@ import { UpgradeScreen } from '../screens/Upgrade/UpgradeScreen';
 import { VersionPreviewScreen } from '../screens/VersionPreview/VersionPreviewScreen';
 import { VersionsScreen } from '../screens/Versions/VersionsScreen';
 import { VisualizeScreen } from '../screens/Visualize/VisualizeScreen';
+import { useDeepLinkNavigation } from './deepLinks/useDeepLinkNavigation';
 import { MODAL_OPTIONS, RootStack, SCREEN_OPTIONS } from './RootStack';
 import { TabNavigator } from './TabNavigator';
 
 export function SignedInNavigator() {
   const { user, team } = useMe();
-  if (user.displayName === null || team.accountType === null) {
+  const isOnboarded = user.displayName !== null && team.accountType !== null;
+  useDeepLinkNavigation({ isEnabled: isOnboarded });
+
+  if (!isOnboarded) {
     return (
       <RootStack.Navigator screenOptions={SCREEN_OPTIONS}>
         <RootStack.Screen name="Onboarding" component={OnboardingScreen} />

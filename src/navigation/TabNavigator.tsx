@@ -6,7 +6,6 @@ import { AccountScreen } from '../screens/Account/AccountScreen';
 import { ClientsScreen } from '../screens/Clients/ClientsScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { OrdersScreen } from '../screens/Orders/OrdersScreen';
-import { useDeepLinkNavigation } from './deepLinks/useDeepLinkNavigation';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
 
@@ -15,7 +14,6 @@ const Tab = createBottomTabNavigator<TabParamList>();
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export function TabNavigator() {
-  useDeepLinkNavigation();
   const isContractor = useMe().team.accountType === 'contractor';
   return (
     <>

@@ -54,6 +54,8 @@ function PaymentForm({ amount }: { amount: string }) {
 }
 
 const STYLE_SHEET = `
+  @font-face { font-family: Inter; src: url(/dev/fonts/Inter-Regular.ttf); }
+  @font-face { font-family: Inter; font-weight: 600 700; src: url(/dev/fonts/Inter-SemiBold.ttf); }
   body { margin: 0; background: ${BRAND_COLORS.surface}; color: ${BRAND_COLORS.text};
     font: 15px/21px Inter, system-ui, Roboto, Helvetica, Arial, sans-serif; }
   main { max-width: 440px; margin: 0 auto; padding: 24px 16px; }

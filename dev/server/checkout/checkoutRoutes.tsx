@@ -27,6 +27,8 @@ export function registerCheckoutRoutes(router: Router, context: ServerContext, p
     setTimeout(() => changeSessionState(sessionId, state).catch(logError), DEBIT_DURATION_MS).unref();
   }
 
+  router.use('/fonts', express.static('assets/fonts'));
+
   router.get('/checkout/:sessionId', async (request, response) => {
     response.send(await renderPage(request.params.sessionId));
   });

@@ -3,6 +3,7 @@ import { and, eq, lt } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Caller } from '../auth/caller';
 import type { ServerContext } from '../context';
+import { runInSnapshot } from '../db/snapshot';
 import { buildPage, decodeCursor } from '../http/pagination';
 import { createImageUrl } from '../media/mediaUrls';
 import { getManufacturer } from './manufacturer';
@@ -53,8 +54,11 @@ export async function listOrders(
 }
 
 export async function getOrder(context: ServerContext, caller: Caller, orderId: string): Promise<Order> {
-  const order = await getOrderRecord(context, orderId, caller.teamId);
-  const events = await listOrderEvents(context, orderId);
+  // The app polls while an order changes, and the status must agree with the events and payments.
+  const { order, events } = await runInSnapshot(context, async transaction => ({
+    order: await getOrderRecord(transaction, orderId, caller.teamId),
+    events: await listOrderEvents(transaction, orderId),
+  }));
   return {
     ...serializeOrderSummary(context, caller, order),
     shippingAddress: order.shippingAddress,

@@ -62,24 +62,29 @@ async function insertOrder(
   await enqueueSubmissionEmails(transaction, caller, order);
 }
 
-/** Returns a new order, or the quote's active order if it has one. */
-export function submitOrder(context: ServerContext, caller: Caller, input: SubmitOrderRequest): Promise<Order> {
+function ensureOrder(context: ServerContext, caller: Caller, input: SubmitOrderRequest): Promise<string> {
   return runInTransaction(context, async transaction => {
     await lockTeamRow(transaction, caller.teamId);
     const isRepeatedRequest = (await transaction.database.$count(orders, eq(orders.id, input.id))) > 0;
     if (isRepeatedRequest) {
-      return getOrder(transaction, caller, input.id);
+      return input.id;
     }
     await requireEntitlement(transaction, caller.teamId, 'orders');
     const quote = await getQuoteRow(transaction, caller, input.quoteId);
     const activeOrderId = await findActiveOrderId(transaction, quote.id);
     if (activeOrderId) {
-      return getOrder(transaction, caller, activeOrderId);
+      return activeOrderId;
     }
     requireOrderableQuote(transaction, quote);
     // A concurrent deletion of the design either finishes first or sees this order.
     await getDesignRowForUpdate(transaction, caller, quote.designId);
     await insertOrder(transaction, caller, { ...input, quote });
-    return getOrder(transaction, caller, input.id);
+    return input.id;
   });
+}
+
+/** Returns a new order, or the quote's active order if it has one. */
+export async function submitOrder(context: ServerContext, caller: Caller, input: SubmitOrderRequest): Promise<Order> {
+  const orderId = await ensureOrder(context, caller, input);
+  return getOrder(context, caller, orderId);
 }

@@ -2,7 +2,7 @@ import { parseOrderDeepLink, type OrderLink } from '@patiowright/core';
 import { createContext, useEffect, useMemo, useState, type PropsWithChildren } from 'react';
 import { useServices } from '../../services/ServicesContext';
 
-type PendingLink = { link: OrderLink; clearLink: () => void };
+export type PendingLink = { link: OrderLink; clearLink: () => void };
 
 export const PendingLinkContext = createContext<PendingLink | undefined>(undefined);
 

@@ -1,27 +1,32 @@
-import { useContext, useEffect } from 'react';
+import { useContext, useEffect, useEffectEvent } from 'react';
 import { useMe } from '../../hooks/useMe';
-import { useAppDispatch } from '../../store/hooks';
+import { useSwitchTeam } from '../../hooks/useSwitchTeam';
 import { useAppNavigation } from '../useAppNavigation';
-import { PendingLinkContext } from './DeepLinkProvider';
+import { PendingLinkContext, type PendingLink } from './DeepLinkProvider';
 
-/** Opens the order of a pending link, after switching to its team if that is another of the user's teams. */
-export function useDeepLinkNavigation(): void {
+/**
+ * Opens the order of a pending link. Call it above the navigator: a screen's effects run before the navigator has
+ * stored its initial state, which would overwrite the navigation of a link that launched the app.
+ */
+export function useDeepLinkNavigation({ isEnabled }: { isEnabled: boolean }): void {
   const navigation = useAppNavigation();
-  const dispatch = useAppDispatch();
+  const switchTeam = useSwitchTeam();
   const { user, team } = useMe();
   const pendingLink = useContext(PendingLinkContext);
-  const isOtherTeam = user.teams.some(({ id }) => id === pendingLink?.link.teamId && id !== team.id);
 
-  useEffect(() => {
-    if (!pendingLink) {
-      return;
-    }
-    const { teamId, orderId } = pendingLink.link;
-    if (isOtherTeam) {
-      void dispatch((_dispatch, _getState, { sessionManager }) => sessionManager.switchTeam(teamId));
+  const followLink = useEffectEvent(({ link: { teamId, orderId }, clearLink }: PendingLink) => {
+    if (teamId !== team.id && user.teams.some(({ id }) => id === teamId)) {
+      // The link stays pending for the other team's navigator.
+      void switchTeam(teamId);
     } else {
-      pendingLink.clearLink();
+      clearLink();
       navigation.navigate('OrderDetail', { orderId });
     }
-  }, [pendingLink, isOtherTeam, dispatch, navigation]);
+  });
+
+  useEffect(() => {
+    if (isEnabled && pendingLink) {
+      followLink(pendingLink);
+    }
+  }, [isEnabled, pendingLink]);
 }

@@ -1,29 +1,24 @@
-import { useEffect, useState } from 'react';
 import { Banner } from '../../components/Banner';
-import { useIsAppActive } from '../../hooks/useIsAppActive';
-import type { PermissionStatus } from '../../services/permissions';
-import { useServices } from '../../services/ServicesContext';
+import { usePermission } from '../../hooks/usePermission';
 import { useAppDispatch } from '../../store/hooks';
-import { requestNotifications } from '../../store/push/pushThunks';
+import { registerDeviceToken } from '../../store/push/pushThunks';
 
 /** Reaches a teammate who has never submitted an order, and a user who declined the system's prompt. */
 export function NotificationPrompt() {
   const dispatch = useAppDispatch();
-  const { permissions } = useServices();
-  const isAppActive = useIsAppActive();
-  const [status, setStatus] = useState<PermissionStatus>();
+  const { status, requestPermission, openSettings } = usePermission('notifications');
 
-  // The user may be returning from Settings.
-  useEffect(() => {
-    void permissions.checkPermission('notifications').then(setStatus);
-  }, [permissions, isAppActive]);
+  async function enableNotifications(): Promise<void> {
+    await requestPermission();
+    await dispatch(registerDeviceToken());
+  }
 
   if (status === 'undetermined') {
-    const action = { label: 'Turn on', onPress: () => dispatch(requestNotifications()).then(setStatus) };
+    const action = { label: 'Turn on', onPress: enableNotifications };
     return <Banner tone="neutral" icon="bell-outline" message="Get a notification at every step." action={action} />;
   }
   if (status === 'denied') {
-    const action = { label: 'Open Settings', onPress: permissions.openSettings };
+    const action = { label: 'Open Settings', onPress: openSettings };
     return (
       <Banner
         tone="neutral"

@@ -25,9 +25,14 @@ const DEPOSIT_APPEARANCES: Record<DepositState, { tone: Tone; icon: IconName }> 
   refundFailed: { tone: 'error', icon: 'alert-circle-outline' },
 };
 
+function hasDepositBadge({ status, depositState }: Order): boolean {
+  const isSameAsStatus = status === 'depositPaid' && depositState === 'paid';
+  const isNoLongerDue = status === 'cancelled' && depositState === 'unpaid';
+  return !isSameAsStatus && !isNoLongerDue;
+}
+
 export function StatusCard({ order }: { order: Order }) {
   const { status, depositState, clientName } = order;
-  const hasDeposit = status !== 'cancelled' || depositState !== 'unpaid';
   return (
     <Card>
       <DesignPreview spec={order.spec} thumbnailUrl={order.thumbnailUrl} />
@@ -36,7 +41,7 @@ export function StatusCard({ order }: { order: Order }) {
           <Text role="heading" aria-live="polite" variant="title">
             {ORDER_STATUS_LABELS[status]}
           </Text>
-          {hasDeposit && (
+          {hasDepositBadge(order) && (
             <StatusBadge label={DEPOSIT_STATE_LABELS[depositState]} {...DEPOSIT_APPEARANCES[depositState]} />
           )}
         </Row>

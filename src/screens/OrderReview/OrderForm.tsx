@@ -39,7 +39,7 @@ export function OrderForm({ header, quote, onSubmitted }: OrderFormProps) {
         <QuoteCard quote={quote} />
         {activeOrder && !isQuoteOrdered && (
           <Banner
-            message={`This design already has order ${activeOrder.number}. Submitting orders a second kitchen.`}
+            message={`This design already has order ${activeOrder.number}. This would be a second kitchen.`}
             action={{ label: 'View', onPress: () => openOrder(activeOrder.id) }}
           />
         )}

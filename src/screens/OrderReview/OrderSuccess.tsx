@@ -40,7 +40,7 @@ export function OrderSuccess({ order }: { order: Order }) {
           </Text>
           <Text align="center">Production starts once the deposit is paid. We’ll keep you posted at every step.</Text>
           <Text variant="caption" color="textSecondary" align="center">
-            {`A confirmation is on its way to ${email}.`}
+            {`A confirmation is on its way to\n${email}`}
           </Text>
         </Column>
       </ScrollBody>

@@ -1,4 +1,3 @@
-import type { PermissionStatus } from '../../services/permissions';
 import type { AppThunk } from '../createAppStore';
 
 /** A failure needs no handling, because this runs again on reconnecting and on each return to the foreground. */
@@ -15,10 +14,9 @@ export function registerDeviceToken(): AppThunk<Promise<void>> {
 }
 
 /** Shows the system's prompt unless the user has already answered it. */
-export function requestNotifications(): AppThunk<Promise<PermissionStatus>> {
+export function requestNotifications(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
-    const status = await services.permissions.requestPermission('notifications');
+    await services.permissions.requestPermission('notifications');
     await dispatch(registerDeviceToken());
-    return status;
   };
 }

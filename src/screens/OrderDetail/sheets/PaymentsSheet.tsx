@@ -3,24 +3,19 @@ import { Divider } from '../../../components/Divider';
 import { KeyValueRow } from '../../../components/KeyValueRow';
 import { ChargesCaption } from '../../../components/order/ChargesCaption';
 import { Sheet } from '../../../components/Sheet';
-import { Text } from '../../../components/Text';
 import type { OrderSheetProps } from './types';
 
 export function PaymentsSheet({ order, ...sheetProps }: OrderSheetProps) {
   const { amounts, manufacturer } = order;
+  const subtitle = amounts.balanceCents > 0 ? `After the deposit, ${manufacturer.name} bills you directly` : undefined;
   return (
-    <Sheet {...sheetProps} title="Payments and balance" gap="medium">
+    <Sheet {...sheetProps} title="Payments and balance" subtitle={subtitle} gap="medium">
       <KeyValueRow label="Manufacturer total" value={formatMoney(amounts.manufacturerTotalCents)} />
       <KeyValueRow label="Paid so far" value={formatMoney(amounts.paidCents)} />
       <Divider />
       <KeyValueRow label="Balance owed" value={formatMoney(amounts.balanceCents)} isEmphasized />
       {order.status === 'submitted' && (
-        <KeyValueRow label="Of which deposit" value={formatMoney(amounts.depositCents)} />
-      )}
-      {amounts.balanceCents > 0 && (
-        <Text variant="caption" color="textSecondary">
-          {`You pay the deposit here. ${manufacturer.name} bills you directly for the rest.`}
-        </Text>
+        <KeyValueRow label="Deposit" note="part of the balance" value={formatMoney(amounts.depositCents)} />
       )}
       <ChargesCaption charges={amounts} quoteTotalCents={order.totalCents} />
     </Sheet>

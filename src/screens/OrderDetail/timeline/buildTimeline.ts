@@ -26,7 +26,11 @@ function describeUpcomingStep(order: Order, status: OrderStatus): string | undef
   if (status === 'shipped' && order.estimatedShipDate) {
     return `Estimated ${formatShipDate(order.estimatedShipDate)}`;
   }
-  return status === 'depositPaid' ? formatVisibleDeposit(order) : undefined;
+  const deposit = formatVisibleDeposit(order);
+  if (status === 'depositPaid' && deposit) {
+    return order.depositState === 'processing' ? `${deposit} processing` : `${deposit} due`;
+  }
+  return undefined;
 }
 
 /** The order's events, followed by the steps that remain unless it is cancelled. */

@@ -1,0 +1,30 @@
+import { DELIVERY_SKU, type Design, type Order, type QuoteSettings } from '@patiowright/core';
+import { createClient, createDesign, createQuote, submitOrder, updateQuoteSettings, type ApiUser } from '../apiClient';
+import { getTemplateSpec, uploadTemplateThumbnail } from '../apiClient/templates';
+
+const SETTINGS: Partial<QuoteSettings> = { markupPct: 15, taxPct: 8.25, addOns: [{ sku: DELIVERY_SKU, qty: 1 }] };
+export const POOLSIDE_BAR = { name: 'Poolside bar', clientName: 'Cedar Court HOA', templateId: 'grand-pavilion' };
+export const LONG_NAME =
+  'Covered poolside kitchen with a raised bar and two pizza ovens for the north terrace of the lakeside clubhouse, phase 2';
+
+export async function createClientDesign(
+  user: ApiUser,
+  { name, clientName, templateId } = POOLSIDE_BAR,
+): Promise<Design> {
+  const contact = { phone: '(512) 555-0118', siteAddress: '18 Cedar Court, Austin, TX' };
+  const client = await createClient(user, { name: clientName, ...contact });
+  const design = await createDesign(user, { name, clientId: client.id, spec: getTemplateSpec(templateId) });
+  await uploadTemplateThumbnail(user, design.id, templateId);
+  await updateQuoteSettings(user, design.id, SETTINGS);
+  return design;
+}
+
+export async function createClientOrder(
+  user: ApiUser,
+  sample = POOLSIDE_BAR,
+  settings: Partial<QuoteSettings> = {},
+): Promise<Order> {
+  const design = await createClientDesign(user, sample);
+  const quote = await createQuote(user, design.id, settings);
+  return submitOrder(user, quote.id, { note: 'Access is through the side gate, which is 42 inches wide.' });
+}

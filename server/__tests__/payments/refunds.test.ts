@@ -1,0 +1,119 @@
+import { setOrderStatus } from '../../../dev/apiClient';
+import { getOrderRecord } from '../../src/orders/orderRecords';
+import { startDeposit, startStripeServer, type Deposit, type StripeServer } from '../support/depositFixture';
+import { completeSession } from '../support/stripeMock';
+
+const REFUNDED_ORDER = { status: 'cancelled', depositState: 'refunded', amounts: { paidCents: 0, balanceCents: 0 } };
+
+let stripeServer: StripeServer;
+let deposit: Deposit;
+
+beforeAll(async () => {
+  stripeServer = await startStripeServer();
+});
+afterAll(() => stripeServer.stop());
+
+beforeEach(async () => {
+  deposit = await startDeposit(stripeServer);
+});
+
+const getCharge = () => deposit.session.payment_intent.latest_charge;
+
+async function cancelOrder(): Promise<void> {
+  await setOrderStatus(deposit.user, deposit.order.id, { status: 'cancelled' });
+  await stripeServer.server.runJobs();
+}
+
+function deliverChargeEvent(type: string): Promise<void> {
+  return deposit.deliverEvent(type, { object: { payment_intent: deposit.session.payment_intent.id } });
+}
+
+test('cancelling expires the open session', async () => {
+  await cancelOrder();
+
+  expect(deposit.session.status).toBe('expired');
+});
+
+test('cancelling refunds a paid deposit', async () => {
+  await deposit.payByCard();
+
+  await cancelOrder();
+
+  expect(await deposit.reloadOrder()).toMatchObject(REFUNDED_ORDER);
+});
+
+test('the refund shows as pending before its job has run', async () => {
+  await deposit.payByCard();
+
+  await setOrderStatus(deposit.user, deposit.order.id, { status: 'cancelled' });
+
+  expect(await deposit.reloadOrder()).toMatchObject({ depositState: 'refundPending' });
+});
+
+test('a payment is refunded once, under a key of its payment intent', async () => {
+  await deposit.payByCard();
+  await cancelOrder();
+
+  await deliverChargeEvent('charge.refunded');
+
+  expect(getCharge().refunds.data).toMatchObject([{ idempotencyKey: `refund-${deposit.session.payment_intent.id}` }]);
+});
+
+test('a payment that wins the race against the expiry is refunded', async () => {
+  deposit.session.mock.isPaidDuringExpiry = true;
+
+  await cancelOrder();
+  await stripeServer.server.runJobs();
+
+  expect(await deposit.reloadOrder()).toMatchObject(REFUNDED_ORDER);
+});
+
+test('a debit that settles after the cancellation is refunded', async () => {
+  await deposit.payByDebit();
+  await cancelOrder();
+  completeSession(deposit.session);
+
+  await deposit.deliverEvent('checkout.session.async_payment_succeeded');
+
+  expect(await deposit.reloadOrder()).toMatchObject(REFUNDED_ORDER);
+});
+
+test('a failed refund is reported and not repeated', async () => {
+  await deposit.payByCard();
+  await cancelOrder();
+  Object.assign(getCharge(), { refunded: false, amount_refunded: 0 });
+  getCharge().refunds.data[0].status = 'failed';
+
+  await deliverChargeEvent('refund.failed');
+
+  expect(await deposit.reloadOrder()).toMatchObject({ depositState: 'refundFailed' });
+  expect(getCharge().refunds.data).toHaveLength(1);
+});
+
+test("a partial refund from Stripe's dashboard reduces the amount paid", async () => {
+  await deposit.payByCard();
+  getCharge().amount_refunded = 10_000;
+
+  await deliverChargeEvent('charge.refunded');
+
+  expect((await deposit.reloadOrder()).amounts.paidCents).toBe(deposit.order.amounts.depositCents - 10_000);
+});
+
+test('a dispute is recorded for the staff', async () => {
+  await deposit.payByCard();
+  getCharge().disputed = true;
+
+  await deliverChargeEvent('charge.dispute.created');
+
+  const { payments } = await getOrderRecord(stripeServer.server.context, deposit.order.id);
+  expect(payments).toMatchObject([{ isDisputed: true }]);
+});
+
+test('a disputed deposit is not also refunded', async () => {
+  await deposit.payByCard();
+  getCharge().disputed = true;
+
+  await cancelOrder();
+
+  expect(getCharge().refunds.data).toEqual([]);
+});
