@@ -1,9 +1,9 @@
 import { lazy, Suspense } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { WebGLRenderer } from 'three';
+import { ErrorBoundary } from '../../components/ErrorBoundary';
 import { useIsAppActive } from '../../hooks/useIsAppActive';
 import { useServices } from '../../services/ServicesContext';
-import { CanvasErrorBoundary } from './CanvasErrorBoundary';
 import type { SceneContentProps } from './SceneContent';
 
 // Evaluating three takes a noticeable time on a phone, so the modules that import it load on first use.
@@ -21,7 +21,7 @@ export function KitchenCanvas({ capturesRef, ...props }: SceneContentProps) {
 
   return (
     <View style={styles.canvas}>
-      <CanvasErrorBoundary onError={props.onError}>
+      <ErrorBoundary onError={props.onError}>
         <Suspense>
           <Canvas gl={createRenderer} frameloop={isAppActive && !props.viewProps.isPaused ? 'demand' : 'never'}>
             <Suspense>
@@ -29,7 +29,7 @@ export function KitchenCanvas({ capturesRef, ...props }: SceneContentProps) {
             </Suspense>
           </Canvas>
         </Suspense>
-      </CanvasErrorBoundary>
+      </ErrorBoundary>
     </View>
   );
 }
