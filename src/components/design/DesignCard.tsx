@@ -70,7 +70,7 @@ export function DesignCard({ design, onPress, onMenuPress }: DesignCardProps) {
 }
 
 const styles = StyleSheet.create({
-  badges: { position: 'absolute', left: SPACING.medium, top: SPACING.medium },
+  badges: { position: 'absolute', top: SPACING.medium, left: SPACING.medium, right: SPACING.medium, flexWrap: 'wrap' },
   summary: { paddingHorizontal: SPACING.large, paddingVertical: SPACING.medium },
   summaryBeforeMenu: { paddingRight: MIN_TOUCH_SIZE + SPACING.xsmall },
   clientName: { flexShrink: 1 },

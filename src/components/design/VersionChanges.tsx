@@ -5,14 +5,7 @@ import type { VersionHistoryItem } from '../../hooks/useVersionHistory';
 import { Icon, type IconName } from '../Icon';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
-
-const CHANGE_ICONS: Record<DesignChange['kind'], IconName> = {
-  added: 'plus',
-  removed: 'minus',
-  moved: 'swap-horizontal',
-  resized: 'arrow-expand-horizontal',
-  changed: 'pencil-outline',
-};
+import { CHANGE_ICONS } from './changeIcons';
 
 type ChangeLine = { icon: IconName; title: string; detail?: string };
 

@@ -14,12 +14,15 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
 import { useCreateDesign } from '../../hooks/useCreateDesign';
 import { useMe } from '../../hooks/useMe';
-import type { ScreenProps } from '../../navigation/routes';
+import type { RootStackParamList, ScreenProps } from '../../navigation/routes';
 import { ClientRow } from './ClientRow';
+import { DescribeCard } from './DescribeCard';
 import { DetailRow } from './DetailRow';
 import { nameFormSchema, NameRow } from './NameRow';
 import { TemplatePicker } from './TemplatePicker';
 import { useStartingSpec } from './useStartingSpec';
+
+type DesignerSheet = RootStackParamList['Designer']['sheet'];
 
 const FUEL_OPTIONS = FUEL_TYPES.map(value => ({ value, label: FUEL_TYPE_LABELS[value] }));
 const MAX_FUEL_CONTROL_WIDTH = 240;
@@ -33,27 +36,43 @@ export function NewDesignScreen({ navigation, route }: ScreenProps<'NewDesign'>)
     resolver: zodResolver(nameFormSchema),
   });
   const [createdDesignId, setCreatedDesignId] = useState<string | null>(null);
+  const [sheet, setSheet] = useState<DesignerSheet>();
   const { isLocked, requestCreation } = useCreateDesign(setCreatedDesignId);
   const submitForm = handleSubmit(({ name }) => requestCreation({ name: name ?? defaultName, client, spec }));
+  const isBusy = formState.isSubmitting || createdDesignId !== null;
+
+  function createAndOpenDesign(firstSheet?: DesignerSheet): void {
+    if (!isBusy) {
+      setSheet(firstSheet);
+      void submitForm();
+    }
+  }
 
   // The screen leaves after a render, in which UnsavedChangesGuard stops blocking.
   useEffect(() => {
     if (createdDesignId) {
-      navigation.replace('Designer', { designId: createdDesignId });
+      navigation.replace('Designer', { designId: createdDesignId, sheet });
     }
-  }, [navigation, createdDesignId]);
+  }, [navigation, createdDesignId, sheet]);
 
-  const isBusy = formState.isSubmitting || createdDesignId !== null;
   return (
     <Screen
       header={<ScreenHeader title="New design" onClose={navigation.goBack} />}
-      footer={<Button label="Start designing" isLocked={isLocked && !isBusy} isBusy={isBusy} onPress={submitForm} />}
+      footer={
+        <Button
+          label="Start designing"
+          isLocked={isLocked && !isBusy}
+          isBusy={isBusy}
+          onPress={() => createAndOpenDesign()}
+        />
+      }
     >
       <ScrollBody>
         <SectionHeading title="Pick a layout" />
         <LayoutPicker value={spec.layout} onChange={selectLayout} />
         <SectionHeading title="Start from" />
         <TemplatePicker layout={spec.layout} value={template} onChange={selectTemplate} />
+        <DescribeCard onPress={() => createAndOpenDesign('ask')} />
         <SectionHeading title="Details" />
         <ListGroup>
           <NameRow control={control} defaultName={defaultName} />

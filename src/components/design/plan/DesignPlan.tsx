@@ -27,8 +27,7 @@ type DesignPlanProps = { spec: DesignSpec; hasDimensions: boolean };
 
 const isRaised = ({ kind }: PlanOutline) => kind === 'bar' || kind === 'backsplash';
 
-/** The kitchen from above, filling its parent. */
-export const DesignPlan = memo(function DesignPlan({ spec, hasDimensions }: DesignPlanProps) {
+function PlanSvg({ spec, hasDimensions }: DesignPlanProps) {
   const { colors } = useAppTheme();
   const catalog = useCatalog();
   const projectArea = createPlanProjection(spec);
@@ -55,4 +54,7 @@ export const DesignPlan = memo(function DesignPlan({ spec, hasDimensions }: Desi
       {hasDimensions && <PlanDimensions spec={spec} bounds={projectArea(getPlanBounds(spec))} stools={stools} />}
     </Svg>
   );
-});
+}
+
+/** The kitchen from above, filling its parent. */
+export const DesignPlan = memo(PlanSvg);
