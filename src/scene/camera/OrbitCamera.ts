@@ -7,7 +7,14 @@ import { createInertia, createTransition, easeOut, type CameraMotion } from './m
 import { clampPan, findPivot, orbitPose, panPose, zoomPose } from './poseChanges';
 import type { CameraPose, ScreenPoint, ViewAngles, Viewport } from './types';
 
-export type CameraSettings = { boxes: Box[]; viewport: Viewport; defaultAngles: ViewAngles; isAnimated: boolean };
+export type CameraSettings = {
+  boxes: Box[];
+  viewport: Viewport;
+  defaultAngles: ViewAngles;
+  isAnimated: boolean;
+  /** Scales the current pose with the viewport, in place of framing the kitchen again. */
+  shouldKeepFraming?: boolean;
+};
 
 const ORBIT_DEG_PER_POINT = { azimuth: 0.4, elevation: 0.25 };
 const MIN_FLING_POINTS_PER_SECOND = 80;
@@ -49,7 +56,9 @@ export class OrbitCamera {
     const { settings: previousSettings, bounds: previousBounds } = this;
     this.settings = settings;
     this.bounds = getBoundingBox(settings.boxes);
-    if (!isEqual(settings.defaultAngles, previousSettings.defaultAngles)) {
+    if (settings.shouldKeepFraming) {
+      this.scaleWithViewport(previousSettings.viewport);
+    } else if (!isEqual(settings.defaultAngles, previousSettings.defaultAngles)) {
       this.frameKitchen(settings.defaultAngles);
     } else if (!isEqual(settings.viewport, previousSettings.viewport) || !isEqual(this.bounds, previousBounds)) {
       this.frameKitchen(this.getFinalPose());
@@ -110,6 +119,14 @@ export class OrbitCamera {
     this.motionElapsedMs += elapsedMs;
     const timeFraction = Math.min(1, this.motionElapsedMs / motion.durationMs);
     this.setPose(motion.getPose(easeOut(timeFraction)), timeFraction < 1 ? motion : undefined);
+  }
+
+  private scaleWithViewport(previous: Viewport): void {
+    const { center, width } = this.settings.viewport;
+    const factor = width / previous.width;
+    const translation = { x: center.x - previous.center.x, y: center.y - previous.center.y };
+    this.framedFocalLength *= factor;
+    this.setPose(zoomPose(panPose(this.getFinalPose(), translation), factor, center));
   }
 
   private getZoom(): number {

@@ -22,7 +22,16 @@ export function KitchenView(props: KitchenViewProps) {
   const { size, viewport, updateLayout } = useViewLayout(insets);
   const { status, reportFrame, reportError, retryLoading } = useSceneStatus(props.onReady);
   const isVisible = status === 'ready';
-  const camera = useOrbitCamera({ spec, catalog, viewport, isVisible, isDragging: Boolean(dragPreview) });
+  // Without a patio the kitchen stands on an image behind the view, and must stay on its spot when both are resized.
+  const shouldKeepFraming = isVisible && !hasPatio;
+  const camera = useOrbitCamera({
+    spec,
+    catalog,
+    viewport,
+    isVisible,
+    isDragging: Boolean(dragPreview),
+    shouldKeepFraming,
+  });
   const gesture = useKitchenGesture(camera, props);
   const { containerRef, capturesRef } = useKitchenViewHandle(camera, props);
   const draggableSelection = dragHandlers && selection?.kind !== 'section' ? selection : null;

@@ -12,13 +12,21 @@ type OrbitCameraOptions = {
   viewport: Viewport;
   isVisible: boolean;
   isDragging: boolean;
+  shouldKeepFraming: boolean;
 };
 
-export function useOrbitCamera({ spec, catalog, viewport, isVisible, isDragging }: OrbitCameraOptions): OrbitCamera {
+export function useOrbitCamera(options: OrbitCameraOptions): OrbitCamera {
+  const { spec, catalog, viewport, isVisible, isDragging, shouldKeepFraming } = options;
   const isAnimated = !useReducedMotion() && isVisible;
   const settings = useMemo(
-    () => ({ boxes: listSilhouetteBoxes(spec, catalog), viewport, defaultAngles: getDefaultAngles(spec), isAnimated }),
-    [spec, catalog, viewport, isAnimated],
+    () => ({
+      boxes: listSilhouetteBoxes(spec, catalog),
+      viewport,
+      defaultAngles: getDefaultAngles(spec),
+      isAnimated,
+      shouldKeepFraming,
+    }),
+    [spec, catalog, viewport, isAnimated, shouldKeepFraming],
   );
   const [camera] = useState(() => new OrbitCamera(settings));
 

@@ -14,7 +14,7 @@ function formatQuota(quota: RenderQuota | undefined): string {
     return `Pro+ includes ${MONTHLY_RENDER_LIMIT} renders a month`;
   }
   if (quota.remainingCount === 0) {
-    return `No renders left. You get ${MONTHLY_RENDER_LIMIT} more on ${formatDate(quota.resetsAt, 'UTC')}.`;
+    return `No renders left until ${formatDate(quota.resetsAt, 'UTC')}`;
   }
   return `${quota.remainingCount} of ${MONTHLY_RENDER_LIMIT} renders left this month`;
 }

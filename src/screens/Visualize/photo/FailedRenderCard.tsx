@@ -1,17 +1,15 @@
 import type { Render, RenderError } from '@patiowright/core';
-import { StyleSheet } from 'react-native';
 import { AiConsentSheet } from '../../../components/ai/AiConsentSheet';
 import { useAiConsent } from '../../../components/ai/useAiConsent';
 import { Button } from '../../../components/Button';
-import { IconTile } from '../../../components/IconTile';
+import { Icon } from '../../../components/Icon';
 import { DeleteRenderButton } from '../../../components/render/DeleteRenderButton';
-import { Column, Row } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
-import { SPACING } from '../../../constants/layout';
+import { Row } from '../../../components/Stack';
 import { useFeatureGate } from '../../../hooks/useFeatureGate';
 import { useToast } from '../../../hooks/useToast';
 import { useRetryRenderMutation } from '../../../store/api/rendersApi';
 import { getErrorMessage } from '../../../store/http/getErrorMessage';
+import { UnfinishedRenderCard } from './UnfinishedRenderCard';
 
 const ERROR_MESSAGES: Record<RenderError, string> = {
   photoRejected: 'The AI service wouldn’t accept this photo. Try another one.',
@@ -19,7 +17,7 @@ const ERROR_MESSAGES: Record<RenderError, string> = {
   interrupted: 'Something went wrong on our side.',
 };
 
-export function RenderFailure({ render, error }: { render: Render; error: RenderError }) {
+export function FailedRenderCard({ render, error }: { render: Render; error: RenderError }) {
   const { showToast } = useToast();
   const { runWithConsent, consentSheetProps } = useAiConsent();
   const [retryRender, { isLoading }] = useRetryRenderMutation();
@@ -33,16 +31,12 @@ export function RenderFailure({ render, error }: { render: Render; error: Render
   }
 
   return (
-    <Column gap="medium" style={styles.content}>
-      <Row gap="medium">
-        <IconTile icon="alert-circle-outline" tone="error" />
-        <Column isFlexible>
-          <Text weight="semibold">This render didn’t finish</Text>
-          <Text variant="caption" color="textSecondary">
-            {`${ERROR_MESSAGES[error]} It doesn’t count toward your monthly renders.`}
-          </Text>
-        </Column>
-      </Row>
+    <UnfinishedRenderCard
+      render={render}
+      statusIcon={<Icon name="alert-circle-outline" size="small" color="error" />}
+      title="Render didn’t finish"
+      message={`${ERROR_MESSAGES[error]} It doesn’t count toward your monthly renders.`}
+    >
       <Row justify="flex-end">
         {error !== 'photoRejected' && (
           <Button
@@ -59,8 +53,6 @@ export function RenderFailure({ render, error }: { render: Render; error: Render
         <DeleteRenderButton render={render} />
       </Row>
       <AiConsentSheet {...consentSheetProps} />
-    </Column>
+    </UnfinishedRenderCard>
   );
 }
-
-const styles = StyleSheet.create({ content: { paddingHorizontal: SPACING.large, paddingVertical: SPACING.medium } });
