@@ -4,6 +4,7 @@ import { createOrder, signUpTeammate, type ApiUser } from '../../dev/apiClient';
 import { createUserWithOrder, findOrderScreen, launchOrder } from '../support/orders';
 import { createPhone, launchApp, renderApp } from '../support/phone';
 import { createUser } from '../support/server';
+import { enterEmailedCode, requestCode } from '../support/signIn';
 
 function buildLink({ user, order }: { user: ApiUser; order: Order }): string {
   return buildOrderDeepLink({ teamId: user.team.id, orderId: order.id });
@@ -15,6 +16,17 @@ test('a notification that launches the app opens its order', async () => {
   phone.push.openLink(buildLink({ user, order }));
 
   await launchApp(phone);
+
+  expect(await findOrderScreen(order)).toBeOnTheScreen();
+});
+
+test('a link waits for the user to sign in', async () => {
+  const { user, order } = await createUserWithOrder();
+  const phone = await renderApp();
+  phone.links.openLink(buildLink({ user, order }));
+
+  await requestCode(user.email);
+  await enterEmailedCode(user.email);
 
   expect(await findOrderScreen(order)).toBeOnTheScreen();
 });

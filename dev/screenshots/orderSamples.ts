@@ -4,8 +4,6 @@ import { getTemplateSpec, uploadTemplateThumbnail } from '../apiClient/templates
 
 const SETTINGS: Partial<QuoteSettings> = { markupPct: 15, taxPct: 8.25, addOns: [{ sku: DELIVERY_SKU, qty: 1 }] };
 export const POOLSIDE_BAR = { name: 'Poolside bar', clientName: 'Cedar Court HOA', templateId: 'grand-pavilion' };
-export const LONG_NAME =
-  'Covered poolside kitchen with a raised bar and two pizza ovens for the north terrace of the lakeside clubhouse, phase 2';
 
 export async function createClientDesign(
   user: ApiUser,

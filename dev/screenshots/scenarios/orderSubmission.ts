@@ -5,7 +5,8 @@ import { expect, test } from '../../browser/fixtures';
 import { confirmPayment, openCheckout } from '../../browser/orders';
 import { ALL_FIELDS_SPEC } from '../../sampleDesigns';
 import { captureScreen, captureScreenVariants } from '../capture';
-import { createClientDesign, createClientOrder, LONG_NAME } from '../orderSamples';
+import { LONG_NAME } from '../longName';
+import { createClientDesign, createClientOrder } from '../orderSamples';
 
 async function openReview(page: Page, designName: string): Promise<void> {
   await page.getByText(designName).tap();

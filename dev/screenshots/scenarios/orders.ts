@@ -4,7 +4,8 @@ import { expect, test } from '../../browser/fixtures';
 import { setAirplaneMode, stallRequests } from '../../browser/network';
 import { openOrder } from '../../browser/orders';
 import { captureScreen, captureScreenVariants } from '../capture';
-import { createClientOrder, LONG_NAME, POOLSIDE_BAR } from '../orderSamples';
+import { LONG_NAME } from '../longName';
+import { createClientOrder, POOLSIDE_BAR } from '../orderSamples';
 
 test('orders in several statuses', async ({ page, serverUrl, openApp }) => {
   const user = await signUpUser(serverUrl, { plan: 'pro' });
