@@ -57,7 +57,7 @@ function OpenSheet({
   useLayoutEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <Overlay isModal={hasBackdrop} sheetHeight={height} onDismiss={header.onClose}>
+    <Overlay isModal={hasBackdrop} sheetHeight={height} hasFooter={Boolean(footer)} onDismiss={header.onClose}>
       <SheetHeaderContext
         value={{ ...header, onLayout: event => setPartHeight('header', event.nativeEvent.layout.height) }}
       >

@@ -12,13 +12,19 @@ import { useAndroidBackButton } from './useAndroidBackButton';
 const BACKDROP_ENTERING = FadeIn.duration(DURATIONS_MS.medium);
 const BACKDROP_EXITING = FadeOut.duration(DURATIONS_MS.medium);
 
-type OverlayProps = { isModal: boolean; sheetHeight?: number; onDismiss: () => void; children: ReactNode };
+type OverlayProps = {
+  isModal: boolean;
+  sheetHeight?: number;
+  hasFooter?: boolean;
+  onDismiss: () => void;
+  children: ReactNode;
+};
 
 /** A layer above the navigator. It hides, keeping its state, while another screen covers the one that owns it. */
-export function Overlay({ isModal, sheetHeight = 0, onDismiss, children }: OverlayProps) {
+export function Overlay({ isModal, sheetHeight = 0, hasFooter, onDismiss, children }: OverlayProps) {
   const { colors } = useAppTheme();
   const isVisible = useIsFocused();
-  const { isCovered } = useOverlayEntry({ isVisible, isModal, sheetHeight });
+  const { isCovered } = useOverlayEntry({ isVisible, isModal, sheetHeight, hasFooter });
   useAndroidBackButton(isVisible, onDismiss);
 
   // A Paper portal renders under its host, outside the owning screen's contexts.

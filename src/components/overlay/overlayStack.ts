@@ -1,6 +1,6 @@
 import { createContext, useContext, useId, useLayoutEffect, type Dispatch } from 'react';
 
-type OverlayEntry = { id: string; isModal: boolean; sheetHeight: number };
+type OverlayEntry = { id: string; isModal: boolean; sheetHeight: number; hasFooter?: boolean };
 type OverlayAction = { type: 'upsert'; entry: OverlayEntry } | { type: 'remove'; id: string };
 
 /** The visible overlays, from bottom to top. */
@@ -20,7 +20,9 @@ export function reduceOverlayStack(stack: OverlayEntry[], action: OverlayAction)
 type OverlayEntryOptions = Omit<OverlayEntry, 'id'> & { isVisible: boolean };
 
 /** Keeps an overlay in the stack while it is visible, and reports whether a modal overlay is above it. */
-export function useOverlayEntry({ isVisible, isModal, sheetHeight }: OverlayEntryOptions): { isCovered: boolean } {
+export function useOverlayEntry({ isVisible, isModal, sheetHeight, hasFooter }: OverlayEntryOptions): {
+  isCovered: boolean;
+} {
   const id = useId();
   const stack = useContext(OverlayStackContext);
   const dispatch = useContext(OverlayDispatchContext);
@@ -29,8 +31,8 @@ export function useOverlayEntry({ isVisible, isModal, sheetHeight }: OverlayEntr
   }
 
   useLayoutEffect(() => {
-    dispatch(isVisible ? { type: 'upsert', entry: { id, isModal, sheetHeight } } : { type: 'remove', id });
-  }, [dispatch, id, isVisible, isModal, sheetHeight]);
+    dispatch(isVisible ? { type: 'upsert', entry: { id, isModal, sheetHeight, hasFooter } } : { type: 'remove', id });
+  }, [dispatch, id, isVisible, isModal, sheetHeight, hasFooter]);
   useLayoutEffect(() => () => dispatch({ type: 'remove', id }), [dispatch, id]);
 
   const index = stack.findIndex(entry => entry.id === id);

@@ -17,7 +17,9 @@ export function ToastViewport({ children }: PropsWithChildren) {
 
   const sheetHeight = Math.max(0, ...overlays.map(overlay => overlay.sheetHeight));
   const shouldClearSheet = sheetHeight > 0 && sheetHeight <= windowHeight * MAX_CLEARED_SHEET_RATIO;
-  const clearance = shouldClearSheet ? sheetHeight : insets.bottom + BOTTOM_BAR_HEIGHT;
+  const hasBottomBar = sheetHeight === 0 || overlays.some(overlay => overlay.hasFooter);
+  const bottomBarHeight = hasBottomBar ? BOTTOM_BAR_HEIGHT : 0;
+  const clearance = shouldClearSheet ? sheetHeight : insets.bottom + bottomBarHeight;
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.layer]}>

@@ -18,6 +18,7 @@ export function PanelSlot({ sheetHeight, children }: PanelSlotProps) {
     isVisible: useIsFocused() && !isCovered,
     isModal: false,
     sheetHeight: panelHeight + SUMMARY_HEIGHT,
+    hasFooter: true,
   });
 
   return (
@@ -28,13 +29,12 @@ export function PanelSlot({ sheetHeight, children }: PanelSlotProps) {
         onLayout={event => setPanelHeight(event.nativeEvent.layout.height)}
         style={[transition, { opacity: Number(!isCovered) }, isCovered && styles.covered]}
       >
-        <View style={isCovered && styles.inert}>{children}</View>
+        {children}
       </Animated.View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  covered: { position: 'absolute', left: 0, right: 0, bottom: 0 },
-  inert: { pointerEvents: 'none' },
+  covered: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
 });
