@@ -40,7 +40,7 @@ export async function openDesigner(page: Page, designName: string): Promise<void
 }
 
 /** Opens the catalog, searches it for `productName` and returns that product's card. */
-export async function findProductCard(page: Page, productName: string): Promise<Locator> {
+async function findProductCard(page: Page, productName: string): Promise<Locator> {
   await getButton(page, 'Add').tap();
   await page.getByRole('searchbox', { name: 'Search products' }).fill(productName);
   return page.getByRole('button', { name: `${productName},` });

@@ -16,6 +16,7 @@ import { Touchable } from '../../../components/Touchable';
 import { getProductImage } from '../../../constants/images';
 import { BORDER_WIDTH, RADII, SPACING } from '../../../constants/layout';
 import { useAppTheme } from '../../../hooks/useAppTheme';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { useServices } from '../../../services/ServicesContext';
 import type { ProductDragHandlers } from './useProductDrag';
 
@@ -36,6 +37,7 @@ const MIN_DRAG_DISTANCE = 12;
 export function ProductCard({ product, markupPct, isReplacing, dragHandlers, onSelect }: ProductCardProps) {
   const { colors } = useAppTheme();
   const { haptics } = useServices();
+  const isShortWindow = useIsShortWindow();
   const price = formatMoney(applyMarkup(product.priceCents, markupPct));
   const sizes = [`${formatInches(product.widthIn)} wide`, describeCutout(product)];
 
@@ -63,7 +65,10 @@ export function ProductCard({ product, markupPct, isReplacing, dragHandlers, onS
           delayLongPress={DRAG_DELAY_MS}
           style={[styles.card, { borderColor: colors.border }]}
         >
-          <View aria-hidden style={[styles.imageFrame, { backgroundColor: colors.background }]}>
+          <View
+            aria-hidden
+            style={[styles.imageFrame, isShortWindow && styles.shortImageFrame, { backgroundColor: colors.background }]}
+          >
             <Image source={getProductImage(product)} resizeMode="contain" style={styles.image} />
           </View>
           <Column style={styles.details}>
@@ -105,6 +110,7 @@ const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
   card: { flexGrow: 1, borderWidth: BORDER_WIDTH, borderRadius: RADII.card },
   imageFrame: { aspectRatio: 3 / 2, pointerEvents: 'none' },
+  shortImageFrame: { aspectRatio: 2 },
   image: { width: '100%', height: '100%' },
   details: { flexGrow: 1, gap: SPACING.xxsmall, paddingHorizontal: SPACING.medium, paddingTop: SPACING.small },
   priceRow: { padding: SPACING.small, paddingTop: SPACING.xsmall, paddingLeft: SPACING.medium },

@@ -13,7 +13,7 @@ export function SelectionRow({ workspace }: WorkspaceProps) {
   const { part, error } = useActivePart(workspace);
   return (
     <View style={styles.row}>
-      {part ? <PartRow workspace={workspace} part={part} /> : <SectionRow workspace={workspace} />}
+      {part ? <PartRow key={part.id} workspace={workspace} part={part} /> : <SectionRow workspace={workspace} />}
       {error && <Banner tone="error" message={error.message} style={styles.error} />}
     </View>
   );

@@ -1,4 +1,5 @@
 import { getSectionTitle } from '@patiowright/core';
+import { Fragment } from 'react';
 import { Divider } from '../../../components/Divider';
 import type { Option } from '../../../components/option';
 import { SegmentedControl } from '../../../components/SegmentedControl';
@@ -29,14 +30,14 @@ export function SectionSheet({ editor, section, tab, onTabChange, ...sheetProps 
       toolbar={<SegmentedControl label="Settings" options={TABS} value={tab} onChange={onTabChange} />}
     >
       {tab === 'size' ? (
-        <>
+        <Fragment key={section.id}>
           <SizeControls editor={editor} section={section} />
           <Divider />
           <RaisedBarControls editor={editor} section={section} />
           <OverhangControls editor={editor} section={section} />
           <BacksplashControls editor={editor} section={section} />
           <PlungeControls editor={editor} section={section} />
-        </>
+        </Fragment>
       ) : (
         <FinishControls editor={editor} />
       )}
