@@ -8,7 +8,7 @@ import { useServices } from '../../services/ServicesContext';
 import { selectLoadedDesign } from '../../store/designs/designSelectors';
 import type { LocalDesign } from '../../store/designs/localDesign';
 import { useAppSelector } from '../../store/hooks';
-import { useIsNarrowWindow } from './useIsNarrowWindow';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { WorkspaceProps } from './useWorkspace';
 
 export function DesignerHeader({ workspace: { editor, viewRef, proposedSpec } }: WorkspaceProps) {

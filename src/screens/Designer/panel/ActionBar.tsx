@@ -2,14 +2,22 @@ import { BarButton } from '../../../components/BarButton';
 import { BottomBar } from '../../../components/BottomBar';
 import { useFeatureGate } from '../../../hooks/useFeatureGate';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useAppDispatch } from '../../../store/hooks';
+import { captureDraftPreview } from '../../../store/thumbnails/captureDraftPreview';
 import type { WorkspaceProps } from '../useWorkspace';
 
-export function ActionBar({ workspace: { editor, openSheet } }: WorkspaceProps) {
+export function ActionBar({ workspace: { editor, openSheet, viewRef } }: WorkspaceProps) {
   const { designId, isReadOnly } = editor;
+  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const ask = useFeatureGate('ask', () => openSheet({ kind: 'ask' }));
   const visualize = useFeatureGate('augmentedReality', () => navigation.navigate('Visualize', { designId }));
   const drawings = useFeatureGate('drawings', () => navigation.navigate('Drawings', { designId }));
+
+  function openQuote(): void {
+    void dispatch(captureDraftPreview(designId, viewRef.current?.captureThumbnail));
+    navigation.navigate('Quote', { designId });
+  }
 
   return (
     <BottomBar variant="toolbar">
@@ -35,7 +43,7 @@ export function ActionBar({ workspace: { editor, openSheet } }: WorkspaceProps) 
       />
       <BarButton icon="cube-scan" label="Visualize" isLocked={visualize.isLocked} onPress={visualize.requestFeature} />
       <BarButton icon="ruler-square" label="Plans" isLocked={drawings.isLocked} onPress={drawings.requestFeature} />
-      <BarButton icon="receipt-text-outline" label="Quote" onPress={() => navigation.navigate('Quote', { designId })} />
+      <BarButton icon="receipt-text-outline" label="Quote" onPress={openQuote} />
     </BottomBar>
   );
 }

@@ -4,7 +4,7 @@ import { createMoveStep } from '../drag/steps';
 import { LengthStepper } from '../LengthStepper';
 import { convertOffsetForSide, type MovablePart } from '../parts';
 import { removePart } from '../removePart';
-import { useIsNarrowWindow } from '../useIsNarrowWindow';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import type { WorkspaceProps } from '../useWorkspace';
 import { PanelRow } from './PanelRow';
 

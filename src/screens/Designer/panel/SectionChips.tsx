@@ -5,7 +5,7 @@ import { HorizontalScroll } from '../../../components/HorizontalScroll';
 import { Row } from '../../../components/Stack';
 import { SCREEN_PADDING } from '../../../constants/layout';
 import { getOppositeSide } from '../parts';
-import { useIsNarrowWindow } from '../useIsNarrowWindow';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import type { WorkspaceProps } from '../useWorkspace';
 
 const SIDE_LABELS = { front: 'Front', back: 'Back' };

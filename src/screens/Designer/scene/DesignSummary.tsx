@@ -7,7 +7,7 @@ import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { MIN_TOUCH_SIZE } from '../../../constants/layout';
 import { useDesignPrice } from '../../../hooks/useDesignPrice';
-import { useIsNarrowWindow } from '../useIsNarrowWindow';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import type { WorkspaceProps } from '../useWorkspace';
 
 /** With its margins. Sheets and toasts leave this much room for the summary. */
