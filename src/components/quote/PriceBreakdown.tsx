@@ -21,7 +21,7 @@ export function PriceBreakdown({ totals, rates }: PriceBreakdownProps) {
       {!isClientView && (isContractor || markupCents !== 0) && (
         <KeyValueRow
           label="Markup"
-          note={rates ? `${formatPercent(rates.markupPct)}, not on the PDF` : 'not on the PDF'}
+          note={rates ? formatPercent(rates.markupPct) : 'not on the PDF'}
           value={formatMoney(markupCents)}
         />
       )}

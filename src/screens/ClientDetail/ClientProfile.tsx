@@ -42,9 +42,9 @@ export function ClientProfile({ client }: { client: Client }) {
             {details.map(({ icon, label, text }) => (
               <Row key={label} accessible role="group" aria-label={`${label}, ${text}`} gap="medium" align="flex-start">
                 <Icon name={icon} color="textSecondary" />
-                <Text selectable isFlexible>
-                  {text}
-                </Text>
+                <Column isFlexible>
+                  <Text selectable>{text}</Text>
+                </Column>
               </Row>
             ))}
           </Column>

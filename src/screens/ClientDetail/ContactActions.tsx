@@ -5,49 +5,34 @@ import { Icon, type IconName } from '../../components/Icon';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { RADII, SPACING } from '../../constants/layout';
-import { useToast } from '../../hooks/useToast';
-import { useServices } from '../../services/ServicesContext';
+import { useContactActions } from '../../hooks/useContactActions';
 
-type ContactActionProps = { label: string; icon: IconName; url: string | null; failureMessage: string };
-
-/** Drops the punctuation and any extension, whose digits would otherwise become part of the number. */
-function getDialableNumber(phone: string): string {
-  return phone.replace(/[a-z].*$/i, '').replace(/[^\d+]/g, '');
-}
+type ContactActionProps = {
+  label: string;
+  icon: IconName;
+  recipient: string | null;
+  onContact: (recipient: string) => void;
+};
 
 export function ContactActions({ client: { phone, email } }: { client: Client }) {
-  const phoneNumber = phone && getDialableNumber(phone);
+  const { callNumber, textNumber, writeEmail } = useContactActions();
   return (
     <Row style={styles.actions}>
-      <ContactAction
-        label="Call"
-        icon="phone-outline"
-        url={phoneNumber && `tel:${phoneNumber}`}
-        failureMessage="This device can’t make calls."
-      />
-      <ContactAction
-        label="Text"
-        icon="message-text-outline"
-        url={phoneNumber && `sms:${phoneNumber}`}
-        failureMessage="This device can’t send texts."
-      />
-      <ContactAction
-        label="Email"
-        icon="email-outline"
-        url={email && `mailto:${email}`}
-        failureMessage="This device has no mail app."
-      />
+      <ContactAction label="Call" icon="phone-outline" recipient={phone} onContact={callNumber} />
+      <ContactAction label="Text" icon="message-text-outline" recipient={phone} onContact={textNumber} />
+      <ContactAction label="Email" icon="email-outline" recipient={email} onContact={writeEmail} />
     </Row>
   );
 }
 
-function ContactAction({ label, icon, url, failureMessage }: ContactActionProps) {
-  const { openUrl } = useServices();
-  const { showToast } = useToast();
-  const contactClient = () => url && openUrl(url).catch(() => showToast({ message: failureMessage, tone: 'error' }));
-
+function ContactAction({ label, icon, recipient, onContact }: ContactActionProps) {
   return (
-    <Card aria-label={label} isDisabled={!url} onPress={contactClient} style={styles.action}>
+    <Card
+      aria-label={label}
+      isDisabled={!recipient}
+      onPress={() => recipient && onContact(recipient)}
+      style={styles.action}
+    >
       <Icon name={icon} color="primary" />
       <Text variant="label" weight="semibold">
         {label}

@@ -10,7 +10,7 @@ import { CompanyProfileForm } from './CompanyProfileForm';
 export function CompanyProfileScreen({ navigation }: ScreenProps<'CompanyProfile'>) {
   const query = useGetCompanyProfileQuery();
   const header = (
-    <ScreenHeader title="Company profile" subtitle="Printed on your new quotes" onBack={navigation.goBack} />
+    <ScreenHeader title="Company profile" subtitle="Used for your new quotes" onBack={navigation.goBack} />
   );
 
   if (query.data) {

@@ -12,7 +12,7 @@ import { BORDER_WIDTH, RADII, SPACING } from '../../constants/layout';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useLogoActions } from './useLogoActions';
 
-const FRAME_SIZE = 88;
+const FRAME_SIZE = 72;
 
 type LogoCardProps = { logoUrl: string | null; isReadOnly: boolean };
 
@@ -30,7 +30,7 @@ export function LogoCard({ logoUrl, isReadOnly }: LogoCardProps) {
       <Column isFlexible>
         <Text weight="semibold">Logo</Text>
         <Text variant="caption" color="textSecondary">
-          Shown at the top of your PDFs.
+          At the top of your PDFs
         </Text>
         {!isReadOnly && (
           <Row style={styles.actions}>

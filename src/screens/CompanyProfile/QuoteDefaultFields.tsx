@@ -4,6 +4,7 @@ import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import type { CompanyFieldsProps } from './useCompanyForm';
 
+const TERMS_LINE_COUNT = 6;
 const PERCENT_FIELDS = [
   { name: 'defaults.markupPct', label: 'Markup' },
   { name: 'defaults.taxPct', label: 'Tax' },
@@ -13,18 +14,10 @@ const PERCENT_FIELDS = [
 export function QuoteDefaultFields({ form: { control }, isReadOnly }: CompanyFieldsProps) {
   return (
     <>
-      <FormTextField
-        control={control}
-        name="company.terms"
-        label="Terms"
-        hint="Printed above the signature line: payment schedule, warranty, what’s not included."
-        readOnly={isReadOnly}
-        multiline
-      />
       <Column gap="xsmall">
         <SectionHeading title="Quote defaults" />
         <Text variant="caption" color="textSecondary">
-          Your team’s new designs start with these. Each quote can have its own.
+          Your team’s new designs start with these percents. Clients never see the markup.
         </Text>
       </Column>
       <Row align="flex-start">
@@ -42,6 +35,15 @@ export function QuoteDefaultFields({ form: { control }, isReadOnly }: CompanyFie
           />
         ))}
       </Row>
+      <FormTextField
+        control={control}
+        name="company.terms"
+        label="Terms"
+        hint="Printed above the signature line: payment schedule, warranty, what’s not included."
+        readOnly={isReadOnly}
+        multiline
+        numberOfLines={TERMS_LINE_COUNT}
+      />
     </>
   );
 }

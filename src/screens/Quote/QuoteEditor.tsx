@@ -31,7 +31,11 @@ export function QuoteEditor({ design }: { design: LocalDesign }) {
       footer={<QuoteFooter quote={quote} fieldError={fieldError} />}
     >
       <ScrollBody onRefresh={refreshQuote}>
-        <QuoteTotalCard spec={design.spec} thumbnailUrl={design.thumbnailUrl} totals={quote.price.totals} />
+        <QuoteTotalCard
+          spec={design.spec}
+          thumbnailUrl={quote.draftPreview?.uri ?? design.thumbnailUrl}
+          totals={quote.price.totals}
+        />
         <EditableLines quote={quote} />
         {!isClientView && <RateTiles quote={quote} markupField={markupField} taxField={taxField} />}
         <SettingsNotice quote={quote} />

@@ -21,7 +21,7 @@ export function QuoteFooter({ quote, fieldError }: QuoteFooterProps) {
           tone="primary"
           icon="content-save-outline"
           message="Save first to send or order."
-          action={{ label: 'Save', onPress: () => saveDesign() }}
+          action={{ label: 'Save', onPress: () => saveDesign(async () => quote.draftPreview) }}
         />
       )}
       <SaveErrorBanner designId={id} onSavedAsNew={designId => navigation.popTo('Designer', { designId })} />

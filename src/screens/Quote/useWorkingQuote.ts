@@ -9,13 +9,17 @@ import { useMemo } from 'react';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useStorageErrorToast } from '../../hooks/useStorageErrorToast';
+import type { LocalFile } from '../../services/files';
 import type { LocalDesign } from '../../store/designs/localDesign';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { editQuoteSettings } from '../../store/quoteSettings/settingsThunks';
+import { selectDraftPreview } from '../../store/thumbnails/draftPreviewSlice';
 
 /** The quote on the screen: the working design at today's prices. */
 export type WorkingQuote = {
   design: LocalDesign;
+  /** A picture of the design while it has no thumbnail. */
+  draftPreview: LocalFile | null;
   settings: QuoteSettings;
   price: DesignPrice;
   /** Why the settings do not fit the design, in the user's words. */
@@ -31,6 +35,7 @@ export function useWorkingQuote(design: LocalDesign): WorkingQuote {
   const isOnline = useIsOnline();
   const showStorageError = useStorageErrorToast();
   const { spec, quoteSettings: settings } = design;
+  const draftPreview = useAppSelector(state => selectDraftPreview(state, spec));
   const pricing = useMemo(
     () => ({
       price: priceDesign(spec, catalog, settings),
@@ -46,5 +51,5 @@ export function useWorkingQuote(design: LocalDesign): WorkingQuote {
     }
   }
 
-  return { ...pricing, design, settings, editSettings };
+  return { ...pricing, design, draftPreview, settings, editSettings };
 }

@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { KeyValueRow } from '../../components/KeyValueRow';
@@ -11,12 +12,15 @@ import { formatQuoteDates, isQuoteExpired } from '../../components/quote/quoteVa
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import type { ScreenProps } from '../../navigation/routes';
-import { useGetQuoteQuery } from '../../store/api/quotesApi';
+import { useGetQuoteQuery, useGetQuoteThumbnailUrlQuery } from '../../store/api/quotesApi';
 
 /** Shows a quote from its snapshot, whatever has happened to the design and the catalog since. */
 export function SavedQuoteScreen({ route }: ScreenProps<'SavedQuote'>) {
   const query = useGetQuoteQuery(route.params.quoteId);
   const quote = query.currentData;
+  const { data: thumbnailUrl = null } = useGetQuoteThumbnailUrlQuery(
+    quote ? { designId: quote.designId, version: quote.version } : skipToken,
+  );
   if (!quote) {
     return <QuotePlaceholder query={query} />;
   }
@@ -30,7 +34,7 @@ export function SavedQuoteScreen({ route }: ScreenProps<'SavedQuote'>) {
       footer={<QuoteActions pdfLabel="View PDF" canOrder={!isExpired} getQuoteId={() => quote.id} />}
     >
       <ScrollBody>
-        <QuoteTotalCard spec={spec} thumbnailUrl={null} totals={price.totals} />
+        <QuoteTotalCard spec={spec} thumbnailUrl={thumbnailUrl} totals={price.totals} />
         {isExpired ? (
           <Banner icon="calendar-remove-outline" message={`Expired on ${expirationDate}. Make a new quote to order.`} />
         ) : (

@@ -1,4 +1,4 @@
-import type { CreateQuoteRequest, Page, Quote, QuoteSummary } from '@patiowright/core';
+import type { CreateQuoteRequest, DesignVersion, Page, Quote, QuoteSummary } from '@patiowright/core';
 import { hasErrorCode } from '../http/requestError';
 import { api } from './api';
 import { CURSOR_PAGINATION, type Cursor } from './pagination';
@@ -12,6 +12,10 @@ export const quotesApi = api.injectEndpoints({
     }),
     getQuote: build.query<Quote, string>({
       query: quoteId => ({ path: `/v1/quotes/${quoteId}` }),
+    }),
+    getQuoteThumbnailUrl: build.query<string | null, Pick<Quote, 'designId' | 'version'>>({
+      query: ({ designId, version }) => ({ path: `/v1/designs/${designId}/versions/${version}` }),
+      transformResponse: (version: DesignVersion) => version.thumbnailUrl,
     }),
     createQuote: build.mutation<Quote, CreateQuoteRequest>({
       query: body => ({ method: 'POST', path: '/v1/quotes', body }),
@@ -31,4 +35,5 @@ export const quotesApi = api.injectEndpoints({
   }),
 });
 
-export const { useListQuotesInfiniteQuery, useGetQuoteQuery, useCreateQuoteMutation } = quotesApi;
+export const { useListQuotesInfiniteQuery, useGetQuoteQuery, useGetQuoteThumbnailUrlQuery, useCreateQuoteMutation } =
+  quotesApi;

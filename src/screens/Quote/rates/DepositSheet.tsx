@@ -51,10 +51,7 @@ export function DepositSheet({ quote, onClose }: WorkingQuoteProps & { onClose: 
         selectTextOnFocus
         onSubmitEditing={submitForm}
       />
-      <Banner
-        tone="neutral"
-        message="Several states cap a contractor’s deposit. If yours does, use a fixed amount within the cap."
-      />
+      <Banner tone="neutral" message="Several states cap a contractor’s deposit. If yours does, set a fixed amount." />
     </FormSheet>
   );
 }

@@ -30,7 +30,7 @@ export function RateTiles({ quote, markupField, taxField }: RateTilesProps) {
         <Card
           aria-label={`Deposit, ${depositText}${depositUnit}`}
           onPress={() => setIsDepositSheetOpen(true)}
-          style={tileStyles.tile}
+          style={[tileStyles.tile, fixedDepositCents !== undefined && tileStyles.amountTile]}
         >
           <Row gap="xxsmall">
             <Text variant="caption" color="textSecondary">
@@ -38,7 +38,7 @@ export function RateTiles({ quote, markupField, taxField }: RateTilesProps) {
             </Text>
             <Icon name="chevron-down" size="xsmall" color="textSecondary" />
           </Row>
-          <Text variant="control" numberOfLines={1} adjustsFontSizeToFit>
+          <Text variant="control">
             {depositText}
             <Text variant="control" color="textSecondary">{` ${depositUnit}`}</Text>
           </Text>
