@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createDesign, getDesign } from '../../../dev/apiClient';
+import { createDesign, createOrder, getDesign } from '../../../dev/apiClient';
 import { openClient, renderClientDetail, renderClients } from '../../support/clients';
 import { pressButton } from '../../support/interactions';
 import { changeAppState, setAirplaneMode } from '../../support/phone';
@@ -36,6 +36,15 @@ test("lists only the client's designs", async () => {
 
   expect(await findDesignCard('Lakeview patio')).toBeOnTheScreen();
   expect(screen.queryByText('Showroom island')).not.toBeOnTheScreen();
+});
+
+test("lists the client's orders", async () => {
+  const { user, clients } = await renderClients([{}]);
+  const order = await createOrder(user, { design: { clientId: clients[0].id } });
+
+  await openClient('Lakeview residence');
+
+  expect(await screen.findByRole('button', { name: new RegExp(`^Order ${order.number},`) })).toBeOnTheScreen();
 });
 
 test('New design starts a design for the client', async () => {
