@@ -1,8 +1,20 @@
-import { createApi, type BaseQueryApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import { createAction } from '@reduxjs/toolkit';
+import {
+  createApi,
+  type BaseQueryApi,
+  type BaseQueryFn,
+  type CombinedState,
+  type EndpointDefinitions,
+} from '@reduxjs/toolkit/query/react';
 import { requestSettled } from '../connection/connectionSlice';
 import type { StoreDependencies } from '../dependencies';
 import type { RequestError } from '../http/requestError';
 import type { ApiRequest } from '../http/sendRequest';
+
+export type ApiState = CombinedState<EndpointDefinitions, string, 'api'>;
+
+/** Adds the payload's query results to the cache. */
+export const queriesRestored = createAction<ApiState>('api/queriesRestored');
 
 /** RTK Query types `extra` as unknown; `createAppStore` always passes the store's dependencies. */
 export function getDependencies({ extra }: Pick<BaseQueryApi, 'extra'>): StoreDependencies {
@@ -36,5 +48,6 @@ export const api = createApi({
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,
+  extractRehydrationInfo: action => (queriesRestored.match(action) ? action.payload : undefined),
   endpoints: () => ({}),
 });
