@@ -1,43 +1,73 @@
-import { DEFAULT_QUOTE_SETTINGS, MAX_JSON_BODY_BYTES, type Design } from '@patiowright/core';
-import {
-  buildDesignRequest,
-  buildQuoteRequest,
-  buildVersionRequest,
-  createDesign,
-  createUniqueEmail,
-  signUpUser,
-  type ApiUser,
-  type HttpMethod,
-} from '../../../dev/apiClient';
+import { MAX_JSON_BODY_BYTES, type ApiErrorBody } from '@patiowright/core';
+import fc from 'fast-check';
 import { expectApiError } from '../support/responses';
+import { listFieldPaths, replaceField } from '../support/routeWalk/fieldPaths';
+import { ALL_ROUTES, insertPathParameters, type Route } from '../support/routeWalk/routes';
+import { buildSampleRequest, hasJsonBody } from '../support/routeWalk/sampleRequests';
+import { createTeamFixture, type TeamFixture } from '../support/routeWalk/teamFixture';
 import { startTestServer, type TestServer } from '../support/testServer';
 
 const NESTING_DEPTH = 2000;
-const MALFORMED_VALUES: unknown[] = [
-  null,
-  true,
-  -1,
-  0.0001,
-  2 ** 31,
-  1e308,
-  '',
-  'a\0b',
-  '\ud800',
-  'a'.repeat(6000),
-  {},
-  JSON.parse('['.repeat(NESTING_DEPTH) + ']'.repeat(NESTING_DEPTH)),
-];
+const SEED = 20270108;
 
-let user: ApiUser;
-let design: Design;
+/** No field accepts these. */
+const MALFORMED_VALUES = {
+  wrongType: [true],
+  nulCharacter: 'a\0b',
+  hugeNumber: 1e308,
+  deepNesting: JSON.parse('['.repeat(NESTING_DEPTH) + ']'.repeat(NESTING_DEPTH)),
+};
+
+/** Some fields accept these. */
+const UNUSUAL_VALUES = {
+  missing: undefined,
+  null: null,
+  negative: -1,
+  fraction: 0.0001,
+  integerOverflow: 2 ** 31,
+  emptyString: '',
+  emptyObject: {},
+  longString: 'a'.repeat(6000),
+  unpairedSurrogate: '\ud800',
+  ...fc.sample(fc.jsonValue({ stringUnit: 'binary' }), { seed: SEED, numRuns: 3 }),
+};
+
+const MALFORMED_URL_SEGMENTS = ['a%00b', '%E0%A4%A', '99999999999999999999', '-1'];
+const QUERY_PARAMETER_NAMES = ['cursor', 'limit', 'search', 'status', 'clientId', 'designId'];
+
+type Outcome = { input: string; status: number; message?: string };
+
 let server: TestServer;
+let fixture: TeamFixture;
 
 beforeAll(async () => {
   server = await startTestServer();
-  user = await signUpUser(server.baseUrl, { plan: 'pro' });
-  design = await createDesign(user);
+  fixture = await createTeamFixture(server);
 });
 afterAll(() => server.stop());
+
+/** Sends the route's sample body with each value in place of each field, at any depth, and of the whole body. */
+async function sendAlteredBodies(route: Route, team: TeamFixture, valueByName: object): Promise<Outcome[]> {
+  const outcomes: Outcome[] = [];
+  for (const fieldPath of listFieldPaths((await buildSampleRequest(route, team)).body)) {
+    for (const [valueName, value] of Object.entries(valueByName)) {
+      // A new sample has new ids, so the server does not answer it as a repeated request.
+      const sample = await buildSampleRequest(route, team);
+      const alteredBody = replaceField(sample.body, fieldPath, value);
+      const { status, body } = await team.admin.request<Partial<ApiErrorBody>>(route.method, sample.path, alteredBody);
+      outcomes.push({ input: `${valueName} at /${fieldPath.join('/')}`, status, message: body.error?.message });
+    }
+  }
+  return outcomes;
+}
+
+function listMalformedUrls(route: Route, segment: string): string[] {
+  const { parameters } = fixture;
+  const validPath = insertPathParameters(route, parameters);
+  const paths = Object.keys(parameters).map(name => insertPathParameters(route, { ...parameters, [name]: segment }));
+  const queries = route.method === 'GET' ? QUERY_PARAMETER_NAMES.map(name => `?${name}=${segment}`) : [];
+  return [...paths.filter(path => path !== validPath), ...queries.map(query => validPath + query)];
+}
 
 function postRawBody(body: string, headers: Record<string, string> = {}): Promise<Response> {
   return fetch(`${server.baseUrl}/v1/auth/codes`, {
@@ -47,33 +77,28 @@ function postRawBody(body: string, headers: Record<string, string> = {}): Promis
   });
 }
 
-/** Replaces the whole body, and then each of its fields in turn, with each malformed value. */
-function listMalformedBodies(validBody: object): unknown[] {
-  const replaceField = (name: string) => MALFORMED_VALUES.map(value => ({ ...validBody, [name]: value }));
-  return [undefined, ...MALFORMED_VALUES, ...Object.keys(validBody).flatMap(replaceField)];
-}
+test.each(ALL_ROUTES.filter(hasJsonBody))('$name refuses each malformed field with a message', async route => {
+  const outcomes = await sendAlteredBodies(route, fixture, MALFORMED_VALUES);
 
-test.each<[HttpMethod, string, () => object | Promise<object>]>([
-  ['POST', '/v1/auth/codes', () => ({ email: createUniqueEmail() })],
-  ['POST', '/v1/auth/sessions', () => ({ email: createUniqueEmail(), code: '123456' })],
-  ['POST', '/v1/auth/sessions/refresh', () => ({ refreshToken: 'token' })],
-  ['PATCH', '/v1/me', () => ({ displayName: 'Pat', accountType: 'contractor', teamId: user.team.id })],
-  ['POST', '/v1/clients', () => ({ name: 'Lakeview', phone: '', email: '', siteAddress: '', notes: '' })],
-  ['POST', '/v1/designs', () => buildDesignRequest({ clientId: null })],
-  ['PATCH', '/v1/designs/:designId', () => ({ name: 'Patio', clientId: null })],
-  ['POST', '/v1/designs/:designId/versions', () => buildVersionRequest(design, { note: 'Wider' })],
-  ['PUT', '/v1/designs/:designId/quote-settings', () => ({ ...DEFAULT_QUOTE_SETTINGS, fixedDepositCents: 1000 })],
-  ['POST', '/v1/quotes', () => buildQuoteRequest(user, design.id)],
-  ['PUT', '/v1/team/company-profile', () => ({ name: '', website: '', address: '', licenseNumber: '', terms: '' })],
-  ['PUT', '/v1/team/quote-defaults', () => ({ markupPct: 0, taxPct: 0, depositPct: 50 })],
-])('no malformed body makes %s %s fail with a server error', async (method, path, buildValidBody) => {
-  const bodies = listMalformedBodies(await buildValidBody());
+  expect(outcomes.filter(({ status, message }) => status < 400 || status >= 500 || !message)).toEqual([]);
+});
 
-  const responses = await Promise.all(
-    bodies.map(body => user.request(method, path.replace(':designId', design.id), body)),
-  );
+test.each(ALL_ROUTES.filter(route => route.method !== 'GET'))('no body causes a server error in $name', async route => {
+  // A team of its own, because an accepted request changes or deletes a resource.
+  const team = await createTeamFixture(server);
 
-  expect(responses.filter(response => response.status >= 500)).toEqual([]);
+  const outcomes = await sendAlteredBodies(route, team, hasJsonBody(route) ? UNUSUAL_VALUES : MALFORMED_VALUES);
+
+  expect(outcomes.filter(({ status }) => status >= 500)).toEqual([]);
+});
+
+test.each(ALL_ROUTES)('no path or query parameter causes a server error in $name', async route => {
+  const { body } = await buildSampleRequest(route, fixture);
+  const urls = MALFORMED_URL_SEGMENTS.flatMap(segment => listMalformedUrls(route, segment));
+
+  const responses = await Promise.all(urls.map(url => fixture.admin.request(route.method, url, body)));
+
+  expect(urls.filter((_url, index) => responses[index].status >= 500)).toEqual([]);
 });
 
 test.each([
@@ -87,7 +112,7 @@ test.each([
   '/v1/clients?search=a&search=b',
   '/v1/quotes',
 ])('GET %s is an invalid request', async path => {
-  const response = await user.request('GET', path.replace(':designId', design.id));
+  const response = await fixture.admin.request('GET', path.replace(':designId', fixture.parameters.designId));
 
   expectApiError(response, 400, { code: 'invalidRequest' });
 });
@@ -105,7 +130,7 @@ test('a body that does not match its content encoding is an invalid request', as
 });
 
 test('a JSON body over 256 KB is too large', async () => {
-  const response = await user.request('POST', '/v1/clients', { name: 'a'.repeat(MAX_JSON_BODY_BYTES) });
+  const response = await fixture.admin.request('POST', '/v1/clients', { name: 'a'.repeat(MAX_JSON_BODY_BYTES) });
 
   expectApiError(response, 413, { code: 'payloadTooLarge' });
 });

@@ -1,92 +1,116 @@
-import { DEFAULT_QUOTE_SETTINGS, type Client, type Design, type Quote } from '@patiowright/core';
 import {
-  buildDesignRequest,
-  buildQuoteRequest,
-  buildVersionRequest,
-  createClient,
   createDesign,
-  createQuote,
-  getDesign,
-  signUpUser,
+  removeMember,
+  signUpTeammate,
+  type ApiClient,
+  type ApiResponse,
   type ApiUser,
-  type HttpMethod,
 } from '../../../dev/apiClient';
-import { buildUploadForm, createImage } from '../support/images';
-import { expectApiError, fetchNames } from '../support/responses';
+import { expectApiError } from '../support/responses';
+import { PUBLIC_ROUTES, TEAM_ROUTES, type Route } from '../support/routeWalk/routes';
+import { buildSampleRequest, hasJsonBody, type SampleRequest } from '../support/routeWalk/sampleRequests';
+import { createTeamFixture, signUpEntitledUser, type TeamFixture } from '../support/routeWalk/teamFixture';
 import { startTestServer, type TestServer } from '../support/testServer';
 
-let owner: ApiUser;
-let otherUser: ApiUser;
-let client: Client;
-let design: Design;
-let quote: Quote;
+const READ_ROUTES = TEAM_ROUTES.filter(route => route.method === 'GET');
+const WRITE_ROUTES = TEAM_ROUTES.filter(route => route.method !== 'GET');
+const CREATE_ROUTES = TEAM_ROUTES.filter(route => route.method === 'POST' && hasJsonBody(route));
+const ROUTES_WITH_IDS = TEAM_ROUTES.filter(route => route.path.includes(':'));
+
 let server: TestServer;
+let fixture: TeamFixture;
+let removedMember: ApiUser;
+let otherUser: ApiUser;
 
 beforeAll(async () => {
   server = await startTestServer();
-  owner = await signUpUser(server.baseUrl, { plan: 'pro' });
-  otherUser = await signUpUser(server.baseUrl, { plan: 'pro' });
-  client = await createClient(owner);
-  design = await createDesign(owner, { clientId: client.id });
-  quote = await createQuote(owner, design.id);
+  fixture = await createTeamFixture(server);
+  otherUser = await signUpEntitledUser(server);
+  removedMember = await signUpTeammate(fixture.admin, { role: 'admin' });
+  await removeMember(fixture.admin, removedMember.user.id);
 });
 afterAll(() => server.stop());
 
-function insertOwnerIds(path: string): string {
-  return path.replace(':clientId', client.id).replace(':designId', design.id).replace(':quoteId', quote.id);
+async function sendSampleRequest(client: ApiClient, route: Route): Promise<ApiResponse<unknown>> {
+  const { path, query, body } = await buildSampleRequest(route, fixture);
+  const response = await client.request(route.method, path + query, body);
+  if (response.status === 400) {
+    throw new Error(`${route.name} needs a valid body in sampleRequests.ts: ${JSON.stringify(response.body)}`);
+  }
+  return response;
 }
 
-test.each<{ method: HttpMethod; path: string; buildBody?: () => unknown }>([
-  { method: 'GET', path: '/v1/clients/:clientId' },
-  { method: 'PATCH', path: '/v1/clients/:clientId', buildBody: () => ({ name: 'Changed' }) },
-  { method: 'DELETE', path: '/v1/clients/:clientId' },
-  { method: 'POST', path: '/v1/clients', buildBody: () => ({ id: client.id, name: 'Changed' }) },
-  { method: 'GET', path: '/v1/designs/:designId' },
-  { method: 'PATCH', path: '/v1/designs/:designId', buildBody: () => ({ name: 'Changed' }) },
-  { method: 'DELETE', path: '/v1/designs/:designId' },
-  { method: 'POST', path: '/v1/designs', buildBody: () => buildDesignRequest({ id: design.id }) },
-  { method: 'PUT', path: '/v1/designs/:designId/lock' },
-  { method: 'DELETE', path: '/v1/designs/:designId/lock' },
-  { method: 'GET', path: '/v1/designs/:designId/versions' },
-  { method: 'POST', path: '/v1/designs/:designId/versions', buildBody: () => buildVersionRequest(design) },
-  { method: 'GET', path: '/v1/designs/:designId/versions/1' },
-  {
-    method: 'PUT',
-    path: '/v1/designs/:designId/versions/1/thumbnail',
-    buildBody: async () => buildUploadForm(await createImage().toBuffer()),
-  },
-  { method: 'GET', path: '/v1/designs/:designId/quote-settings' },
-  {
-    method: 'PUT',
-    path: '/v1/designs/:designId/quote-settings',
-    buildBody: () => ({ ...DEFAULT_QUOTE_SETTINGS, markupPct: 5 }),
-  },
-  { method: 'GET', path: '/v1/quotes?designId=:designId' },
-  { method: 'GET', path: '/v1/quotes/:quoteId' },
-  { method: 'POST', path: '/v1/quotes', buildBody: () => buildQuoteRequest(owner, design.id) },
-])("$method $path with another team's id is not found and changes nothing", async ({ method, path, buildBody }) => {
-  const response = await otherUser.request(method, insertOwnerIds(path), await buildBody?.());
+/** Returns the fixture's marker and ids that the response holds and the request did not. */
+async function findLeakedValues(client: ApiClient, route: Route, request: SampleRequest): Promise<string[]> {
+  const { body } = await client.request(route.method, request.path + request.query, request.body);
+  const ids = Object.entries(fixture.parameters).flatMap(([name, value]) => (name.endsWith('Id') ? value : []));
+  return [fixture.marker, ...ids].filter(
+    value => JSON.stringify(body).includes(value) && !JSON.stringify(request).includes(value),
+  );
+}
 
-  expectApiError(response, 404, { code: 'notFound' });
-  expect(await getDesign(owner, design.id)).toEqual(design);
+function readFixtureData(): Promise<unknown[]> {
+  return Promise.all(READ_ROUTES.map(async route => (await sendSampleRequest(fixture.admin, route)).body));
+}
+
+test.each(TEAM_ROUTES)('$name refuses a request without a token', async route => {
+  expectApiError(await sendSampleRequest(server, route), 401, { code: 'unauthenticated' });
 });
 
-test("a design cannot be created for another team's client", async () => {
-  const response = await otherUser.request('POST', '/v1/designs', buildDesignRequest({ clientId: client.id }));
+test.each(PUBLIC_ROUTES)("$name shows a visitor none of a team's data", async route => {
+  const request = await buildSampleRequest(route, fixture);
 
-  expectApiError(response, 404, { code: 'notFound' });
+  expect(await findLeakedValues(server, route, request)).toEqual([]);
+});
+
+test.each(TEAM_ROUTES)('$name refuses a removed member', async route => {
+  expectApiError(await sendSampleRequest(removedMember, route), 404, { code: 'teamNotFound' });
+});
+
+test.each(ROUTES_WITH_IDS)("$name does not find another team's resource", async route => {
+  expectApiError(await sendSampleRequest(otherUser, route), 404, { code: 'notFound' });
+});
+
+test.each(READ_ROUTES)("$name returns none of another team's data, with or without filters", async route => {
+  const request = await buildSampleRequest(route, fixture);
+
+  expect(await findLeakedValues(otherUser, route, request)).toEqual([]);
+  expect(await findLeakedValues(otherUser, route, { ...request, query: '' })).toEqual([]);
+});
+
+test.each(WRITE_ROUTES)("$name neither returns nor changes another team's data", async route => {
+  // A user of its own, because one of these routes deletes the caller.
+  const user = await signUpEntitledUser(server);
+  const originalData = await readFixtureData();
+
+  const leakedValues = await findLeakedValues(user, route, await buildSampleRequest(route, fixture));
+
+  expect(leakedValues).toEqual([]);
+  expect(await readFixtureData()).toEqual(originalData);
+});
+
+test.each(CREATE_ROUTES)("$name does not treat another team's id as a repeated request", async route => {
+  const request = await buildSampleRequest(route, fixture);
+  const requests = Object.values(fixture.parameters).map(id => ({ ...request, body: { ...request.body, id } }));
+
+  const leakedValues = await Promise.all(requests.map(repeat => findLeakedValues(otherUser, route, repeat)));
+
+  expect(leakedValues.flat()).toEqual([]);
 });
 
 test("a design cannot be linked to another team's client", async () => {
-  const ownDesign = await createDesign(otherUser);
+  const design = await createDesign(otherUser);
+  const { clientId } = fixture.parameters;
 
-  const response = await otherUser.request('PATCH', `/v1/designs/${ownDesign.id}`, { clientId: client.id });
+  const response = await otherUser.request('PATCH', `/v1/designs/${design.id}`, { clientId });
 
   expectApiError(response, 404, { code: 'notFound' });
 });
 
-test.each(['/v1/clients', '/v1/designs'])("%s lists nothing of another team's", async path => {
-  const newUser = await signUpUser(server.baseUrl);
+test("the leak check detects the team's data in a response to its own admin", async () => {
+  const route: Route = { name: 'GET /v1/clients', method: 'GET', path: '/v1/clients' };
 
-  expect(await fetchNames(newUser, path)).toEqual([]);
+  const leakedValues = await findLeakedValues(fixture.admin, route, { path: route.path, query: '' });
+
+  expect(leakedValues).toEqual([fixture.marker, fixture.parameters.clientId]);
 });
