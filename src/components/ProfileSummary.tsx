@@ -1,24 +1,30 @@
-import type { ReactNode } from 'react';
+import type { Action } from './action';
 import { Avatar } from './Avatar';
+import { Card } from './Card';
+import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
-type ProfileSummaryProps = { name: string; detail: string; trailing?: ReactNode };
+const MAX_NAME_LINE_COUNT = 3;
 
-/** The avatar and name that introduce a person or a team. */
-export function ProfileSummary({ name, detail, trailing }: ProfileSummaryProps) {
+type ProfileSummaryProps = { name: string; detail: string; editAction?: Action };
+
+/** The card that introduces a person or a team. */
+export function ProfileSummary({ name, detail, editAction }: ProfileSummaryProps) {
   return (
-    <Row gap="large">
-      <Avatar name={name} size="large" />
-      <Column gap="xxsmall" isFlexible>
-        <Text role="heading" variant="heading">
-          {name}
-        </Text>
-        <Text variant="label" weight="regular" color="textSecondary">
-          {detail}
-        </Text>
-      </Column>
-      {trailing}
-    </Row>
+    <Card isPadded aria-label={editAction && `${editAction.label}, ${name}, ${detail}`} onPress={editAction?.onPress}>
+      <Row gap="medium">
+        <Avatar name={name} size="large" />
+        <Column gap="xxsmall" isFlexible>
+          <Text variant="heading" numberOfLines={MAX_NAME_LINE_COUNT}>
+            {name}
+          </Text>
+          <Text variant="label" weight="regular" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
+            {detail}
+          </Text>
+        </Column>
+        {editAction && <Icon name="pencil-outline" size="small" color="textSecondary" />}
+      </Row>
+    </Card>
   );
 }

@@ -8,6 +8,6 @@ export const ACCOUNT_TYPE_TEXTS: Record<AccountType, ChoiceText> = {
 };
 
 export const TEAM_ROLE_TEXTS: Record<TeamRole, ChoiceText> = {
-  admin: { label: 'Admin', description: 'Manages the team, its plan and its company profile.' },
-  member: { label: 'Member', description: 'Works on clients, designs, quotes and orders.' },
+  admin: { label: 'Admin', description: 'Also manages the team and its plan.' },
+  member: { label: 'Member', description: 'Works on designs, quotes and orders.' },
 };

@@ -15,7 +15,8 @@ const STORED_DATA = {
 const RECIPIENTS = {
   'Your team': 'Members see each other’s names and email addresses, and all of the team’s work.',
   'The manufacturer': 'Its staff see the orders that you submit, and any AI result that you report.',
-  Stripe: 'It takes the deposit on its own page. We never see your card or bank details.',
+  Stripe:
+    'It receives your email address and takes the deposit on its own page. We never see your card or bank details.',
   'Apple and Google':
     'They bill subscriptions and deliver notifications. Google’s Firebase also receives crash reports, with your phone’s model and an installation ID but not your name or email address.',
   'Our AI provider':

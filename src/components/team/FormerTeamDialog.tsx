@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useMe } from '../../hooks/useMe';
 import { useAppDispatch } from '../../store/hooks';
 import { readFormerTeam, removeFormerTeam } from '../../store/membership/formerTeams';
+import { Banner } from '../Banner';
 import { ConfirmDialog } from '../ConfirmDialog';
 
 /** Explains why the app has switched teams by itself. */
@@ -21,12 +22,16 @@ export function FormerTeamDialog() {
   return (
     <ConfirmDialog
       isOpen
-      title="You’re no longer on that team"
-      message={`Clients and designs stay with “${formerTeam.name}”, and an admin there can invite you back. You’re now working in “${team.name}”.`}
+      title="Your team has changed"
+      message={`You’re no longer a member of “${formerTeam.name}”, which keeps its clients and designs. You’re now working in “${team.name}”.`}
       confirmLabel="OK"
       cancelLabel={null}
       onConfirm={closeDialog}
       onCancel={closeDialog}
-    />
+    >
+      {formerTeam.hasUnsyncedWork && (
+        <Banner message="Your unsynced changes stay on this phone, and sync if you’re invited back." />
+      )}
+    </ConfirmDialog>
   );
 }

@@ -33,7 +33,7 @@ export function InvitationSheet({ invitation, onClose }: InvitationSheetProps) {
   );
 
   return (
-    <Sheet isOpen title="You’re invited" gap="large" footer={footer} onClose={onClose}>
+    <Sheet isOpen title="You’re invited" footer={footer} onClose={onClose}>
       <ProfileSummary name={teamName} detail={`Invited by ${inviterName ?? 'a team admin'}`} />
       <ListGroup>
         <ListRow

@@ -1,5 +1,6 @@
 import { ACCOUNT_TYPES, type AccountType } from '@patiowright/core';
 import { useState } from 'react';
+import type { IconName } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { OptionSheet } from '../../components/OptionSheet';
 import { Text } from '../../components/Text';
@@ -8,13 +9,15 @@ import { useMe } from '../../hooks/useMe';
 import { useResultToast } from '../../hooks/useResultToast';
 import { useUpdateMeMutation } from '../../store/api/meApi';
 
-const OPTIONS = ACCOUNT_TYPES.map(value => ({ value, ...ACCOUNT_TYPE_TEXTS[value] }));
+const ICONS: Record<AccountType, IconName> = { homeowner: 'home-outline', contractor: 'account-hard-hat-outline' };
+const OPTIONS = ACCOUNT_TYPES.map(value => ({ value, icon: ICONS[value], ...ACCOUNT_TYPE_TEXTS[value] }));
 
 export function AccountTypeRow() {
   const { user, team } = useMe();
   const [updateMe] = useUpdateMeMutation();
   const showResultToast = useResultToast();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const selectedOption = OPTIONS.find(option => option.value === team.accountType);
 
   async function changeAccountType(accountType: AccountType | null): Promise<void> {
     if (accountType && accountType !== team.accountType) {
@@ -26,8 +29,8 @@ export function AccountTypeRow() {
     <>
       <ListRow
         title="Account type"
-        icon={team.accountType === 'contractor' ? 'account-hard-hat-outline' : 'home-outline'}
-        value={OPTIONS.find(option => option.value === team.accountType)?.label}
+        icon={selectedOption?.icon}
+        value={selectedOption?.label}
         onPress={user.role === 'admin' ? () => setIsSheetOpen(true) : undefined}
       />
       <OptionSheet

@@ -25,7 +25,7 @@ export function AiConsentRow() {
     <>
       <ListRow
         title="AI features"
-        subtitle={`Ask and photo renders use ${aiProviderName}`}
+        subtitle={`Provided by ${aiProviderName}`}
         icon="creation-outline"
         control={<Switch label="AI features" isOn={user.hasAiConsent} onChange={changeConsent} />}
       />

@@ -36,7 +36,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
       <ListGroup>
         <ListRow
           title="Your own work is deleted"
-          subtitle="Designs, clients, quotes and unsynced changes. A team with other members keeps its work."
+          subtitle="Designs, clients and quotes. A shared team keeps its work."
           leading={<IconTile icon="trash-can-outline" tone="error" />}
         />
         <ListRow
@@ -46,7 +46,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
         />
         <ListRow
           title="Orders stay with the manufacturer"
-          subtitle="They aren’t canceled, but you can’t track them here."
+          subtitle="They aren’t canceled, but you lose tracking."
           leading={<IconTile icon="truck-outline" />}
         />
       </ListGroup>

@@ -1,7 +1,5 @@
 import { profileSchema } from '@patiowright/core';
 import { useState } from 'react';
-import { Card } from '../../components/Card';
-import { IconButton } from '../../components/IconButton';
 import { ProfileSummary } from '../../components/ProfileSummary';
 import { PromptSheet } from '../../components/PromptSheet';
 import { useMe } from '../../hooks/useMe';
@@ -20,13 +18,11 @@ export function ProfileCard() {
   }
 
   return (
-    <Card isPadded>
+    <>
       <ProfileSummary
         name={name}
         detail={user.email}
-        trailing={
-          <IconButton icon="pencil-outline" label="Edit name" variant="muted" onPress={() => setIsEditing(true)} />
-        }
+        editAction={{ label: 'Edit name', onPress: () => setIsEditing(true) }}
       />
       <PromptSheet
         isOpen={isEditing}
@@ -38,6 +34,6 @@ export function ProfileCard() {
         onSubmit={saveName}
         onClose={() => setIsEditing(false)}
       />
-    </Card>
+    </>
   );
 }

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
 import { OptionSheet } from '../../components/OptionSheet';
 import { TEAM_ROLE_TEXTS } from '../../constants/accounts';
@@ -13,6 +14,7 @@ export function SwitchTeamRow() {
     value: id,
     label: name,
     description: TEAM_ROLE_TEXTS[role].label,
+    leading: <Avatar name={name} tone={id === team.id ? 'primary' : 'neutral'} />,
   }));
 
   return (
@@ -26,7 +28,6 @@ export function SwitchTeamRow() {
       <OptionSheet
         isOpen={isSheetOpen}
         title="Switch team"
-        subtitle="Each has its own designs and plan."
         options={options}
         value={team.id}
         onChange={switchTeam}

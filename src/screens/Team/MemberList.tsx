@@ -1,14 +1,14 @@
-import { getUserName, isLastAdmin, type TeamMember } from '@patiowright/core';
+import { getUserName, isLastAdmin, TEAM_ROLES, type TeamMember, type TeamRole } from '@patiowright/core';
 import { useState } from 'react';
 import { Avatar } from '../../components/Avatar';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
-import { StatusBadge } from '../../components/StatusBadge';
-import { TEAM_ROLE_TEXTS } from '../../constants/accounts';
 import { useMe } from '../../hooks/useMe';
 import { MemberMenu } from './MemberMenu';
 import { RemoveMemberDialog } from './RemoveMemberDialog';
+
+const SECTION_TITLES: Record<TeamRole, string> = { admin: 'Admins', member: 'Members' };
 
 type MemberListProps = { members: TeamMember[]; isEditable: boolean };
 type MemberRowProps = { member: TeamMember; hasMenu: boolean; onMenuPress: () => void };
@@ -16,19 +16,24 @@ type MemberRowProps = { member: TeamMember; hasMenu: boolean; onMenuPress: () =>
 export function MemberList({ members, isEditable }: MemberListProps) {
   const [menuMember, setMenuMember] = useState<TeamMember | null>(null);
   const [memberToRemove, setMemberToRemove] = useState<TeamMember | null>(null);
+  const roles = TEAM_ROLES.filter(role => members.some(member => member.role === role));
 
   return (
     <>
-      <ListSection title="Members">
-        {members.map(member => (
-          <MemberRow
-            key={member.userId}
-            member={member}
-            hasMenu={isEditable && !isLastAdmin(members, member.userId)}
-            onMenuPress={() => setMenuMember(member)}
-          />
-        ))}
-      </ListSection>
+      {roles.map(role => (
+        <ListSection key={role} title={SECTION_TITLES[role]}>
+          {members
+            .filter(member => member.role === role)
+            .map(member => (
+              <MemberRow
+                key={member.userId}
+                member={member}
+                hasMenu={isEditable && !isLastAdmin(members, member.userId)}
+                onMenuPress={() => setMenuMember(member)}
+              />
+            ))}
+        </ListSection>
+      ))}
       {menuMember && (
         <MemberMenu
           member={menuMember}
@@ -57,7 +62,6 @@ function MemberRow({ member, hasMenu, onMenuPress }: MemberRowProps) {
       title={isSelf ? `${name} (you)` : name}
       subtitle={member.email}
       leading={<Avatar name={name} tone={isSelf ? 'primary' : 'neutral'} />}
-      trailing={member.role === 'admin' && <StatusBadge label={TEAM_ROLE_TEXTS.admin.label} />}
       control={
         hasMenu && (
           <IconButton

@@ -1,7 +1,5 @@
 import { formatCount, PLAN_LABELS, updateTeamRequestSchema, type TeamDetails } from '@patiowright/core';
 import { useState } from 'react';
-import { Card } from '../../components/Card';
-import { IconButton } from '../../components/IconButton';
 import { ProfileSummary } from '../../components/ProfileSummary';
 import { PromptSheet } from '../../components/PromptSheet';
 import { useMe } from '../../hooks/useMe';
@@ -20,15 +18,12 @@ export function TeamCard({ team, isEditable }: TeamCardProps) {
     return error && getErrorMessage(error);
   }
 
-  const renameButton = (
-    <IconButton icon="pencil-outline" label="Rename team" variant="muted" onPress={() => setIsRenaming(true)} />
-  );
   return (
-    <Card isPadded>
+    <>
       <ProfileSummary
         name={team.name}
         detail={`${formatCount(team.members.length, 'member')} · ${PLAN_LABELS[plan]} plan`}
-        trailing={isEditable && renameButton}
+        editAction={isEditable ? { label: 'Rename team', onPress: () => setIsRenaming(true) } : undefined}
       />
       <PromptSheet
         isOpen={isRenaming}
@@ -40,6 +35,6 @@ export function TeamCard({ team, isEditable }: TeamCardProps) {
         onSubmit={renameTeam}
         onClose={() => setIsRenaming(false)}
       />
-    </Card>
+    </>
   );
 }

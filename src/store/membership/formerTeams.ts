@@ -4,7 +4,7 @@ import type { KeyValueStorage } from '../../services/storage';
 import type { AppThunk } from '../createAppStore';
 import { createRecordStorage, type RecordStorage } from '../storage/recordStorage';
 
-const formerTeamSchema = z.object({ id: z.string(), name: z.string() });
+const formerTeamSchema = z.object({ id: z.string(), name: z.string(), hasUnsyncedWork: z.boolean() });
 
 /** A team that the user is no longer in. It is stored with the next team until the user has seen the explanation. */
 export type FormerTeam = z.infer<typeof formerTeamSchema>;

@@ -2,6 +2,7 @@ import type { Me } from '@patiowright/core';
 import isEqual from 'fast-deep-equal';
 import { meApi } from '../api/meApi';
 import type { AppStore, AppThunk } from '../createAppStore';
+import { selectLocalDesigns } from '../designs/designSelectors';
 import { observeState } from '../observeState';
 import type { AccountScope } from '../session/storedSession';
 import { createScopedStorage } from '../storage/scopedStorage';
@@ -11,11 +12,14 @@ import { selectTeamNotFoundCount } from './membershipSlice';
 
 function storeFormerTeam(nextScope: AccountScope): AppThunk {
   return (_dispatch, getState, { services }) => {
-    const team = meApi.endpoints.getMe.select()(getState()).data?.team;
-    if (team) {
-      const formerTeams = createFormerTeamStorage(createScopedStorage(services.storage, nextScope));
-      tryWriteRecord(formerTeams, team.id, { id: team.id, name: team.name });
+    const me = meApi.endpoints.getMe.select()(getState()).data;
+    if (!me) {
+      return;
     }
+    const { id, name } = me.team;
+    const hasUnsyncedWork = selectLocalDesigns(getState()).some(design => design.saveStatus !== 'saved');
+    const formerTeams = createFormerTeamStorage(createScopedStorage(services.storage, nextScope));
+    tryWriteRecord(formerTeams, id, { id, name, hasUnsyncedWork });
   };
 }
 
