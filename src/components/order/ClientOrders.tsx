@@ -2,7 +2,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useListOrdersInfiniteQuery } from '../../store/api/ordersApi';
 import { flattenPages } from '../../store/api/pagination';
 import { Banner } from '../Banner';
-import { Button } from '../Button';
+import { NextPageButton } from '../NextPageButton';
 import { SectionHeading } from '../SectionHeading';
 import { OrderCard } from './OrderCard';
 
@@ -29,14 +29,7 @@ export function ClientOrders({ clientId }: { clientId: string }) {
           onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
         />
       ))}
-      {query.hasNextPage && (
-        <Button
-          label="Show more orders"
-          variant="text"
-          isBusy={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      {query.hasNextPage && <NextPageButton label="Show more orders" query={query} />}
     </>
   );
 }

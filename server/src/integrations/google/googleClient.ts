@@ -1,15 +1,12 @@
 import { JWT } from 'google-auth-library';
 import { z } from 'zod';
+import { privateKeySchema } from '../../config';
 
 const GOOGLE_TIMEOUT_MS = 10_000;
 
 export const googleConfigSchema = z.object({
   GOOGLE_SERVICE_ACCOUNT_EMAIL: z.email(),
-  // The key is copied from the account's JSON file, where its line breaks are escaped.
-  GOOGLE_SERVICE_ACCOUNT_KEY: z
-    .string()
-    .includes('PRIVATE KEY')
-    .transform(key => key.replaceAll('\\n', '\n')),
+  GOOGLE_SERVICE_ACCOUNT_KEY: privateKeySchema,
 });
 
 /** A client that calls Google APIs as the service account. The token URL is fixed, so a mock replaces `fetch`. */
