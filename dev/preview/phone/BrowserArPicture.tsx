@@ -72,7 +72,7 @@ export function BrowserArPicture({ spec, catalog, placement }: ArViewProps) {
     <View onLayout={updateLayout} style={styles.picture}>
       <Image aria-hidden source={{ uri: YARD_SVG_URI }} style={StyleSheet.absoluteFill} />
       {placement && (
-        // A resized 3D view frames the kitchen again, so each size gets a new one.
+        // A resized 3D view changes its own pose, so each size gets a new one.
         <PlacedKitchen
           key={`${size.width}x${size.height}`}
           spec={spec}

@@ -22,7 +22,7 @@ export function PhotoPlacementScreen({ navigation, route }: ScreenProps<'PhotoPl
   const header = (
     <ScreenHeader
       title="Place your kitchen"
-      subtitle="Drag, pinch and twist it into place"
+      subtitle="Drag, pinch and twist it"
       onBack={navigation.goBack}
       actions={<IconButton icon="restore" label="Reset placement" onPress={controls.resetKitchen} />}
     />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ReportSheet } from '../../components/ai/ReportSheet';
-import { formatDayAndTime } from '../../components/design/formatDay';
+import { formatDay } from '../../components/design/formatDay';
 import { IconButton } from '../../components/IconButton';
 import { DeleteRenderButton } from '../../components/render/DeleteRenderButton';
 import { PhotoFrame } from '../../components/render/PhotoFrame';
@@ -20,7 +20,7 @@ export function RenderDetailScreen({ navigation, route }: ScreenProps<'RenderDet
   const header = (
     <ScreenHeader
       title={designName}
-      subtitle={`Version ${render.version} · ${formatDayAndTime(render.createdAt)}`}
+      subtitle={`Version ${render.version} · ${formatDay(render.createdAt)}`}
       onBack={navigation.goBack}
       actions={
         <>

@@ -21,7 +21,7 @@ export function RenderGallery({ designId, designName }: RenderGalleryProps) {
       <EmptyState
         image={EMPTY_STATE_IMAGE}
         title="Picture it in your yard"
-        message="Take a photo of the spot and put your kitchen on it. AI turns the two into one realistic picture."
+        message="Take a photo of the spot and put your kitchen on it. AI makes it look built."
       />
     );
   }

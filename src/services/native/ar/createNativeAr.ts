@@ -5,13 +5,8 @@ import type { Ar } from '../../ar';
 const CameraView = lazy(async () => ({ default: (await import('./ViroCameraView')).ViroCameraView }));
 
 async function checkSupport(): Promise<boolean> {
-  try {
-    const { isARSupportedOnDevice } = await import('@reactvision/react-viro');
-    return (await isARSupportedOnDevice()).isARSupported;
-  } catch {
-    // On Android, Viro rejects for every result except SUPPORTED.
-    return false;
-  }
+  const { checkViroSupport } = await import('./viroSupport');
+  return checkViroSupport();
 }
 
 export function createNativeAr(): Ar {
