@@ -10,7 +10,8 @@ import { useAppTheme } from '../../hooks/useAppTheme';
 import { useLegalPages } from '../../hooks/useLegalPages';
 import { useMe } from '../../hooks/useMe';
 import { describeBillingPeriod } from './billingPeriod';
-import { PurchaseNotice } from './PurchaseNotice';
+import { OfferNotice } from './OfferNotice';
+import { OutcomeNotice } from './OutcomeNotice';
 import type { PlanOffer } from './usePlanOffer';
 import type { PurchaseActions } from './usePurchaseActions';
 
@@ -31,7 +32,8 @@ export function PurchaseFooter({ selectedPlan, offer, actions }: PurchaseFooterP
       gap="small"
       style={[styles.footer, { backgroundColor: colors.surface, paddingBottom: insets.bottom + SPACING.small }]}
     >
-      <PurchaseNotice offer={offer} actions={actions} />
+      <OfferNotice offer={offer} onUpdatePayment={actions.openManagement} />
+      {actions.lastOutcome && <OutcomeNotice outcome={actions.lastOutcome} />}
       {canManagePlan && <PlanButton selectedPlan={selectedPlan} offer={offer} actions={actions} />}
       <Column gap="xxsmall">
         <Text variant="caption" color="textSecondary" align="center">

@@ -2,11 +2,12 @@ import { getRequiredPlan, PAID_PLANS, type Feature, type PaidPlan, type Subscrip
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
+import { Divider } from '../../components/Divider';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { RADII, SCREEN_PADDING, SPACING } from '../../constants/layout';
+import { RADII, SCREEN_PADDING, SHADOWS, SPACING } from '../../constants/layout';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useMe } from '../../hooks/useMe';
@@ -79,6 +80,7 @@ export function UpgradeScreen({ navigation, route }: ScreenProps<'Upgrade'>) {
           </Column>
         </Column>
       </ScrollView>
+      {isShortWindow && <Divider />}
       <PurchaseFooter selectedPlan={selectedPlan} offer={offer} actions={actions} />
     </Screen>
   );
@@ -88,9 +90,11 @@ const styles = StyleSheet.create({
   restoreButton: { marginRight: -SCREEN_PADDING },
   growing: { flexGrow: 1 },
   panel: {
-    padding: SCREEN_PADDING,
+    paddingHorizontal: SCREEN_PADDING,
+    paddingTop: SPACING.xlarge,
     paddingBottom: SPACING.small,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
+    boxShadow: SHADOWS.sheet,
   },
 });

@@ -29,7 +29,7 @@ export const FEATURE_HEADLINES: Record<Feature, Headline> = {
   quotePdf: { title: 'Send this quote as a PDF', subtitle: 'PDFs come with Pro and Pro+.' },
   drawings: { title: 'Get dimensioned plans', subtitle: 'Plans come with Pro and Pro+.' },
   customLines: { title: 'Add your own line items', subtitle: 'Custom lines come with Pro and Pro+.' },
-  orders: { title: 'Order this kitchen', subtitle: 'Ordering comes with Pro and Pro+.' },
+  orders: { title: 'Order your kitchen', subtitle: 'Ordering comes with Pro and Pro+.' },
   ask: { title: 'Just ask for what you want', subtitle: 'Ask comes with Pro+.' },
   augmentedReality: { title: 'See it in your own yard', subtitle: 'AR and photo renders come with Pro+.' },
   photoRenders: { title: 'Picture it in your yard', subtitle: 'Photo renders come with Pro+.' },
@@ -50,4 +50,8 @@ export function describeRenewal({ expiresAt, isRenewing, scheduledPlan, isInGrac
     return `Changes to ${PLAN_LABELS[scheduledPlan]} on ${date}`;
   }
   return isRenewing ? `Renews ${date}` : `Ends ${date}`;
+}
+
+export function describeActivePlan(plan: SubscriptionPlan): string {
+  return `Your ${PLAN_LABELS[plan]} plan is active.`;
 }

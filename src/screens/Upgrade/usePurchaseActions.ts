@@ -1,19 +1,19 @@
-import { formatDate, PLAN_LABELS, type BillingAccount, type PaidPlan, type Subscription } from '@patiowright/core';
+import type { BillingAccount, PaidPlan, SubscriptionPlan } from '@patiowright/core';
 import { useState } from 'react';
 import { useMe } from '../../hooks/useMe';
 import { useToast } from '../../hooks/useToast';
 import { useServices } from '../../services/ServicesContext';
 import { api } from '../../store/api/api';
-import type { IncompletePurchaseStatus } from '../../store/billing/purchaseOutcome';
+import type { IncompletePurchaseStatus, PurchaseOutcome } from '../../store/billing/purchaseOutcome';
 import { buyPlan, restorePurchase, type PurchaseThunk } from '../../store/billing/purchaseThunks';
 import { useAppDispatch } from '../../store/hooks';
 
 type ActionName = 'buy' | 'restore';
+type Attempt = { outcome: PurchaseOutcome; initialPlan: SubscriptionPlan };
 
 export type PurchaseActions = {
   runningAction: ActionName | null;
-  /** Why the last action did not change the plan. */
-  incompleteStatus: IncompletePurchaseStatus | null;
+  lastOutcome: PurchaseOutcome | null;
   startPurchase: (account: BillingAccount, plan: PaidPlan) => void;
   startRestore: () => void;
   openManagement: () => void;
@@ -21,10 +21,9 @@ export type PurchaseActions = {
 
 const FAILURE_STATUSES: Record<ActionName, IncompletePurchaseStatus> = { buy: 'failed', restore: 'restoreFailed' };
 
-function describeConfirmation({ plan, scheduledPlan, expiresAt }: Subscription): string {
-  return scheduledPlan
-    ? `${PLAN_LABELS[scheduledPlan]} starts on ${formatDate(expiresAt)}.`
-    : `Your ${PLAN_LABELS[plan]} plan is active.`;
+/** A pending or unconfirmed purchase can complete in the background, which changes the plan. */
+function isOutdated({ outcome, initialPlan }: Attempt, teamPlan: SubscriptionPlan): boolean {
+  return outcome.status !== 'confirmed' && teamPlan !== initialPlan;
 }
 
 export function usePurchaseActions(): PurchaseActions {
@@ -33,18 +32,16 @@ export function usePurchaseActions(): PurchaseActions {
   const { showToast } = useToast();
   const teamPlan = useMe().team.plan;
   const [runningAction, setRunningAction] = useState<ActionName | null>(null);
-  const [lastAttempt, setLastAttempt] = useState<{ status: IncompletePurchaseStatus; teamPlan: string } | null>(null);
+  const [lastAttempt, setLastAttempt] = useState<Attempt | null>(null);
 
   async function runAction(name: ActionName, thunk: PurchaseThunk): Promise<void> {
     setLastAttempt(null);
     setRunningAction(name);
     const outcome = await dispatch(thunk).catch(() => ({ status: FAILURE_STATUSES[name] }));
     setRunningAction(null);
+    setLastAttempt({ outcome, initialPlan: teamPlan });
     if (outcome.status === 'confirmed') {
       haptics.playSuccess();
-      showToast({ message: describeConfirmation(outcome.subscription), tone: 'success' });
-    } else {
-      setLastAttempt({ status: outcome.status, teamPlan });
     }
   }
 
@@ -59,8 +56,7 @@ export function usePurchaseActions(): PurchaseActions {
 
   return {
     runningAction,
-    // A pending or unconfirmed purchase can complete in the background, which changes the plan.
-    incompleteStatus: lastAttempt?.teamPlan === teamPlan ? lastAttempt.status : null,
+    lastOutcome: lastAttempt && !isOutdated(lastAttempt, teamPlan) ? lastAttempt.outcome : null,
     startPurchase: (account, plan) => runAction('buy', buyPlan(account, plan)),
     startRestore: () => runAction('restore', restorePurchase()),
     openManagement,

@@ -48,7 +48,10 @@ export function buyPlan(account: BillingAccount, plan: PaidPlan): PurchaseThunk 
 
     // A store account holds one subscription, so buying would change the plan of whichever team owns that one.
     const outcome = await dispatch(deliverPurchase(purchase));
-    if (outcome.status === 'unconfirmed' || outcome.status === 'inactive') {
+    if (outcome.status === 'inactive') {
+      return dispatch(buyProduct(request));
+    }
+    if (outcome.status === 'unconfirmed') {
       return { status: 'failed' };
     }
     if (outcome.status !== 'confirmed' || outcome.subscription.plan === plan) {

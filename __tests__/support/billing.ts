@@ -1,0 +1,33 @@
+import type { SubscriptionPlan } from '@patiowright/core';
+import { screen } from '@testing-library/react-native';
+import { getBillingAccount, type ApiUser } from '../../dev/apiClient';
+import type { FakeServices } from '../../dev/fakes/createFakeServices';
+import { pressButton, pressControl } from './interactions';
+import { renderApp } from './phone';
+
+/** From any tab. */
+export async function openUpgrade() {
+  await pressControl('tab', 'Account');
+  await pressButton(/^(Free|Pro\+?) plan/);
+  await findPlanCard('Pro');
+}
+
+export async function launchUpgrade(user: ApiUser) {
+  const phone = await renderApp(user);
+  await openUpgrade();
+  return phone;
+}
+
+export function findPlanCard(planLabel: 'Pro' | 'Pro+') {
+  return screen.findByRole('radio', { name: planLabel === 'Pro' ? /^Pro,/ : /^Pro\+,/ });
+}
+
+/** Buys Pro for the user's team in the phone's store, without telling the app or the server. */
+export async function buyInStore(phone: FakeServices, user: ApiUser) {
+  const { id, productIds } = await getBillingAccount(user);
+  await phone.billing.buyProduct({ productId: productIds.pro, billingAccountId: id });
+}
+
+export async function getServerPlan(user: ApiUser): Promise<SubscriptionPlan> {
+  return (await getBillingAccount(user)).subscription?.plan ?? 'free';
+}
