@@ -1,4 +1,5 @@
 import { formatMoney } from '@patiowright/core';
+import { Banner } from '../../../components/Banner';
 import { Divider } from '../../../components/Divider';
 import { KeyValueRow } from '../../../components/KeyValueRow';
 import { ChargesCaption } from '../../../components/order/ChargesCaption';
@@ -7,9 +8,8 @@ import type { OrderSheetProps } from './types';
 
 export function PaymentsSheet({ order, ...sheetProps }: OrderSheetProps) {
   const { amounts, manufacturer } = order;
-  const subtitle = amounts.balanceCents > 0 ? `After the deposit, ${manufacturer.name} bills you directly` : undefined;
   return (
-    <Sheet {...sheetProps} title="Payments and balance" subtitle={subtitle} gap="medium">
+    <Sheet {...sheetProps} title="Payments and balance" gap="medium">
       <KeyValueRow label="Manufacturer total" value={formatMoney(amounts.manufacturerTotalCents)} />
       <KeyValueRow label="Paid so far" value={formatMoney(amounts.paidCents)} />
       <Divider />
@@ -18,6 +18,9 @@ export function PaymentsSheet({ order, ...sheetProps }: OrderSheetProps) {
         <KeyValueRow label="Deposit" note="part of the balance" value={formatMoney(amounts.depositCents)} />
       )}
       <ChargesCaption charges={amounts} quoteTotalCents={order.totalCents} />
+      {amounts.balanceCents > 0 && (
+        <Banner tone="neutral" message={`${manufacturer.name} bills you directly for what’s left after the deposit.`} />
+      )}
     </Sheet>
   );
 }
