@@ -1,5 +1,5 @@
 import { getRenderSize } from '@patiowright/core';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { PhotoFrame } from '../../components/render/PhotoFrame';
 import { useCatalog } from '../../hooks/useCatalog';
