@@ -20,3 +20,8 @@ textarea {
 * {
   scrollbar-width: none;
 }
+
+/* On a phone, a multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}
