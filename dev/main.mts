@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { createServer } from 'vite';
 import { createServerProxy, PREVIEW_CONFIG_FILE } from './preview/viteOptions';
-import { TEST_LOGINS } from './server/seed/testLogins';
+import { STAFF_TEST_EMAIL, TEST_LOGINS } from './server/seed/testLogins';
 import { forkDevServer } from './server/startServerProcess';
 
 const METRO_PORT = process.env.RCT_METRO_PORT ?? '8081';
@@ -33,7 +33,9 @@ await previewServer.listen();
 console.log('\nPatiowright is running.\n');
 previewServer.resolvedUrls?.local.forEach(url => printRow('App preview', url));
 printRow('API', server.baseUrl);
+printRow('Back office', `${server.baseUrl}/office`);
 printRow('Inbox', `${server.baseUrl}/dev/inbox`);
 printRow('Metro', `http://127.0.0.1:${METRO_PORT}`);
 console.log('\nSign in with any address or a test login. The code arrives in the inbox beside the preview.\n');
 Object.values(TEST_LOGINS).forEach(({ email, description }) => printRow(email, description));
+printRow(STAFF_TEST_EMAIL, 'Staff, for the back office');

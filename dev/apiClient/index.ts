@@ -6,6 +6,7 @@ export * from './inbox';
 export * from './orders';
 export * from './quotes';
 export * from './renders';
+export * from './reports';
 export * from './request';
 export * from './teams';
 export * from './users';

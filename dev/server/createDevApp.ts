@@ -6,6 +6,7 @@ import { parseJsonBody } from '../../server/src/http/request';
 import { createRequestLogger } from '../../server/src/http/requestLogger';
 import { registerCheckoutRoutes } from './checkout/checkoutRoutes';
 import type { FakeIntegrations } from './fakes/createFakeIntegrations';
+import { registerDisputeRoutes } from './routes/disputeRoutes';
 import { registerImageModelRoutes } from './routes/imageModelRoutes';
 import { registerInboxRoutes } from './routes/inboxRoutes';
 import { registerOrderSetupRoutes } from './routes/orderSetupRoutes';
@@ -14,6 +15,7 @@ import { registerPushRoutes } from './routes/pushRoutes';
 function createDevRouter(context: ServerContext, fakes: FakeIntegrations): Router {
   const router = Router();
   registerCheckoutRoutes(router, context, fakes.paymentProvider);
+  registerDisputeRoutes(router, context);
   registerImageModelRoutes(router, fakes.imageModel);
   registerInboxRoutes(router, fakes.mailer);
   registerOrderSetupRoutes(router, context);

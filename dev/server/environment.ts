@@ -6,6 +6,7 @@ import {
   type Environment,
   type ServerConfig,
 } from '../../server/src/config';
+import { STAFF_TEST_EMAIL } from './seed/testLogins';
 
 const DEV_DEFAULTS: Environment = {
   DATABASE_URL: 'postgres://postgres:postgres@localhost:5432/patiowright',
@@ -16,6 +17,7 @@ const DEV_DEFAULTS: Environment = {
   LOG_LEVEL: 'warn',
   MANUFACTURER_EMAIL: 'orders@example.com',
   MANUFACTURER_PHONE: '(800) 555-0126',
+  STAFF_EMAILS: STAFF_TEST_EMAIL,
   AI_PROVIDER_NAME: 'Example AI',
 };
 

@@ -1,3 +1,4 @@
+import { emailSchema, timeZoneSchema } from '@patiowright/core';
 import { z } from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
@@ -10,6 +11,11 @@ export const privateKeySchema = z
   .string()
   .includes('PRIVATE KEY')
   .transform(key => key.replaceAll('\\n', '\n'));
+
+const emailListSchema = z
+  .string()
+  .transform(text => text.split(','))
+  .pipe(z.array(emailSchema));
 
 /** The variables that every entry point needs. Each integration declares its own beside its adapter. */
 export const serverConfigSchema = z.object({
@@ -25,6 +31,8 @@ export const serverConfigSchema = z.object({
   MANUFACTURER_NAME: z.string().default('Patiowright'),
   MANUFACTURER_EMAIL: z.email(),
   MANUFACTURER_PHONE: z.string(),
+  STAFF_EMAILS: emailListSchema.default([]),
+  STAFF_TIME_ZONE: timeZoneSchema.default('America/Chicago'),
   AI_PROVIDER_NAME: z.string(),
   PRO_PRODUCT_ID: z.string().default('patiowright.pro.monthly'),
   PRO_PLUS_PRODUCT_ID: z.string().default('patiowright.proplus.monthly'),

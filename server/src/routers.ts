@@ -12,6 +12,7 @@ import { registerHealthRoutes } from './health/routes';
 import { registerInvitationRoutes } from './invitations/routes';
 import { registerLegalRoutes } from './legal/routes';
 import { registerMediaRoutes } from './media/routes';
+import { registerOfficeRoutes } from './office/routes';
 import { registerOrderLinkPageRoutes } from './orders/linkPageRoutes';
 import { registerOrderRoutes } from './orders/routes';
 import { registerPaymentWebhookRoutes } from './payments/webhookRoutes';
@@ -33,6 +34,7 @@ export function createPublicRouter(context: ServerContext): Router {
   registerHealthRoutes(router, context);
   registerLegalRoutes(router, context);
   registerMediaRoutes(router, context);
+  registerOfficeRoutes(router, context);
   registerStaticRoutes(router);
   registerOrderLinkPageRoutes(router);
   registerPaymentWebhookRoutes(router, context);

@@ -5,3 +5,6 @@ export const TEST_LOGINS = {
   proPlus: { email: 'proplus@example.com', description: 'Admin of a contractor team on Pro+' },
   teammate: { email: 'teammate@example.com', description: 'Member of the Pro+ team' },
 };
+
+/** Signs in to the back office, and has no account in the app. */
+export const STAFF_TEST_EMAIL = 'staff@example.com';

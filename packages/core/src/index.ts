@@ -1,6 +1,7 @@
 export * from './api';
 export * from './ask';
 export * from './catalog';
+export * from './catalogRules';
 export * from './design';
 export * from './drawing';
 export * from './entitlements';

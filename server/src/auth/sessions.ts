@@ -2,26 +2,17 @@ import type { SessionTokens } from '@patiowright/core';
 import { subDays } from 'date-fns/subDays';
 import { subMinutes } from 'date-fns/subMinutes';
 import { and, eq, gt, lt } from 'drizzle-orm';
-import { createHash, randomBytes } from 'node:crypto';
 import type { ServerContext } from '../context';
 import { runInTransaction } from '../db/transaction';
 import { sessions, sessionTokens } from './schema';
+import { generateToken, hashToken } from './tokens';
 
-const TOKEN_BYTE_COUNT = 32;
 const ACCESS_TOKEN_LIFETIME_MINUTES = 60;
 const REFRESH_TOKEN_LIFETIME_DAYS = 90;
 
 type SessionRow = typeof sessions.$inferSelect;
 
 export type Session = { sessionId: string; userId: string };
-
-function generateToken(): string {
-  return randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
-}
-
-function hashToken(token: string): string {
-  return createHash('sha256').update(token).digest('base64url');
-}
 
 /** A refresh token that was issued before this time is expired. */
 function getRefreshCutoffTime({ clock }: ServerContext): Date {

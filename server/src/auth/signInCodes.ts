@@ -36,8 +36,8 @@ function createCodeExpiredError(): ApiError {
   return new ApiError({ code: 'codeExpired' }, 'The code is expired, was used or has no attempts left');
 }
 
-/** Emails a new code, which replaces the previous one. It behaves alike for known and unknown addresses. */
-export async function sendSignInCode(context: ServerContext, codeRequest: CodeRequest): Promise<void> {
+/** Stores and returns a new code, which replaces the previous one. */
+export async function issueSignInCode(context: ServerContext, codeRequest: CodeRequest): Promise<string> {
   const { email, purpose, ipAddress } = codeRequest;
   await consumeRateLimit(context, CODES_PER_IP, ipAddress);
   await consumeRateLimit(context, CODES_PER_EMAIL, email);
@@ -49,8 +49,13 @@ export async function sendSignInCode(context: ServerContext, codeRequest: CodeRe
     .insert(signInCodes)
     .values({ email, purpose, ...codeState })
     .onConflictDoUpdate({ target: [signInCodes.email, signInCodes.purpose], set: codeState });
+  return code;
+}
 
-  const message = renderEmail(email, buildSignInCodeEmail(code, purpose));
+/** Emails a new code. It behaves alike for known and unknown addresses. */
+export async function sendSignInCode(context: ServerContext, codeRequest: CodeRequest): Promise<void> {
+  const code = await issueSignInCode(context, codeRequest);
+  const message = renderEmail(codeRequest.email, buildSignInCodeEmail(code, codeRequest.purpose));
   try {
     // Not a job, whose payload would store the code unhashed.
     await context.integrations.mailer.sendEmail(message);

@@ -6,6 +6,7 @@ export * from '../designs/schema';
 export * from '../documents/schema';
 export * from '../invitations/schema';
 export * from '../media/schema';
+export * from '../office/auth/schema';
 export * from '../orders/schema';
 export * from '../payments/schema';
 export * from '../push/schema';

@@ -16,17 +16,17 @@ const PRINT_PALETTE: DrawingPalette = {
   note: '#555555',
 };
 
-export function DrawingSvg({ drawing }: { drawing: Drawing }) {
+export function DrawingSvg({ drawing, palette = PRINT_PALETTE }: { drawing: Drawing; palette?: DrawingPalette }) {
   return (
     <svg xmlns="http://www.w3.org/2000/svg" {...getSvgAttributes(drawing.bounds)}>
       {drawing.primitives.map((primitive, index) =>
         primitive.kind === 'shape' ? (
-          <path key={index} {...getPathAttributes(primitive, PRINT_PALETTE)} />
+          <path key={index} {...getPathAttributes(primitive, palette)} />
         ) : (
           <text
             key={index}
             fontWeight={primitive.style === 'key' ? 'bold' : 'normal'}
-            {...getTextAttributes(primitive, PRINT_PALETTE)}
+            {...getTextAttributes(primitive, palette)}
           >
             {primitive.text}
           </text>

@@ -3,6 +3,7 @@ import { deleteExpiredSignInCodes } from '../auth/signInCodes';
 import { sendEmailJob } from '../email/jobs';
 import { deleteExpiredInvitations } from '../invitations/invitations';
 import { deleteOrphanedMedia } from '../media/orphanedMedia';
+import { deleteExpiredStaffSessions } from '../office/auth/staffSessions';
 import { reconcilePaymentJob, reconcileUnsettledPayments } from '../payments/paymentJobs';
 import { sendPushJob } from '../push/jobs';
 import { deleteExpiredRateLimits } from '../rateLimits/rateLimits';
@@ -31,6 +32,7 @@ export const SCHEDULED_JOBS: ScheduledJob[] = [
   { name: 'deleteExpiredRateLimits', cronPattern: HOURLY, run: deleteExpiredRateLimits },
   { name: 'deleteExpiredSessions', cronPattern: DAILY, run: deleteExpiredSessions },
   { name: 'deleteExpiredSignInCodes', cronPattern: HOURLY, run: deleteExpiredSignInCodes },
+  { name: 'deleteExpiredStaffSessions', cronPattern: DAILY, run: deleteExpiredStaffSessions },
   { name: 'deleteOldWebhookEvents', cronPattern: DAILY, run: deleteOldWebhookEvents },
   { name: 'deleteOrphanedMedia', cronPattern: DAILY, run: deleteOrphanedMedia },
   { name: 'enqueueSubscriptionSyncs', cronPattern: DAILY, run: enqueueSubscriptionSyncs },

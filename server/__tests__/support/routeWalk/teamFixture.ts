@@ -1,10 +1,11 @@
-import type { CompanyProfile } from '@patiowright/core';
+import { DELIVERY_SKU, type CompanyProfile } from '@patiowright/core';
 import { basename } from 'node:path';
 import {
   createClient,
   createDesign,
   createQuote,
   createRender,
+  reportAskReply,
   sendInvitation,
   signUpUser,
   submitOrder,
@@ -53,6 +54,8 @@ export async function createTeamFixture(server: TestServer): Promise<TeamFixture
     orderId: (await submitOrder(admin, quote.id)).id,
     quoteId: quote.id,
     renderId: (await createRender(admin, { designId: design.id, photo: image, overlay: image })).id,
+    reportId: await reportAskReply(admin, { requestText: marker }),
+    sku: DELIVERY_SKU,
     teamId: admin.team.id,
     userId: admin.user.id,
     version: String(design.currentVersion),

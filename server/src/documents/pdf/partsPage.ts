@@ -31,8 +31,8 @@ export function buildLineDescription({ description, isCustomerSupplied }: QuoteL
   return isCustomerSupplied ? [text, { text: 'Supplied by the customer, not shipped', style: 'label' }] : text;
 }
 
-// A gas model exists in a version for each fuel, so its number is incomplete without the fuel.
-function describeModel({ sku = '' }: QuoteLine, { spec, catalog }: DocumentDesign): string {
+/** A gas model exists in a version for each fuel, so its number is incomplete without the fuel. */
+export function describeModel({ sku = '' }: QuoteLine, { spec, catalog }: DocumentDesign): string {
   const product = findProduct(catalog, sku);
   if (!product || !isPlaceableProduct(product)) {
     return '';

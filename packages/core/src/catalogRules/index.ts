@@ -1,0 +1,4 @@
+export * from './newProduct';
+export * from './productKinds';
+export * from './requiredParts';
+export * from './unitPrice';

@@ -1,0 +1,133 @@
+import { getProductKindId, PRODUCT_KINDS } from '@patiowright/core';
+import type { PropsWithChildren } from 'react';
+import { Form } from '../../web/Form';
+import { Notice } from '../../web/Notice';
+import { SubmitButton } from '../../web/SubmitButton';
+import { TextField } from '../../web/TextField';
+import { ButtonLink } from '../components/ButtonLink';
+import { Card } from '../components/Card';
+import { CheckboxField, SelectField } from '../components/fields';
+import { OfficePage } from '../components/OfficePage';
+import { getFieldProps, type FormState } from '../forms';
+import { OFFICE_PATHS } from '../paths';
+
+const KIND_OPTIONS = [
+  { value: '', label: 'Choose a type' },
+  ...PRODUCT_KINDS.map(kind => ({ value: getProductKindId(kind), label: kind.label })),
+];
+
+type FormProps = { form: FormState };
+type CreationPageProps = PropsWithChildren<FormProps & { title: string; subtitle: string; action: string }>;
+
+function CreationPage({ title, subtitle, action, form, children }: CreationPageProps) {
+  const hasErrors = Object.keys(form.errors).length > 0;
+  return (
+    <OfficePage
+      sectionId="catalog"
+      title={title}
+      subtitle={subtitle}
+      backLink={{ label: 'All products', href: OFFICE_PATHS.catalog }}
+    >
+      <Form action={action} className="stack form-column">
+        {hasErrors && <Notice tone="error">Nothing was added yet. Check the fields marked below.</Notice>}
+        {children}
+        <div className="actions">
+          <SubmitButton label="Add to catalog" />
+          <ButtonLink href={OFFICE_PATHS.catalog} label="Discard" />
+        </div>
+      </Form>
+    </OfficePage>
+  );
+}
+
+function SkuAndPriceFields({ form }: FormProps) {
+  return (
+    <div className="field-row">
+      <TextField
+        {...getFieldProps(form, 'sku')}
+        label="SKU"
+        hint="It can’t be changed or reused."
+        autoCapitalize="characters"
+      />
+      <TextField {...getFieldProps(form, 'price')} label="Price" hint="What the buyer pays you." inputMode="decimal" />
+    </div>
+  );
+}
+
+function SizeFields({ form }: FormProps) {
+  return (
+    <>
+      <p className="secondary">
+        In inches, like 30 5/8. Check them against the maker’s sheet: they can’t be changed later.
+      </p>
+      <div className="field-row">
+        <TextField {...getFieldProps(form, 'widthIn')} label="Outer width" />
+        <TextField {...getFieldProps(form, 'depthIn')} label="Outer depth" />
+        <TextField {...getFieldProps(form, 'heightIn')} label="Outer height" />
+      </div>
+      <div className="field-row">
+        <TextField {...getFieldProps(form, 'cutoutWIn')} label="Cut-out width" />
+        <TextField {...getFieldProps(form, 'cutoutDIn')} label="Cut-out depth" />
+        <TextField {...getFieldProps(form, 'cutoutHIn')} label="Cut-out height" />
+      </div>
+      <p className="caption">Leave the cut-out blank for a countertop oven or a surface-mounted fixture.</p>
+    </>
+  );
+}
+
+export function NewProductPage({ form }: FormProps) {
+  return (
+    <CreationPage
+      title="New product"
+      subtitle="An appliance, door or fixture that people place in a design."
+      action={OFFICE_PATHS.newProduct}
+      form={form}
+    >
+      <Card title="Details">
+        <SelectField
+          {...getFieldProps(form, 'kind')}
+          label="Type"
+          hint="Decides how it’s mounted and how it looks in 3D and in the plans."
+          options={KIND_OPTIONS}
+        />
+        <TextField {...getFieldProps(form, 'name')} label="Name" hint="Without the brand." autoComplete="off" />
+        <div className="field-row">
+          <TextField {...getFieldProps(form, 'brand')} label="Brand" />
+          <TextField {...getFieldProps(form, 'modelNumber')} label="Model number (optional)" />
+        </div>
+        <SkuAndPriceFields form={form} />
+      </Card>
+      <Card title="Size">
+        <SizeFields form={form} />
+      </Card>
+      <Card title="Utilities">
+        <div className="field-row">
+          <CheckboxField {...getFieldProps(form, 'needsPower')} label="Needs power" />
+          <CheckboxField {...getFieldProps(form, 'needsGas')} label="Needs gas" />
+        </div>
+        <TextField
+          {...getFieldProps(form, 'btuPerHour')}
+          label="Gas load"
+          hint="In BTU per hour, for gas products only."
+          inputMode="numeric"
+        />
+      </Card>
+    </CreationPage>
+  );
+}
+
+export function NewAddOnPage({ form }: FormProps) {
+  return (
+    <CreationPage
+      title="New add-on"
+      subtitle="A service or accessory that people add to a quote."
+      action={OFFICE_PATHS.newAddOn}
+      form={form}
+    >
+      <Card title="Details">
+        <TextField {...getFieldProps(form, 'name')} label="Name" hint="As it appears on a quote." autoComplete="off" />
+        <SkuAndPriceFields form={form} />
+      </Card>
+    </CreationPage>
+  );
+}

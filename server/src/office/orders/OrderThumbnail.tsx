@@ -1,0 +1,7 @@
+import { Icon } from '../components/Icon';
+import { useOfficePage } from '../pageContext';
+
+export function OrderThumbnail({ mediaId }: { mediaId: string | null }) {
+  const { getImageUrl } = useOfficePage();
+  return <span className="thumbnail">{mediaId ? <img src={getImageUrl(mediaId)} alt="" /> : <Icon name="box" />}</span>;
+}

@@ -1,0 +1,11 @@
+import type { OrderRecord } from '../../orders/orderRecords';
+import { Notice } from '../../web/Notice';
+import { listPaymentProblems } from './paymentProblems';
+
+export function PaymentProblemNotices({ order }: { order: OrderRecord }) {
+  return listPaymentProblems(order).map(({ title, message }) => (
+    <Notice key={message} tone="error">
+      <strong>{title}.</strong> {message}
+    </Notice>
+  ));
+}

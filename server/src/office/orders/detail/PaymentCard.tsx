@@ -1,0 +1,49 @@
+import { canRecordBalance, DEPOSIT_STATE_LABELS, formatMoney, type DepositState } from '@patiowright/core';
+import type { OrderRecord } from '../../../orders/orderRecords';
+import { Badge, type BadgeTone } from '../../components/Badge';
+import { ButtonLink } from '../../components/ButtonLink';
+import { Card } from '../../components/Card';
+import { DateText } from '../../components/DateText';
+import { buildOrderPath } from '../../paths';
+
+const DEPOSIT_TONES: Record<DepositState, BadgeTone> = {
+  unpaid: 'warning',
+  processing: 'warning',
+  failed: 'error',
+  paid: 'success',
+  refundPending: 'neutral',
+  refunded: 'neutral',
+  refundFailed: 'error',
+};
+
+function DepositBadge({ order: { status, depositState } }: { order: OrderRecord }) {
+  if (status === 'cancelled' && depositState === 'unpaid') {
+    return null;
+  }
+  return <Badge label={DEPOSIT_STATE_LABELS[depositState]} tone={DEPOSIT_TONES[depositState]} />;
+}
+
+export function PaymentCard({ order }: { order: OrderRecord }) {
+  const { amounts, balanceReceivedAt, balanceReceivedCents } = order;
+  return (
+    <Card title="Payment" accessory={<DepositBadge order={order} />}>
+      <dl className="amounts">
+        <dt>Manufacturer total</dt>
+        <dd>{formatMoney(amounts.manufacturerTotalCents)}</dd>
+        <dt>Paid</dt>
+        <dd>{formatMoney(amounts.paidCents)}</dd>
+        <dt>Balance</dt>
+        <dd>{formatMoney(amounts.balanceCents)}</dd>
+      </dl>
+      {order.status === 'submitted' && (
+        <p className="caption">Production can start once the {formatMoney(amounts.depositCents)} deposit is paid.</p>
+      )}
+      {balanceReceivedAt && (
+        <p className="caption">
+          {formatMoney(balanceReceivedCents)} was recorded as received on <DateText date={balanceReceivedAt} />.
+        </p>
+      )}
+      {canRecordBalance(order) && <ButtonLink href={`${buildOrderPath(order.id)}/balance`} label="Record balance" />}
+    </Card>
+  );
+}

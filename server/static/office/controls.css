@@ -1,0 +1,120 @@
+.icon {
+  flex: none;
+  width: 20px;
+  height: 20px;
+  fill: none;
+  stroke: currentColor;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+  stroke-width: 1.8;
+}
+
+.button {
+  gap: 6px;
+  padding-inline: 16px;
+  white-space: nowrap;
+}
+
+.badge {
+  display: inline-block;
+  padding: 3px 10px;
+  border-radius: 12px;
+  font-size: 13px;
+  font-weight: 600;
+  line-height: 18px;
+  white-space: nowrap;
+}
+
+.tone-primary {
+  background: var(--primary-container);
+  color: var(--on-primary-container);
+}
+
+.chip {
+  display: inline-flex;
+  align-items: center;
+  gap: 6px;
+  min-height: var(--min-touch-size);
+  padding: 0 14px;
+  border: 1px solid var(--border);
+  border-radius: 22px;
+  background: var(--surface);
+  color: var(--text);
+  font-size: 14px;
+  font-weight: 600;
+  text-decoration: none;
+  white-space: nowrap;
+}
+
+.chip span {
+  color: var(--text-secondary);
+  font-weight: 400;
+  font-variant-numeric: tabular-nums;
+}
+
+.chip:is(:hover, :active) {
+  background: var(--surface-muted);
+}
+
+.chip[aria-current='true'],
+.chip[aria-current='true'] span {
+  border-color: var(--text);
+  background: var(--text);
+  color: var(--background);
+}
+
+/* Fields */
+
+.input {
+  padding: 10px 14px;
+}
+
+.input::placeholder {
+  color: var(--text-secondary);
+  font-size: 15px;
+}
+
+textarea.input {
+  resize: vertical;
+}
+
+.search-form {
+  position: relative;
+  width: 330px;
+}
+
+.search-form .icon {
+  position: absolute;
+  top: 12px;
+  left: 14px;
+  color: var(--text-secondary);
+  pointer-events: none;
+}
+
+.search-form .input {
+  padding-left: 42px;
+  text-overflow: ellipsis;
+}
+
+.field-row {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(170px, 1fr));
+  gap: 16px 12px;
+}
+
+.checkbox {
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  min-height: var(--control-height);
+  padding: 0 14px;
+  border: 1px solid var(--border-strong);
+  border-radius: var(--radius-control);
+  cursor: pointer;
+}
+
+.checkbox input {
+  width: 18px;
+  height: 18px;
+  accent-color: var(--primary);
+}

@@ -1,0 +1,141 @@
+.table {
+  width: 100%;
+  border-collapse: collapse;
+}
+
+.table :is(th, td) {
+  padding: 12px 16px;
+}
+
+.table th {
+  font-weight: 600;
+  text-align: left;
+}
+
+.table thead th {
+  color: var(--text-secondary);
+  font-size: 13px;
+  font-weight: 400;
+}
+
+.table tbody tr {
+  position: relative;
+  border-top: 1px solid var(--border);
+}
+
+.table .figure {
+  font-variant-numeric: tabular-nums;
+  text-align: right;
+  white-space: nowrap;
+}
+
+.card.table-card {
+  padding: 0;
+  overflow: hidden;
+}
+
+.table-card tbody tr:is(:hover, :active, :focus-within) {
+  background: var(--background);
+}
+
+.row-link {
+  color: var(--text);
+  font-weight: 600;
+  text-decoration: none;
+}
+
+/* The link's target covers its row. */
+.row-link::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+}
+
+.truncated {
+  display: block;
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+.summary {
+  display: grid;
+  grid-template-columns: auto minmax(0, 1fr);
+  align-items: center;
+  gap: 12px;
+}
+
+.thumbnail {
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  width: 72px;
+  height: 52px;
+  overflow: hidden;
+  border-radius: 10px;
+  background: var(--surface-muted);
+  color: var(--text-secondary);
+}
+
+.thumbnail img {
+  width: 100%;
+  height: 100%;
+  object-fit: cover;
+}
+
+.inset-table :is(th, td) {
+  padding: 9px 0 9px 16px;
+}
+
+.inset-table :is(th, td):first-child {
+  padding-left: 0;
+}
+
+@media (width >= 720px) {
+  .order-table {
+    table-layout: fixed;
+  }
+
+  .order-table th:nth-child(1) {
+    width: 36%;
+  }
+
+  .order-table th:nth-child(n + 3) {
+    width: 160px;
+  }
+
+  .product-table td:not(:first-child) {
+    white-space: nowrap;
+  }
+}
+
+@media (width < 720px) {
+  .table-card thead,
+  .product-table td:is(:nth-child(2), :nth-child(3)) {
+    display: none;
+  }
+
+  .table-card tbody tr:first-child {
+    border-top: 0;
+  }
+
+  .order-table tr {
+    display: grid;
+    grid-template-columns: minmax(0, 1fr) auto;
+    align-items: center;
+    gap: 10px;
+    padding: 16px;
+  }
+
+  .order-table td {
+    padding: 0;
+  }
+
+  .order-table td:nth-child(-n + 2) {
+    grid-column: span 2;
+  }
+
+  .table .cutout-size {
+    white-space: normal;
+  }
+}
