@@ -3,9 +3,9 @@ import { join } from 'node:path';
 import { auditAccessibility } from './auditAccessibility';
 import { SCREENSHOT_DIRECTORY } from './paths';
 
-const PHONE_VIEWPORT = { width: 390, height: 844 };
-const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
-const TABLET_VIEWPORT = { width: 820, height: 1180 };
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
+export const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
+export const TABLET_VIEWPORT = { width: 820, height: 1180 };
 const LARGE_FONT_SCALE = 1.3;
 /** A spinner never settles, so the wait for two equal frames ends after this many. */
 const MAX_CAPTURE_COUNT = 6;
