@@ -21,7 +21,7 @@ test('clients', async ({ page, serverUrl, openApp }) => {
   const clientCard = getButton(page, `${client.name}, 1 design`);
   await expect(clientCard).toBeVisible();
   await captureScreenVariants(page, 'clients-content');
-  await page.getByRole('searchbox', { name: 'Search clients' }).fill('Pool house');
+  await page.getByRole('searchbox', { name: 'Search clients' }).fill('Harbor');
   await captureScreen(page, 'clients-no-results');
   await getButton(page, 'Show all clients').tap();
 

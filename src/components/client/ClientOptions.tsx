@@ -32,18 +32,17 @@ export function ClientOptions({ selectedClientId, noClientLabel, onSelect, onCre
     <>
       {onCreate && (
         <ListRow
-          aria-label="New client"
+          aria-label={isOnline ? 'New client' : undefined}
           title="New client"
           subtitle={isOnline ? search.trim() : 'Needs a connection'}
-          color="primary"
+          color={isOnline ? 'primary' : 'textSecondary'}
           leading={
             <View style={styles.tile}>
-              <IconTile icon="plus" tone="primary" />
+              {isOnline ? <IconTile icon="plus" tone="primary" /> : <IconTile icon="cloud-off-outline" />}
             </View>
           }
           trailingIcon={null}
-          isDisabled={!isOnline}
-          onPress={() => onCreate(search.trim())}
+          onPress={isOnline ? () => onCreate(search.trim()) : undefined}
         />
       )}
       {search === '' && (

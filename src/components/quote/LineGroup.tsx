@@ -10,6 +10,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { SPACING } from '../../constants/layout';
 import { DURATIONS_MS } from '../../constants/motion';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { Button } from '../Button';
 import type { IconName } from '../Icon';
 import { IconTile } from '../IconTile';
@@ -47,6 +48,7 @@ function describeLine(line: PricedLine, isClientView: boolean): string | null {
 
 export function LineGroup({ group, isInitiallyExpanded, onEditLine }: LineGroupProps) {
   const { isClientView } = useClientView();
+  const isNarrow = useIsNarrowWindow();
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const [visibleCount, setVisibleCount] = useState(LINES_PER_PAGE);
   const formatAmount = ({ costCents, markedUpCents }: PricedLine | QuoteGroup) =>
@@ -62,7 +64,7 @@ export function LineGroup({ group, isInitiallyExpanded, onEditLine }: LineGroupP
         title={group.title}
         subtitle={countText}
         value={formatAmount(group)}
-        leading={<IconTile icon={GROUP_ICONS[group.id]} />}
+        leading={!isNarrow && <IconTile icon={GROUP_ICONS[group.id]} />}
         trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
         onPress={() => setIsExpanded(!isExpanded)}
       />

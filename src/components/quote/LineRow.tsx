@@ -15,7 +15,9 @@ type LineRowProps = {
 };
 
 /** Takes only strings and a stable callback, so that typing a percent redraws none of a long quote's lines. */
-export const LineRow = memo(function LineRow({ lineId, description, detail, amount, onEdit }: LineRowProps) {
+export const LineRow = memo(PlainLineRow);
+
+function PlainLineRow({ lineId, description, detail, amount, onEdit }: LineRowProps) {
   const label = `${description}, ${amount}`;
   const content = (
     <>
@@ -47,7 +49,7 @@ export const LineRow = memo(function LineRow({ lineId, description, detail, amou
   ) : (
     <View {...rowProps} accessible role="group" />
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: {

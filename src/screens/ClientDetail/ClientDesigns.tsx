@@ -4,6 +4,7 @@ import { Card } from '../../components/Card';
 import { DesignCard } from '../../components/design/DesignCard';
 import { EmptyState } from '../../components/EmptyState';
 import { ListSkeleton } from '../../components/ListSkeleton';
+import { NextPageButton } from '../../components/NextPageButton';
 import { RequestErrorState } from '../../components/RequestErrorState';
 import { SectionHeading } from '../../components/SectionHeading';
 import { useDesignList } from '../../hooks/useDesignList';
@@ -53,14 +54,7 @@ function DesignCards({ clientId }: { clientId: string }) {
           onPress={() => navigation.navigate('Designer', { designId: design.id })}
         />
       ))}
-      {hasNextPage && (
-        <Button
-          label="Show more designs"
-          variant="text"
-          isBusy={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      {hasNextPage && <NextPageButton label="Show more designs" query={query} />}
     </>
   );
 }

@@ -1,11 +1,12 @@
 import { formatMoney, type QuoteSummary } from '@patiowright/core';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { NextPageButton } from '../../components/NextPageButton';
 import { formatQuoteDates, isQuoteExpired } from '../../components/quote/quoteValidity';
 import { SectionHeading } from '../../components/SectionHeading';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { flattenPages } from '../../store/api/pagination';
@@ -31,14 +32,7 @@ export function EarlierQuotes({ designId }: { designId: string }) {
         {quotes.map(quote => (
           <EarlierQuoteRow key={quote.id} quote={quote} />
         ))}
-        {query.hasNextPage && (
-          <Button
-            label="Show older quotes"
-            variant="text"
-            isBusy={query.isFetchingNextPage}
-            onPress={query.fetchNextPage}
-          />
-        )}
+        {query.hasNextPage && <NextPageButton label="Show older quotes" query={query} />}
       </ListGroup>
     </>
   );
@@ -46,6 +40,7 @@ export function EarlierQuotes({ designId }: { designId: string }) {
 
 function EarlierQuoteRow({ quote }: { quote: QuoteSummary }) {
   const navigation = useAppNavigation();
+  const isNarrow = useIsNarrowWindow();
   const title = `Quote ${quote.number}`;
   const subtitle = `v${quote.version} · ${isQuoteExpired(quote) ? 'Expired' : formatQuoteDates(quote).creationDate}`;
   const total = formatMoney(quote.totalCents);
@@ -56,7 +51,7 @@ function EarlierQuoteRow({ quote }: { quote: QuoteSummary }) {
       title={title}
       subtitle={subtitle}
       value={total}
-      leading={<IconTile icon="file-document-outline" />}
+      leading={!isNarrow && <IconTile icon="file-document-outline" />}
       onPress={() => navigation.navigate('SavedQuote', { quoteId: quote.id })}
     />
   );
