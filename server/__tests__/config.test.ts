@@ -1,6 +1,7 @@
 import { parseConfig, serverConfigSchema } from '../src/config';
 
 const REQUIRED_VARIABLES = {
+  SUPPORT_EMAIL: 'support@example.com',
   DATABASE_URL: 'postgres://localhost/patiowright',
   SIGNING_SECRET: 's'.repeat(32),
   MANUFACTURER_EMAIL: 'orders@example.com',

@@ -3,7 +3,7 @@ import type { Request, Response, Router } from 'express';
 import type { ComponentType, PropsWithChildren, ReactElement } from 'react';
 import { z, ZodError } from 'zod';
 import type { SignInPurpose } from '../auth/schema';
-import { consumeSignInCode, sendSignInCode } from '../auth/signInCodes';
+import { consumeSignInCode, issueSignInCode, sendSignInCode } from '../auth/signInCodes';
 import type { ServerContext } from '../context';
 import { prepareErrorResponse } from '../http/errorHandler';
 import { getIpAddress } from '../http/request';
@@ -19,7 +19,7 @@ type EmailCodeFlow = {
   Page: ComponentType<PropsWithChildren>;
   /** The button that submits the code. */
   submitButton: SubmitButtonProps;
-  /** An address that fails this check gets no email, but sees the same page as one that passes. */
+  /** An address that fails this check gets no email but sees the same pages. `onVerified` must still authorize it. */
   canReceiveCode?: (email: string) => boolean | Promise<boolean>;
   /** Sends the response, once the visitor has proven control of `email`. */
   onVerified: (email: string, request: Request, response: Response) => Promise<void>;
@@ -44,9 +44,9 @@ export function registerEmailCodeRoutes(router: Router, context: ServerContext, 
     const enteredEmail = enteredTextSchema.parse(request.body.email);
     try {
       const email = emailSchema.parse(enteredEmail);
-      if (await canReceiveCode(email)) {
-        await sendSignInCode(context, { email, purpose, ipAddress: getIpAddress(request) });
-      }
+      // An address that gets no email still gets a code, so that wrong codes and rate limits answer alike.
+      const requestCode = (await canReceiveCode(email)) ? sendSignInCode : issueSignInCode;
+      await requestCode(context, { email, purpose, ipAddress: getIpAddress(request) });
       sendStep(response, <CodeStep path={path} email={email} submitButton={submitButton} />);
     } catch (error) {
       sendStep(response, <EmailStep path={path} email={enteredEmail} error={prepareFieldError(error, response)} />);
