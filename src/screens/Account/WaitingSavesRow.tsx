@@ -2,17 +2,12 @@ import { formatCount } from '@patiowright/core';
 import { ListRow } from '../../components/ListRow';
 import { StatusBadge } from '../../components/StatusBadge';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { selectLocalDesigns } from '../../store/designs/designSelectors';
+import { selectUnsyncedDesigns } from '../../store/designs/designSelectors';
 import { useAppSelector } from '../../store/hooks';
-import type { RootState } from '../../store/rootReducer';
-
-function selectUnsyncedCount(state: RootState): number {
-  return selectLocalDesigns(state).filter(design => design.saveStatus !== 'saved').length;
-}
 
 export function WaitingSavesRow() {
   const navigation = useAppNavigation();
-  const unsyncedCount = useAppSelector(selectUnsyncedCount);
+  const unsyncedCount = useAppSelector(selectUnsyncedDesigns).length;
   const isSynced = unsyncedCount === 0;
   return (
     <ListRow

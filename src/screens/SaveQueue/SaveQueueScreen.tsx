@@ -6,7 +6,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollBody } from '../../components/ScrollBody';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectLocalDesigns } from '../../store/designs/designSelectors';
+import { selectUnsyncedDesigns } from '../../store/designs/designSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { retryRequested } from '../../store/saveQueue/saveQueueSlice';
 import { UnsyncedDesignCard } from './UnsyncedDesignCard';
@@ -14,7 +14,7 @@ import { UnsyncedDesignCard } from './UnsyncedDesignCard';
 export function SaveQueueScreen({ navigation }: ScreenProps<'SaveQueue'>) {
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
-  const designs = useAppSelector(selectLocalDesigns).filter(design => design.saveStatus !== 'saved');
+  const designs = useAppSelector(selectUnsyncedDesigns);
   const header = <ScreenHeader title="Waiting saves" onBack={navigation.goBack} />;
 
   if (designs.length === 0) {

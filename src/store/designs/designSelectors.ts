@@ -48,6 +48,10 @@ export const selectLocalDesigns = createSelector([selectDesignSources], ({ listD
     .sort((first, second) => (first.updatedAt < second.updatedAt ? 1 : -1)),
 );
 
+export const selectUnsyncedDesigns = createSelector([selectLocalDesigns], designs =>
+  designs.filter(design => design.saveStatus !== 'saved'),
+);
+
 export function selectLoadedDesign(state: RootState, designId: string): LocalDesign {
   const design = selectLocalDesign(state, designId);
   if (!design) {

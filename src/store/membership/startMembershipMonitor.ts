@@ -2,7 +2,7 @@ import type { Me } from '@patiowright/core';
 import isEqual from 'fast-deep-equal';
 import { meApi } from '../api/meApi';
 import type { AppStore, AppThunk } from '../createAppStore';
-import { selectLocalDesigns } from '../designs/designSelectors';
+import { selectUnsyncedDesigns } from '../designs/designSelectors';
 import { observeState } from '../observeState';
 import type { AccountScope } from '../session/storedSession';
 import { createScopedStorage } from '../storage/scopedStorage';
@@ -17,7 +17,7 @@ function storeFormerTeam(nextScope: AccountScope): AppThunk {
       return;
     }
     const { id, name } = me.team;
-    const hasUnsyncedWork = selectLocalDesigns(getState()).some(design => design.saveStatus !== 'saved');
+    const hasUnsyncedWork = selectUnsyncedDesigns(getState()).length > 0;
     const formerTeams = createFormerTeamStorage(createScopedStorage(services.storage, nextScope));
     tryWriteRecord(formerTeams, id, { id, name, hasUnsyncedWork });
   };

@@ -3,14 +3,14 @@ import type { AppThunk } from '../createAppStore';
 import { createDraftStorage } from '../drafts/draft';
 import { selectDraftsByDesignId } from '../drafts/draftsSlice';
 import { createPendingEditStorage } from '../quoteSettings/pendingEdit';
-import { createPrefixedStorage, getScopeKey } from '../storage/scopedStorage';
+import { createScopedStorage } from '../storage/scopedStorage';
 import { createQueueStorage } from './queueEntry';
 
 /** Counts the designs, in all of the user's teams, that have a draft, a queued save or quote edits on this phone. */
 export function countUnsyncedDesigns(user: User): AppThunk<number> {
   return (_dispatch, getState, { services }) => {
     const storedRecords = user.teams.flatMap(team => {
-      const storage = createPrefixedStorage(services.storage, getScopeKey({ userId: user.id, teamId: team.id }));
+      const storage = createScopedStorage(services.storage, { userId: user.id, teamId: team.id });
       return [
         ...createDraftStorage(storage).readRecords(),
         ...createQueueStorage(storage).readRecords(),
