@@ -12,6 +12,7 @@ const MAX_LINE_COUNT = 3;
 type ListRowProps = AccessibilityProps & {
   title: string;
   subtitle?: string | null;
+  maxSubtitleLineCount?: number;
   value?: string;
   /** The color of the title and the icon. */
   color?: ColorName;
@@ -30,6 +31,7 @@ type ListRowProps = AccessibilityProps & {
 export function ListRow({
   title,
   subtitle,
+  maxSubtitleLineCount = MAX_LINE_COUNT,
   value,
   color,
   icon,
@@ -50,7 +52,7 @@ export function ListRow({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textSecondary" numberOfLines={MAX_LINE_COUNT}>
+          <Text variant="caption" color="textSecondary" numberOfLines={maxSubtitleLineCount}>
             {subtitle}
           </Text>
         ) : null}

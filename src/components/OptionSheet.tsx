@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { SingleSelectProps } from './option';
+import type { Option, SingleSelectProps } from './option';
 import { OptionRow } from './OptionRow';
 import { Sheet } from './Sheet';
 
-type OptionSheetProps<Value> = Omit<SingleSelectProps<Value>, 'label'> & {
+type OptionSheetProps<Value> = Omit<SingleSelectProps<Value>, 'label' | 'options'> & {
+  options: readonly (Option<Value> & { leading?: ReactNode })[];
   isOpen: boolean;
   title: string;
   subtitle?: string;

@@ -111,7 +111,7 @@ test('removes a member after a confirmation', async () => {
   await pressButton('Remove from team');
   await pressButton('Remove');
 
-  expect(await screen.findByText('1 member · Free plan')).toBeOnTheScreen();
+  expect(await screen.findByText('1 member · Free')).toBeOnTheScreen();
 });
 
 test('a member who leaves lands in the personal team', async () => {

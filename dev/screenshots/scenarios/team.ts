@@ -1,6 +1,6 @@
 import { MAX_NAME_LENGTH } from '@patiowright/core';
 import type { Page } from '@playwright/test';
-import { createUniqueEmail, sendInvitation, signUpTeammate } from '../../apiClient';
+import { createUniqueEmail, signUpTeammate } from '../../apiClient';
 import { openAccountTab, signUpTeamAdmin } from '../../browser/account';
 import { getButton } from '../../browser/designer';
 import { expect, test } from '../../browser/fixtures';

@@ -61,6 +61,7 @@ function MemberRow({ member, hasMenu, onMenuPress }: MemberRowProps) {
     <ListRow
       title={isSelf ? `${name} (you)` : name}
       subtitle={member.email}
+      maxSubtitleLineCount={1}
       leading={<Avatar name={name} tone={isSelf ? 'primary' : 'neutral'} />}
       control={
         hasMenu && (

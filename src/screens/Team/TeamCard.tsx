@@ -22,7 +22,7 @@ export function TeamCard({ team, isEditable }: TeamCardProps) {
     <>
       <ProfileSummary
         name={team.name}
-        detail={`${formatCount(team.members.length, 'member')} · ${PLAN_LABELS[plan]} plan`}
+        detail={`${formatCount(team.members.length, 'member')} · ${PLAN_LABELS[plan]}`}
         editAction={isEditable ? { label: 'Rename team', onPress: () => setIsRenaming(true) } : undefined}
       />
       <PromptSheet
