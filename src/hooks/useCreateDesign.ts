@@ -2,17 +2,19 @@ import { useAppDispatch } from '../store/hooks';
 import { createDesign, type NewDesign } from '../store/saveQueue/saveThunks';
 import { useDesignQuota } from './useDesignQuota';
 import { useStorageErrorToast } from './useStorageErrorToast';
+import { useUpgradeFlow } from './useUpgradeFlow';
 
 type DesignCreation = {
   isLocked: boolean;
-  /** Queues the design, or opens Upgrade when the plan has no room for it. */
+  /** Queues the design. When the plan has no room for it, opens Upgrade and queues it after the purchase. */
   requestCreation: (design: NewDesign) => void;
 };
 
 export function useCreateDesign(onCreated: (designId: string) => void): DesignCreation {
   const dispatch = useAppDispatch();
   const showStorageError = useStorageErrorToast();
-  const { isExhausted, openUpgrade } = useDesignQuota();
+  const { isExhausted } = useDesignQuota();
+  const startUpgrade = useUpgradeFlow('unlimitedDesigns', queueDesign);
 
   function queueDesign(design: NewDesign): void {
     const designId = dispatch(createDesign(design));
@@ -23,5 +25,5 @@ export function useCreateDesign(onCreated: (designId: string) => void): DesignCr
     }
   }
 
-  return { isLocked: isExhausted, requestCreation: isExhausted ? openUpgrade : queueDesign };
+  return { isLocked: isExhausted, requestCreation: isExhausted ? startUpgrade : queueDesign };
 }
