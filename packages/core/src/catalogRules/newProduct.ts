@@ -67,7 +67,6 @@ function buildProduct({ kind, price, ...fields }: z.infer<typeof productFieldsSc
 /** Parses the typed fields of a new product. A product that it accepts can be placed and drawn. */
 export const newProductSchema = productFieldsSchema
   .transform(buildProduct)
-  .refine(({ needsGas, btuPerHour }) => !needsGas || btuPerHour, { path: ['btuPerHour'], error: GAS_LOAD_MESSAGE })
   .refine(({ needsGas, btuPerHour }) => needsGas || !btuPerHour, {
     path: ['btuPerHour'],
     error: 'Check “Needs gas”, or leave this blank.',

@@ -107,8 +107,8 @@ export function NewProductPage({ form }: FormProps) {
         </div>
         <TextField
           {...getFieldProps(form, 'btuPerHour')}
-          label="Gas load"
-          hint="In BTU per hour, for gas products only."
+          label="Gas load (optional)"
+          hint="In BTU per hour. The installer sizes the gas line from it."
           inputMode="numeric"
         />
       </Card>

@@ -1,0 +1,192 @@
+import { formatMoney, MAX_NOTES_LENGTH } from '@patiowright/core';
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
+import { STAFF_TEST_EMAIL } from '../../../dev/server/seed/testLogins';
+import { startDeposit, startStripeServer, type Deposit, type StripeServer } from '../support/depositFixture';
+import { getPageText, signInAsStaff } from '../support/office';
+import type { PageClient, PageResponse } from '../support/pageClient';
+
+const CHANGED_NOTICE = 'This order had already changed';
+const SHIP_DATE = format(addDays(new Date(), 30), 'yyyy-MM-dd');
+
+let stripeServer: StripeServer;
+let browser: PageClient;
+let deposit: Deposit;
+
+beforeAll(async () => {
+  stripeServer = await startStripeServer();
+});
+beforeEach(async () => {
+  browser = await signInAsStaff(stripeServer.server);
+  deposit = await startDeposit(stripeServer);
+});
+afterAll(() => stripeServer.stop());
+
+function submitAction(action: string, fields?: Record<string, string>): Promise<PageResponse> {
+  return browser.submitForm(`/office/orders/${deposit.order.id}/${action}`, fields);
+}
+
+async function readOrderPage(subpath = ''): Promise<string> {
+  return getPageText(await browser.openPage(`/office/orders/${deposit.order.id}${subpath}`));
+}
+
+/** Changes the charge at Stripe, and delivers the event about it. */
+function updateCharge(eventType: string, changes: object): Promise<void> {
+  const { id, latest_charge: charge } = deposit.session.payment_intent;
+  Object.assign(charge, changes);
+  return deposit.deliverEvent(eventType, { object: { id: 'ch_1', payment_intent: id } });
+}
+
+test.each(['depositPaid', 'inProduction'])('an unpaid order cannot be advanced to %s', async status => {
+  await submitAction('advance', { status });
+
+  expect((await deposit.reloadOrder()).status).toBe('submitted');
+});
+
+test('the buyer sees the ship date', async () => {
+  await submitAction('ship-date', { shipDate: SHIP_DATE });
+
+  expect((await deposit.reloadOrder()).estimatedShipDate).toBe(SHIP_DATE);
+});
+
+test('a blank ship date clears it', async () => {
+  await submitAction('ship-date', { shipDate: SHIP_DATE });
+
+  await submitAction('ship-date', { shipDate: '' });
+
+  expect((await deposit.reloadOrder()).estimatedShipDate).toBeNull();
+});
+
+test.each([
+  ['2027-02-30', 'Enter a month, day and year.'],
+  ['0027-02-05', 'Choose today or a later date.'],
+  ['2207-02-05', 'Choose a date within 2 years.'],
+])('the ship date %s is refused at the field', async (shipDate, expectedMessage) => {
+  const page = await submitAction('ship-date', { shipDate });
+
+  expect(page).toMatchObject({ status: 422, html: expect.stringContaining(expectedMessage) });
+});
+
+test('a notice shows once', async () => {
+  await submitAction('ship-date', { shipDate: SHIP_DATE });
+
+  expect(await readOrderPage()).toContain('Ship date saved');
+  expect(await readOrderPage()).not.toContain('Ship date saved');
+});
+
+describe('with a paid deposit', () => {
+  beforeEach(() => deposit.payByCard());
+
+  test('the confirmation page does not advance the order', async () => {
+    expect(await readOrderPage('/advance?status=inProduction')).toContain('Start production?');
+    expect((await deposit.reloadOrder()).status).toBe('depositPaid');
+  });
+
+  test('the buyer sees the new status and its note', async () => {
+    const change = { status: 'inProduction', note: 'The frames are welded.' };
+
+    await submitAction('advance', change);
+
+    expect((await deposit.reloadOrder()).events.at(-1)).toMatchObject(change);
+  });
+
+  test('the timeline names who advanced the order', async () => {
+    await submitAction('advance', { status: 'inProduction' });
+
+    expect(await readOrderPage()).toContain(`By ${STAFF_TEST_EMAIL}`);
+  });
+
+  test('a double submit advances the order once', async () => {
+    const fields = { status: 'inProduction' };
+
+    await Promise.all([submitAction('advance', fields), submitAction('advance', fields)]);
+
+    const { events } = await deposit.reloadOrder();
+    expect(events.map(event => event.status)).toEqual(['submitted', 'depositPaid', 'inProduction']);
+  });
+
+  test.each(['advance', 'cancel'])('a stale %s form changes nothing and says so', async action => {
+    await submitAction('advance', { status: 'inProduction' });
+
+    await submitAction(action, { status: 'inProduction' });
+
+    expect(await readOrderPage()).toContain(CHANGED_NOTICE);
+    expect((await deposit.reloadOrder()).status).toBe('inProduction');
+  });
+
+  test('a stale link does not offer the step after its own', async () => {
+    await submitAction('advance', { status: 'inProduction' });
+
+    await readOrderPage('/advance?status=inProduction');
+
+    expect(await readOrderPage()).toContain(CHANGED_NOTICE);
+  });
+
+  test.each(['advance', 'cancel'])('the %s form keeps a note that is too long', async action => {
+    const note = 'a'.repeat(MAX_NOTES_LENGTH + 1);
+
+    const page = await submitAction(action, { status: 'inProduction', note });
+
+    expect(getPageText(page)).toContain(`${note} Use 5,000 characters or fewer.`);
+  });
+
+  test('shipping with an open balance comes with a warning', async () => {
+    await submitAction('advance', { status: 'inProduction' });
+
+    expect(await readOrderPage('/advance?status=shipped')).toContain('balance hasn’t been recorded yet');
+  });
+
+  test('recording the balance twice pays the order once', async () => {
+    await submitAction('balance');
+    await submitAction('balance');
+
+    const { amounts } = await deposit.reloadOrder();
+    expect(amounts).toMatchObject({ paidCents: amounts.manufacturerTotalCents, balanceCents: 0 });
+  });
+
+  test('the confirmation of a cancellation names the refund', async () => {
+    const refund = formatMoney(deposit.order.amounts.depositCents);
+
+    expect(await readOrderPage('/cancel')).toContain(`The ${refund} deposit is refunded`);
+  });
+
+  test('cancelling refunds the deposit', async () => {
+    await submitAction('cancel');
+    await stripeServer.server.runJobs();
+
+    expect(await deposit.reloadOrder()).toMatchObject({ status: 'cancelled', depositState: 'refunded' });
+  });
+
+  test('the recorded balance of a cancelled order is flagged for a manual refund', async () => {
+    await submitAction('balance');
+
+    await submitAction('cancel');
+
+    expect(await readOrderPage()).toContain('Manual refund.');
+  });
+
+  test("a dispute is flagged with the payment's reference", async () => {
+    await updateCharge('charge.dispute.created', { disputed: true });
+
+    expect(await readOrderPage()).toMatch(new RegExp(`Payment disputed.*${deposit.session.payment_intent.id}`));
+  });
+
+  test("a refund from Stripe's dashboard is flagged", async () => {
+    await updateCharge('charge.refunded', { amount_refunded: 10_000 });
+
+    expect(await readOrderPage()).toContain('$100.00 was refunded in Stripe');
+  });
+
+  test('a failed refund is flagged in the order list', async () => {
+    await submitAction('cancel');
+    await stripeServer.server.runJobs();
+
+    await updateCharge('refund.failed', {
+      refunded: false,
+      amount_refunded: 0,
+      refunds: { data: [{ status: 'failed' }] },
+    });
+
+    expect((await browser.openPage('/office/orders')).html).toContain('Refund failed');
+  });
+});

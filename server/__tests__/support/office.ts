@@ -1,0 +1,26 @@
+import { readSignInCode } from '../../../dev/apiClient';
+import { STAFF_TEST_EMAIL } from '../../../dev/server/seed/testLogins';
+import { createPageClient, type PageClient, type PageResponse } from './pageClient';
+import type { TestServer } from './testServer';
+
+/** Returns the response that sets the session cookie. */
+export async function submitStaffCode(
+  server: TestServer,
+  browser: PageClient,
+  email = STAFF_TEST_EMAIL,
+): Promise<PageResponse> {
+  await browser.openPage('/office/sign-in');
+  await browser.submitForm('/office/sign-in', { email });
+  return browser.submitForm('/office/sign-in/verify', { email, code: await readSignInCode(server.baseUrl, email) });
+}
+
+export async function signInAsStaff(server: TestServer): Promise<PageClient> {
+  const browser = createPageClient(server.baseUrl);
+  await submitStaffCode(server, browser);
+  return browser;
+}
+
+/** Returns the page's text, with one space in place of each run of tags. Entities stay encoded. */
+export function getPageText({ html }: PageResponse): string {
+  return html.replace(/(<[^>]+>|\s)+/g, ' ');
+}
