@@ -33,7 +33,7 @@ export function createSessionClient(baseUrl: string, tokens: SessionTokens, team
   return createApiClient(baseUrl, { Authorization: `Bearer ${tokens.accessToken}`, ...teamHeader });
 }
 
-async function loadApiUser(baseUrl: string, tokens: SessionTokens): Promise<ApiUser> {
+export async function loadApiUser(baseUrl: string, tokens: SessionTokens): Promise<ApiUser> {
   const me = await createSessionClient(baseUrl, tokens).requestJson<Me>('GET', '/v1/me');
   return { ...createSessionClient(baseUrl, tokens, me.team.id), ...me, email: me.user.email, tokens };
 }

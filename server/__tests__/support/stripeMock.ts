@@ -10,6 +10,7 @@ export type MockEvent = { id?: string; type: string; object: object };
 type RecordedRequest = { idempotencyKey: string | undefined; body: Record<string, unknown> };
 
 export type StripeMock = {
+  config: Parameters<typeof createStripeProvider>[0];
   /** The real adapter and SDK, pointed at the mock. */
   provider: PaymentProvider;
   /** Oldest first. A test acts as the buyer or the bank by changing a session. */
@@ -98,13 +99,11 @@ export async function startStripeMock(): Promise<StripeMock> {
   app.use('/v1', express.urlencoded({ extended: true }), createStripeRouter(sessions));
   const { baseUrl, stop } = await startMockServer(app);
   const secret = `whsec_${randomUUID()}`;
+  const config = { STRIPE_API_URL: baseUrl, STRIPE_SECRET_KEY: randomUUID(), STRIPE_WEBHOOK_SECRET: secret };
 
   return {
-    provider: createStripeProvider({
-      STRIPE_API_URL: baseUrl,
-      STRIPE_SECRET_KEY: randomUUID(),
-      STRIPE_WEBHOOK_SECRET: secret,
-    }),
+    config,
+    provider: createStripeProvider(config),
     listSessions: orderId => sessions.filter(session => session.mock.request.body.client_reference_id === orderId),
     async sendEvent(serverUrl, { id = randomUUID(), type, object }, signing) {
       const payload = JSON.stringify({ id, object: 'event', type, data: { object } });
