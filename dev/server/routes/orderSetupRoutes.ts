@@ -4,8 +4,7 @@ import { z } from 'zod';
 import type { ServerContext } from '../../../server/src/context';
 import { orderParamsSchema } from '../../../server/src/orders/routes';
 import { advanceOrder, cancelOrder, setShipDate } from '../../../server/src/orders/staffOperations';
-
-const STAFF_EMAIL = 'staff@example.com';
+import { STAFF_TEST_EMAIL } from '../seed/testLogins';
 
 const statusRequestSchema = z.object({ status: z.enum(ORDER_STATUSES), note: orderNoteSchema });
 const shipDateRequestSchema = z.object({ shipDate: z.iso.date() });
@@ -14,7 +13,7 @@ const shipDateRequestSchema = z.object({ shipDate: z.iso.date() });
 export function registerOrderSetupRoutes(router: Router, context: ServerContext): void {
   router.put('/orders/:orderId/status', async (request, response) => {
     const { orderId } = orderParamsSchema.parse(request.params);
-    const change = { ...statusRequestSchema.parse(request.body), staffEmail: STAFF_EMAIL };
+    const change = { ...statusRequestSchema.parse(request.body), staffEmail: STAFF_TEST_EMAIL };
     const applyChange = change.status === 'cancelled' ? cancelOrder : advanceOrder;
     await applyChange(context, orderId, change);
     response.sendStatus(204);

@@ -2,3 +2,4 @@ export * from './categories';
 export * from './labels';
 export * from './lookup';
 export * from './schema';
+export * from './unitPrice';

@@ -1,4 +1,4 @@
 export * from './newProduct';
+export * from './priceChange';
 export * from './productKinds';
 export * from './requiredParts';
-export * from './unitPrice';

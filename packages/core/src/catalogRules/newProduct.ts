@@ -4,8 +4,8 @@ import { createNameSchema, createOptionalSchema, createTextSchema } from '../api
 import type { PlaceableProduct } from '../catalog';
 import { formatInches, parseLength, quantityTextSchema } from '../units';
 import { listDimensionErrors } from './dimensionErrors';
+import { unitPriceTextSchema } from './priceChange';
 import { findProductKind, type ProductKind } from './productKinds';
-import { unitPriceTextSchema } from './unitPrice';
 
 const MAX_SKU_LENGTH = 40;
 const SKU_PATTERN = /^[A-Z0-9]+(-[A-Z0-9]+)*$/;

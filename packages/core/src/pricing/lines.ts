@@ -1,4 +1,4 @@
-import { getColor, getPart, getPlaceableProduct, type Catalog, type Part } from '../catalog';
+import { getColor, getPart, getPlaceableProduct, getUnitPriceCents, type Catalog, type Part } from '../catalog';
 import type { DesignSpec } from '../design/schema';
 import { formatQuantity } from '../units';
 import { listPartQuantities, type QuantityUnit } from './partQuantities';
@@ -53,7 +53,7 @@ function buildIslandLines(spec: DesignSpec, catalog: Catalog): QuoteLine[] {
       id: part.sku,
       groupId: 'island',
       description: describePart(part, colorName),
-      unitCents: part.pricePerFtCents ?? part.priceCents,
+      unitCents: getUnitPriceCents(part),
       custom: false,
     };
   });

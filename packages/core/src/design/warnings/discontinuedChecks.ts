@@ -1,5 +1,6 @@
 import {
   getPart,
+  getUnitPriceCents,
   listActiveParts,
   listActivePlaceableProducts,
   type Catalog,
@@ -52,8 +53,7 @@ function listSimilarProducts({ modelType, widthIn }: PlaceableProduct, catalog: 
 
 /** The active parts of the same category, nearest in price first. */
 function listSimilarParts(part: Part, catalog: Catalog): Part[] {
-  const getPriceGapCents = (other: Part) =>
-    Math.abs((other.pricePerFtCents ?? other.priceCents) - (part.pricePerFtCents ?? part.priceCents));
+  const getPriceGapCents = (other: Part) => Math.abs(getUnitPriceCents(other) - getUnitPriceCents(part));
   return listActiveParts(catalog, part.category).sort(
     (first, second) => getPriceGapCents(first) - getPriceGapCents(second),
   );

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { isPlaceableProduct, type Part, type Product } from '../catalog';
+import { isPricedPerFoot, type Product } from '../catalog';
 import { formatWholeDollars, moneyTextSchema } from '../units';
 
 const MAX_UNIT_PRICE_CENTS = 10_000_000;
@@ -9,14 +9,6 @@ const PRICE_RANGE_MESSAGE = `Enter a price from $0 to ${formatWholeDollars(MAX_U
 export const unitPriceTextSchema = moneyTextSchema.pipe(
   z.int(PRICE_RANGE_MESSAGE).min(0, PRICE_RANGE_MESSAGE).max(MAX_UNIT_PRICE_CENTS, PRICE_RANGE_MESSAGE),
 );
-
-export function isPricedPerFoot(product: Product): product is Required<Part> {
-  return !isPlaceableProduct(product) && product.pricePerFtCents !== undefined;
-}
-
-export function getUnitPriceCents(product: Product): number {
-  return isPricedPerFoot(product) ? product.pricePerFtCents : product.priceCents;
-}
 
 export function replaceUnitPrice(product: Product, unitPriceCents: number): Product {
   return isPricedPerFoot(product)
