@@ -59,7 +59,7 @@ export function UpgradeScreen({ navigation, route }: ScreenProps<'Upgrade'>) {
         {!isShortWindow && <UpgradeHero />}
         <Column
           gap="medium"
-          style={[styles.panel, isShortWindow && styles.growing, { backgroundColor: colors.surface }]}
+          style={[styles.panel, isShortWindow ? styles.growing : styles.raised, { backgroundColor: colors.surface }]}
         >
           <Column gap="xsmall">
             <Text role="heading" variant={isShortWindow ? 'title' : 'headline'}>
@@ -95,6 +95,6 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.small,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
-    boxShadow: SHADOWS.sheet,
   },
+  raised: { boxShadow: SHADOWS.sheet },
 });
