@@ -4,7 +4,7 @@ import { ConfigError } from './config';
 import type { ServerContext } from './context';
 import { migrateDatabase } from './db/migrate';
 import { startHttpServer } from './http/httpServer';
-import { startWorker } from './jobs/worker';
+import { startWorker } from './jobs/startWorker';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
@@ -18,7 +18,7 @@ type RunningServer = {
 export async function startServer(context: ServerContext, app: Express): Promise<RunningServer> {
   await migrateDatabase(context);
   const httpServer = await startHttpServer(app, context.config);
-  const worker = await startWorker(context);
+  const worker = startWorker(context);
   context.logger.info({ host: context.config.HOST, port: httpServer.port }, 'Server started');
 
   async function stop(): Promise<void> {

@@ -12,6 +12,7 @@ import { failStalledRenders } from '../renders/renderStates';
 import { enqueueSubscriptionSyncs } from '../subscriptions/catchUp';
 import { acknowledgePurchaseJob, syncSubscriptionJob } from '../subscriptions/syncSubscription';
 import { deleteOldWebhookEvents } from '../webhooks/webhookEvents';
+import { deleteFailedJobs, releaseAbandonedJobs } from './queueMaintenance';
 import type { Job, ScheduledJob } from './types';
 
 const EVERY_MINUTE = '* * * * *';
@@ -33,9 +34,11 @@ export const SCHEDULED_JOBS: ScheduledJob[] = [
   { name: 'deleteExpiredSessions', cronPattern: DAILY, run: deleteExpiredSessions },
   { name: 'deleteExpiredSignInCodes', cronPattern: HOURLY, run: deleteExpiredSignInCodes },
   { name: 'deleteExpiredStaffSessions', cronPattern: DAILY, run: deleteExpiredStaffSessions },
+  { name: 'deleteFailedJobs', cronPattern: DAILY, run: deleteFailedJobs },
   { name: 'deleteOldWebhookEvents', cronPattern: DAILY, run: deleteOldWebhookEvents },
   { name: 'deleteOrphanedMedia', cronPattern: DAILY, run: deleteOrphanedMedia },
   { name: 'enqueueSubscriptionSyncs', cronPattern: DAILY, run: enqueueSubscriptionSyncs },
   { name: 'failStalledRenders', cronPattern: EVERY_MINUTE, run: failStalledRenders },
   { name: 'reconcileUnsettledPayments', cronPattern: HOURLY, run: reconcileUnsettledPayments },
+  { name: 'releaseAbandonedJobs', cronPattern: EVERY_MINUTE, run: releaseAbandonedJobs },
 ];
