@@ -1,3 +1,4 @@
+import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import { createCallerMiddleware } from './auth/caller';
@@ -14,7 +15,8 @@ export function createApp(context: ServerContext): Express {
   // With helmet's default, no-referrer, a browser posts the server's own forms with `Origin: null`.
   app.use(helmet({ referrerPolicy: { policy: 'same-origin' } }));
   app.use(createPublicRouter(context));
-  app.use('/v1', createCallerMiddleware(context), parseJsonBody, createTeamRouter(context));
+  // Only the API is compressed. A page holds a CSRF token beside reflected input, which its compressed size would leak.
+  app.use('/v1', compression(), createCallerMiddleware(context), parseJsonBody, createTeamRouter(context));
   app.use(handleUnknownRoute);
   app.use(handleError);
   return app;

@@ -1,5 +1,7 @@
 import { SYSTEM_CLOCK, type Clock } from '../../../server/src/clock';
+import { renderDocument } from '../../../server/src/documents/pdf/renderDocument';
 import type { LanguageModel, SpeechModel } from '../../../server/src/integrations/ai/types';
+import type { PdfRenderer } from '../../../server/src/integrations/pdf/types';
 import type { SubscriptionStore } from '../../../server/src/integrations/stores/types';
 import { createFakeImageModel, type FakeImageModel } from './fakeImageModel';
 import { createFakeMailer, type FakeMailer } from './fakeMailer';
@@ -17,6 +19,7 @@ export type FakeIntegrations = {
   languageModel: LanguageModel;
   mailer: FakeMailer;
   paymentProvider: FakePaymentProvider;
+  pdfRenderer: PdfRenderer;
   pushSender: FakePushSender;
   speechModel: SpeechModel;
 };
@@ -29,6 +32,8 @@ export function createFakeIntegrations(clock: Clock = SYSTEM_CLOCK): FakeIntegra
     languageModel: createFakeLanguageModel(),
     mailer: createFakeMailer(),
     paymentProvider: createFakePaymentProvider(),
+    // The real renderer without its thread, which needs the production build.
+    pdfRenderer: { renderDocument },
     pushSender: createFakePushSender(),
     speechModel: createFakeSpeechModel(),
   };

@@ -23,14 +23,14 @@ export async function buildServer(): Promise<void> {
   await runProgram('npm', ['run', 'build'], { cwd: REPOSITORY_DIRECTORY });
 }
 
-/** Runs the production bundle with no variables other than `environment`, and resolves when it is ready. */
+/** Runs the bundle as `npm start` does, with only the variables in `environment`, and resolves when it is ready. */
 export async function startBuiltServer(
   environment: Environment,
   directory = REPOSITORY_DIRECTORY,
 ): Promise<BuiltServer> {
   const child = spawn(process.execPath, [join(directory, BUNDLE_PATH)], {
     cwd: directory,
-    env: environment,
+    env: { NODE_ENV: 'production', ...environment },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exit = once(child, 'exit');

@@ -1,7 +1,9 @@
 import type { Catalog, Product } from '@patiowright/core';
 import { sql } from 'drizzle-orm';
 import type { ServerContext } from '../context';
+import { runInTransaction } from '../db/transaction';
 import { colors, products } from './schema';
+import { STARTER_CATALOG } from './starterCatalog';
 
 export type CatalogCache = { entry?: { checksum: string; catalog: Catalog } };
 
@@ -32,4 +34,15 @@ export async function saveProduct({ database }: ServerContext, product: Product)
     .insert(products)
     .values({ sku: product.sku, product })
     .onConflictDoUpdate({ target: products.sku, set: { product } });
+}
+
+/** Fills an empty catalog. From then on the manufacturer maintains it, and a restart leaves it alone. */
+export async function insertStarterCatalog(context: ServerContext): Promise<void> {
+  if ((await context.database.$count(products)) > 0) {
+    return;
+  }
+  await runInTransaction(context, async ({ database }) => {
+    await database.insert(products).values(STARTER_CATALOG.products.map(product => ({ sku: product.sku, product })));
+    await database.insert(colors).values(STARTER_CATALOG.colors);
+  });
 }

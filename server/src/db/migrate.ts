@@ -1,6 +1,6 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import { insertStarterCatalog } from '../catalog/starterCatalog';
+import { insertStarterCatalog } from '../catalog/catalog';
 import type { ServerContext } from '../context';
 import { migrateJobQueue } from '../jobs/worker';
 import { MIGRATIONS_DIRECTORY } from '../paths';

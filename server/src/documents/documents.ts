@@ -9,12 +9,15 @@ import { storeMedia, type MediaFile } from '../media/media';
 import { createDocumentUrl } from '../media/mediaUrls';
 import type { QuoteRow } from '../quotes/schema';
 import { formatDrawingsTitle, formatFileName, formatQuoteTitle } from './documentNames';
-import { renderDrawingsPdf, type DrawingsPdfInput } from './pdf/drawingsPdf';
+import type { DrawingsPdfInput } from './pdf/drawingsPdf';
 import { ensureQuotePdf } from './storedQuotePdf';
 
 /** Renders the price-free PDF of the design as it was quoted. */
-export function buildQuoteDrawingsPdf({ snapshot, version }: Pick<Quote, 'snapshot' | 'version'>): Promise<MediaFile> {
-  return renderDrawingsPdf({ ...snapshot, version });
+export function buildQuoteDrawingsPdf(
+  { integrations }: ServerContext,
+  { snapshot, version }: Pick<Quote, 'snapshot' | 'version'>,
+): Promise<MediaFile> {
+  return integrations.pdfRenderer.renderDocument({ type: 'drawings', design: { ...snapshot, version } });
 }
 
 export async function createQuotePdfLink(context: ServerContext, origin: string, quote: QuoteRow): Promise<PdfLink> {
@@ -45,6 +48,7 @@ async function createDrawingsPdfLink(
   origin: string,
   input: DrawingsPdfInput,
 ): Promise<PdfLink> {
-  const mediaId = await storeMedia(context, await renderDrawingsPdf(input));
+  const pdf = await context.integrations.pdfRenderer.renderDocument({ type: 'drawings', design: input });
+  const mediaId = await storeMedia(context, pdf);
   return { pdfUrl: createDocumentUrl(context, origin, mediaId), fileName: formatFileName(formatDrawingsTitle(input)) };
 }

@@ -4,7 +4,6 @@ import { designVersions } from '../designs/schema';
 import { getMedia, storeMedia } from '../media/media';
 import { serializeQuote } from '../quotes/quoteQueries';
 import type { QuoteRow } from '../quotes/schema';
-import { renderQuotePdf } from './pdf/quotePdf';
 import { quotePdfs } from './schema';
 
 async function findThumbnailMediaId({ database }: ServerContext, quote: QuoteRow): Promise<string | null> {
@@ -27,10 +26,12 @@ export async function ensureQuotePdf(context: ServerContext, quote: QuoteRow): P
     return storedPdf.mediaId;
   }
 
-  const pdf = await renderQuotePdf(serializeQuote(quote), {
+  const images = {
     logo: quote.logoMediaId ? await getMedia(context, quote.logoMediaId) : undefined,
     thumbnail: thumbnailMediaId ? await getMedia(context, thumbnailMediaId) : undefined,
-  });
+  };
+  const { pdfRenderer } = context.integrations;
+  const pdf = await pdfRenderer.renderDocument({ type: 'quote', quote: serializeQuote(quote), images });
   const mediaId = await storeMedia(context, pdf);
   await context.database
     .insert(quotePdfs)

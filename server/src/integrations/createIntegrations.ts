@@ -5,6 +5,7 @@ import { createOpenAiLanguageModel } from './ai/openAiLanguageModel';
 import { createOpenAiSpeechModel } from './ai/openAiSpeechModel';
 import { createSmtpMailer, smtpConfigSchema } from './mailer/smtpMailer';
 import { createStripeProvider, stripeConfigSchema } from './payments/stripeProvider';
+import { createThreadedPdfRenderer } from './pdf/threadedPdfRenderer';
 import { createFcmPushSender, fcmConfigSchema } from './push/fcmPushSender';
 import { createAppStore } from './stores/appStore';
 import { appStoreConfigSchema } from './stores/appStoreEnvironment';
@@ -28,6 +29,7 @@ export function createIntegrations(config: z.infer<typeof integrationsConfigSche
     languageModel: createOpenAiLanguageModel(config),
     mailer: createSmtpMailer(config),
     paymentProvider: createStripeProvider(config),
+    pdfRenderer: createThreadedPdfRenderer(),
     pushSender: createFcmPushSender(config, fetch),
     speechModel: createOpenAiSpeechModel(config),
   };

@@ -27,7 +27,8 @@ export function buildCoverPage(quote: Quote, { logo, thumbnail }: QuoteImages): 
 }
 
 function toDataUrl({ contentType, content }: MediaFile): string {
-  return `data:${contentType};base64,${content.toString('base64')}`;
+  // In the PDF thread `content` is a plain Uint8Array.
+  return `data:${contentType};base64,${Buffer.from(content).toString('base64')}`;
 }
 
 function buildLetterhead(company: CompanyFields | null, logo: MediaFile | undefined): Content {

@@ -31,7 +31,7 @@ export function registerOfficeOrderRoutes(router: Router, context: ServerContext
 
   router.get(`${ORDER_ROUTE}/plans.pdf`, async (request, response) => {
     const order = await getRequestedOrder(context, request);
-    const { content } = await buildQuoteDrawingsPdf(order);
+    const { content } = await buildQuoteDrawingsPdf(context, order);
     response.attachment(formatFileName(`Order ${order.number} plans`)).send(content);
   });
 }
