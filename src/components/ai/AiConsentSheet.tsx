@@ -53,7 +53,7 @@ function OpenAiConsentSheet({ onConsent, onClose }: Omit<AiConsentSheetProps, 'i
   return (
     <Sheet isOpen title="Allow AI features?" footer={footer} onClose={requestClose}>
       <Text color="textSecondary">
-        {`Ask and photo renders use AI from ${aiProviderName}. When you use them, we send ${aiProviderName}:`}
+        {`When you use Ask or a photo render, we send these to our AI provider, ${aiProviderName}:`}
       </Text>
       <ListGroup>
         <ListRow

@@ -1,7 +1,11 @@
-import { DEFAULT_OVERHANG_IN, type DesignIntent, type IntentPosition, type PlacementIntent } from '@patiowright/core';
+import {
+  DEFAULT_OVERHANG_IN,
+  type DesignIntent,
+  type IntentPosition,
+  type PlacementIntent,
+  type SectionArea,
+} from '@patiowright/core';
 import { randomUUID } from 'node:crypto';
-
-type Area = Extract<IntentPosition, { kind: 'area' }>['area'];
 
 export function buildAddIntent(sectionId: string, productSku: string, position: IntentPosition): PlacementIntent {
   return { type: 'addItem', itemId: randomUUID(), sectionId, productSku, position, sideHint: null };
@@ -12,11 +16,11 @@ function appendDoorIntent(appliance: PlacementIntent, doorSku: string): DesignIn
   return [appliance, buildAddIntent(appliance.sectionId, doorSku, position)];
 }
 
-export function buildGrillIntents(sectionId: string, area: Area): DesignIntent[] {
+export function buildGrillIntents(sectionId: string, area: SectionArea): DesignIntent[] {
   return appendDoorIntent(buildAddIntent(sectionId, 'GRL-BLAZE-LTE-32', { kind: 'area', area }), 'DOR-BLAZE-DOUBLE-32');
 }
 
-export function buildSinkIntents(sectionId: string, area: Area): DesignIntent[] {
+export function buildSinkIntents(sectionId: string, area: SectionArea): DesignIntent[] {
   return appendDoorIntent(buildAddIntent(sectionId, 'SNK-SUMMERSET-15', { kind: 'area', area }), 'DOR-BLAZE-SINGLE-18');
 }
 

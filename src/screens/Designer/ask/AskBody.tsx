@@ -28,7 +28,7 @@ export function AskBody({ ask, editor }: { ask: Ask; editor: DesignEditor }) {
     case 'answered':
       return (
         <>
-          <Banner tone="primary" icon="creation" message={state.message} />
+          <Banner tone="neutral" icon="message-text-outline" message={state.message} />
           {suggestions}
         </>
       );

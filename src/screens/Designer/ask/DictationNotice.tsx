@@ -10,7 +10,7 @@ export function DictationNotice({ failure }: { failure: DictationFailure }) {
       return (
         <Banner
           icon="microphone-off"
-          message="Allow the microphone to say what you’d like. You can still type it."
+          message="Allow the microphone to speak. Typing still works."
           action={{ label: 'Open Settings', onPress: () => permissions.openSettings() }}
         />
       );

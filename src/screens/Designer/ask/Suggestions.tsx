@@ -1,9 +1,8 @@
 import { listAskSuggestions, type DesignSpec } from '@patiowright/core';
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Chip } from '../../../components/Chip';
-import { Column, Row } from '../../../components/Stack';
+import { Column } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { useIsOnline } from '../../../hooks/useIsOnline';
@@ -29,13 +28,11 @@ export function Suggestions({ spec, onSelect }: SuggestionsProps) {
       <Text variant="label" color="textSecondary">
         Try one of these
       </Text>
-      <Row style={styles.chips}>
+      <Column align="flex-start">
         {suggestions.map(text => (
           <Chip key={text} label={text} icon="creation-outline" onPress={() => onSelect(text)} />
         ))}
-      </Row>
+      </Column>
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ chips: { flexWrap: 'wrap', rowGap: 0 } });

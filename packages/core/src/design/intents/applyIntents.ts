@@ -16,8 +16,12 @@ export type IntentResult =
 export function applyIntents(spec: DesignSpec, intents: DesignIntent[], catalog: Catalog): IntentResult {
   const commands: DesignCommand[] = [];
   let currentSpec = spec;
-  for (const intent of intents) {
-    const intentCommands = resolveIntent(currentSpec, intent, catalog);
+  for (const [index, intent] of intents.entries()) {
+    const intentCommands = resolveIntent(intent, {
+      spec: currentSpec,
+      catalog,
+      laterIntents: intents.slice(index + 1),
+    });
     if (!intentCommands) {
       return { ok: false, error: UNKNOWN_ITEM_ERROR };
     }

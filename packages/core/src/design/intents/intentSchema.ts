@@ -50,3 +50,4 @@ export const designIntentSchema = z.discriminatedUnion('type', [
 export type DesignIntent = z.infer<typeof designIntentSchema>;
 export type PlacementIntent = Extract<DesignIntent, { type: 'addItem' | 'moveItem' }>;
 export type IntentPosition = z.infer<typeof positionSchema>;
+export type SectionArea = Extract<IntentPosition, { kind: 'area' }>['area'];

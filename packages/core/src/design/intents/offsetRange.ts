@@ -3,9 +3,8 @@ import { getFootprintWidthIn, getItemOffsetLimits, getSpanCenterX, type Span } f
 import { CUTOUT_SPACING_IN, type LengthLimits } from '../limits';
 import type { Section } from '../schema';
 import { NARROW_LANDING_IN } from '../warnings/landingCheck';
-import type { IntentPosition } from './intentSchema';
+import type { IntentPosition, SectionArea } from './intentSchema';
 
-type Area = Extract<IntentPosition, { kind: 'area' }>['area'];
 type Relation = Extract<IntentPosition, { kind: 'relative' }>['relation'];
 
 export type PlacementSubject = { section: Section; product: PlaceableProduct };
@@ -13,7 +12,7 @@ export type PlacementSubject = { section: Section; product: PlaceableProduct };
 /** The offsets that satisfy a position. `targetIn` is the best one, and lies outside the limits if none does. */
 export type OffsetRange = LengthLimits & { targetIn: number };
 
-export function getAreaRange(area: Area, { section, product }: PlacementSubject): OffsetRange {
+export function getAreaRange(area: SectionArea, { section, product }: PlacementSubject): OffsetRange {
   const freeWidthIn = section.widthIn - getFootprintWidthIn(product);
   const marginIn = product.requiresPlunge ? NARROW_LANDING_IN : 0;
   const targetsIn = { left: marginIn, center: freeWidthIn / 2, right: freeWidthIn - marginIn };

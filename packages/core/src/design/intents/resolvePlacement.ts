@@ -1,77 +1,81 @@
 import { findPlaceableProduct, getPlaceableProduct, type Catalog } from '../../catalog';
 import { getFootprintWidthIn, type Span } from '../../geometry';
-import { tryCommands } from '../commands/evaluateCommand';
-import type { CommandOfType } from '../commandSchema';
-import { hasCutoutSpacing, listOffsetsByDistance } from '../freeOffsets';
-import { findItem, findSection, getSection } from '../lookup';
+import { applyCommand } from '../applyCommand';
+import type { CommandOfType, DesignCommand } from '../commandSchema';
+import { findItem, findSection } from '../lookup';
 import type { DesignSpec, PlacedItem } from '../schema';
-import { createSectionContext } from '../sectionContext';
-import type { PlacementIntent } from './intentSchema';
-import { getAreaRange, getRelativeRange, type OffsetRange, type PlacementSubject } from './offsetRange';
+import {
+  findFreeOffset,
+  findOffsetAfterWidening,
+  listPlacementCommands,
+  type Placement,
+  type PlacementCommand,
+} from './findFreeOffset';
+import type { DesignIntent, PlacementIntent, SectionArea } from './intentSchema';
+import { getAreaRange, getRelativeRange } from './offsetRange';
 
-type PlacementCommand = CommandOfType<'addItem' | 'moveItem'>;
-type PlacementContext = { spec: DesignSpec; command: PlacementCommand; catalog: Catalog };
+export type IntentContext = { spec: DesignSpec; catalog: Catalog; laterIntents: DesignIntent[] };
 
 /**
  * Converts the intent's position to an offset. An impossible placement still yields a command, whose error then
  * explains it. Returns undefined only when the anchor item is not on the section.
  */
-export function resolvePlacement(
-  spec: DesignSpec,
-  { position, sideHint, ...fields }: PlacementIntent,
-  catalog: Catalog,
-): PlacementCommand | undefined {
+export function resolvePlacement(intent: PlacementIntent, context: IntentContext): DesignCommand[] | undefined {
+  const { position, sideHint, ...fields } = intent;
   const command = { ...fields, sideHint: sideHint ?? undefined };
-  const context = { spec, command, catalog };
-  const subject = findSubject(context);
-  if (!position || !subject) {
-    return command;
+  const placement = createPlacement(command, context);
+  if (!position || !placement) {
+    return prependPlungeFix(command, context);
   }
   if (position.kind === 'offset') {
-    return { ...command, offsetIn: position.offsetIn };
+    return prependPlungeFix({ ...command, offsetIn: position.offsetIn }, context);
   }
   if (position.kind === 'area') {
-    const range = getAreaRange(position.area, subject);
-    // A grill has no free offset until its plunge area exists, and its offset says where to add that area.
-    const fallbackOffsetIn = subject.product.requiresPlunge ? range.targetIn : undefined;
-    return { ...command, offsetIn: findFreeOffset(range, context) ?? fallbackOffsetIn };
+    const offsetIn = findAreaOffset(position.area, placement);
+    return offsetIn === undefined ? prependPlungeFix(command, context) : listPlacementCommands(offsetIn, placement);
   }
-  const anchor = subject.section.items.find(item => item.id === position.anchorItemId);
-  const range = anchor && getRelativeRange(position.relation, getFootprint(anchor, catalog), subject);
-  return range && { ...command, offsetIn: findFreeOffset(range, context) ?? range.targetIn };
+  const anchor = placement.section.items.find(item => item.id === position.anchorItemId);
+  const range = anchor && getRelativeRange(position.relation, getFootprint(anchor, context.catalog), placement);
+  return (
+    range && prependPlungeFix({ ...command, offsetIn: findFreeOffset(range, placement) ?? range.targetIn }, context)
+  );
 }
 
-function findSubject({ spec, command, catalog }: PlacementContext): PlacementSubject | undefined {
+/** Returns undefined when the command names an unknown section, item or product. */
+function createPlacement(
+  command: PlacementCommand,
+  { spec, catalog, laterIntents }: IntentContext,
+): Placement | undefined {
   const sku = command.type === 'addItem' ? command.productSku : findItem(spec, command.itemId)?.item.productSku;
   const product = sku ? findPlaceableProduct(catalog, sku) : undefined;
   const section = findSection(spec, command.sectionId);
-  return product && section && { section, product };
+  const alignedCommands = listAlignedCommands(command.itemId, laterIntents);
+  return product && section && { spec, catalog, command, section, product, alignedCommands };
+}
+
+function listAlignedCommands(anchorItemId: string, intents: DesignIntent[]): CommandOfType<'addItem'>[] {
+  return intents
+    .filter(intent => intent.type === 'addItem')
+    .filter(
+      ({ position }) =>
+        position?.kind === 'relative' && position.relation === 'alignedWith' && position.anchorItemId === anchorItemId,
+    )
+    .map(intent => ({ ...intent, sideHint: intent.sideHint ?? undefined }));
+}
+
+function findAreaOffset(area: SectionArea, placement: Placement): number | undefined {
+  const offsetIn = findFreeOffset(getAreaRange(area, placement), placement);
+  // Without an offset, the suggested fix would widen the section for this item alone.
+  return offsetIn === undefined && placement.alignedCommands.length > 0 ? findOffsetAfterWidening(placement) : offsetIn;
+}
+
+/** A plunge area is part of placing a grill. Any other fix changes more than was asked, so it is only offered. */
+function prependPlungeFix(command: PlacementCommand, { spec, catalog }: IntentContext): DesignCommand[] {
+  const result = applyCommand(spec, command, catalog);
+  const fixCommands = result.ok ? undefined : result.error.suggestedFix?.commands;
+  return fixCommands?.every(step => step === command || step.type === 'setPlunge') ? fixCommands : [command];
 }
 
 function getFootprint({ productSku, offsetIn }: PlacedItem, catalog: Catalog): Span {
   return { minX: offsetIn, maxX: offsetIn + getFootprintWidthIn(getPlaceableProduct(catalog, productSku)) };
-}
-
-/** The offset nearest the target that keeps the recommended frame between cut-outs, or else the nearest free one. */
-function findFreeOffset(range: OffsetRange, context: PlacementContext): number | undefined {
-  const { spec, command, catalog } = context;
-  let nearestOffsetIn: number | undefined;
-  for (const offsetIn of listOffsetsByDistance(range, range.targetIn)) {
-    const editedSpec = tryCommands(spec, [{ ...command, offsetIn }], catalog);
-    if (!editedSpec) {
-      continue;
-    }
-    if (isItemSpaced({ ...context, spec: editedSpec })) {
-      return offsetIn;
-    }
-    nearestOffsetIn ??= offsetIn;
-  }
-  return nearestOffsetIn;
-}
-
-function isItemSpaced({ spec, command, catalog }: PlacementContext): boolean {
-  const context = createSectionContext(spec, getSection(spec, command.sectionId), catalog);
-  return context.geometries.some(
-    geometry => geometry.item.id === command.itemId && hasCutoutSpacing(geometry, context),
-  );
 }
