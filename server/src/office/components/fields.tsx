@@ -1,46 +1,32 @@
-import { useId, type ReactNode } from 'react';
+import { Field, type FieldTexts } from '../../web/Field';
 import type { FieldProps } from '../forms';
 
-type LabeledFieldProps = FieldProps & { label: string; hint: string };
+type SelectFieldProps = FieldProps & FieldTexts & { options: { value: string; label: string }[] };
 
-type ControlProps = Omit<FieldProps, 'error'> & {
-  id: string;
-  className: string;
-  'aria-invalid': boolean;
-  'aria-describedby': string;
-};
-
-type FieldLayoutProps = LabeledFieldProps & { renderControl: (controlProps: ControlProps) => ReactNode };
-type SelectFieldProps = LabeledFieldProps & { options: { value: string; label: string }[] };
-
-function FieldLayout({ name, defaultValue, label, hint, error, renderControl }: FieldLayoutProps) {
-  const id = useId();
-  const messageId = useId();
-  const ariaProps = { 'aria-invalid': Boolean(error), 'aria-describedby': messageId };
+export function TextAreaField({ name, defaultValue, ...texts }: FieldProps & FieldTexts) {
   return (
-    <div className="stack stack-tight">
-      <label htmlFor={id} className="field-label">
-        {label}
-      </label>
-      {renderControl({ id, name, defaultValue, className: 'input', ...ariaProps })}
-      <p id={messageId} className={error ? 'field-error' : 'caption'} role={error && 'alert'}>
-        {error ?? hint}
-      </p>
-    </div>
+    <Field
+      {...texts}
+      renderControl={controlProps => <textarea {...controlProps} name={name} defaultValue={defaultValue} rows={3} />}
+    />
   );
 }
 
-export function TextAreaField(props: LabeledFieldProps) {
-  return <FieldLayout {...props} renderControl={controlProps => <textarea {...controlProps} rows={3} />} />;
-}
-
-export function SelectField({ options, ...props }: SelectFieldProps) {
-  const optionElements = options.map(({ value, label }) => (
-    <option key={value} value={value}>
-      {label}
-    </option>
-  ));
-  return <FieldLayout {...props} renderControl={controlProps => <select {...controlProps}>{optionElements}</select>} />;
+export function SelectField({ name, defaultValue, options, ...texts }: SelectFieldProps) {
+  return (
+    <Field
+      {...texts}
+      renderControl={controlProps => (
+        <select {...controlProps} name={name} defaultValue={defaultValue}>
+          {options.map(({ value, label }) => (
+            <option key={value} value={value}>
+              {label}
+            </option>
+          ))}
+        </select>
+      )}
+    />
+  );
 }
 
 export function CheckboxField({ name, defaultValue, label }: FieldProps & { label: string }) {
