@@ -12,7 +12,7 @@ import { uploadTemplateThumbnail } from '../../../dev/apiClient/templates';
 import { ALL_FIELDS_SPEC, FURNISHED_L_SPEC } from '../../../dev/sampleDesigns';
 import { STARTER_CATALOG } from '../../../dev/starterCatalog';
 import { orderEvents } from '../../src/orders/schema';
-import { getPageText, signInAsStaff, submitStaffCode } from '../support/office';
+import { createStaffCookie, getPageText, signInAsStaff } from '../support/office';
 import type { PageClient } from '../support/pageClient';
 import { readPdf } from '../support/pdf';
 import { startTestServer, type TestServer } from '../support/testServer';
@@ -95,8 +95,7 @@ test("no page shows the contractor's markup, custom lines or total", async () =>
 
 test('the plans PDF has the design and no price', async () => {
   const order = await createOrder(user, { design: { name: 'Lakeview patio' } });
-  const { headers } = await submitStaffCode(server, browser);
-  const [cookie] = String(headers['set-cookie']).split(';');
+  const cookie = await createStaffCookie(server, browser);
 
   const response = await fetch(`${server.baseUrl}/office/orders/${order.id}/plans.pdf`, { headers: { cookie } });
 

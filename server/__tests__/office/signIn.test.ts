@@ -1,7 +1,7 @@
 import supertest from 'supertest';
 import { createUniqueEmail, readInbox, readSignInCode } from '../../../dev/apiClient';
 import { STAFF_TEST_EMAIL } from '../../../dev/server/seed/testLogins';
-import { submitStaffCode } from '../support/office';
+import { createStaffCookie, submitStaffCode } from '../support/office';
 import { createPageClient, type PageClient } from '../support/pageClient';
 import { PUBLIC_ROUTES } from '../support/routeWalk/routes';
 import { startTestServer, type TestServer } from '../support/testServer';
@@ -93,8 +93,7 @@ test('a session ends after 12 hours', async () => {
 });
 
 test('signing out also invalidates a copy of the cookie', async () => {
-  const { headers } = await submitStaffCode(server, browser);
-  const [sessionCookie] = String(headers['set-cookie']).split(';');
+  const sessionCookie = await createStaffCookie(server, browser);
   const openOrders = () => supertest(server.baseUrl).get('/office/orders').set('Cookie', sessionCookie);
   await openOrders().expect(200);
 

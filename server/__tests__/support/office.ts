@@ -24,3 +24,9 @@ export async function signInAsStaff(server: TestServer): Promise<PageClient> {
 export function getPageText({ html }: PageResponse): string {
   return html.replace(/(<[^>]+>|\s)+/g, ' ');
 }
+
+/** Signs in, and returns the value of a `Cookie` header for the session. */
+export async function createStaffCookie(server: TestServer, browser: PageClient): Promise<string> {
+  const { headers } = await submitStaffCode(server, browser);
+  return String(headers['set-cookie']).split(';')[0];
+}

@@ -6,6 +6,7 @@ import { handlePageError } from '../web/pageErrors';
 import { registerStaffAuthRoutes } from './auth/routes';
 import { createStaffMiddleware } from './auth/staffMiddleware';
 import { registerOfficeCatalogRoutes } from './catalog/routes';
+import { createNotFoundHandler } from './notFound';
 import { registerOrderActionRoutes } from './orders/actionRoutes';
 import { registerOfficeOrderRoutes } from './orders/routes';
 import { OFFICE_PATHS } from './paths';
@@ -23,5 +24,5 @@ export function registerOfficeRoutes(router: Router, context: ServerContext): vo
   registerOfficeCatalogRoutes(router, context);
   registerOfficeReportRoutes(router, context);
 
-  router.use(OFFICE_PATHS.root, handleUnknownRoute, handlePageError);
+  router.use(OFFICE_PATHS.root, handleUnknownRoute, createNotFoundHandler(context), handlePageError);
 }

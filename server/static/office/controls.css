@@ -11,8 +11,11 @@
 
 .button {
   gap: 6px;
-  padding-inline: 16px;
   white-space: nowrap;
+}
+
+.button:not(.button-text) {
+  padding-inline: 16px;
 }
 
 .badge {
@@ -28,6 +31,12 @@
 .tone-primary {
   background: var(--primary-container);
   color: var(--on-primary-container);
+}
+
+.chips {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
 }
 
 .chip {
@@ -63,6 +72,20 @@
   color: var(--background);
 }
 
+/* The chips scroll in one row, in which the selected one follows the first so that it stays in view. */
+@media (width < 720px) {
+  .chips {
+    flex-wrap: nowrap;
+    margin: -4px -16px;
+    padding: 4px 16px;
+    overflow-x: auto;
+  }
+
+  .chip:is(:first-child, [aria-current='true']) {
+    order: -1;
+  }
+}
+
 /* Fields */
 
 .input {
@@ -72,6 +95,16 @@
 .input::placeholder {
   color: var(--text-secondary);
   font-size: 15px;
+}
+
+/* The accent color would be mistaken for an error. */
+.input:not([aria-invalid='true']) {
+  outline-color: var(--text);
+}
+
+select.input {
+  appearance: none;
+  background: var(--surface) url('chevron.svg') no-repeat right 12px center;
 }
 
 textarea.input {

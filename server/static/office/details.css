@@ -4,7 +4,7 @@
 
 .specifications {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(max(120px, 22%), 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(max(120px, 30%), 1fr));
   gap: 12px 16px;
 }
 

@@ -12,7 +12,6 @@
 
 .page-narrow {
   max-width: 440px;
-  padding-top: 12vh;
 }
 
 /* Navigation */
@@ -154,6 +153,10 @@
 }
 
 @media (width >= 900px) {
+  .page-narrow {
+    padding-top: 12vh;
+  }
+
   .detail-columns {
     grid-template-columns: minmax(0, 1fr) 320px;
     grid-template-rows: auto 1fr;

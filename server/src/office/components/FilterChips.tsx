@@ -2,7 +2,7 @@ type FilterChip = { label: string; count: number; href: string; isSelected: bool
 
 export function FilterChips({ label, chips }: { label: string; chips: FilterChip[] }) {
   return (
-    <nav className="row" aria-label={label}>
+    <nav className="chips" aria-label={label}>
       {chips.map(chip => (
         <a key={chip.label} className="chip" href={chip.href} aria-current={chip.isSelected}>
           {chip.label} <span>{chip.count}</span>

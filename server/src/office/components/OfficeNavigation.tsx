@@ -12,7 +12,7 @@ const SECTIONS = [
 
 export type SectionId = (typeof SECTIONS)[number]['id'];
 
-export function OfficeNavigation({ sectionId }: { sectionId: SectionId }) {
+export function OfficeNavigation({ sectionId }: { sectionId?: SectionId }) {
   const { staffEmail, openReportCount } = useOfficePage();
   return (
     <>

@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 import { OfficeNavigation, type SectionId } from './OfficeNavigation';
 
 type OfficePageProps = PropsWithChildren<{
-  sectionId: SectionId;
+  sectionId?: SectionId;
   title: string;
   badge?: ReactNode;
   subtitle?: ReactNode;
