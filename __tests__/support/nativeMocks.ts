@@ -55,8 +55,10 @@ jest.mock('expo-audio', () => ({
 jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
 jest.mock('expo-gl', () => ({ GLView: { takeSnapshotAsync: jest.fn() } }));
 jest.mock('expo-haptics', () => ({
+  AndroidHaptics: { Clock_Tick: 'clock-tick' },
   NotificationFeedbackType: { Success: 'success', Error: 'error' },
   notificationAsync: jest.fn(async () => undefined),
+  performAndroidHapticsAsync: jest.fn(async () => undefined),
   selectionAsync: jest.fn(async () => undefined),
 }));
 jest.mock('expo-speech-recognition', () => ({

@@ -25,3 +25,9 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/* On a phone, a field has no intrinsic minimum width. */
+input,
+textarea {
+  min-width: 0;
+}
