@@ -5,18 +5,17 @@ import { useDebounce } from 'use-debounce';
 import { SEARCH_DEBOUNCE_MS } from '../constants/timeouts';
 import { useListDesignsInfiniteQuery, type DesignFilter } from '../store/api/designsApi';
 import { flattenPages } from '../store/api/pagination';
+import type { PagedQueryState } from '../store/api/queryState';
 import { selectLocalDesigns } from '../store/designs/designSelectors';
 import type { LocalDesign } from '../store/designs/localDesign';
 import { useAppSelector } from '../store/hooks';
-import type { DesignQuery } from './useDesignQuery';
 import { useIsOnline } from './useIsOnline';
 import { useMe } from './useMe';
 
 export type DesignList = {
   /** Undefined while neither the phone nor the server has a result. */
   designs: LocalDesign[] | undefined;
-  hasNextPage: boolean;
-  query: DesignQuery & { isFetchingNextPage: boolean; fetchNextPage: () => unknown };
+  query: PagedQueryState;
 };
 
 /** Lists the matching designs that the phone knows, at once and also offline, while the server's pages add the rest. */
@@ -44,7 +43,7 @@ export function useDesignList({ search = '', clientId }: DesignFilter): DesignLi
   const isEmptyOnServer = listedDesigns?.length === 0 && searchText === debouncedSearchText;
   const hasOfflineResult = !isOnline && (localDesigns.length > 0 || team.designCount === 0);
   const hasResult = designs.length > 0 || isEmptyOnServer || hasOfflineResult;
-  return { designs: hasResult ? designs : undefined, hasNextPage, query };
+  return { designs: hasResult ? designs : undefined, query: { ...query, hasNextPage } };
 }
 
 /** A list stays mounted under the Designer, where it would otherwise be sorted and redrawn for every edit. */

@@ -3,7 +3,7 @@ import { selectLoadedDesign } from '../store/designs/designSelectors';
 import { useAppStore } from '../store/hooks';
 import { useCreateDesign } from './useCreateDesign';
 
-type DesignDuplication = { isLocked: boolean; duplicate: () => void };
+type DesignDuplication = { isLocked: boolean; duplicateDesign: () => void };
 
 function getCopyName(name: string): string {
   const copyName = `${name} copy`;
@@ -20,5 +20,5 @@ export function useDuplicateDesign(designId: string, onDuplicated: (newDesignId:
     requestCreation({ name: getCopyName(name), client, spec });
   }
 
-  return { isLocked, duplicate: duplicateDesign };
+  return { isLocked, duplicateDesign };
 }

@@ -1,10 +1,11 @@
+import type { QueryState } from '../store/api/queryState';
 import { selectLocalDesign } from '../store/designs/designSelectors';
 import type { LocalDesign } from '../store/designs/localDesign';
 import { useAppSelector } from '../store/hooks';
-import { useDesignQuery, type DesignQuery } from './useDesignQuery';
+import { useDesignQuery } from './useDesignQuery';
 
 /** Returns the design with this phone's unsynced work. While it is undefined, `query` is loading or has failed. */
-export function useLocalDesign(designId: string): { design: LocalDesign | undefined; query: DesignQuery } {
+export function useLocalDesign(designId: string): { design: LocalDesign | undefined; query: QueryState } {
   const query = useDesignQuery(designId);
   return { design: useAppSelector(state => selectLocalDesign(state, designId)), query };
 }

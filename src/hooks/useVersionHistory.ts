@@ -1,10 +1,10 @@
 import type { DesignSpec, DesignVersion } from '@patiowright/core';
 import { useMemo } from 'react';
 import { flattenPages } from '../store/api/pagination';
+import type { PagedQueryState } from '../store/api/queryState';
 import { useListVersionsInfiniteQuery } from '../store/api/versionsApi';
 import { selectIsLocalOnly } from '../store/designs/designSelectors';
 import { useAppSelector } from '../store/hooks';
-import type { DesignQuery } from './useDesignQuery';
 
 /** `previousSpec` is undefined for the first version. */
 export type VersionHistoryItem = DesignVersion & { previousSpec: DesignSpec | undefined };
@@ -12,7 +12,7 @@ export type VersionHistoryItem = DesignVersion & { previousSpec: DesignSpec | un
 type VersionHistory = {
   /** Newest first. Empty for a design that has not reached the server. */
   versions: VersionHistoryItem[] | undefined;
-  query: DesignQuery & { hasNextPage: boolean; isFetchingNextPage: boolean; fetchNextPage: () => unknown };
+  query: PagedQueryState;
 };
 
 export function useVersionHistory(designId: string): VersionHistory {

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { FormerTeamDialog } from '../components/team/FormerTeamDialog';
 import { InvitationPrompt } from '../components/team/InvitationPrompt';
-import { useMe } from '../hooks/useMe';
+import { useIsContractor } from '../hooks/useIsContractor';
 import { AccountScreen } from '../screens/Account/AccountScreen';
 import { ClientsScreen } from '../screens/Clients/ClientsScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
@@ -14,7 +14,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export function TabNavigator() {
-  const isContractor = useMe().team.accountType === 'contractor';
+  const isContractor = useIsContractor();
   return (
     <>
       <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SCREEN_PADDING, SPACING } from '../../constants/layout';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { getPaginationProps } from '../../store/api/pagination';
 import type { DesignClient } from '../../store/designs/designSnapshot';
 import { Avatar } from '../Avatar';
 import { EmptyState } from '../EmptyState';
@@ -66,7 +67,7 @@ export function ClientOptions({ selectedClientId, noClientLabel, onSelect, onCre
         <SearchField label="Search clients" value={search} onChangeText={setSearch} />
       </View>
       <PagedList
-        {...list.pagination}
+        {...getPaginationProps(list.query)}
         isPadded={false}
         items={list.clients ?? []}
         keyExtractor={client => client.id}

@@ -4,12 +4,12 @@ import { SEARCH_DEBOUNCE_MS } from '../../constants/timeouts';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useListClientsInfiniteQuery } from '../../store/api/clientsApi';
 import { flattenPages } from '../../store/api/pagination';
+import type { PagedQueryState } from '../../store/api/queryState';
 
 export type ClientList = {
   /** Undefined while neither the phone nor the server has a result. */
   clients: Client[] | undefined;
-  query: { error?: unknown; isFetching: boolean; refetch: () => unknown };
-  pagination: { hasNextPage: boolean; isLoadingNextPage: boolean; onLoadNextPage: () => void };
+  query: PagedQueryState;
 };
 
 function matchesSearch({ name, phone, email, siteAddress }: Client, searchText: string): boolean {
@@ -34,11 +34,6 @@ export function useClientList(search: string): ClientList {
   const query = searchQuery.isUninitialized ? listQuery : searchQuery;
   return {
     clients: flattenPages(searchQuery.currentData) ?? (isAwaitingServer ? undefined : loadedMatches),
-    query,
-    pagination: {
-      hasNextPage: query.hasNextPage && isOnline,
-      isLoadingNextPage: query.isFetchingNextPage,
-      onLoadNextPage: query.fetchNextPage,
-    },
+    query: { ...query, hasNextPage: query.hasNextPage && isOnline },
   };
 }

@@ -1,12 +1,12 @@
 import { formatMoney, type OrderCharges } from '@patiowright/core';
-import { useMe } from '../../hooks/useMe';
+import { useIsContractor } from '../../hooks/useIsContractor';
 import { Text } from '../Text';
 
 type ChargesCaptionProps = { charges: OrderCharges; quoteTotalCents: number };
 
 /** Explains why the manufacturer's amounts differ from the quote's. */
 export function ChargesCaption({ charges, quoteTotalCents }: ChargesCaptionProps) {
-  const isContractor = useMe().team.accountType === 'contractor';
+  const isContractor = useIsContractor();
   if (quoteTotalCents === charges.manufacturerTotalCents) {
     return null;
   }

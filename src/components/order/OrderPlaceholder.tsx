@@ -1,14 +1,11 @@
-import type { ComponentProps } from 'react';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import type { QueryState } from '../../store/api/queryState';
 import { RequestErrorState } from '../RequestErrorState';
 import { Screen } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';
 import { OrderSkeleton } from './OrderSkeleton';
 
-type OrderPlaceholderProps = Pick<ComponentProps<typeof RequestErrorState>, 'query'> & {
-  title: string;
-  cardHeights: number[];
-};
+type OrderPlaceholderProps = { title: string; cardHeights: number[]; query: QueryState };
 
 /** The screen of an order that is loading or has failed to load. */
 export function OrderPlaceholder({ title, cardHeights, query }: OrderPlaceholderProps) {

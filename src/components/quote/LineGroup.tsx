@@ -1,4 +1,5 @@
 import {
+  formatCount,
   formatLineQuantity,
   formatMoney,
   type PricedLine,
@@ -54,7 +55,7 @@ export function LineGroup({ group, isInitiallyExpanded, onEditLine }: LineGroupP
   const formatAmount = ({ costCents, markedUpCents }: PricedLine | QuoteGroup) =>
     formatMoney(isClientView ? markedUpCents : costCents);
   const lineCount = group.lines.length;
-  const countText = lineCount === 1 ? '1 item' : `${lineCount} items`;
+  const countText = formatCount(lineCount, 'item');
 
   return (
     <>

@@ -1,4 +1,5 @@
 import { formatMoney, formatPercent, type QuoteSettings, type QuoteTotals } from '@patiowright/core';
+import { useIsContractor } from '../../hooks/useIsContractor';
 import { Card } from '../Card';
 import { Divider } from '../Divider';
 import { KeyValueRow } from '../KeyValueRow';
@@ -11,7 +12,8 @@ type PriceBreakdownProps = {
 };
 
 export function PriceBreakdown({ totals, rates }: PriceBreakdownProps) {
-  const { isContractor, isClientView } = useClientView();
+  const isContractor = useIsContractor();
+  const { isClientView } = useClientView();
   const { lineSumCents, subtotalCents, taxCents, totalCents, depositCents } = totals;
   const markupCents = subtotalCents - lineSumCents;
 

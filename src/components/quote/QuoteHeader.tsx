@@ -1,3 +1,4 @@
+import { useIsContractor } from '../../hooks/useIsContractor';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Chip } from '../Chip';
 import { ScreenHeader } from '../ScreenHeader';
@@ -7,7 +8,8 @@ type QuoteHeaderProps = { title?: string; subtitle?: string };
 
 export function QuoteHeader({ title = 'Quote', subtitle }: QuoteHeaderProps) {
   const navigation = useAppNavigation();
-  const { isContractor, isClientView, toggleClientView } = useClientView();
+  const isContractor = useIsContractor();
+  const { isClientView, toggleClientView } = useClientView();
   const clientViewChip = (
     <Chip role="switch" label="Client view" icon="eye-outline" isSelected={isClientView} onPress={toggleClientView} />
   );

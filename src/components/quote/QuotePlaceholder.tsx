@@ -1,4 +1,4 @@
-import type { ComponentProps } from 'react';
+import type { QueryState } from '../../store/api/queryState';
 import { Card } from '../Card';
 import { ListSkeleton } from '../ListSkeleton';
 import { RequestErrorState } from '../RequestErrorState';
@@ -12,7 +12,7 @@ const PREVIEW_HEIGHT = 76;
 const TOTAL_HEIGHT = 28;
 
 /** The screen of a quote that is loading or has failed to load. */
-export function QuotePlaceholder({ query }: Pick<ComponentProps<typeof RequestErrorState>, 'query'>) {
+export function QuotePlaceholder({ query }: { query: QueryState }) {
   return (
     <Screen header={<QuoteHeader />}>{query.error ? <RequestErrorState query={query} /> : <QuoteSkeleton />}</Screen>
   );

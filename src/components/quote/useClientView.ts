@@ -1,9 +1,8 @@
-import { useMe } from '../../hooks/useMe';
+import { useIsContractor } from '../../hooks/useIsContractor';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { clientViewToggled, selectIsClientView } from '../../store/quoteSettings/clientViewSlice';
 
 type ClientView = {
-  isContractor: boolean;
   /** The client is looking, so the screen shows neither markup nor cost. */
   isClientView: boolean;
   toggleClientView: () => void;
@@ -11,7 +10,7 @@ type ClientView = {
 
 export function useClientView(): ClientView {
   const dispatch = useAppDispatch();
-  const isContractor = useMe().team.accountType === 'contractor';
+  const isContractor = useIsContractor();
   const isClientView = useAppSelector(selectIsClientView) && isContractor;
-  return { isContractor, isClientView, toggleClientView: () => dispatch(clientViewToggled()) };
+  return { isClientView, toggleClientView: () => dispatch(clientViewToggled()) };
 }

@@ -1,3 +1,4 @@
+import { formatCount } from '@patiowright/core';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -5,7 +6,6 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAppSelector } from '../../store/hooks';
 import { selectQueueEntries } from '../../store/saveQueue/saveQueueSlice';
 import { Banner } from '../Banner';
-import { formatSaveCount } from './formatSaveCount';
 
 export function OfflineBanner() {
   const navigation = useAppNavigation();
@@ -19,7 +19,7 @@ export function OfflineBanner() {
     <Banner
       icon="cloud-off-outline"
       title="Offline."
-      message={saveCount > 0 ? `${formatSaveCount(saveCount)} waiting.` : 'You can keep designing.'}
+      message={saveCount > 0 ? `${formatCount(saveCount, 'save')} waiting.` : 'You can keep designing.'}
       action={saveCount > 0 ? { label: 'View', onPress: () => navigation.navigate('SaveQueue') } : undefined}
       style={styles.banner}
     />

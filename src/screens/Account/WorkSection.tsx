@@ -1,6 +1,7 @@
 import { formatCount } from '@patiowright/core';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
+import { useIsContractor } from '../../hooks/useIsContractor';
 import { useMe } from '../../hooks/useMe';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { AccountTypeRow } from './AccountTypeRow';
@@ -10,7 +11,7 @@ import { WaitingSavesRow } from './WaitingSavesRow';
 export function WorkSection() {
   const { user, team } = useMe();
   const navigation = useAppNavigation();
-  const isContractor = team.accountType === 'contractor';
+  const isContractor = useIsContractor();
   // A shared team keeps this row after a change to homeowner, so that its members can still leave.
   const hasTeamRow = isContractor || team.memberIds.length > 1;
 

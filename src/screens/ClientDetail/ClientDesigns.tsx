@@ -29,7 +29,7 @@ export function ClientDesigns({ client: { id, name } }: { client: Client }) {
 
 function DesignCards({ clientId }: { clientId: string }) {
   const navigation = useAppNavigation();
-  const { designs, hasNextPage, query } = useDesignList({ clientId });
+  const { designs, query } = useDesignList({ clientId });
 
   if (!designs) {
     return query.error ? (
@@ -54,7 +54,7 @@ function DesignCards({ clientId }: { clientId: string }) {
           onPress={() => navigation.navigate('Designer', { designId: design.id })}
         />
       ))}
-      {hasNextPage && <NextPageButton label="Show more designs" query={query} />}
+      {query.hasNextPage && <NextPageButton label="Show more designs" query={query} />}
     </>
   );
 }

@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
-import { useClient } from '../../components/client/useClient';
-import { ClientOrders } from '../../components/order/ClientOrders';
 import { RequestErrorState } from '../../components/RequestErrorState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -10,8 +8,10 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { useRefresh } from '../../hooks/useRefresh';
 import type { ScreenProps } from '../../navigation/routes';
 import { ClientDesigns } from './ClientDesigns';
+import { ClientOrders } from './ClientOrders';
 import { ClientProfile, ClientProfileSkeleton } from './ClientProfile';
 import { DeleteClientDialog } from './DeleteClientDialog';
+import { useClient } from './useClient';
 
 export function ClientDetailScreen({ navigation, route }: ScreenProps<'ClientDetail'>) {
   const { client, query } = useClient(route.params.clientId);

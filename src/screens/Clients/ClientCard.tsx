@@ -1,4 +1,4 @@
-import type { Client } from '@patiowright/core';
+import { formatCount, type Client } from '@patiowright/core';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
@@ -14,11 +14,7 @@ export function ClientCard({ client, onPress }: ClientCardProps) {
   const { name, designCount } = client;
   const description = describeClient(client);
   return (
-    <Card
-      aria-label={`${name}, ${designCount === 1 ? '1 design' : `${designCount} designs`}`}
-      onPress={onPress}
-      style={styles.card}
-    >
+    <Card aria-label={`${name}, ${formatCount(designCount, 'design')}`} onPress={onPress} style={styles.card}>
       <Avatar name={name} />
       <Column isFlexible>
         <Text variant="control" numberOfLines={2}>

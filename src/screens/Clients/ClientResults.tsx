@@ -6,11 +6,12 @@ import { RequestErrorState } from '../../components/RequestErrorState';
 import { ScrollBody } from '../../components/ScrollBody';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { getPaginationProps } from '../../store/api/pagination';
 import { ClientCard } from './ClientCard';
 
 type ClientResultsProps = { list: ClientList; onClearSearch: () => void };
 
-export function ClientResults({ list: { clients, query, pagination }, onClearSearch }: ClientResultsProps) {
+export function ClientResults({ list: { clients, query }, onClearSearch }: ClientResultsProps) {
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
 
@@ -41,7 +42,7 @@ export function ClientResults({ list: { clients, query, pagination }, onClearSea
   }
   return (
     <PagedList
-      {...pagination}
+      {...getPaginationProps(query)}
       items={clients}
       keyExtractor={client => client.id}
       renderItem={client => (

@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { DraftConflictDialog } from '../../components/design/DraftConflictDialog';
 import { SaveErrorBanner } from '../../components/design/SaveErrorBanner';
 import { Screen } from '../../components/Screen';
-import { useEditLock } from '../../hooks/useEditLock';
 import { DesignerHeader } from './DesignerHeader';
 import { DesignerSheets } from './DesignerSheets';
+import { DraftConflictDialog } from './DraftConflictDialog';
 import { EditingPanel } from './panel/EditingPanel';
 import { PanelSlot } from './panel/PanelSlot';
 import { SUMMARY_HEIGHT } from './scene/DesignSummary';
 import { LockNotice } from './scene/LockNotice';
 import { SceneArea } from './scene/SceneArea';
 import { SceneControls } from './scene/SceneControls';
+import { useEditLock } from './useEditLock';
 import { useWorkspace } from './useWorkspace';
 
 type DesignerProps = { designId: string; onOpenCopy: (designId: string) => void };

@@ -2,11 +2,11 @@ import { EmptyState } from '../../components/EmptyState';
 import { RequestErrorState } from '../../components/RequestErrorState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useOpenDesign } from '../../hooks/useOpenDesign';
 import type { ScreenProps } from '../../navigation/routes';
 import { hasErrorCode } from '../../store/http/requestError';
 import { Designer } from './Designer';
 import { DesignerSkeleton } from './DesignerSkeleton';
+import { useOpenDesign } from './useOpenDesign';
 
 export function DesignerScreen({ navigation, route }: ScreenProps<'Designer'>) {
   const { designId } = route.params;

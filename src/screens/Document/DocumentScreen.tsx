@@ -1,4 +1,4 @@
-import { hasEntitlement, type Feature } from '@patiowright/core';
+import { formatCount, hasEntitlement, type Feature } from '@patiowright/core';
 import { Button } from '../../components/Button';
 import { LockedFeatureState } from '../../components/LockedFeatureState';
 import { RequestErrorState } from '../../components/RequestErrorState';
@@ -14,15 +14,10 @@ import { useShareDocument } from './useShareDocument';
 
 const DOCUMENT_TYPES: Record<DocumentSource['type'], { title: string; feature: Feature }> = {
   quote: { title: 'Quote PDF', feature: 'quotePdf' },
-  quoteDrawings: { title: 'Plans PDF', feature: 'drawings' },
   orderQuote: { title: 'Quote PDF', feature: 'quotePdf' },
   orderDrawings: { title: 'Plans PDF', feature: 'drawings' },
   versionDrawings: { title: 'Plans PDF', feature: 'drawings' },
 };
-
-function formatPageCount(pageCount: number): string {
-  return pageCount === 1 ? '1 page' : `${pageCount} pages`;
-}
 
 export function DocumentScreen({ navigation, route }: ScreenProps<'Document'>) {
   const { source } = route.params;
@@ -32,7 +27,7 @@ export function DocumentScreen({ navigation, route }: ScreenProps<'Document'>) {
   // A team that has left Pro keeps the documents of its orders.
   const isLocked = !hasEntitlement(plan, feature) && !('orderId' in source);
   const { linkQuery, pageCount, hasViewerFailed, retryViewer, viewerCallbacks } = useDocument(source, { isLocked });
-  const subtitle = pageCount ? formatPageCount(pageCount) : undefined;
+  const subtitle = pageCount ? formatCount(pageCount, 'page') : undefined;
   const header = <ScreenHeader title={title} subtitle={subtitle} onBack={navigation.goBack} />;
 
   if (isLocked) {

@@ -3,8 +3,8 @@ import { ClientPickerSheet } from '../../components/client/ClientPickerSheet';
 import { RenameDesignSheet } from '../../components/design/RenameDesignSheet';
 import { formatSaveStatus } from '../../components/design/saveStatus';
 import { useDuplicateDesign } from '../../hooks/useDuplicateDesign';
+import { useIsContractor } from '../../hooks/useIsContractor';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useMe } from '../../hooks/useMe';
 import { useToast } from '../../hooks/useToast';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { DesignClient } from '../../store/designs/designSnapshot';
@@ -26,10 +26,10 @@ type DesignActionsProps = {
 export function DesignActions({ design, overlay, onOpen, onClose }: DesignActionsProps) {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
-  const isContractor = useMe().team.accountType === 'contractor';
+  const isContractor = useIsContractor();
   const isOnline = useIsOnline();
   const { showToast } = useToast();
-  const { isLocked, duplicate } = useDuplicateDesign(design.id, designId =>
+  const { isLocked, duplicateDesign } = useDuplicateDesign(design.id, designId =>
     showToast({
       message: 'Design duplicated',
       action: { label: 'Open', onPress: () => navigation.navigate('Designer', { designId }) },
@@ -53,7 +53,7 @@ export function DesignActions({ design, overlay, onOpen, onClose }: DesignAction
   const actions: MenuAction[] = [
     { label: 'Rename', icon: 'pencil-outline', onPress: () => onOpen('rename'), ...availability },
     ...(isContractor ? [{ ...clientAction, ...availability }] : []),
-    { label: 'Duplicate', icon: 'content-copy', onPress: duplicate, isLocked },
+    { label: 'Duplicate', icon: 'content-copy', onPress: duplicateDesign, isLocked },
     { label: 'Versions', icon: 'history', onPress: () => navigation.navigate('Versions', { designId: design.id }) },
     {
       label: 'Delete',

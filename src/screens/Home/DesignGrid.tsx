@@ -3,6 +3,7 @@ import { DesignCard } from '../../components/design/DesignCard';
 import { PagedList } from '../../components/PagedList';
 import type { DesignList } from '../../hooks/useDesignList';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { getPaginationProps } from '../../store/api/pagination';
 import type { LocalDesign } from '../../store/designs/localDesign';
 import { DesignActions, type DesignOverlay } from './DesignActions';
 import { HomeNotices } from './HomeNotices';
@@ -10,7 +11,7 @@ import { useColumnCount } from './useColumnCount';
 
 type DesignGridProps = DesignList & { designs: LocalDesign[] };
 
-export function DesignGrid({ designs, hasNextPage, query }: DesignGridProps) {
+export function DesignGrid({ designs, query }: DesignGridProps) {
   const navigation = useAppNavigation();
   const columnCount = useColumnCount();
   const [selection, setSelection] = useState<{ designId: string; overlay: DesignOverlay } | null>(null);
@@ -20,6 +21,7 @@ export function DesignGrid({ designs, hasNextPage, query }: DesignGridProps) {
     <>
       <PagedList
         key={columnCount}
+        {...getPaginationProps(query)}
         items={designs}
         numColumns={columnCount}
         keyExtractor={design => design.id}
@@ -31,9 +33,6 @@ export function DesignGrid({ designs, hasNextPage, query }: DesignGridProps) {
           />
         )}
         ListHeaderComponent={HomeNotices}
-        hasNextPage={hasNextPage}
-        isLoadingNextPage={query.isFetchingNextPage}
-        onLoadNextPage={query.fetchNextPage}
         onRefresh={query.refetch}
       />
       {selectedDesign && (

@@ -5,14 +5,14 @@ import { SearchField } from '../../components/SearchField';
 import { Row } from '../../components/Stack';
 import { TabHeader } from '../../components/TabHeader';
 import { useDesignList } from '../../hooks/useDesignList';
-import { useMe } from '../../hooks/useMe';
+import { useIsContractor } from '../../hooks/useIsContractor';
 import type { DesignClient } from '../../store/designs/designSnapshot';
 import { ClientFilter } from './ClientFilter';
 import { HomeContent } from './HomeContent';
 import { useNewDesignAction } from './useNewDesignAction';
 
 export function HomeScreen() {
-  const isContractor = useMe().team.accountType === 'contractor';
+  const isContractor = useIsContractor();
   const [search, setSearch] = useState('');
   const [client, setClient] = useState<DesignClient | null>(null);
   const list = useDesignList({ search, clientId: client?.id });

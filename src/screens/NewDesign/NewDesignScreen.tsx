@@ -13,7 +13,7 @@ import { SectionHeading } from '../../components/SectionHeading';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
 import { useCreateDesign } from '../../hooks/useCreateDesign';
-import { useMe } from '../../hooks/useMe';
+import { useIsContractor } from '../../hooks/useIsContractor';
 import type { RootStackParamList, ScreenProps } from '../../navigation/routes';
 import { ClientRow } from './ClientRow';
 import { DescribeCard } from './DescribeCard';
@@ -28,7 +28,7 @@ const FUEL_OPTIONS = FUEL_TYPES.map(value => ({ value, label: FUEL_TYPE_LABELS[v
 const MAX_FUEL_CONTROL_WIDTH = 240;
 
 export function NewDesignScreen({ navigation, route }: ScreenProps<'NewDesign'>) {
-  const isContractor = useMe().team.accountType === 'contractor';
+  const isContractor = useIsContractor();
   const [client, setClient] = useState(route.params?.client ?? null);
   const { spec, template, defaultName, selectLayout, selectTemplate, selectFuelType } = useStartingSpec();
   const { control, handleSubmit, formState } = useForm({

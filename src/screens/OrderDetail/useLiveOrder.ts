@@ -9,11 +9,12 @@ import {
 import type { ScreenProps } from '../../navigation/routes';
 import { api } from '../../store/api/api';
 import { ORDER_LIST_TAG, useGetOrderQuery } from '../../store/api/ordersApi';
+import type { QueryState } from '../../store/api/queryState';
 import { useAppDispatch } from '../../store/hooks';
 
 type LiveOrder = {
   order: Order | undefined;
-  query: { error?: unknown; isFetching: boolean; refetch: () => unknown };
+  query: QueryState;
 };
 
 /** Polls the order while its screen shows. Between checkout and the server's confirmation, the deposit is processing. */

@@ -1,12 +1,12 @@
 import { getNextKeyProps, PHONE_FIELD_PROPS } from '../../components/fieldProps';
 import { FormTextField } from '../../components/FormTextField';
 import { SectionHeading } from '../../components/SectionHeading';
-import { useMe } from '../../hooks/useMe';
+import { useIsContractor } from '../../hooks/useIsContractor';
 import type { OrderFormState } from './useOrderForm';
 
 export function ShippingFields({ form: { control, setFocus } }: Pick<OrderFormState, 'form'>) {
   // Autofill offers the user's own details, which are wrong for a contractor who ships to a client.
-  const isOwnAddress = useMe().team.accountType === 'homeowner';
+  const isOwnAddress = !useIsContractor();
   return (
     <>
       <SectionHeading title="Ship to" />

@@ -3,12 +3,13 @@ import { OrderCard } from '../../components/order/OrderCard';
 import { PagedList } from '../../components/PagedList';
 import { RequestErrorState } from '../../components/RequestErrorState';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { getPaginationProps } from '../../store/api/pagination';
 import { OrderListSkeleton } from './OrderListSkeleton';
 import type { OrderList } from './useOrderList';
 
 type OrderResultsProps = { list: OrderList; onClearFilter: () => void };
 
-export function OrderResults({ list: { orders, query, pagination }, onClearFilter }: OrderResultsProps) {
+export function OrderResults({ list: { orders, query }, onClearFilter }: OrderResultsProps) {
   const navigation = useAppNavigation();
 
   if (!orders && query.error) {
@@ -30,7 +31,7 @@ export function OrderResults({ list: { orders, query, pagination }, onClearFilte
   }
   return (
     <PagedList
-      {...pagination}
+      {...getPaginationProps(query)}
       items={orders}
       keyExtractor={order => order.id}
       renderItem={order => (

@@ -4,17 +4,17 @@ import { useCallback } from 'react';
 import { ORDER_LIST_POLL_INTERVAL_MS } from '../../constants/orders';
 import { useListOrdersInfiniteQuery } from '../../store/api/ordersApi';
 import { flattenPages } from '../../store/api/pagination';
+import type { PagedQueryState } from '../../store/api/queryState';
 
 export type OrderList = {
   orders: OrderSummary[] | undefined;
-  query: { error?: unknown; isFetching: boolean; refetch: () => unknown };
-  pagination: { hasNextPage: boolean; isLoadingNextPage: boolean; onLoadNextPage: () => void };
+  query: PagedQueryState;
 };
 
 export function useOrderList(status: OrderStatus | undefined): OrderList {
   const pollingInterval = useIsFocused() ? ORDER_LIST_POLL_INTERVAL_MS : 0;
   const query = useListOrdersInfiniteQuery({ status }, { pollingInterval, skipPollingIfUnfocused: true });
-  const { refetch, hasNextPage, isFetchingNextPage, fetchNextPage } = query;
+  const { refetch } = query;
 
   // A tab stays mounted, so returning to it would otherwise show the list as it was left.
   useFocusEffect(
@@ -23,9 +23,5 @@ export function useOrderList(status: OrderStatus | undefined): OrderList {
     }, [refetch]),
   );
 
-  return {
-    orders: flattenPages(query.currentData),
-    query,
-    pagination: { hasNextPage, isLoadingNextPage: isFetchingNextPage, onLoadNextPage: fetchNextPage },
-  };
+  return { orders: flattenPages(query.currentData), query };
 }

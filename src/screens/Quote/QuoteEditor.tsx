@@ -5,6 +5,7 @@ import { QuoteTotalCard } from '../../components/quote/QuoteTotalCard';
 import { useClientView } from '../../components/quote/useClientView';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
+import { useIsContractor } from '../../hooks/useIsContractor';
 import { useRefresh } from '../../hooks/useRefresh';
 import type { LocalDesign } from '../../store/designs/localDesign';
 import { CompanyProfileLink } from './CompanyProfileLink';
@@ -19,7 +20,8 @@ import { useWorkingQuote } from './useWorkingQuote';
 
 export function QuoteEditor({ design }: { design: LocalDesign }) {
   const refreshQuote = useRefresh(['Catalog', 'Quote', { type: 'Design', id: design.id }]);
-  const { isContractor, isClientView } = useClientView();
+  const isContractor = useIsContractor();
+  const { isClientView } = useClientView();
   const quote = useWorkingQuote(design);
   const markupField = usePercentField(quote, 'markupPct');
   const taxField = usePercentField(quote, 'taxPct');

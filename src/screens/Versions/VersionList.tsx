@@ -1,18 +1,19 @@
+import { formatCount } from '@patiowright/core';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
 import { RequestErrorState } from '../../components/RequestErrorState';
-import { formatSaveCount } from '../../components/sync/formatSaveCount';
 import { SPACING } from '../../constants/layout';
-import type { DesignQuery } from '../../hooks/useDesignQuery';
 import { useVersionHistory } from '../../hooks/useVersionHistory';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { getPaginationProps } from '../../store/api/pagination';
+import type { QueryState } from '../../store/api/queryState';
 import type { LocalDesign } from '../../store/designs/localDesign';
 import { VersionCard } from './VersionCard';
 import { VersionListSkeleton } from './VersionListSkeleton';
 
-type VersionListProps = { designId: string; design: LocalDesign | undefined; designQuery: DesignQuery };
+type VersionListProps = { designId: string; design: LocalDesign | undefined; designQuery: QueryState };
 
 export function VersionList({ designId, design, designQuery }: VersionListProps) {
   const navigation = useAppNavigation();
@@ -34,6 +35,7 @@ export function VersionList({ designId, design, designQuery }: VersionListProps)
   }
   return (
     <PagedList
+      {...getPaginationProps(query)}
       items={versions}
       keyExtractor={({ version }) => String(version)}
       renderItem={(version, index) => (
@@ -49,14 +51,11 @@ export function VersionList({ designId, design, designQuery }: VersionListProps)
           <Banner
             icon="cloud-clock-outline"
             tone="neutral"
-            message={`${formatSaveCount(design.waitingSaveCount)} will appear here after syncing.`}
+            message={`${formatCount(design.waitingSaveCount, 'save')} will appear here after syncing.`}
             style={styles.banner}
           />
         ) : null
       }
-      hasNextPage={query.hasNextPage}
-      isLoadingNextPage={query.isFetchingNextPage}
-      onLoadNextPage={query.fetchNextPage}
       onRefresh={query.refetch}
     />
   );

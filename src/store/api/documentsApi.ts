@@ -4,7 +4,6 @@ import { api } from './api';
 
 export type DocumentSource =
   | { type: 'quote'; quoteId: string }
-  | { type: 'quoteDrawings'; quoteId: string }
   | { type: 'orderQuote' | 'orderDrawings'; orderId: string }
   | { type: 'versionDrawings'; designId: string; version: number };
 
@@ -12,8 +11,6 @@ function getPdfPath(source: DocumentSource): string {
   switch (source.type) {
     case 'quote':
       return `/v1/quotes/${source.quoteId}/pdf`;
-    case 'quoteDrawings':
-      return `/v1/quotes/${source.quoteId}/drawings-pdf`;
     case 'orderQuote':
       return `/v1/orders/${source.orderId}/quote-pdf`;
     case 'orderDrawings':

@@ -1,4 +1,5 @@
 import type { Me, UpdateMeRequest } from '@patiowright/core';
+import type { RootState } from '../rootReducer';
 import { api } from './api';
 
 export const meApi = api.injectEndpoints({
@@ -15,3 +16,9 @@ export const meApi = api.injectEndpoints({
 });
 
 export const { useGetMeQuery, useUpdateMeMutation } = meApi;
+
+const selectMeQuery = meApi.endpoints.getMe.select();
+
+export function selectMe(state: RootState): Me | undefined {
+  return selectMeQuery(state).data;
+}

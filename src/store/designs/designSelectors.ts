@@ -1,6 +1,6 @@
 import type { DesignSpec } from '@patiowright/core';
 import { createSelector } from '@reduxjs/toolkit';
-import { meApi } from '../api/meApi';
+import { selectMe } from '../api/meApi';
 import { selectIsOnline } from '../connection/connectionSlice';
 import { selectDraft, selectDraftsByDesignId } from '../drafts/draftsSlice';
 import { selectPendingEdits } from '../quoteSettings/quoteSettingsSlice';
@@ -10,8 +10,6 @@ import { selectCachedDesign, selectDesignCache } from './designCacheSlice';
 import { UNCREATED_VERSION } from './designSnapshot';
 import { buildLocalDesign, type LocalDesign } from './localDesign';
 
-const selectMeQuery = meApi.endpoints.getMe.select();
-
 const selectDesignSources = createSelector(
   [
     selectDraftsByDesignId,
@@ -19,7 +17,7 @@ const selectDesignSources = createSelector(
     selectDesignCache,
     (state: RootState) => state.saveQueue.failuresByDesignId,
     selectIsOnline,
-    (state: RootState) => selectMeQuery(state).data?.team.quoteDefaults,
+    (state: RootState) => selectMe(state)?.team.quoteDefaults,
     selectPendingEdits,
   ],
   (drafts, entriesByDesignId, cache, failures, isOnline, quoteDefaults, pendingEdits) => ({

@@ -9,6 +9,10 @@ export function isRequestError(error: unknown): error is RequestError {
   return typeof error === 'object' && error !== null && 'code' in error;
 }
 
+export function toRequestError(error: unknown): RequestError {
+  return isRequestError(error) ? error : { code: 'internalError' };
+}
+
 export function hasErrorCode<Code extends RequestErrorCode>(
   error: unknown,
   code: Code,

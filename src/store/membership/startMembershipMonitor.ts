@@ -1,6 +1,6 @@
 import type { Me } from '@patiowright/core';
 import isEqual from 'fast-deep-equal';
-import { meApi } from '../api/meApi';
+import { selectMe } from '../api/meApi';
 import type { AppStore, AppThunk } from '../createAppStore';
 import { selectUnsyncedDesigns } from '../designs/designSelectors';
 import { observeState } from '../observeState';
@@ -12,7 +12,7 @@ import { selectTeamNotFoundCount } from './membershipSlice';
 
 function storeFormerTeam(nextScope: AccountScope): AppThunk {
   return (_dispatch, getState, { services }) => {
-    const me = meApi.endpoints.getMe.select()(getState()).data;
+    const me = selectMe(getState());
     if (!me) {
       return;
     }

@@ -2,7 +2,7 @@ import { mergeQuoteSettingsPatches, type QuoteSettingsPatch } from '@patiowright
 import { quoteSettingsApi } from '../api/quoteSettingsApi';
 import type { AppThunk } from '../createAppStore';
 import { cacheDesigns } from '../designs/cacheDesigns';
-import { isRequestError, type RequestError, type RequestErrorCode } from '../http/requestError';
+import { toRequestError, type RequestError, type RequestErrorCode } from '../http/requestError';
 import { tryWriteRecord } from '../storage/tryWriteRecord';
 import { createPendingEditStorage, type PendingEdit } from './pendingEdit';
 import { editChanged, editFailed, editRemoved, selectEditFailure, selectPendingEdit } from './quoteSettingsSlice';
@@ -32,7 +32,7 @@ export function sendPendingEdit(edit: PendingEdit): AppThunk<Promise<RequestErro
     const request = quoteSettingsApi.endpoints.patchQuoteSettings.initiate(edit, { track: false });
     const { data: design, error } = await dispatch(request);
     if (!design) {
-      return isRequestError(error) ? error : { code: 'internalError' };
+      return toRequestError(error);
     }
     await dispatch(cacheDesigns([design]));
     return null;

@@ -4,7 +4,7 @@ import { designsApi } from '../api/designsApi';
 import { versionsApi } from '../api/versionsApi';
 import type { AppThunk } from '../createAppStore';
 import { FIRST_VERSION } from '../designs/designSnapshot';
-import { hasErrorCode, isRequestError } from '../http/requestError';
+import { hasErrorCode, toRequestError } from '../http/requestError';
 import type { ApiResult } from '../http/sendRequest';
 import type { QueueEntry } from './queueEntry';
 import { selectDesignEntries, type StoredSave } from './saveQueueSlice';
@@ -21,7 +21,7 @@ export function sendEntry(entry: QueueEntry): AppThunk<Promise<ApiResult<StoredS
     try {
       return { data: await dispatch(entry.type === 'createDesign' ? sendDesign(entry) : sendVersion(entry)) };
     } catch (error) {
-      return { error: isRequestError(error) ? error : { code: 'internalError' } };
+      return { error: toRequestError(error) };
     }
   };
 }

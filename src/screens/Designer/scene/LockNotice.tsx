@@ -9,12 +9,12 @@ import { useDuplicateDesign } from '../../../hooks/useDuplicateDesign';
 type LockNoticeProps = { designId: string; holderName: string; onDuplicated: (designId: string) => void };
 
 export function LockNotice({ designId, holderName, onDuplicated }: LockNoticeProps) {
-  const { isLocked, duplicate } = useDuplicateDesign(designId, onDuplicated);
+  const { isLocked, duplicateDesign } = useDuplicateDesign(designId, onDuplicated);
   return (
     <FloatingPill style={styles.notice}>
       <Icon name="lock-outline" />
       <Text role="alert" numberOfLines={2} isFlexible>{`Being edited by ${holderName}`}</Text>
-      <Button label="Duplicate" variant="dark" isCompact isLocked={isLocked} onPress={duplicate} />
+      <Button label="Duplicate" variant="dark" isCompact isLocked={isLocked} onPress={duplicateDesign} />
     </FloatingPill>
   );
 }

@@ -8,7 +8,7 @@ import { SectionHeading } from '../../../components/SectionHeading';
 import { Sheet } from '../../../components/Sheet';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { useFeatureGate } from '../../../hooks/useFeatureGate';
-import { useMe } from '../../../hooks/useMe';
+import { useIsContractor } from '../../../hooks/useIsContractor';
 import type { WorkingQuoteProps } from '../useWorkingQuote';
 import { AddOnRow } from './AddOnRow';
 import type { LineKind } from './useCustomLineForm';
@@ -23,7 +23,7 @@ type NewLineRowProps = Pick<ExtrasSheetProps, 'onNewLine'> & { kind: LineKind; i
 
 export function ExtrasSheet({ quote, onNewLine, onClose }: ExtrasSheetProps) {
   const catalog = useCatalog();
-  const { accountType } = useMe().team;
+  const isContractor = useIsContractor();
   const rowProps = { isAtLimit: quote.settings.customLines.length >= MAX_CUSTOM_LINE_COUNT, onNewLine };
 
   return (
@@ -36,7 +36,7 @@ export function ExtrasSheet({ quote, onNewLine, onClose }: ExtrasSheetProps) {
     >
       <ListGroup>
         <NewLineRow {...rowProps} kind="charge" />
-        {accountType === 'contractor' && <NewLineRow {...rowProps} kind="discount" />}
+        {isContractor && <NewLineRow {...rowProps} kind="discount" />}
       </ListGroup>
       <SectionHeading title="Add-ons" variant="heading" />
       {listActiveParts(catalog, 'addOn').map(addOn => (

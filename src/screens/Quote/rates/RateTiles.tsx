@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { Card } from '../../../components/Card';
 import { FieldError } from '../../../components/FieldError';
 import { Icon } from '../../../components/Icon';
-import { useClientView } from '../../../components/quote/useClientView';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { useIsContractor } from '../../../hooks/useIsContractor';
 import type { WorkingQuoteProps } from '../useWorkingQuote';
 import { DepositSheet } from './DepositSheet';
 import { PercentTile } from './PercentTile';
@@ -15,7 +15,7 @@ import type { PercentField } from './usePercentField';
 type RateTilesProps = WorkingQuoteProps & { markupField: PercentField; taxField: PercentField };
 
 export function RateTiles({ quote, markupField, taxField }: RateTilesProps) {
-  const { isContractor } = useClientView();
+  const isContractor = useIsContractor();
   const [isDepositSheetOpen, setIsDepositSheetOpen] = useState(false);
   const { depositPct, fixedDepositCents } = quote.settings;
   const [depositText, depositUnit] = fixedDepositCents

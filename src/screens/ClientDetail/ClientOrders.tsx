@@ -1,10 +1,10 @@
+import { Banner } from '../../components/Banner';
+import { NextPageButton } from '../../components/NextPageButton';
+import { OrderCard } from '../../components/order/OrderCard';
+import { SectionHeading } from '../../components/SectionHeading';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useListOrdersInfiniteQuery } from '../../store/api/ordersApi';
 import { flattenPages } from '../../store/api/pagination';
-import { Banner } from '../Banner';
-import { NextPageButton } from '../NextPageButton';
-import { SectionHeading } from '../SectionHeading';
-import { OrderCard } from './OrderCard';
 
 /** A section for a scrolling screen. Most clients have no order, so it takes no room until one has loaded. */
 export function ClientOrders({ clientId }: { clientId: string }) {

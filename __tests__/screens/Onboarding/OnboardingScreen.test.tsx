@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { createUniqueEmail, signInUser } from '../../dev/apiClient';
-import { fillField, pressButton, pressControl } from '../support/interactions';
-import { renderApp, setAirplaneMode } from '../support/phone';
-import { SERVER_URL } from '../support/server';
+import { createUniqueEmail, signInUser } from '../../../dev/apiClient';
+import { fillField, pressButton, pressControl } from '../../support/interactions';
+import { renderApp, setAirplaneMode } from '../../support/phone';
+import { SERVER_URL } from '../../support/server';
 
 const createUserWithoutProfile = () => signInUser(SERVER_URL, createUniqueEmail());
 

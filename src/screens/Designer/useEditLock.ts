@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
-import { LOCK_POLLING_INTERVAL_MS, LOCK_RENEWAL_INTERVAL_MS } from '../constants/saving';
-import { editLockApi } from '../store/api/editLockApi';
-import { selectCachedDesign } from '../store/designs/designCacheSlice';
-import { selectDraft } from '../store/drafts/draftsSlice';
-import { editingEnded, editingStarted } from '../store/editLock/editLockSlice';
-import { resumeEditing } from '../store/editLock/resumeEditing';
-import { useAppSelector, useAppStore } from '../store/hooks';
-import { observeState } from '../store/observeState';
-import { useLockStatus, type LockStatus } from './useLockStatus';
+import { LOCK_POLLING_INTERVAL_MS, LOCK_RENEWAL_INTERVAL_MS } from '../../constants/saving';
+import { useLockStatus, type LockStatus } from '../../hooks/useLockStatus';
+import { editLockApi } from '../../store/api/editLockApi';
+import { selectCachedDesign } from '../../store/designs/designCacheSlice';
+import { selectDraft } from '../../store/drafts/draftsSlice';
+import { editingEnded, editingStarted } from '../../store/editLock/editLockSlice';
+import { resumeEditing } from '../../store/editLock/resumeEditing';
+import { useAppSelector, useAppStore } from '../../store/hooks';
+import { observeState } from '../../store/observeState';
 
 const { useQueryState, useQuerySubscription } = editLockApi.endpoints.acquireEditLock;
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { createUniqueEmail } from '../../dev/apiClient';
-import { fillField, pressButton, pressControl } from '../support/interactions';
-import { createPhone, launchApp, renderApp, setAirplaneMode } from '../support/phone';
-import { createUser, SERVER_URL } from '../support/server';
-import { enterEmailedCode, requestCode } from '../support/signIn';
+import { createUniqueEmail } from '../../../dev/apiClient';
+import { fillField, pressButton, pressControl } from '../../support/interactions';
+import { createPhone, launchApp, renderApp, setAirplaneMode } from '../../support/phone';
+import { createUser, SERVER_URL } from '../../support/server';
+import { enterEmailedCode, requestCode } from '../../support/signIn';
 
 test('opens the existing account whatever the letter case of the email', async () => {
   const { email } = await createUser();

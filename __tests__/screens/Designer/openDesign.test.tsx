@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { saveVersion, signUpTeammate } from '../../dev/apiClient';
-import { addProduct, openDesigner, renderDesigner, setSectionWidth } from '../support/designer';
-import { pressButton } from '../support/interactions';
-import { changeAppState, restartApp, setAirplaneMode } from '../support/phone';
+import { saveVersion, signUpTeammate } from '../../../dev/apiClient';
+import { addProduct, openDesigner, renderDesigner, setSectionWidth } from '../../support/designer';
+import { pressButton } from '../../support/interactions';
+import { changeAppState, restartApp, setAirplaneMode } from '../../support/phone';
 import {
   buildStraightSpec,
   deleteDesignOnServer,
@@ -12,7 +12,7 @@ import {
   releaseLock,
   renderDesignerWithLock,
   renderHome,
-} from '../support/saving';
+} from '../../support/saving';
 
 /** Reopens a design whose draft is 10 ft wide, and whose newer version by a teammate is 12 ft wide. */
 async function reopenWithNewerVersion() {

@@ -1,13 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
-import { selectLocalDesign } from '../store/designs/designSelectors';
-import { flushDrafts } from '../store/drafts/draftThunks';
-import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { historyCleared } from '../store/workingDesign/workingDesignSlice';
-import { useDesignQuery, type DesignQuery } from './useDesignQuery';
+import { useDesignQuery } from '../../hooks/useDesignQuery';
+import type { QueryState } from '../../store/api/queryState';
+import { selectLocalDesign } from '../../store/designs/designSelectors';
+import { flushDrafts } from '../../store/drafts/draftThunks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { historyCleared } from '../../store/workingDesign/workingDesignSlice';
 
 /** Loads a design for editing, and writes its draft when the screen loses focus. It does not re-render on an edit. */
-export function useOpenDesign(designId: string): { isLoaded: boolean; query: DesignQuery } {
+export function useOpenDesign(designId: string): { isLoaded: boolean; query: QueryState } {
   const dispatch = useAppDispatch();
   const query = useDesignQuery(designId);
   const isLoaded = useAppSelector(state => selectLocalDesign(state, designId) !== undefined);

@@ -1,12 +1,12 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { secondsToMilliseconds } from 'date-fns/secondsToMilliseconds';
-import { createUniqueEmail, readSignInCode, signInUser } from '../../dev/apiClient';
-import type { FakeServices } from '../../dev/fakes/createFakeServices';
-import { REQUEST_TIMEOUT_MS, RESEND_CODE_DELAY_SECONDS } from '../../src/constants/timeouts';
-import { fillField, pressButton } from '../support/interactions';
-import { renderApp } from '../support/phone';
-import { SERVER_URL } from '../support/server';
-import { enterEmailedCode, requestCode } from '../support/signIn';
+import { createUniqueEmail, readSignInCode, signInUser } from '../../../dev/apiClient';
+import type { FakeServices } from '../../../dev/fakes/createFakeServices';
+import { REQUEST_TIMEOUT_MS, RESEND_CODE_DELAY_SECONDS } from '../../../src/constants/timeouts';
+import { fillField, pressButton } from '../../support/interactions';
+import { renderApp } from '../../support/phone';
+import { SERVER_URL } from '../../support/server';
+import { enterEmailedCode, requestCode } from '../../support/signIn';
 
 // The clock runs in real time for the HTTP requests, and a test can also move it forward.
 jest.useFakeTimers({

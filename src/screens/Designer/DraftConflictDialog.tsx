@@ -1,8 +1,8 @@
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { selectConflictingVersion } from '../../store/designs/designSelectors';
 import { updateDraft } from '../../store/drafts/draftThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { discardChanges } from '../../store/workingDesign/editThunks';
-import { ConfirmDialog } from '../ConfirmDialog';
 
 /** Asks which to open when a version was saved elsewhere after the design's draft began. Dismissing keeps the draft. */
 export function DraftConflictDialog({ designId }: { designId: string }) {

@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { saveVersion, signUpTeammate } from '../../dev/apiClient';
-import { LOCK_RENEWAL_INTERVAL_MS } from '../../src/constants/saving';
-import { openDesigner, setSectionWidth } from '../support/designer';
-import { pressButton } from '../support/interactions';
-import { changeAppState, setAirplaneMode } from '../support/phone';
+import { saveVersion, signUpTeammate } from '../../../dev/apiClient';
+import { LOCK_RENEWAL_INTERVAL_MS } from '../../../src/constants/saving';
+import { openDesigner, setSectionWidth } from '../../support/designer';
+import { pressButton } from '../../support/interactions';
+import { changeAppState, setAirplaneMode } from '../../support/phone';
 import {
   buildStraightSpec,
   findDesignCard,
@@ -12,7 +12,7 @@ import {
   renderDesignerWithLock,
   renderHome,
   takeLock,
-} from '../support/saving';
+} from '../../support/saving';
 
 async function openLockedDesign() {
   const { user, designs, phone } = await renderHome(['Lakeview patio']);

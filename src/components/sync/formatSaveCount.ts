@@ -1,3 +1,0 @@
-export function formatSaveCount(saveCount: number): string {
-  return saveCount === 1 ? '1 save' : `${saveCount} saves`;
-}
