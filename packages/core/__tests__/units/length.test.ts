@@ -19,7 +19,16 @@ describe('parseLength', () => {
     ['8 ft 6 1/2 in', 102.5],
     ['30-1/2"', 30.5],
     ['30⅝″', 30.625],
+    ['30-½', 30.5],
+    ['30 - 1/2', 30.5],
+    ['30 5⁄8', 30.625],
+    ['8 feet and 6 inches', 102],
+    ['8`6"', 102],
     ['2.4 m', 94.488],
+    ['2,4 m', 94.488],
+    ['2.4 meters', 94.488],
+    ['244 centimetres', 96.063],
+    ['2440 millimeters', 96.063],
     ['244cm', 96.063],
   ])('reads %s as %d inches', (text, expectedIn) => {
     expect(parseLength(text)).toBeCloseTo(expectedIn);
@@ -31,6 +40,14 @@ describe('parseLength', () => {
       expect(parseLength(text)).toBeNull();
     },
   );
+
+  test.each(['301/2', `8'61/2"`])('returns null for %s, whose fraction lacks its space', text => {
+    expect(parseLength(text)).toBeNull();
+  });
+
+  test.each(['8,6', '2,400 mm'])('returns null for %s, whose comma is ambiguous', text => {
+    expect(parseLength(text)).toBeNull();
+  });
 
   test.each([
     ['10', 120],
@@ -56,6 +73,8 @@ test.each([
   [6, '6″'],
   [95.99, '8′'],
   [102.5, '8′6½″'],
+  [-1, '-1″'],
+  [-13, '-1′1″'],
 ])('formatLength prints %d as %s', (inches, expectedText) => {
   expect(formatLength(inches)).toBe(expectedText);
 });
@@ -66,6 +85,7 @@ test.each([
   [30.625, '30⅝″'],
   [24.3125, '24 5/16″'],
   [32.99, '33″'],
+  [-0.5, '-½″'],
 ])('formatInches prints %d as %s', (inches, expectedText) => {
   expect(formatInches(inches)).toBe(expectedText);
 });

@@ -74,3 +74,11 @@ test('formatWholeDollars rounds to the dollar', () => {
 test('formatPercent keeps three decimals', () => {
   expect(formatPercent(8.425)).toBe('8.425%');
 });
+
+test.each([
+  [formatMoney, -0, '$0.00'],
+  [formatWholeDollars, -30, '$0'],
+  [formatPercent, -0, '0%'],
+])('%p prints %d without a sign', (format, value, expectedText) => {
+  expect(format(value)).toBe(expectedText);
+});

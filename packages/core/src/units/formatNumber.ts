@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import { CENTS_PER_DOLLAR } from './constants';
 
 const MONEY_FORMAT = new Intl.NumberFormat('en-US', { style: 'currency', currency: 'USD' });
@@ -9,19 +10,25 @@ const WHOLE_DOLLAR_FORMAT = new Intl.NumberFormat('en-US', {
 });
 const DECIMAL_FORMAT = new Intl.NumberFormat('en-US', { maximumFractionDigits: 3 });
 
+/** `Intl.NumberFormat` prints -0 with its sign. */
+function removeNegativeZero(value: number): number {
+  return value === 0 ? 0 : value;
+}
+
 /** `$1,250.50`, `-$200.00` */
 export function formatMoney(cents: number): string {
-  return MONEY_FORMAT.format(cents / CENTS_PER_DOLLAR);
+  return MONEY_FORMAT.format(removeNegativeZero(cents / CENTS_PER_DOLLAR));
 }
 
 /** `$24,310`, for estimates. */
 export function formatWholeDollars(cents: number): string {
-  return WHOLE_DOLLAR_FORMAT.format(cents / CENTS_PER_DOLLAR);
+  const dollars = Big(cents).div(CENTS_PER_DOLLAR).round(0, Big.roundHalfUp).toNumber();
+  return WHOLE_DOLLAR_FORMAT.format(removeNegativeZero(dollars));
 }
 
 /** `8.425%` */
 export function formatPercent(percent: number): string {
-  return `${DECIMAL_FORMAT.format(percent)}%`;
+  return `${DECIMAL_FORMAT.format(removeNegativeZero(percent))}%`;
 }
 
 /** `2.5`, `66,000` */

@@ -14,6 +14,7 @@ const BARE_NUMBER_PATTERN = new RegExp(`^${NUMBER}$`);
 const INCHES_PATTERN = new RegExp(`^${NUMBER} ?"$`);
 const FEET_AND_INCHES_PATTERN = new RegExp(`^${NUMBER} ?'(?: ?[-,]? ?${NUMBER} ?"?)?$`);
 const METRIC_PATTERN = new RegExp(`^(${DECIMAL}) ?(mm|cm|m)$`);
+const FRACTION_PATTERN = /\d+\/\d+/g;
 
 const METERS_PER_UNIT: Record<string, number> = { mm: 0.001, cm: 0.01, m: 1 };
 
@@ -21,6 +22,9 @@ const METERS_PER_UNIT: Record<string, number> = { mm: 0.001, cm: 0.01, m: 1 };
 export function parseLength(text: string, { maxBareFeet = 0 }: ParseLengthOptions = {}): number | null {
   const normalizedText = normalizeLengthText(text);
 
+  if (hasImproperFraction(normalizedText)) {
+    return null;
+  }
   if (BARE_NUMBER_PATTERN.test(normalizedText)) {
     const value = parseMixedNumber(normalizedText);
     return value <= maxBareFeet ? value * INCHES_PER_FOOT : value;
@@ -42,16 +46,36 @@ export function parseLength(text: string, { maxBareFeet = 0 }: ParseLengthOption
   return null;
 }
 
-/** Rewrites every spelling of feet as `'`, of inches as `"`, and a fraction glyph as ` n/8`. */
 function normalizeLengthText(text: string): string {
-  return text
-    .toLowerCase()
-    .replace(/[‘’′]|feet|foot|ft\.?/g, "'")
-    .replace(/[“”″]|''|inches|inch|in\.?/g, '"')
-    .replace(/[⅛¼⅜½⅝¾⅞]/g, glyph => ` ${EIGHTH_GLYPHS.indexOf(glyph)}/8`)
-    .replace(/[–—]/g, '-')
-    .replace(/\s+/g, ' ')
+  const textWithUnitSymbols = normalizeImperialUnits(normalizeMetricUnits(text.toLowerCase()));
+  return normalizeFractions(textWithUnitSymbols)
+    .replace(/\s*[-–—]\s*/g, '-')
+    .replace(/\s+(and\s+)?/g, ' ')
     .trim();
+}
+
+/** A comma is a decimal separator only before a metric unit, because `8,6` could also mean 8′6″. */
+function normalizeMetricUnits(text: string): string {
+  return text
+    .replace(/met(er|re)s?/, 'm')
+    .replace('centi', 'c')
+    .replace('milli', 'm')
+    .replace(/,(?=\d{1,2}\s*[cm])/, '.');
+}
+
+/** Rewrites every spelling of feet as `'` and of inches as `"`. */
+function normalizeImperialUnits(text: string): string {
+  return text.replace(/[‘’′`´]|feet|foot|ft\.?/g, "'").replace(/[“”″]|''|inches|inch|in\.?/g, '"');
+}
+
+function normalizeFractions(text: string): string {
+  return text.replace(/[⅛¼⅜½⅝¾⅞]/g, glyph => ` ${EIGHTH_GLYPHS.indexOf(glyph)}/8`).replace(/⁄/g, '/');
+}
+
+/** An improper fraction is a mixed number without its space: `301/2` means 30½, not 150½. */
+function hasImproperFraction(text: string): boolean {
+  const fractions = text.match(FRACTION_PATTERN) ?? [];
+  return fractions.some(fraction => parseMixedNumber(fraction) >= 1);
 }
 
 function parseMixedNumber(text: string): number {
