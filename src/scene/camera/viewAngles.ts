@@ -1,4 +1,5 @@
 import type { DesignSpec, Layout, SectionPlacement, SectionSide } from '@patiowright/core';
+import { toDegrees } from '../mesh/scalar';
 import type { ViewAngles } from './types';
 
 const FULL_TURN_DEG = 360;
@@ -35,7 +36,7 @@ export function getSideAngles(
   side: SectionSide,
   currentAngles: ViewAngles,
 ): ViewAngles | null {
-  const normalDeg = (placement.rotationYRad / Math.PI) * HALF_TURN_DEG + (side === 'front' ? 0 : HALF_TURN_DEG);
+  const normalDeg = toDegrees(placement.rotationYRad) + (side === 'front' ? 0 : HALF_TURN_DEG);
   const isInClearView =
     Math.abs(getShortestTurnDeg(normalDeg, currentAngles.azimuthDeg)) <= CLEAR_VIEW_LIMITS.azimuthDeg &&
     currentAngles.elevationDeg <= CLEAR_VIEW_LIMITS.elevationDeg;

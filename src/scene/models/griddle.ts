@@ -1,4 +1,4 @@
-import type { PlaceableProduct } from '@patiowright/core';
+import { hasHood, type PlaceableProduct } from '@patiowright/core';
 import { addBox } from '../mesh/box';
 import type { MeshBuilder } from '../mesh/builder';
 import { addExtrusion } from '../mesh/extrusion';
@@ -9,7 +9,6 @@ import { addBarHandle } from './parts/barHandle';
 import { addChassis, addGasControls } from './parts/chassis';
 import { addTopInlay } from './parts/inlay';
 import { insetDeck, type Deck } from './parts/spacing';
-import { hasFeature } from './productTraits';
 
 const WIDTH_PER_KNOB_IN = 10;
 const PLATE = { marginIn: 1, thicknessIn: 0.6 };
@@ -88,7 +87,7 @@ export function addGriddle(mesh: MeshBuilder, product: PlaceableProduct): void {
   const { deck, panel } = addChassis(mesh, product);
   addGasControls(mesh, product, { panel, knobCount: Math.round(product.widthIn / WIDTH_PER_KNOB_IN) });
   const plate = addCookingPlate(mesh, deck);
-  if (hasFeature(product, 'hood')) {
+  if (hasHood(product)) {
     addLid(mesh, plate, product.heightIn);
   } else {
     addSplashGuards(mesh, plate, product.heightIn);

@@ -1,4 +1,4 @@
-import type { PlaceableProduct } from '@patiowright/core';
+import { getCutoutSize, type PlaceableProduct } from '@patiowright/core';
 import { spanDepth, spanHeight, spanWidth } from '../mesh/bounds';
 import { addBox } from '../mesh/box';
 import type { MeshBuilder } from '../mesh/builder';
@@ -11,7 +11,6 @@ import { getBrandStyle } from './brandStyles';
 import { addVentSlots } from './parts/slots';
 import { insetFrontArea } from './parts/spacing';
 import { addThermometer } from './parts/thermometer';
-import { getCutoutSize } from './productTraits';
 
 /** The bowl and lid curves are in [radius, y] coordinates, and meet at `seamY`. */
 type Shell = { radiusIn: number; seamY: number; centerZ: number; bowlCurve: Ellipse; lidCurve: Ellipse };

@@ -1,10 +1,7 @@
 import type { PlaceableProduct } from '@patiowright/core';
 
-type Size = { widthIn: number; depthIn: number; heightIn: number };
-
 // The catalog has no fields for these variants of a modelType, so they are read from the product's name.
 const FEATURE_PATTERNS = {
-  hood: /with hood/i,
   iceBin: /ice bin/i,
   iceMaker: /ice maker/i,
   noFaucet: /no faucet/i,
@@ -22,13 +19,4 @@ export function parseUnitCount({ name }: PlaceableProduct): number {
     return 3;
   }
   return /double|two/i.test(name) ? 2 : 1;
-}
-
-/** Returns the size of the cut-out, or the outer size for a product without one. */
-export function getCutoutSize(product: PlaceableProduct): Size {
-  return {
-    widthIn: product.cutoutWIn ?? product.widthIn,
-    depthIn: product.cutoutDIn ?? product.depthIn,
-    heightIn: product.cutoutHIn ?? product.heightIn,
-  };
 }

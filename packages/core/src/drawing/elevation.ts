@@ -4,6 +4,8 @@ import {
   getPlungeBox,
   getRearTopHeightIn,
   getSectionBox,
+  hasRaisedBack,
+  isCenteredInDepth,
   isTopMounted,
   type ItemGeometry,
 } from '../geometry';
@@ -16,11 +18,11 @@ import type { Rectangle, Shape } from './types';
 export type ElevationLayers = { background: ItemGeometry[]; foreground: ItemGeometry[] };
 
 export function getElevationLayers(geometries: ItemGeometry[], section: Section, side: SectionSide): ElevationLayers {
-  const centered = geometries.filter(isCenteredInDepth);
-  const faceMounted = geometries.filter(geometry => !isCenteredInDepth(geometry));
+  const centered = geometries.filter(({ product }) => isCenteredInDepth(product));
+  const faceMounted = geometries.filter(({ product }) => !isCenteredInDepth(product));
   const nearSide = faceMounted.filter(({ item }) => item.sideHint === side);
   const farSide = faceMounted.filter(({ item, product }) => item.sideHint !== side && isTopMounted(product));
-  const isCounterBehindWall = side === 'back' && (section.stepUp !== undefined || section.backsplashIn > 0);
+  const isCounterBehindWall = side === 'back' && hasRaisedBack(section);
   return isCounterBehindWall
     ? { background: [...farSide, ...centered], foreground: nearSide }
     : { background: farSide, foreground: [...centered, ...nearSide] };
@@ -40,10 +42,6 @@ export function drawItemSymbol(geometry: ItemGeometry, section: Section, side: S
   const isRearView = item.sideHint !== side && product.mountType !== 'inset';
   const visibleShapes = isRearView ? symbol.filter(shape => shape.style === 'product') : symbol;
   return projectShapes(visibleShapes, ({ x, y }) => ({ x: mountPoint.x + x, y: bodyBox.minY + y }));
-}
-
-function isCenteredInDepth({ product }: ItemGeometry): boolean {
-  return product.mountType === 'inset' || product.mountType === 'countertop';
 }
 
 function drawCounter(section: Section): Shape[] {

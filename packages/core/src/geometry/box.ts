@@ -36,6 +36,11 @@ export function getSpanGapIn(first: Span, second: Span): number {
   return Math.max(first.minX - second.maxX, second.minX - first.maxX);
 }
 
+/** Negative when the spans are apart. */
+export function getSharedWidthIn(first: Span, second: Span): number {
+  return Math.min(first.maxX, second.maxX) - Math.max(first.minX, second.minX);
+}
+
 export function getSpanWidthIn(span: Span): number {
   return span.maxX - span.minX;
 }

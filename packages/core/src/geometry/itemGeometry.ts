@@ -1,7 +1,7 @@
 import { getPlaceableProduct, type Catalog, type PlaceableProduct } from '../catalog';
 import type { FuelType, PlacedItem, Section } from '../design/schema';
 import { getSpanCenterX, type Box, type Point3 } from './box';
-import { getCutoutSize, getFootprintWidthIn, hasCutout, isTopMounted } from './footprint';
+import { getCutoutSize, getFootprintWidthIn, hasCutout, isCenteredInDepth, isTopMounted } from './footprint';
 import { getItemBottomY } from './itemHeight';
 import { getRearFaceZ } from './sectionGeometry';
 
@@ -40,8 +40,9 @@ export function getItemGeometry(
   const footprint = { minX: item.offsetIn, maxX: item.offsetIn + getFootprintWidthIn(product) };
   const width = getWidthExtents(product, getSpanCenterX(footprint));
   const height = getHeightExtents(product, section, getItemBottomY(product, { section, fuelType, footprint }));
-  const isCentered = product.mountType === 'inset' || product.mountType === 'countertop';
-  const depth = isCentered ? getCenteredDepthExtents(product, section) : getFaceDepthExtents(product, section, item);
+  const depth = isCenteredInDepth(product)
+    ? getCenteredDepthExtents(product, section)
+    : getFaceDepthExtents(product, section, item);
   return {
     item,
     product,

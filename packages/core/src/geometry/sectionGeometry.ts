@@ -21,6 +21,11 @@ export function getPlungeBox({ plunge, heightIn, depthIn }: Section): Box | unde
   return { minX: startIn, maxX: startIn + widthIn, minY: heightIn - dropIn, maxY: heightIn, minZ: -depthIn, maxZ: 0 };
 }
 
+/** True when a raised bar or a backsplash stands above the counter. */
+export function hasRaisedBack(section: Section): boolean {
+  return section.stepUp !== undefined || section.backsplashIn > 0;
+}
+
 /** The z of the face that is visible from behind: that of the raised bar if there is one. */
 export function getRearFaceZ(section: Section): number {
   return -(section.depthIn + (section.stepUp?.depthIn ?? 0));

@@ -1,4 +1,5 @@
 import { getColor, getPart, getPlaceableProduct, getUnitPriceCents, type Catalog, type Part } from '../catalog';
+import { listItems } from '../design/lookup';
 import type { DesignSpec } from '../design/schema';
 import { formatQuantity } from '../units';
 import { listPartQuantities, type QuantityUnit } from './partQuantities';
@@ -72,7 +73,7 @@ function describePart({ category, name }: Part, colorName: string): string {
 
 function buildApplianceLines(spec: DesignSpec, catalog: Catalog): QuoteLine[] {
   const linesById = new Map<string, QuoteLine>();
-  for (const { productSku, isCustomerSupplied = false } of spec.sections.flatMap(section => section.items)) {
+  for (const { productSku, isCustomerSupplied = false } of listItems(spec)) {
     const { sku, brand, name, priceCents } = getPlaceableProduct(catalog, productSku);
     const id = isCustomerSupplied ? `${sku}-customer-supplied` : sku;
     linesById.set(id, {

@@ -1,11 +1,10 @@
-import type { PlaceableProduct } from '@patiowright/core';
+import { getCutoutSize, type PlaceableProduct } from '@patiowright/core';
 import { spanHeight, spanWidth } from '../../mesh/bounds';
 import { addBox } from '../../mesh/box';
 import type { MeshBuilder } from '../../mesh/builder';
 import { clamp, lerp } from '../../mesh/scalar';
 import type { Bounds } from '../../mesh/types';
 import { getBrandStyle } from '../brandStyles';
-import { getCutoutSize } from '../productTraits';
 import { addFrontInlay } from './inlay';
 import { addKnob, KNOB_DEPTH_IN } from './knob';
 import { listDivisionCenters, type Deck } from './spacing';

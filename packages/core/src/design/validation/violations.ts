@@ -4,6 +4,7 @@ import {
   getCutoutSize,
   getPlungeBox,
   getUsableSpan,
+  hasRaisedBack,
   isTopMounted,
   overlapsInDepth,
   overlapsInHeight,
@@ -80,8 +81,7 @@ export function clearsPlunge({ product, occupiedBox }: ItemGeometry, section: Se
 
 function findMountingViolation(subject: ItemGeometry, section: Section): Violation | undefined {
   const { item, product, occupiedBox } = subject;
-  const hasRaisedBack = section.stepUp !== undefined || section.backsplashIn > 0;
-  if (product.mountType === 'slideIn' && item.sideHint === 'back' && hasRaisedBack) {
+  if (product.mountType === 'slideIn' && item.sideHint === 'back' && hasRaisedBack(section)) {
     return { kind: 'sideBlocked', section, subject };
   }
   const requiredHeightIn = Math.ceil(occupiedBox.maxY + COUNTERTOP_THICKNESS_IN);
