@@ -135,6 +135,17 @@ describe('editing a placed item', () => {
     expect(editedSpec.sections[0].items[0]).toEqual(buildItem('sink', 20, { productSku: 'SNK-COYOTE-16' }));
   });
 
+  test.each([
+    ['SNK-COYOTE-16', undefined],
+    ['SNK-SUMMERSET-15', true],
+  ])('replacing an owned SNK-SUMMERSET-15 with %s leaves isCustomerSupplied %s', (productSku, expectedFlag) => {
+    const ownedSinkSpec = buildSingleSectionSpec({ items: [buildItem('sink', 20, { isCustomerSupplied: true })] });
+
+    const editedSpec = applyOrThrow(ownedSinkSpec, { type: 'replaceItem', itemId: 'sink', productSku });
+
+    expect(findItem(editedSpec, 'sink')?.item.isCustomerSupplied).toBe(expectedFlag);
+  });
+
   test('replaceItem rejects a product of another category', () => {
     expect(getCommandError(spec, { type: 'replaceItem', itemId: 'sink', productSku: 'FRG-COYOTE-24' }).code).toBe(
       'categoryMismatch',

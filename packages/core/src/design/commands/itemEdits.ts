@@ -86,7 +86,9 @@ function replaceItem({ spec, section, item, catalog }: ItemEditContext, productS
     const message = `The ${getProductNoun(currentProduct)} can only be replaced with the same kind of product.`;
     return { spec, error: { code: 'categoryMismatch', message, sectionId: section.id, itemId: item.id } };
   }
-  return placeItem(spec, { section, item: { ...item, productSku }, product, offsetIn: item.offsetIn }, catalog);
+  // The customer owns the current product, not its replacement, which must be priced and shipped.
+  const replacement = productSku === item.productSku ? item : { ...omitField(item, 'isCustomerSupplied'), productSku };
+  return placeItem(spec, { section, item: replacement, product, offsetIn: item.offsetIn }, catalog);
 }
 
 function removeItem({ spec, section, item }: ItemEditContext): DesignSpec {
