@@ -58,6 +58,11 @@ test.each<[DesignWarningCode, string, DesignSpec]>([
     buildSpecWithItems(buildItem('sink', 4), buildItem('door', 40)),
   ],
   ['missingAccessDoor', 'a grill without a door', buildSingleSectionSpec(buildGrillSection(30))],
+  [
+    'missingAccessDoor',
+    'a door that is less than half below a grill',
+    buildSingleSectionSpec(buildGrillSection(30, buildItem('door', 21))),
+  ],
   ['insufficientLanding', '11 in beside a grill', buildSingleSectionSpec(buildGrillSection(11))],
   [
     'insufficientLanding',
@@ -119,6 +124,11 @@ test.each<[DesignWarningCode, string, DesignSpec]>([
     'a door and drawer unit under a grill',
     buildSingleSectionSpec(buildGrillSection(30, buildItem('combo', 30))),
   ],
+  [
+    'missingAccessDoor',
+    'a door that is more than half below a grill',
+    buildSingleSectionSpec(buildGrillSection(30, buildItem('door', 22))),
+  ],
   ['insufficientLanding', 'exactly 12 in and 24 in', buildSingleSectionSpec({ ...buildGrillSection(12), widthIn: 69 })],
   ['insufficientLanding', 'a grill beside a corner unit', buildSpec('L', {}, buildGrillSection(2))],
   ['insufficientLanding', 'a grill beside a level section', buildSpec('straight', {}, buildGrillSection(2))],
@@ -175,10 +185,42 @@ describe('fixes', () => {
     expect(listItems(applyWarningFix(spec, 'insufficientLanding')).map(item => item.offsetIn)).toEqual([12, 20]);
   });
 
-  test('are not offered when the section has no room for them', () => {
-    const spec = buildSingleSectionSpec({ widthIn: 44, items: [buildItem('burner', 2), buildItem('fridge', 18)] });
+  test('move an unused door under a grill instead of adding one', () => {
+    const spec = buildSingleSectionSpec(buildGrillSection(30, buildItem('door', 2)));
 
-    expect(findWarning(spec, 'fridgeNearHeat')).not.toHaveProperty('suggestedFix');
+    expect(listItems(applyWarningFix(spec, 'missingAccessDoor'))).toEqual([
+      buildItem('grill', 30),
+      buildItem('door', 38),
+    ]);
+  });
+
+  test("leave a sink's door and add another for the grill", () => {
+    const spec = buildSingleSectionSpec(buildGrillSection(45, buildItem('sink', 3), buildItem('door', 2)));
+
+    expect(findWarning(spec, 'missingAccessDoor')?.suggestedFix?.label).toBe('Add door');
+  });
+
+  describe('for a refrigerator beside a burner on a full section', () => {
+    const fullSection = { widthIn: 44, items: [buildItem('burner', 2), buildItem('fridge', 18)] };
+
+    test('move it to another section', () => {
+      const warning = findWarning(buildSpec('L', fullSection, {}), 'fridgeNearHeat');
+
+      expect(warning?.suggestedFix?.label).toBe('Move to the right section');
+    });
+
+    test('widen the only section', () => {
+      const warning = findWarning(buildSingleSectionSpec(fullSection), 'fridgeNearHeat');
+
+      expect(warning?.suggestedFix?.label).toBe('Widen to 4′5″ and move the refrigerator');
+    });
+  });
+
+  test('are not offered for a grill that sinks enclose', () => {
+    const sinks = [buildItem('sink', 10), buildItem('sink', 68, { id: 'right-sink' })];
+    const spec = buildSingleSectionSpec(buildGrillSection(30, ...sinks));
+
+    expect(findWarning(spec, 'insufficientLanding')).not.toHaveProperty('suggestedFix');
   });
 });
 

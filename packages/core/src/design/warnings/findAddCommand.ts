@@ -5,7 +5,7 @@ import { findNearestFreeOffset, hasCutoutSpacing } from '../freeOffsets';
 import type { SectionSide } from '../schema';
 import type { SectionContext } from '../sectionContext';
 
-type AdditionRequest = {
+type PositionRequest = {
   itemId: string;
   product: PlaceableProduct;
   sideHint: SectionSide;
@@ -13,21 +13,26 @@ type AdditionRequest = {
   isAcceptable: (geometry: ItemGeometry) => boolean;
 };
 
-/** Finds the command that adds `product` as near to the center of `appliance` as the frame between cut-outs allows. */
-export function findAddCommand(
-  request: AdditionRequest,
-  context: SectionContext,
-): CommandOfType<'addItem'> | undefined {
+/** Finds the offset that is as near to the center of `appliance` as the frame between cut-outs allows. */
+export function findOffsetNearAppliance(request: PositionRequest, context: SectionContext): number | undefined {
   const { itemId, product, sideHint, appliance, isAcceptable } = request;
   const centeredOffsetIn = getSpanCenterX(appliance.occupiedBox) - getFootprintWidthIn(product) / 2;
   const item = { id: itemId, productSku: product.sku, offsetIn: centeredOffsetIn, sideHint };
-  const offsetIn = findNearestFreeOffset(
+  return findNearestFreeOffset(
     { item, product },
     context,
     geometry => isAcceptable(geometry) && hasCutoutSpacing(geometry, context),
   );
+}
+
+export function findAddCommand(
+  request: PositionRequest,
+  context: SectionContext,
+): CommandOfType<'addItem'> | undefined {
+  const offsetIn = findOffsetNearAppliance(request, context);
   if (offsetIn === undefined) {
     return undefined;
   }
+  const { itemId, product, sideHint } = request;
   return { type: 'addItem', sectionId: context.section.id, itemId, productSku: product.sku, offsetIn, sideHint };
 }
