@@ -31,8 +31,9 @@ describe('buildSectionDrawing', () => {
   test('draws an item on the back in the back view only', () => {
     const sheet = drawFirstSection(buildSingleSectionSpec({ items: [buildItem('vent', 10, { sideHint: 'back' })] }));
 
-    expect(listLabelTexts(sheet, 'Back')).toContain('A');
-    expect(listLabelTexts(sheet, 'Front')).not.toContain('A');
+    expect(sheet.views.filter(({ title }) => listLabelTexts(sheet, title).includes('A'))).toMatchObject([
+      { title: 'Back' },
+    ]);
   });
 
   test('locates a countertop cut-out in the top view', () => {
@@ -59,10 +60,10 @@ describe('buildSectionDrawing', () => {
     expect(listLabelTexts(drawFirstSection(buildSingleSectionSpec({ backsplashIn: 7 })), 'Front')).toContain('7″');
   });
 
-  test('specifies the adjoining corner unit', () => {
+  test('specifies the adjoining corner unit with its width along the section', () => {
     const sheet = drawFirstSection(buildSpec('L', { depthIn: 28, heightIn: 38 }, { depthIn: 33, heightIn: 35 }));
 
-    expect(sheet.specifications).toContainEqual({ label: 'Corner unit, right end', value: '28″ × 33″ × 35″' });
+    expect(sheet.specifications).toContainEqual({ label: 'Corner unit, right end', value: '33″ × 28″ × 35″' });
   });
 });
 

@@ -1,7 +1,7 @@
 import { getColor, getPart, type Catalog } from '../catalog';
 import { FUEL_TYPE_LABELS, LAYOUT_LABELS } from '../design/labels';
 import type { DesignSpec, Section } from '../design/schema';
-import { getCornerUnits, getOverallSize, getSpanWidthIn } from '../geometry';
+import { getCornerHeightIn, getCornerNeighbors, getOverallSize } from '../geometry';
 import { formatInches, formatLength } from '../units';
 
 /** A fact that is printed beside the drawings. */
@@ -44,13 +44,17 @@ export function listSectionSpecifications(spec: DesignSpec, section: Section): S
   return [...specifications, ...listCornerSpecifications(spec, section)];
 }
 
+/** A corner unit's width runs along `section`, as the section's own does. */
 function listCornerSpecifications(spec: DesignSpec, section: Section): Specification[] {
-  return getCornerUnits(spec)
-    .filter(({ previousSection, nextSection }) => previousSection.id === section.id || nextSection.id === section.id)
-    .map(({ nextSection, box }) => ({
-      label: nextSection.id === section.id ? 'Corner unit, left end' : 'Corner unit, right end',
-      value: formatSize([getSpanWidthIn(box), box.maxZ - box.minZ, box.maxY]),
-    }));
+  return Object.entries(getCornerNeighbors(spec, section)).flatMap(([end, neighbor]) => {
+    if (!neighbor) {
+      return [];
+    }
+    return {
+      label: `Corner unit, ${end} end`,
+      value: formatSize([neighbor.depthIn, section.depthIn, getCornerHeightIn(section, neighbor)]),
+    };
+  });
 }
 
 function formatSize(lengthsIn: number[]): string {

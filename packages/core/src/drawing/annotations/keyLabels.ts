@@ -21,18 +21,13 @@ const CALLOUT_GAP = 6;
 /** Puts each key on or beside its item, clear of all lines and labels, or else in a row of callouts above the view. */
 export function addKeyLabels(primitives: Primitive[], targets: KeyTarget[]): Primitive[] {
   const obstacles = primitives.flatMap(listObstacles);
+  const targetAreas = targets.map(({ area }) => area);
   const labeled = [...primitives];
   const calloutTargets: KeyTarget[] = [];
 
   for (const target of targets) {
     const isClear = (label: Label) => !overlapsAny(label, obstacles);
-    const outerLabels = listOuterLabels(target).filter(
-      label =>
-        !overlapsAny(
-          label,
-          targets.map(({ area }) => area),
-        ),
-    );
+    const outerLabels = listOuterLabels(target).filter(label => !overlapsAny(label, targetAreas));
     const label = listInnerLabels(target).find(isClear) ?? outerLabels.find(isClear);
     if (label) {
       labeled.push(label);

@@ -6,7 +6,40 @@ const THERMOMETER_RADIUS_IN = 1.2;
 const HOOD_INSET_IN = 1;
 const GRATE_HEIGHT_IN = 1.8;
 const GRATE_BAR_POSITIONS = [-0.3, 0, 0.3];
+const GRATE_WIDTH_FRACTION = 0.85;
 const MIN_SPLASH_GUARD_HEIGHT_IN = 2.5;
+const SPLASH_GUARD_RADII_IN = { top: 1, bottom: 0 };
+const CHIMNEY_RADII_IN = { top: 0.8, bottom: 0 };
+const OVEN_CHAMBER_RADII_IN = { top: 2, bottom: 0 };
+
+// Each is a fraction of the width or the height of the part that the constant names.
+const HOOD_FRACTIONS = { cornerRadius: 0.35, handleWidth: 0.72, handleY: 0.2, thermometerY: 0.62 };
+const SMOKER_PANEL_FRACTIONS = {
+  displayWidth: 0.3,
+  displayMinY: 0.66,
+  displayMaxY: 0.86,
+  hopperMaxY: 0.52,
+  handleWidth: 0.4,
+  handleY: 0.3,
+};
+const KAMADO_FRACTIONS = {
+  bandY: 0.52,
+  chimneyWidth: 0.24,
+  footWidth: 0.5,
+  lidHeight: 0.4,
+  bowlHeight: 0.5,
+  handleWidth: 0.5,
+  thermometerY: 0.74,
+};
+const OVEN_CHAMBER_FRACTIONS = { mouthWidth: 0.68, mouthHeight: 0.36, mouthMinY: 0.1 };
+const DOME_OVEN_FRACTIONS = {
+  baseHeight: 0.1,
+  flueWidth: 0.14,
+  flueCapWidth: 0.22,
+  domeHeight: 0.72,
+  mouthWidth: 0.46,
+  mouthHeight: 0.3,
+};
 
 export function drawHoodedGrill(size: SymbolSize): Shape[] {
   return [...drawHood(size), ...drawControlPanel(size)];
@@ -14,12 +47,13 @@ export function drawHoodedGrill(size: SymbolSize): Shape[] {
 
 export function drawPelletSmoker(size: SymbolSize): Shape[] {
   const { widthIn, counterY } = size;
+  const { displayWidth, displayMinY, displayMaxY, hopperMaxY, handleWidth, handleY } = SMOKER_PANEL_FRACTIONS;
   return [
     ...drawHood(size),
     createRectangle('product', centerRectangle(widthIn, 0, counterY)),
-    createRectangle('detail', centerRectangle(widthIn * 0.3, counterY * 0.66, counterY * 0.86)),
-    drawCenteredLine('detail', widthIn, counterY * 0.52),
-    drawCenteredLine('handle', widthIn * 0.4, counterY * 0.3),
+    createRectangle('detail', centerRectangle(widthIn * displayWidth, counterY * displayMinY, counterY * displayMaxY)),
+    drawCenteredLine('detail', widthIn, counterY * hopperMaxY),
+    drawCenteredLine('handle', widthIn * handleWidth, counterY * handleY),
   ];
 }
 
@@ -28,7 +62,7 @@ export function drawGriddle(size: SymbolSize): Shape[] {
   const guardWidthIn = widthIn - 2 * HOOD_INSET_IN;
   const guardTopY = Math.max(heightIn, counterY + MIN_SPLASH_GUARD_HEIGHT_IN);
   return [
-    createRoundedRectangle('product', centerRectangle(guardWidthIn, counterY, guardTopY), { top: 1, bottom: 0 }),
+    createRoundedRectangle('product', centerRectangle(guardWidthIn, counterY, guardTopY), SPLASH_GUARD_RADII_IN),
     ...drawControlPanel(size),
     drawCenteredLine('handle', guardWidthIn, counterY),
   ];
@@ -46,22 +80,23 @@ export function drawGrate({ widthIn, counterY }: SymbolSize): Shape[] {
       { x: position * widthIn, y: topY },
     ]),
   );
-  return [...bars, drawCenteredLine('product', widthIn * 0.85, topY)];
+  return [...bars, drawCenteredLine('product', widthIn * GRATE_WIDTH_FRACTION, topY)];
 }
 
 export function drawKamado({ widthIn, heightIn }: SymbolSize): Shape[] {
-  const bandY = heightIn * 0.52;
+  const { chimneyWidth, footWidth, lidHeight, bowlHeight, handleWidth, thermometerY } = KAMADO_FRACTIONS;
+  const bandY = heightIn * KAMADO_FRACTIONS.bandY;
   const shell = { center: { x: 0, y: bandY }, radiusX: widthIn / 2 };
   return [
-    createRoundedRectangle('product', centerRectangle(widthIn * 0.24, bandY, heightIn), { top: 0.8, bottom: 0 }),
-    createRectangle('product', centerRectangle(widthIn * 0.5, 0, bandY)),
+    createRoundedRectangle('product', centerRectangle(widthIn * chimneyWidth, bandY, heightIn), CHIMNEY_RADII_IN),
+    createRectangle('product', centerRectangle(widthIn * footWidth, 0, bandY)),
     createPolygon('product', [
-      ...sampleArc({ ...shell, radiusY: heightIn * 0.4, startDeg: 0, endDeg: 180 }),
-      ...sampleArc({ ...shell, radiusY: heightIn * 0.5, startDeg: 180, endDeg: 360 }),
+      ...sampleArc({ ...shell, radiusY: heightIn * lidHeight, startDeg: 0, endDeg: 180 }),
+      ...sampleArc({ ...shell, radiusY: heightIn * bowlHeight, startDeg: 180, endDeg: 360 }),
     ]),
     drawCenteredLine('detail', widthIn, bandY),
-    drawCenteredLine('handle', widthIn * 0.5, bandY),
-    createCircle('detail', { x: 0, y: heightIn * 0.74 }, THERMOMETER_RADIUS_IN),
+    drawCenteredLine('handle', widthIn * handleWidth, bandY),
+    createCircle('detail', { x: 0, y: heightIn * thermometerY }, THERMOMETER_RADIUS_IN),
   ];
 }
 
@@ -69,24 +104,25 @@ export function drawBoxOven(size: SymbolSize): Shape[] {
   const { widthIn, heightIn, counterY } = size;
   const chamberHeightIn = heightIn - counterY;
   return [
-    createRoundedRectangle('product', centerRectangle(widthIn, counterY, heightIn), { top: 2, bottom: 0 }),
+    createRoundedRectangle('product', centerRectangle(widthIn, counterY, heightIn), OVEN_CHAMBER_RADII_IN),
     drawArch('slab', {
-      widthIn: widthIn * 0.68,
-      heightIn: chamberHeightIn * 0.36,
-      baseY: counterY + chamberHeightIn * 0.1,
+      widthIn: widthIn * OVEN_CHAMBER_FRACTIONS.mouthWidth,
+      heightIn: chamberHeightIn * OVEN_CHAMBER_FRACTIONS.mouthHeight,
+      baseY: counterY + chamberHeightIn * OVEN_CHAMBER_FRACTIONS.mouthMinY,
     }),
     ...drawControlPanel(size),
   ];
 }
 
 export function drawDomeOven({ widthIn, heightIn }: SymbolSize): Shape[] {
-  const baseY = heightIn * 0.1;
+  const { baseHeight, flueWidth, flueCapWidth, domeHeight, mouthWidth, mouthHeight } = DOME_OVEN_FRACTIONS;
+  const baseY = heightIn * baseHeight;
   return [
-    createRectangle('product', centerRectangle(widthIn * 0.14, baseY, heightIn)),
-    drawCenteredLine('handle', widthIn * 0.22, heightIn),
+    createRectangle('product', centerRectangle(widthIn * flueWidth, baseY, heightIn)),
+    drawCenteredLine('handle', widthIn * flueCapWidth, heightIn),
     createRectangle('product', centerRectangle(widthIn, 0, baseY)),
-    drawArch('product', { widthIn, heightIn: heightIn * 0.72, baseY }),
-    drawArch('slab', { widthIn: widthIn * 0.46, heightIn: heightIn * 0.3, baseY }),
+    drawArch('product', { widthIn, heightIn: heightIn * domeHeight, baseY }),
+    drawArch('slab', { widthIn: widthIn * mouthWidth, heightIn: heightIn * mouthHeight, baseY }),
   ];
 }
 
@@ -95,12 +131,13 @@ function drawControlPanel({ widthIn, counterY }: SymbolSize): Shape[] {
 }
 
 function drawHood({ widthIn, heightIn, counterY }: SymbolSize): Shape[] {
+  const { cornerRadius, handleWidth, handleY, thermometerY } = HOOD_FRACTIONS;
   const hoodHeightIn = heightIn - counterY;
   const hood = centerRectangle(widthIn - 2 * HOOD_INSET_IN, counterY, heightIn);
   return [
-    createRoundedRectangle('product', hood, { top: hoodHeightIn * 0.35, bottom: 0 }),
-    drawCenteredLine('handle', widthIn * 0.72, counterY + hoodHeightIn * 0.2),
-    createCircle('detail', { x: 0, y: counterY + hoodHeightIn * 0.62 }, THERMOMETER_RADIUS_IN),
+    createRoundedRectangle('product', hood, { top: hoodHeightIn * cornerRadius, bottom: 0 }),
+    drawCenteredLine('handle', widthIn * handleWidth, counterY + hoodHeightIn * handleY),
+    createCircle('detail', { x: 0, y: counterY + hoodHeightIn * thermometerY }, THERMOMETER_RADIUS_IN),
   ];
 }
 

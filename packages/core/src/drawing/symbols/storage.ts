@@ -6,13 +6,14 @@ const FRAME_WIDTH_IN = 1.1;
 const HANDLE_INSET_IN = 2;
 const DRAWER_HEIGHT_IN = 9;
 const TOE_KICK_HEIGHT_IN = 4;
+const FRIDGE_FRACTIONS = { handleWidth: 0.75, handleY: 0.89, grilleWidth: 0.7 };
 
 export function drawFridge({ widthIn, heightIn }: SymbolSize): Shape[] {
   return [
     createRectangle('product', centerRectangle(widthIn, 0, heightIn)),
-    drawCenteredLine('handle', widthIn * 0.75, heightIn * 0.89),
+    drawCenteredLine('handle', widthIn * FRIDGE_FRACTIONS.handleWidth, heightIn * FRIDGE_FRACTIONS.handleY),
     drawCenteredLine('detail', widthIn, TOE_KICK_HEIGHT_IN),
-    drawCenteredLine('detail', widthIn * 0.7, TOE_KICK_HEIGHT_IN / 2),
+    drawCenteredLine('detail', widthIn * FRIDGE_FRACTIONS.grilleWidth, TOE_KICK_HEIGHT_IN / 2),
   ];
 }
 
