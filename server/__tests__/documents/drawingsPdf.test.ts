@@ -1,4 +1,4 @@
-import { CUTOUT_NOTE } from '@patiowright/core';
+import { CUTOUT_NOTE, DEFAULT_FINISHES, defineDesignSpec } from '@patiowright/core';
 import { ALL_FIELDS_SPEC, FURNISHED_L_SPEC, LARGE_U_SPEC } from '../../../dev/sampleDesigns';
 import { STARTER_CATALOG } from '../../../dev/starterCatalog';
 import { renderDrawingsPdf, type DrawingsPdfInput } from '../../src/documents/pdf/drawingsPdf';
@@ -31,6 +31,15 @@ describe('a furnished kitchen', () => {
   ])('lists %s', (_, expectedText) => {
     expect(text).toContain(expectedText);
   });
+});
+
+test('prints no gas load when no appliance has a known rating', async () => {
+  const sections = [{ items: [{ productSku: 'OVN-SUMMERSET-24', offsetIn: 10 }] }];
+  const spec = defineDesignSpec({ layout: 'island', fuelType: 'propane', finishes: DEFAULT_FINISHES, sections });
+
+  const { text } = await renderDrawings({ spec });
+
+  expect(text).toContain('Gas load, propane Not listed Pizza oven (A), see rating plate');
 });
 
 test('marks a customer-supplied product as not shipped', async () => {

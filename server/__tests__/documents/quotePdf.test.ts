@@ -80,7 +80,11 @@ describe('a furnished kitchen with markup', () => {
     expect(text).toContain(`Subtotal ${formatMoney(sumCents)}`);
   });
 
-  test('prints neither the markup nor a cost', () => {
+  test('does not print the markup', () => {
+    expect(text).not.toMatch(/markup|17\.375/i);
+  });
+
+  test('prints no cost', () => {
     const { lines, manufacturerTotalCents } = quote.snapshot.price;
     const costsCents = [
       quote.lineSumCents,
@@ -88,7 +92,6 @@ describe('a furnished kitchen with markup', () => {
       ...lines.flatMap(line => [line.costCents, line.unitCents]),
     ];
 
-    expect(text).not.toMatch(/markup|17\.375/i);
     expect(costsCents.map(formatMoney).filter(cost => text.includes(cost))).toEqual([]);
   });
 });
@@ -118,7 +121,7 @@ test('wraps a 120-character word within the page', async () => {
   expect(maxTextX).toBeLessThan(LETTER_PAGE_WIDTH);
 });
 
-test.each(['Nguyễn Thị Ánh', 'Ольга Петрова', '王小明', '山田さくら', '김민준'])(
+test.each(['Nguyễn Thị Ánh', 'Ольга Петрова', '王小明', '山田さくら', '김민준', 'สมชาย'])(
   'prints the client name %s',
   async name => {
     const { text } = await renderQuote(buildQuote({}, { client: { ...CLIENT, name } }));

@@ -18,8 +18,8 @@ export function formatDrawingsTitle({ designName, version }: { designName: strin
   return `${truncateDesignName(designName)} · Plans, version ${version}`;
 }
 
-/** Keeps only letters and digits, which every file system accepts: `Lakeview-patio-Quote-12.pdf`. */
+/** Keeps only digits and letters with their marks, which every file system accepts: `Lakeview-patio-Quote-12.pdf`. */
 export function formatFileName(title: string): string {
-  const words = title.match(/[\p{Letter}\p{Number}]+/gu) ?? [];
+  const words = title.match(/(?:[\p{Letter}\p{Number}]\p{Mark}*)+/gu) ?? [];
   return `${words.join('-')}.pdf`;
 }

@@ -1,8 +1,8 @@
-import { DELIVERY_SKU, formatDate, type Quote } from '@patiowright/core';
+import { formatDate, isDeliveryIncluded, type Quote } from '@patiowright/core';
 import type { Column, Content } from 'pdfmake/interfaces';
 import { buildPricePanel } from './pricePanel';
-import { buildUserText } from './fonts';
 import { buildPageHeading, RULE_WIDTH, SPACING } from './layout';
+import { buildUserText } from './userText';
 
 const SIGNATURE_HEIGHT = 44;
 const SIGNATURE_FIELDS = [
@@ -25,11 +25,12 @@ export function buildAcceptancePage(quote: Quote): Content[] {
 }
 
 function listConditions({ version, expiresAt, timeZone, snapshot }: Quote): string[] {
-  const includesDelivery = snapshot.settings.addOns.some(addOn => addOn.sku === DELIVERY_SKU);
   return [
     `Prices are valid until ${formatDate(expiresAt, timeZone)}.`,
     `The kitchen is built to the drawings that follow, which show version ${version} of the design.`,
-    includesDelivery ? 'Delivery is included.' : 'Delivery is not included unless it is listed under Pricing.',
+    isDeliveryIncluded(snapshot)
+      ? 'Delivery is included.'
+      : 'Delivery is not included unless it is listed under Pricing.',
     'Stools are not included.',
   ];
 }

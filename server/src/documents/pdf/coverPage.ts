@@ -2,9 +2,9 @@ import { formatDate, listDesignSpecifications, type CompanyFields, type Quote } 
 import type { Content } from 'pdfmake/interfaces';
 import type { MediaFile } from '../../media/media';
 import { buildOverallPlan } from './drawingPages';
-import { buildUserTitle } from './fonts';
 import { buildDetailLines, buildDocumentTitle, buildGrid, buildSpecification, CONTENT_WIDTH, SPACING } from './layout';
 import { buildPricePanel } from './pricePanel';
+import { buildUserTitle } from './userText';
 
 export type QuoteImages = { logo?: MediaFile; thumbnail?: MediaFile };
 

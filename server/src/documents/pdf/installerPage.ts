@@ -12,7 +12,6 @@ import {
 } from '@patiowright/core';
 import type { Content, TableCell } from 'pdfmake/interfaces';
 import type { DocumentDesign } from './drawingPages';
-import { buildUserText } from './fonts';
 import {
   buildDetailLines,
   buildGrid,
@@ -22,6 +21,7 @@ import {
   SPACING,
   type TableColumn,
 } from './layout';
+import { buildUserText } from './userText';
 
 const SCHEDULE_COLUMNS: TableColumn[] = [
   { title: 'Key', share: 0.04 },
@@ -67,14 +67,20 @@ function buildScheduleRow(spec: DesignSpec, entry: ScheduleEntry): TableCell[] {
 
 function buildGasSummary({ fuelType }: DesignSpec, schedule: ScheduleEntry[]): Content {
   const entries = schedule.filter(({ product }) => product.needsGas);
-  const totalBtuPerHour = entries.reduce((total, { product }) => total + (product.btuPerHour ?? 0), 0);
-  const isTotalComplete = entries.every(({ product }) => product.btuPerHour !== null);
   const lines = entries.map(entry => {
     const { btuPerHour } = entry.product;
     return `${describeEntry(entry)}, ${btuPerHour === null ? 'see rating plate' : formatQuantity(btuPerHour)}`;
   });
-  const requirement = `${isTotalComplete ? '' : 'Over '}${formatQuantity(totalBtuPerHour)} BTU/h`;
-  return buildUtilitySummary(`Gas load, ${FUEL_TYPE_LABELS[fuelType].toLowerCase()}`, requirement, lines);
+  return buildUtilitySummary(`Gas load, ${FUEL_TYPE_LABELS[fuelType].toLowerCase()}`, formatGasLoad(entries), lines);
+}
+
+function formatGasLoad(entries: ScheduleEntry[]): string {
+  const knownRatings = entries.flatMap(({ product }) => product.btuPerHour ?? []);
+  if (knownRatings.length === 0) {
+    return 'Not listed';
+  }
+  const total = `${formatQuantity(knownRatings.reduce((sum, btuPerHour) => sum + btuPerHour))} BTU/h`;
+  return knownRatings.length === entries.length ? total : `Over ${total}`;
 }
 
 function buildPowerSummary(schedule: ScheduleEntry[]): Content {

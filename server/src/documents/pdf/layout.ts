@@ -1,7 +1,7 @@
 import type { Specification } from '@patiowright/core';
 import type { Content, ContentTable, CustomTableLayout, StyleDictionary, TableCell } from 'pdfmake/interfaces';
 import { BRAND_COLORS } from '../../brand';
-import { buildUserText, buildUserTitle } from './fonts';
+import { buildUserText, buildUserTitle } from './userText';
 
 // Lengths are in points.
 const LETTER_PAGE_WIDTH = 612;

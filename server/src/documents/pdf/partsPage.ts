@@ -8,8 +8,8 @@ import {
 } from '@patiowright/core';
 import type { Content } from 'pdfmake/interfaces';
 import type { DocumentDesign } from './drawingPages';
-import { buildUserText } from './fonts';
 import { buildPageHeading, buildTable, type TableColumn } from './layout';
+import { buildUserText } from './userText';
 
 const PART_COLUMNS: TableColumn[] = [
   { title: 'Part', share: 0.56 },

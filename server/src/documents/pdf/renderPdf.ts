@@ -2,8 +2,9 @@ import pdfmake from 'pdfmake';
 import type { Content } from 'pdfmake/interfaces';
 import { BRAND_COLORS } from '../../brand';
 import type { MediaFile } from '../../media/media';
-import { buildUserText, FONTS } from './fonts';
+import { FONTS } from './fonts';
 import { CONTENT_WIDTH, PAGE_MARGIN, SPACING, STYLES } from './layout';
+import { buildUserText } from './userText';
 
 const PAGE_NUMBER_WIDTH = 70;
 const FONT_PATHS = Object.values(FONTS).flatMap(faces => Object.values(faces));
