@@ -19,7 +19,7 @@ const PLUNGE: DragTarget = { kind: 'plunge', sectionId: 'section-2' };
 const PLUNGE_CENTER = { sectionId: 'section-2', x: 30.5, y: 31.5, z: -15 };
 const SINK_PRODUCT = getPlaceableProduct(STARTER_CATALOG, 'SNK-SUMMERSET-15');
 
-function dragTarget(
+function simulateDrag(
   context: ViewContext,
   target: DragTarget,
   path: { from: SectionPoint; to: SectionPoint },
@@ -32,7 +32,7 @@ test.each([
   { view: 'default', context: CONTEXT },
   { view: 'top', context: buildViewContext(FURNISHED_L_SPEC, TOP_ANGLES) },
 ])('an item follows the finger to the nearest inch in the $view view', ({ context }) => {
-  const position = dragTarget(context, SINK, { from: SINK_CENTER, to: { ...SINK_CENTER, x: SINK_CENTER.x + 10.3 } });
+  const position = simulateDrag(context, SINK, { from: SINK_CENTER, to: { ...SINK_CENTER, x: SINK_CENTER.x + 10.3 } });
 
   expect(position).toEqual({ sectionId: 'section-1', offsetIn: 57, side: 'front' });
 });
@@ -40,15 +40,15 @@ test.each([
 test('an item that is grabbed by its edge does not jump', () => {
   const edge = { ...SINK_CENTER, x: 48 };
 
-  expect(dragTarget(CONTEXT, SINK, { from: edge, to: edge })?.offsetIn).toBe(47);
+  expect(simulateDrag(CONTEXT, SINK, { from: edge, to: edge })?.offsetIn).toBe(47);
 });
 
 test('an item stops at the end clearance', () => {
-  expect(dragTarget(CONTEXT, SINK, { from: SINK_CENTER, to: { ...SINK_CENTER, x: -40 } })?.offsetIn).toBe(2);
+  expect(simulateDrag(CONTEXT, SINK, { from: SINK_CENTER, to: { ...SINK_CENTER, x: -40 } })?.offsetIn).toBe(2);
 });
 
 test('an item moves onto another section', () => {
-  const position = dragTarget(CONTEXT, SINK, { from: SINK_CENTER, to: { ...SINK_CENTER, sectionId: 'section-2' } });
+  const position = simulateDrag(CONTEXT, SINK, { from: SINK_CENTER, to: { ...SINK_CENTER, sectionId: 'section-2' } });
 
   expect(position).toEqual({ sectionId: 'section-2', offsetIn: 47, side: 'front' });
 });
@@ -56,7 +56,7 @@ test('an item moves onto another section', () => {
 test('an item moves onto the back of a section whose back faces the camera', () => {
   const context = buildViewContext(FURNISHED_L_SPEC, { azimuthDeg: 140, elevationDeg: 35 });
 
-  const position = dragTarget(context, FRIDGE, {
+  const position = simulateDrag(context, FRIDGE, {
     from: FRIDGE_CENTER,
     to: { sectionId: 'section-2', x: 52, y: 17, z: -30 },
   });
@@ -65,7 +65,7 @@ test('an item moves onto the back of a section whose back faces the camera', () 
 });
 
 test('a plunge area stays on its section', () => {
-  expect(dragTarget(CONTEXT, PLUNGE, { from: PLUNGE_CENTER, to: SINK_CENTER })).toMatchObject({
+  expect(simulateDrag(CONTEXT, PLUNGE, { from: PLUNGE_CENTER, to: SINK_CENTER })).toMatchObject({
     sectionId: 'section-2',
     offsetIn: 2,
   });

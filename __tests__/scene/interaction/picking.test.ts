@@ -13,7 +13,7 @@ import {
 const FRONT_CONTEXT = buildViewContext(FURNISHED_L_SPEC);
 const BACK_VENT_CENTER = { sectionId: 'section-2', x: 13, y: 29, z: -30 };
 
-function pickAt(context: ViewContext, point: SectionPoint): KitchenSelection | null {
+function pickSelectionAt(context: ViewContext, point: SectionPoint): KitchenSelection | null {
   return pickSelection(context, projectSectionPoint(context, point));
 }
 
@@ -23,18 +23,18 @@ test.each([
   { itemId: 'sink-door', point: { sectionId: 'section-1', x: 55, y: 14, z: 0 } },
   { itemId: 'grill', point: { sectionId: 'section-2', x: 30, y: 31, z: 0 } },
 ])('picks the $itemId', ({ itemId, point }) => {
-  expect(pickAt(FRONT_CONTEXT, point)).toEqual({ kind: 'item', itemId });
+  expect(pickSelectionAt(FRONT_CONTEXT, point)).toEqual({ kind: 'item', itemId });
 });
 
 test('picks an outlet from just beside it', () => {
-  expect(pickAt(FRONT_CONTEXT, { sectionId: 'section-1', x: 78, y: 28, z: 0 })).toEqual({
+  expect(pickSelectionAt(FRONT_CONTEXT, { sectionId: 'section-1', x: 78, y: 28, z: 0 })).toEqual({
     kind: 'item',
     itemId: 'outlet',
   });
 });
 
 test('picks a section by its raised bar', () => {
-  expect(pickAt(FRONT_CONTEXT, { sectionId: 'section-1', x: 20, y: 42, z: -40 })).toEqual({
+  expect(pickSelectionAt(FRONT_CONTEXT, { sectionId: 'section-1', x: 20, y: 42, z: -40 })).toEqual({
     kind: 'section',
     sectionId: 'section-1',
   });
@@ -43,7 +43,7 @@ test('picks a section by its raised bar', () => {
 test('picks an empty plunge area', () => {
   const context = buildViewContext(buildSceneSpec('island', [{ plunge: { startIn: 10, widthIn: 33, dropIn: 9 } }]));
 
-  expect(pickAt(context, { sectionId: 'section-1', x: 25, y: 27, z: -10 })).toEqual({
+  expect(pickSelectionAt(context, { sectionId: 'section-1', x: 25, y: 27, z: -10 })).toEqual({
     kind: 'plunge',
     sectionId: 'section-1',
   });
@@ -52,13 +52,13 @@ test('picks an empty plunge area', () => {
 test('picks an item on the back from behind', () => {
   const context = buildViewContext(FURNISHED_L_SPEC, { azimuthDeg: 170, elevationDeg: 20 });
 
-  expect(pickAt(context, BACK_VENT_CENTER)).toEqual({ kind: 'item', itemId: 'left-vent' });
+  expect(pickSelectionAt(context, BACK_VENT_CENTER)).toEqual({ kind: 'item', itemId: 'left-vent' });
 });
 
 test('does not pick an item that the kitchen hides', () => {
-  expect(pickAt(FRONT_CONTEXT, BACK_VENT_CENTER)).not.toMatchObject({ itemId: 'left-vent' });
+  expect(pickSelectionAt(FRONT_CONTEXT, BACK_VENT_CENTER)).not.toMatchObject({ itemId: 'left-vent' });
 });
 
 test('picks nothing on the patio', () => {
-  expect(pickAt(FRONT_CONTEXT, { sectionId: 'section-2', x: 50, y: 0, z: 50 })).toBeNull();
+  expect(pickSelectionAt(FRONT_CONTEXT, { sectionId: 'section-2', x: 50, y: 0, z: 50 })).toBeNull();
 });

@@ -15,7 +15,7 @@ function describeEdit(command: DesignCommand, draggedItemId?: string): KitchenNo
   );
 }
 
-function moveSink(offsetIn: number): DesignCommand {
+function buildSinkMoveCommand(offsetIn: number): DesignCommand {
   return { type: 'moveItem', itemId: 'sink', sectionId: 'section-1', offsetIn };
 }
 
@@ -55,11 +55,13 @@ test('an item on the back is turned around, in the back face', () => {
 });
 
 test('a drag step needs no new geometry', () => {
-  expect(listRebuiltIds(describeEdit(moveSink(40), 'sink'), describeEdit(moveSink(41), 'sink'))).toEqual([]);
+  expect(
+    listRebuiltIds(describeEdit(buildSinkMoveCommand(40), 'sink'), describeEdit(buildSinkMoveCommand(41), 'sink')),
+  ).toEqual([]);
 });
 
 test('a dropped item needs new geometry only for its section', () => {
-  expect(listRebuiltIds(L_NODES, describeEdit(moveSink(40)))).toEqual(['section/section-1']);
+  expect(listRebuiltIds(L_NODES, describeEdit(buildSinkMoveCommand(40)))).toEqual(['section/section-1']);
 });
 
 test('a resize needs new geometry only for that section', () => {

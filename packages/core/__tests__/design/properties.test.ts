@@ -13,15 +13,15 @@ import {
   validateDesignSpec,
   type DesignSpec,
 } from '../../src';
+import { assertProperty } from '../support/assertProperty';
 import { listOverlapsByBruteForce } from '../support/bruteForceOverlaps';
 import { commandArbitrary, editedSpecArbitrary, editHistoryArbitrary } from '../support/designArbitraries';
 import { applyOrThrow, applySuggestedFix, buildItem, buildSingleSectionSpec } from '../support/designBuilders';
 
-const PROPERTY_OPTIONS = { seed: 20270108, numRuns: 100 };
 const PRODUCT_SKUS = listActivePlaceableProducts(STARTER_CATALOG).map(product => product.sku);
 
 function assertForEditedSpecs(assertSpec: (spec: DesignSpec) => void): void {
-  fc.assert(fc.property(editedSpecArbitrary, assertSpec), PROPERTY_OPTIONS);
+  assertProperty(fc.property(editedSpecArbitrary, assertSpec));
 }
 
 function calculatePriceCents(spec: DesignSpec): number {
@@ -39,7 +39,7 @@ test('no sequence of accepted commands gives an overlap', () => {
     expect(history.flatMap(listOverlapsByBruteForce)).toEqual([]);
   });
 
-  fc.assert(property, PROPERTY_OPTIONS);
+  assertProperty(property);
 });
 
 test('a command is rejected as an overlap only when it gives one', () => {
@@ -51,7 +51,7 @@ test('a command is rejected as an overlap only when it gives one', () => {
     expect(falseRejections).toEqual([]);
   });
 
-  fc.assert(property, PROPERTY_OPTIONS);
+  assertProperty(property);
 });
 
 test('a design that was validated edit by edit passes the full validation', () => {
@@ -69,7 +69,7 @@ test('every fix offered for a rejected command succeeds', () => {
     expect(applyCommands(spec, fix.commands, STARTER_CATALOG).ok).toBe(true);
   });
 
-  fc.assert(property, PROPERTY_OPTIONS);
+  assertProperty(property);
 });
 
 test('every fix offered for a warning leaves fewer warnings', () => {
@@ -102,7 +102,7 @@ test('the price deltas of the changes sum to the price difference', () => {
     expect(deltaSumCents).toBe(calculatePriceCents(after) - calculatePriceCents(before));
   });
 
-  fc.assert(property, PROPERTY_OPTIONS);
+  assertProperty(property);
 });
 
 test.each([

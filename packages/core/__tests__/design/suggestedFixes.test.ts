@@ -11,7 +11,7 @@ import {
   type TestProduct,
 } from '../support/designBuilders';
 
-function applyFixOf(spec: DesignSpec, command: DesignCommand): DesignSpec {
+function applyCommandFix(spec: DesignSpec, command: DesignCommand): DesignSpec {
   return applySuggestedFix(spec, getCommandError(spec, command));
 }
 
@@ -44,7 +44,7 @@ describe('enlarging a section', () => {
   });
 
   test('raises only the sections that are level with it', () => {
-    const fixedSpec = applyFixOf(buildSpec('U', {}, {}, { heightIn: 32 }), buildAddCommand('tallFridge'));
+    const fixedSpec = applyCommandFix(buildSpec('U', {}, {}, { heightIn: 32 }), buildAddCommand('tallFridge'));
 
     expect(fixedSpec.sections.map(section => section.heightIn)).toEqual([37, 37, 32]);
   });
@@ -52,13 +52,13 @@ describe('enlarging a section', () => {
   test('widens by the least amount that fits', () => {
     const spec = buildSingleSectionSpec({ widthIn: 36, items: [buildItem('fridge', 2)] });
 
-    expect(applyFixOf(spec, buildAddCommand('sink')).sections[0].widthIn).toBe(43);
+    expect(applyCommandFix(spec, buildAddCommand('sink')).sections[0].widthIn).toBe(43);
   });
 
   test('widens to contain an offset past the right end', () => {
-    expect(applyFixOf(buildSingleSectionSpec(), buildAddCommand('sink', { offsetIn: 90 })).sections[0].widthIn).toBe(
-      107,
-    );
+    expect(
+      applyCommandFix(buildSingleSectionSpec(), buildAddCommand('sink', { offsetIn: 90 })).sections[0].widthIn,
+    ).toBe(107);
   });
 
   test('is not offered beyond 20 ft', () => {
@@ -70,7 +70,7 @@ describe('enlarging a section', () => {
 
 describe('a plunge area for a grill', () => {
   test('is centered, with the drop at the cut-out height rounded up', () => {
-    const fixedSpec = applyFixOf(buildSingleSectionSpec(), buildAddCommand('grill'));
+    const fixedSpec = applyCommandFix(buildSingleSectionSpec(), buildAddCommand('grill'));
 
     expect(fixedSpec.sections[0].plunge).toEqual({ startIn: 31, widthIn: 33, dropIn: 9 });
   });
@@ -78,7 +78,7 @@ describe('a plunge area for a grill', () => {
   test('takes the free position nearest the requested offset', () => {
     const spec = buildSingleSectionSpec({ items: [buildItem('sink', 10)] });
 
-    expect(applyFixOf(spec, buildAddCommand('grill', { offsetIn: 12 })).sections[0].plunge?.startIn).toBe(25);
+    expect(applyCommandFix(spec, buildAddCommand('grill', { offsetIn: 12 })).sections[0].plunge?.startIn).toBe(25);
   });
 
   test('widens a section that has no free position, and says so', () => {
@@ -93,13 +93,13 @@ describe('a plunge area for a grill', () => {
     const spec = buildSingleSectionSpec({ plunge: buildPlunge(20), items: [buildItem('grill', 20)] });
 
     test('is widened for a wider replacement', () => {
-      const fixedSpec = applyFixOf(spec, { type: 'replaceItem', itemId: 'grill', productSku: 'GRL-DCS-9-48' });
+      const fixedSpec = applyCommandFix(spec, { type: 'replaceItem', itemId: 'grill', productSku: 'GRL-DCS-9-48' });
 
       expect(fixedSpec.sections[0].plunge).toEqual({ startIn: 20, widthIn: 48, dropIn: 11 });
     });
 
     test('is widened for a second grill', () => {
-      const fixedSpec = applyFixOf(spec, buildAddCommand('grill', { itemId: 'second-grill' }));
+      const fixedSpec = applyCommandFix(spec, buildAddCommand('grill', { itemId: 'second-grill' }));
 
       expect(fixedSpec.sections[0].plunge).toEqual({ startIn: 20, widthIn: 66, dropIn: 9 });
     });
@@ -111,7 +111,7 @@ describe('sliding the items left for a narrower section', () => {
     const items = [buildItem('sink', 4), buildItem('grill', 50), buildItem('door', 58)];
     const spec = buildSingleSectionSpec({ plunge: buildPlunge(50), items });
 
-    const fixedSpec = applyFixOf(spec, buildResizeCommand({ widthIn: 75 }));
+    const fixedSpec = applyCommandFix(spec, buildResizeCommand({ widthIn: 75 }));
 
     expect(listItems(fixedSpec).map(item => item.offsetIn)).toEqual([4, 40, 48]);
   });
@@ -123,7 +123,7 @@ describe('sliding the items left for a narrower section', () => {
       [60, [17, 43]],
       [43, [2, 26]],
     ])('a width of %i in pushes them to %j', (widthIn, expectedOffsets) => {
-      const fixedSpec = applyFixOf(spec, buildResizeCommand({ widthIn }));
+      const fixedSpec = applyCommandFix(spec, buildResizeCommand({ widthIn }));
 
       expect(listItems(fixedSpec).map(item => item.offsetIn)).toEqual(expectedOffsets);
     });
@@ -138,7 +138,7 @@ describe('an overlap', () => {
   test('moves each fixture in the way to its nearest free offset', () => {
     const spec = buildSingleSectionSpec({ items: [buildItem('outlet', 31), buildItem('gasShutoff', 48)] });
 
-    const fixedSpec = applyFixOf(spec, buildAddCommand('fridge', { offsetIn: 30 }));
+    const fixedSpec = applyCommandFix(spec, buildAddCommand('fridge', { offsetIn: 30 }));
 
     expect(listItems(fixedSpec).map(item => item.offsetIn)).toEqual([26, 54, 30]);
   });

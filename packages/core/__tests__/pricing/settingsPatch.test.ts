@@ -31,7 +31,7 @@ const patchArbitrary: fc.Arbitrary<QuoteSettingsPatch> = fc.record(
   { requiredKeys: [] },
 );
 
-function ignoreLineOrder({ addOns, customLines, ...rates }: QuoteSettings): object {
+function toUnorderedSettings({ addOns, customLines, ...rates }: QuoteSettings): object {
   return { ...rates, addOns: new Set(addOns), customLines: new Set(customLines) };
 }
 
@@ -70,7 +70,7 @@ test('a merged patch gives the values of its patches applied in order', () => {
     fc.property(patchArbitrary, patchArbitrary, (earlier, later) => {
       const expected = applyQuoteSettingsPatch(applyQuoteSettingsPatch(SETTINGS, earlier), later);
       const actual = applyQuoteSettingsPatch(SETTINGS, mergeQuoteSettingsPatches(earlier, later));
-      expect(ignoreLineOrder(actual)).toEqual(ignoreLineOrder(expected));
+      expect(toUnorderedSettings(actual)).toEqual(toUnorderedSettings(expected));
     }),
   );
 });

@@ -17,9 +17,9 @@ export const PLACEABLE_CATEGORIES = [
 
 export const PART_CATEGORIES = ['structure', 'countertop', 'siding', 'trim', 'addOn'] as const;
 
-export const MOUNT_TYPES = ['slideIn', 'inset', 'countertop', 'underCounter', 'face', 'fixture'] as const;
+const MOUNT_TYPES = ['slideIn', 'inset', 'countertop', 'underCounter', 'face', 'fixture'] as const;
 
-export const MODEL_TYPES = [
+const MODEL_TYPES = [
   'hoodedGrill',
   'griddle',
   'pelletSmoker',
@@ -51,7 +51,7 @@ const productBaseSchema = z.object({
 });
 
 /** An appliance, door or fixture that the user places on a section. */
-export const placeableProductSchema = productBaseSchema.extend({
+const placeableProductSchema = productBaseSchema.extend({
   category: z.enum(PLACEABLE_CATEGORIES),
   modelNumber: z.string().nullable(),
   mountType: z.enum(MOUNT_TYPES),
@@ -69,14 +69,14 @@ export const placeableProductSchema = productBaseSchema.extend({
 });
 
 /** One of the manufacturer's own parts or services: structure, a finish or an add-on. */
-export const partSchema = productBaseSchema.extend({
+const partSchema = productBaseSchema.extend({
   category: z.enum(PART_CATEGORIES),
   pricePerFtCents: z.int().nonnegative().optional(),
 });
 
-export const productSchema = z.discriminatedUnion('category', [placeableProductSchema, partSchema]);
+const productSchema = z.discriminatedUnion('category', [placeableProductSchema, partSchema]);
 
-export const colorSchema = z.object({ id: z.string(), name: z.string(), hex: z.string().regex(/^#[0-9A-F]{6}$/i) });
+const colorSchema = z.object({ id: z.string(), name: z.string(), hex: z.string().regex(/^#[0-9A-F]{6}$/i) });
 
 export const catalogSchema = z.object({ products: z.array(productSchema), colors: z.array(colorSchema) });
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { finishesSchema, fuelTypeSchema, identifierSchema, layoutSchema, sectionSideSchema } from './schema';
+import { fuelTypeSchema, identifierSchema, layoutSchema, type Finishes, type SectionSide } from './schema';
 
 const sectionId = identifierSchema;
 const itemId = identifierSchema;
@@ -7,7 +7,6 @@ const productSku = identifierSchema;
 
 // Lengths have no range here: applyCommand rounds and clamps them, and reports the limit.
 const lengthSchema = z.number();
-const itemPosition = { offsetIn: lengthSchema.optional(), sideHint: sectionSideSchema.optional() };
 
 /** The commands that have no optional field, which `designIntentSchema` shares. */
 export const REQUIRED_FIELD_COMMAND_SCHEMAS = [
@@ -33,21 +32,15 @@ export const REQUIRED_FIELD_COMMAND_SCHEMAS = [
   z.object({ type: z.literal('mirrorDesign') }),
 ] as const;
 
-export const designCommandSchema = z.discriminatedUnion('type', [
-  ...REQUIRED_FIELD_COMMAND_SCHEMAS,
-  z.object({
-    type: z.literal('resizeSection'),
-    sectionId,
-    widthIn: lengthSchema.optional(),
-    heightIn: lengthSchema.optional(),
-    depthIn: lengthSchema.optional(),
-  }),
-  z.object({ type: z.literal('addItem'), sectionId, itemId, productSku, ...itemPosition }),
-  z.object({ type: z.literal('moveItem'), itemId, sectionId, ...itemPosition }),
-  z.object({ type: z.literal('setFinishes'), ...finishesSchema.partial().shape }),
-]);
+type ItemPosition = { sectionId: string; offsetIn?: number; sideHint?: SectionSide };
 
-export type DesignCommand = z.infer<typeof designCommandSchema>;
+export type DesignCommand =
+  | z.infer<(typeof REQUIRED_FIELD_COMMAND_SCHEMAS)[number]>
+  | { type: 'resizeSection'; sectionId: string; widthIn?: number; heightIn?: number; depthIn?: number }
+  | ({ type: 'addItem'; itemId: string; productSku: string } & ItemPosition)
+  | ({ type: 'moveItem'; itemId: string } & ItemPosition)
+  | ({ type: 'setFinishes' } & Partial<Finishes>);
+
 export type CommandOfType<Type extends DesignCommand['type']> = Extract<DesignCommand, { type: Type }>;
 
 export function getCommandItemId(command: DesignCommand): string | undefined {

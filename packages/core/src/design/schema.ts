@@ -68,7 +68,7 @@ const sectionSchema = z.object({
   items: z.array(placedItemSchema).max(MAX_ITEMS_PER_SECTION),
 });
 
-export const finishesSchema = z.object({
+const finishesSchema = z.object({
   countertopId: identifierSchema,
   sidingId: identifierSchema,
   colorId: identifierSchema,

@@ -10,6 +10,8 @@ export const MAX_ADD_ON_QUANTITY = 99;
 export const MAX_AMOUNT_CENTS = 999_999_999;
 
 const MAX_ADD_ON_COUNT = 100;
+const MAX_PERCENT_DECIMAL_COUNT = 3;
+const MAX_QUANTITY_DECIMAL_COUNT = 2;
 const MAX_CUSTOM_QUANTITY = 10_000;
 const MIN_FIXED_DEPOSIT_CENTS = CENTS_PER_DOLLAR;
 const AMOUNT_LIMIT_MESSAGE = `Enter an amount up to ${formatMoney(MAX_AMOUNT_CENTS)}.`;
@@ -22,7 +24,7 @@ function createDecimalSchema(maxDecimalCount: number): z.ZodNumber {
 
 function createPercentSchema(label: string, minPct: number, maxPct: number): z.ZodNumber {
   const rangeMessage = `${label} can be ${minPct}% to ${maxPct}%.`;
-  return createDecimalSchema(3).min(minPct, rangeMessage).max(maxPct, rangeMessage);
+  return createDecimalSchema(MAX_PERCENT_DECIMAL_COUNT).min(minPct, rangeMessage).max(maxPct, rangeMessage);
 }
 
 const amountSchema = z.int(AMOUNT_LIMIT_MESSAGE).max(MAX_AMOUNT_CENTS, AMOUNT_LIMIT_MESSAGE);
@@ -37,7 +39,7 @@ export const addOnSchema = z.object({ sku: identifierSchema, qty: z.int().min(1)
 /** A discount is a custom line with a negative `unitCents`. */
 export const customLineSchema = z.object({
   description: createNameSchema('Describe this line.'),
-  qty: createDecimalSchema(2)
+  qty: createDecimalSchema(MAX_QUANTITY_DECIMAL_COUNT)
     .positive('Enter a quantity above zero.')
     .max(MAX_CUSTOM_QUANTITY, `Enter a quantity up to ${formatQuantity(MAX_CUSTOM_QUANTITY)}.`),
   unitCents: amountSchema.min(-MAX_AMOUNT_CENTS, AMOUNT_LIMIT_MESSAGE),
@@ -58,7 +60,6 @@ export const quoteSettingsSchema = z.object({
     .max(MAX_CUSTOM_LINE_COUNT, `A quote can have up to ${MAX_CUSTOM_LINE_COUNT} custom lines.`),
 });
 
-export type AddOn = z.infer<typeof addOnSchema>;
 export type CustomLine = z.infer<typeof customLineSchema>;
 export type QuoteSettings = z.infer<typeof quoteSettingsSchema>;
 
