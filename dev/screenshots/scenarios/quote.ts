@@ -162,3 +162,14 @@ test('earlier quotes', async ({ page, serverUrl, openApp }) => {
   await getButton(page, 'Generate PDF').tap();
   await captureScreen(page, 'quote-offline');
 });
+
+test('the add-ons on a small phone', async ({ page, serverUrl, openApp }) => {
+  const user = await signUpUser(serverUrl);
+  const design = await createDesign(user);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(user);
+  await openQuote(page, design.name);
+  await captureScreen(page, 'quote-gated.small');
+  await getButton(page, 'Add a line or add-on').tap();
+  await captureScreen(page, 'quote-extras-gated.small');
+});

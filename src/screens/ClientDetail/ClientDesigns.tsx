@@ -8,20 +8,14 @@ import { NextPageButton } from '../../components/NextPageButton';
 import { RequestErrorState } from '../../components/RequestErrorState';
 import { SectionHeading } from '../../components/SectionHeading';
 import { useDesignList } from '../../hooks/useDesignList';
-import { useDesignQuota } from '../../hooks/useDesignQuota';
+import { useNewDesignAction } from '../../hooks/useNewDesignAction';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 export function ClientDesigns({ client: { id, name } }: { client: Client }) {
-  const navigation = useAppNavigation();
-  const { isExhausted, openUpgrade } = useDesignQuota();
-  const startDesign = isExhausted ? openUpgrade : () => navigation.navigate('NewDesign', { client: { id, name } });
-
+  const newDesignAction = useNewDesignAction({ id, name });
   return (
     <>
-      <SectionHeading
-        title="Designs"
-        trailing={<Button label="New design" icon="plus" isCompact isLocked={isExhausted} onPress={startDesign} />}
-      />
+      <SectionHeading title="Designs" trailing={<Button {...newDesignAction} isCompact />} />
       <DesignCards clientId={id} />
     </>
   );

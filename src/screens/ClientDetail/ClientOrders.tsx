@@ -13,7 +13,7 @@ export function ClientOrders({ clientId }: { clientId: string }) {
   const orders = flattenPages(query.currentData);
 
   if (!orders && query.error) {
-    const action = { label: 'Try again', onPress: query.refetch };
+    const action = { label: 'Retry', onPress: query.refetch };
     return <Banner tone="neutral" message="We couldn’t load this client’s orders." action={action} />;
   }
   if (!orders?.length) {
