@@ -12,6 +12,7 @@ import { createServerContext, type ServerContext } from '../../src/context';
 import { migrateDatabase } from '../../src/db/migrate';
 import { startHttpServer } from '../../src/http/httpServer';
 import type { Integrations } from '../../src/integrations/types';
+import { LONG_JOBS, SHORT_JOBS } from '../../src/jobs/registry';
 import { createWorkerOptions } from '../../src/jobs/worker';
 
 type TestClock = Clock & { advanceTime: (duration: Duration) => void };
@@ -47,7 +48,7 @@ async function runQueuedJobs(context: ServerContext): Promise<void> {
   await context.pool.query(
     'select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs where attempts > 0), run_at => now())',
   );
-  await runOnce({ ...createWorkerOptions(context), concurrency: 1 });
+  await runOnce({ ...createWorkerOptions(context, [...SHORT_JOBS, ...LONG_JOBS]), concurrency: 1 });
 }
 
 /** Serves the app from this process, on a free loopback port and a temporary database. */

@@ -13,7 +13,6 @@ export async function enqueueJob<Payload>(
       ${job.name},
       payload => ${JSON.stringify(payload)}::json,
       run_at => now() + make_interval(secs => ${job.delaySeconds ?? 0}),
-      priority => ${job.priority ?? 0},
       max_attempts => ${job.maxAttempts ?? null}
     )`);
 }

@@ -9,7 +9,7 @@ import { sendPushJob } from '../push/jobs';
 import { deleteExpiredRateLimits } from '../rateLimits/rateLimits';
 import { generateRenderJob } from '../renders/renderJob';
 import { failStalledRenders } from '../renders/renderStates';
-import { enqueueSubscriptionSyncs } from '../subscriptions/catchUp';
+import { enqueueSubscriptionSyncs } from '../subscriptions/scheduledSync';
 import { acknowledgePurchaseJob, syncSubscriptionJob } from '../subscriptions/syncSubscription';
 import { deleteOldWebhookEvents } from '../webhooks/webhookEvents';
 import { deleteFailedJobs, releaseAbandonedJobs } from './queueMaintenance';
@@ -19,9 +19,11 @@ const EVERY_MINUTE = '* * * * *';
 const HOURLY = '0 * * * *';
 const DAILY = '0 9 * * *';
 
-export const JOBS: Job<unknown>[] = [
+/** These take minutes. They have a worker pool of their own, so that they cannot delay payments and emails. */
+export const LONG_JOBS: Job<unknown>[] = [generateRenderJob];
+
+export const SHORT_JOBS: Job<unknown>[] = [
   acknowledgePurchaseJob,
-  generateRenderJob,
   reconcilePaymentJob,
   sendEmailJob,
   sendPushJob,

@@ -9,8 +9,6 @@ export type Job<Payload> = {
   maxAttempts?: number;
   /** The time from enqueuing to the first attempt. Defaults to 0. */
   delaySeconds?: number;
-  /** Of the jobs that are due, those with a lower value run first. Defaults to 0. */
-  priority?: number;
   run(context: ServerContext, payload: Payload): Promise<void>;
 };
 

@@ -46,8 +46,6 @@ export const generateRenderJob: Job<{ renderId: string }> = {
   payloadSchema: z.object({ renderId: z.uuid() }),
   // The provider bills every attempt, so only the user starts another.
   maxAttempts: 1,
-  // A render takes minutes, and a backlog of them must not delay payments and emails.
-  priority: 1,
   async run(context, { renderId }) {
     const [render] = await changeRenderState(context, matchRenderInState(renderId, 'queued'), { state: 'running' });
     if (!render) {
