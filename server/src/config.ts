@@ -12,6 +12,8 @@ export const privateKeySchema = z
   .includes('PRIVATE KEY')
   .transform(key => key.replaceAll('\\n', '\n'));
 
+export const originSchema = z.url({ protocol: /^https?$/ }).transform(url => new URL(url).origin);
+
 const emailListSchema = z
   .string()
   .transform(text => text.split(','))
@@ -23,6 +25,7 @@ export const serverConfigSchema = z.object({
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
   SIGNING_SECRET: z.string().min(MIN_SECRET_LENGTH),
   SUPPORT_EMAIL: z.email(),
+  PUBLIC_ORIGIN: originSchema.optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: portSchema.default(3000),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),

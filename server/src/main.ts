@@ -1,11 +1,12 @@
 import { createApp } from './app';
-import { parseConfig, serverConfigSchema } from './config';
+import { parseConfig } from './config';
 import { createServerContext } from './context';
-import { createIntegrations, integrationsConfigSchema } from './integrations/createIntegrations';
+import { createIntegrations } from './integrations/createIntegrations';
 import { runUntilTerminated, startServer } from './lifecycle';
+import { productionConfigSchema } from './productionConfig';
 
 await runUntilTerminated(() => {
-  const config = parseConfig(serverConfigSchema.extend(integrationsConfigSchema.shape), process.env);
+  const config = parseConfig(productionConfigSchema, process.env);
   const context = createServerContext({ config, integrations: createIntegrations(config) });
   return startServer(context, createApp(context));
 });

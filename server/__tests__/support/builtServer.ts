@@ -5,13 +5,14 @@ import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import type { Environment } from '../../src/config';
+import { findFreePort } from './mockServer';
 
 export const REPOSITORY_DIRECTORY = fileURLToPath(new URL('../../..', import.meta.url));
 export const BUNDLE_PATH = 'server/dist/main.js';
 
 export type BuiltServer = {
   baseUrl: string;
-  port: number;
+  port: string;
   logLines: string[];
   /** Sends `signal`, by default SIGTERM, and resolves with the exit code. */
   terminate: (signal?: NodeJS.Signals) => Promise<number | null>;
@@ -28,19 +29,21 @@ export async function startBuiltServer(
   environment: Environment,
   directory = REPOSITORY_DIRECTORY,
 ): Promise<BuiltServer> {
+  const port = environment.PORT ?? String(await findFreePort());
+  const baseUrl = `http://127.0.0.1:${port}`;
   const child = spawn(process.execPath, [join(directory, BUNDLE_PATH)], {
     cwd: directory,
-    env: { NODE_ENV: 'production', ...environment },
+    env: { NODE_ENV: 'production', PORT: port, PUBLIC_ORIGIN: baseUrl, ...environment },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exit = once(child, 'exit');
   const logLines: string[] = [];
-  const port = await new Promise<number>((resolve, reject) => {
+  await new Promise<void>((resolve, reject) => {
     child.once('exit', exitCode => reject(new Error(`The server exited during startup with code ${exitCode}`)));
     createInterface(child.stdout).on('line', line => {
       logLines.push(line);
       if (line.includes('"Server started"')) {
-        resolve(JSON.parse(line).port);
+        resolve();
       }
     });
   });
@@ -51,5 +54,5 @@ export async function startBuiltServer(
     return exitCode;
   }
 
-  return { baseUrl: `http://127.0.0.1:${port}`, port, logLines, terminate };
+  return { baseUrl, port, logLines, terminate };
 }

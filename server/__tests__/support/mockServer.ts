@@ -8,3 +8,10 @@ export async function startMockServer(app: Express): Promise<MockServer> {
   const { port, close } = await startHttpServer(app, { HOST: '127.0.0.1', PORT: 0 });
   return { baseUrl: `http://127.0.0.1:${port}`, stop: close };
 }
+
+/** For a program that must know its port before it listens. */
+export async function findFreePort(): Promise<number> {
+  const { port, close } = await startHttpServer(() => {}, { HOST: '127.0.0.1', PORT: 0 });
+  await close();
+  return port;
+}

@@ -9,7 +9,7 @@ import { generateAppStoreEnvironment, GOOGLE_PLAY_ENVIRONMENT } from './storeEnv
 import { startStripeMock, type StripeMock } from './stripeMock';
 
 export type ProviderMocks = {
-  /** Every variable that the production server requires, except `DATABASE_URL`. */
+  /** Every variable that the production server requires, except `DATABASE_URL` and `PUBLIC_ORIGIN`. */
   environment: Environment;
   ai: AiMock;
   smtp: TestSmtpServer;
@@ -25,7 +25,6 @@ export async function startProviderMocks(): Promise<ProviderMocks> {
   const [ai, smtp, stripe] = await Promise.all([startAiMock(), startSmtpServer(), startStripeMock()]);
   const { rootCertificate } = await createAppleSigner();
   const environment = {
-    PORT: '0',
     SIGNING_SECRET: randomUUID(),
     RATE_LIMIT_MULTIPLIER: '1000',
     SUPPORT_EMAIL: 'support@example.com',

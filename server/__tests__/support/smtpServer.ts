@@ -26,11 +26,15 @@ export async function startSmtpServer(): Promise<TestSmtpServer> {
     onRcptTo({ address }, _session, callback) {
       callback(address === UNKNOWN_MAILBOX ? new Error('Unknown mailbox') : null);
     },
-    async onData(stream, _session, callback) {
-      receivedEmails.push(await simpleParser(stream));
-      callback();
+    onData(stream, _session, callback) {
+      simpleParser(stream).then(email => {
+        receivedEmails.push(email);
+        callback();
+      }, callback);
     },
   });
+  // A sender that is killed resets its connection.
+  smtpServer.on('error', () => {});
   await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
 
   const environment = {

@@ -48,7 +48,7 @@ async function isJobQueueEmpty(): Promise<boolean> {
 async function crashServer(environment: Environment): Promise<void> {
   await servers[0].terminate('SIGKILL');
   await waitForPayments();
-  servers[0] = await startBuiltServer({ ...environment, PORT: String(servers[0].port) });
+  servers[0] = await startBuiltServer({ ...environment, PORT: servers[0].port });
 }
 
 async function crashDatabase(): Promise<void> {

@@ -1,8 +1,8 @@
 import { chown, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { startHttpServer } from '../../src/http/httpServer';
 import { runProgram } from '../support/builtServer';
+import { findFreePort } from '../support/mockServer';
 
 const ROOT_USER_ID = 0;
 
@@ -29,12 +29,6 @@ async function findClusterOwner(): Promise<{ uid: number; gid: number } | undefi
     uid: Number(await readProgramOutput('id', ['-u', 'postgres'])),
     gid: Number(await readProgramOutput('id', ['-g', 'postgres'])),
   };
-}
-
-async function findFreePort(): Promise<number> {
-  const { port, close } = await startHttpServer(() => {}, { HOST: '127.0.0.1', PORT: 0 });
-  await close();
-  return port;
 }
 
 /** Creates and starts a cluster in a temporary directory, with the programs that `pg_config` names. */

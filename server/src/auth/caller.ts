@@ -4,7 +4,7 @@ import type { Request, RequestHandler } from 'express';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/ApiError';
-import { getRequestOrigin } from '../http/request';
+import { getPublicOrigin } from '../http/request';
 import { consumeRateLimit, type RateLimit } from '../rateLimits/rateLimits';
 import { getMembership, type Membership } from '../teams/memberships';
 import { findSession, type Session } from './sessions';
@@ -38,7 +38,7 @@ export function createCallerMiddleware(context: ServerContext): RequestHandler {
     }
     const teamId = teamIdHeaderSchema.parse(request.get(TEAM_ID_HEADER));
     const membership = await getMembership(context, session.userId, teamId);
-    callerByRequest.set(request, { ...session, ...membership, origin: getRequestOrigin(request) });
+    callerByRequest.set(request, { ...session, ...membership, origin: getPublicOrigin(context.config, request) });
     next();
   };
 }

@@ -1,7 +1,7 @@
 import type { Response } from 'express';
 import type { ReactElement } from 'react';
 import type { ServerContext } from '../context';
-import { getRequestOrigin } from '../http/request';
+import { getPublicOrigin } from '../http/request';
 import { createImageUrl } from '../media/mediaUrls';
 import { sendPage } from '../web/sendPage';
 import { getStaffEmail } from './auth/staffMiddleware';
@@ -16,7 +16,7 @@ export async function sendOfficePage(context: ServerContext, response: Response,
     timeZone: context.config.STAFF_TIME_ZONE,
     openReportCount: await countReports(context, 'open'),
     notice: consumeNotice(request, response),
-    getImageUrl: (mediaId: string) => createImageUrl(context, getRequestOrigin(request), mediaId),
+    getImageUrl: (mediaId: string) => createImageUrl(context, getPublicOrigin(context.config, request), mediaId),
   };
   sendPage(response, <OfficePageContext value={values}>{page}</OfficePageContext>);
 }
