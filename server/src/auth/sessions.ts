@@ -1,8 +1,9 @@
 import type { SessionTokens } from '@patiowright/core';
 import { subDays } from 'date-fns/subDays';
 import { subMinutes } from 'date-fns/subMinutes';
-import { and, eq, gt, lt } from 'drizzle-orm';
+import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import type { ServerContext } from '../context';
+import { definePreparedQuery } from '../db/preparedQuery';
 import { runInTransaction } from '../db/transaction';
 import { sessions, sessionTokens } from './schema';
 import { generateToken, hashToken } from './tokens';
@@ -71,13 +72,20 @@ export function refreshSession(context: ServerContext, refreshToken: string): Pr
   });
 }
 
-export async function findSession(context: ServerContext, accessToken: string): Promise<Session | undefined> {
-  const cutoffTime = subMinutes(context.clock.getCurrentTime(), ACCESS_TOKEN_LIFETIME_MINUTES);
-  const [session] = await context.database
+const prepareSessionQuery = definePreparedQuery(database => {
+  const hasToken = eq(sessionTokens.accessTokenHash, sql.placeholder('tokenHash'));
+  return database
     .select({ sessionId: sessions.id, userId: sessions.userId })
     .from(sessionTokens)
     .innerJoin(sessions, eq(sessions.id, sessionTokens.sessionId))
-    .where(and(eq(sessionTokens.accessTokenHash, hashToken(accessToken)), gt(sessionTokens.issuedAt, cutoffTime)));
+    .where(and(hasToken, gt(sessionTokens.issuedAt, sql.placeholder('cutoffTime'))))
+    .prepare('findSession');
+});
+
+export async function findSession(context: ServerContext, accessToken: string): Promise<Session | undefined> {
+  const cutoffTime = subMinutes(context.clock.getCurrentTime(), ACCESS_TOKEN_LIFETIME_MINUTES);
+  const tokenHash = hashToken(accessToken);
+  const [session] = await prepareSessionQuery(context.database).execute({ tokenHash, cutoffTime });
   return session;
 }
 

@@ -1,6 +1,7 @@
 import type { AccountType, TeamRole, TeamSummary } from '@patiowright/core';
-import { and, desc, eq, type SQL } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../context';
+import { definePreparedQuery } from '../db/preparedQuery';
 import { ApiError } from '../http/ApiError';
 import { memberships, teams } from './schema';
 
@@ -14,19 +15,24 @@ export function matchMembership({ userId, teamId }: MembershipKey): SQL | undefi
   return and(eq(memberships.userId, userId), eq(memberships.teamId, teamId));
 }
 
+const prepareMembershipQuery = definePreparedQuery(database => {
+  const isRequestedTeam = eq(teams.id, sql`coalesce(${sql.placeholder('teamId')}, ${teams.id})`);
+  return database
+    .select({ userId: memberships.userId, teamId: teams.id, role: memberships.role, accountType: teams.accountType })
+    .from(memberships)
+    .innerJoin(teams, eq(teams.id, memberships.teamId))
+    .where(and(eq(memberships.userId, sql.placeholder('userId')), isRequestedTeam))
+    .orderBy(desc(memberships.selectedAt))
+    .prepare('getMembership');
+});
+
 /** Returns the user's membership of `teamId`, or of the user's default team when `teamId` is undefined. */
 export async function getMembership(
   { database }: ServerContext,
   userId: string,
   teamId: string | undefined,
 ): Promise<Membership> {
-  const [membership] = await database
-    .select({ userId: memberships.userId, teamId: teams.id, role: memberships.role, accountType: teams.accountType })
-    .from(memberships)
-    .innerJoin(teams, eq(teams.id, memberships.teamId))
-    .where(and(eq(memberships.userId, userId), teamId ? eq(memberships.teamId, teamId) : undefined))
-    .orderBy(desc(memberships.selectedAt))
-    .limit(1);
+  const [membership] = await prepareMembershipQuery(database).execute({ userId, teamId });
   if (!membership) {
     throw new ApiError({ code: 'teamNotFound' }, `Membership not found: userId=${userId}, teamId=${teamId}`);
   }
