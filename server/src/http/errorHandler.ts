@@ -5,9 +5,12 @@ import { ApiError, InvalidRequestError, NotFoundError } from './ApiError';
 
 const STATUS_PAYLOAD_TOO_LARGE = 413;
 const MIN_SERVER_ERROR_STATUS = 500;
+const FOREIGN_KEY_VIOLATION_CODE = '23503';
 
 // The `expose` flag separates body-parser's errors from an SDK error that carries its provider's status.
 const bodyParserErrorSchema = z.object({ expose: z.literal(true), status: z.number(), message: z.string() });
+
+const foreignKeyViolationSchema = z.object({ cause: z.object({ code: z.literal(FOREIGN_KEY_VIOLATION_CODE) }) });
 
 function convertZodError(error: ZodError): ApiError {
   const fieldErrors = error.issues.map(issue => ({ path: issue.path.join('.'), message: issue.message }));
@@ -24,6 +27,9 @@ function convertError(error: unknown): ApiError {
   }
   if (error instanceof URIError) {
     return new InvalidRequestError(error.message);
+  }
+  if (foreignKeyViolationSchema.safeParse(error).success) {
+    return new NotFoundError('A row that the request refers to was deleted during the request');
   }
   const bodyError = bodyParserErrorSchema.safeParse(error).data;
   if (bodyError?.status === STATUS_PAYLOAD_TOO_LARGE) {
