@@ -4,6 +4,7 @@ import type { CatalogCache } from './catalog/catalog';
 import { SYSTEM_CLOCK, type Clock } from './clock';
 import type { ServerConfig } from './config';
 import { createDatabase, createPool, type Database } from './db/database';
+import { createProviderLimiters, type ProviderLimiters } from './integrations/providerCalls';
 import type { Integrations } from './integrations/types';
 import { createLogger } from './logger';
 
@@ -18,6 +19,7 @@ export type ServerContext = {
   /** For libraries that take a node-postgres pool. Queries use `database`. */
   pool: Pool;
   catalogCache: CatalogCache;
+  providerLimiters: ProviderLimiters;
 };
 
 type ServerContextOptions = {
@@ -31,5 +33,14 @@ export function createServerContext(options: ServerContextOptions): ServerContex
   const { config, integrations, clock = SYSTEM_CLOCK, logDestination } = options;
   const logger = createLogger(config, logDestination);
   const pool = createPool(config, logger);
-  return { config, integrations, clock, logger, database: createDatabase(pool), pool, catalogCache: {} };
+  return {
+    config,
+    integrations,
+    clock,
+    logger,
+    database: createDatabase(pool),
+    pool,
+    catalogCache: {},
+    providerLimiters: createProviderLimiters(config),
+  };
 }

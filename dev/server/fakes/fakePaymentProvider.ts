@@ -54,6 +54,7 @@ export function createFakePaymentProvider(): FakePaymentProvider {
     },
     async refundPayment(paymentIntentId) {
       setSessionState(paymentIntentId, 'refunded');
+      return 'accepted';
     },
     parseWebhook() {
       throw new InvalidRequestError('The fake payment provider accepts no signature');

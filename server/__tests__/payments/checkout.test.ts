@@ -91,6 +91,12 @@ test('checkout is refused for a cancelled order', async () => {
   expectApiError(await requestCheckout(), 409, { code: 'depositNotDue' });
 });
 
+test('checkout reports an outage of Stripe as serviceUnavailable', async () => {
+  deposit.session.mock.isUnavailable = true;
+
+  expectApiError(await requestCheckout(), 503, { code: 'serviceUnavailable' });
+});
+
 test('a team that has left Pro can still pay', async () => {
   await setPlan(deposit.user, 'free');
 

@@ -24,6 +24,12 @@ async function cancelOrder(): Promise<void> {
   await stripeServer.server.runJobs();
 }
 
+async function cancelOrderDuringRefundError(status: number): Promise<void> {
+  deposit.session.mock.refundErrorStatus = status;
+  await cancelOrder();
+  deposit.session.mock.refundErrorStatus = 0;
+}
+
 function deliverChargeEvent(type: string): Promise<void> {
   return deposit.deliverEvent(type, { object: { payment_intent: deposit.session.payment_intent.id } });
 }
@@ -88,6 +94,34 @@ test('a failed refund is reported and not repeated', async () => {
 
   expect(await deposit.reloadOrder()).toMatchObject({ depositState: 'refundFailed' });
   expect(getCharge().refunds.data).toHaveLength(1);
+});
+
+test.each([400, 402])('a refund that Stripe rejects with %i is reported as failed', async status => {
+  await deposit.payByCard();
+  deposit.session.mock.refundErrorStatus = status;
+
+  await cancelOrder();
+
+  expect(await deposit.reloadOrder()).toMatchObject({ depositState: 'refundFailed' });
+});
+
+test('a rejected refund is not repeated, because staff return the money by hand', async () => {
+  await deposit.payByCard();
+  await cancelOrderDuringRefundError(400);
+
+  await deposit.deliverEvent('checkout.session.completed');
+
+  expect(await deposit.reloadOrder()).toMatchObject({ depositState: 'refundFailed' });
+  expect(getCharge().refunds.data).toEqual([]);
+});
+
+test.each([401, 429, 500])('a refund that Stripe answers with %i is retried', async status => {
+  await deposit.payByCard();
+  await cancelOrderDuringRefundError(status);
+
+  await stripeServer.server.runJobs();
+
+  expect(await deposit.reloadOrder()).toMatchObject(REFUNDED_ORDER);
 });
 
 test("a partial refund from Stripe's dashboard reduces the amount paid", async () => {

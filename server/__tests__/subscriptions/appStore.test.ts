@@ -7,7 +7,7 @@ import {
 import { addDays } from 'date-fns/addDays';
 import { randomUUID } from 'node:crypto';
 import { getBillingAccount, signUpUser, type ApiUser } from '../../../dev/apiClient';
-import { enqueueSubscriptionSyncs } from '../../src/subscriptions/catchUp';
+import { enqueueSubscriptionSyncs } from '../../src/subscriptions/scheduledSync';
 import { createAppleSigner } from '../support/appleSigner';
 import { startAppStoreMock, type AppleSubscription, type AppStoreMock } from '../support/appStoreMock';
 import { getPlan, getSubscription, PRO_PLUS_PRODUCT_ID, PRO_PRODUCT_ID } from '../support/billing';

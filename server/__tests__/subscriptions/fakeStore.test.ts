@@ -1,7 +1,7 @@
 import { addHours } from 'date-fns/addHours';
 import { setPlan, signUpUser, submitFakePurchase } from '../../../dev/apiClient';
 import { createFakeSubscriptionStore } from '../../../dev/server/fakes/fakeSubscriptionStore';
-import { enqueueSubscriptionSyncs } from '../../src/subscriptions/catchUp';
+import { enqueueSubscriptionSyncs } from '../../src/subscriptions/scheduledSync';
 import { getTeamPlan } from '../../src/subscriptions/subscriptions';
 import { getPlan } from '../support/billing';
 import { startTestServer, type TestServer } from '../support/testServer';

@@ -1,4 +1,4 @@
-import express, { Router } from 'express';
+import express, { Router, type Response } from 'express';
 import { randomUUID } from 'node:crypto';
 import Stripe from 'stripe';
 import { createStripeProvider } from '../../src/integrations/payments/stripeProvider';
@@ -37,7 +37,7 @@ function buildSession(request: RecordedRequest, amountCents: number) {
     currency: 'usd',
     payment_intent: { id: `pi_${randomUUID()}`, status: 'requires_payment_method', latest_charge: charge },
     /** Not a field of Stripe's. */
-    mock: { request, isPaidDuringExpiry: false, isUnavailable: false },
+    mock: { request, isPaidDuringExpiry: false, isUnavailable: false, refundErrorStatus: 0 },
   };
 }
 
@@ -45,6 +45,11 @@ export function completeSession(session: MockSession, intentStatus: Stripe.Payme
   session.status = 'complete';
   session.payment_status = intentStatus === 'succeeded' ? 'paid' : 'unpaid';
   session.payment_intent.status = intentStatus;
+}
+
+function sendError(response: Response, status: number): void {
+  const type = status >= 500 ? 'api_error' : 'invalid_request_error';
+  response.status(status).set('Stripe-Should-Retry', 'false').json({ error: { type } });
 }
 
 function createStripeRouter(sessions: MockSession[]): Router {
@@ -63,10 +68,7 @@ function createStripeRouter(sessions: MockSession[]): Router {
     const session = getSession(request.params.id);
     const isExpanded = request.query['expand[0]'] === 'payment_intent.latest_charge.refunds';
     if (session.mock.isUnavailable) {
-      response
-        .status(500)
-        .set('Stripe-Should-Retry', 'false')
-        .json({ error: { type: 'api_error' } });
+      sendError(response, 500);
     } else {
       response.json(isExpanded ? session : { ...session, payment_intent: session.payment_intent.id });
     }
@@ -76,7 +78,7 @@ function createStripeRouter(sessions: MockSession[]): Router {
     const session = getSession(request.params.id);
     if (session.mock.isPaidDuringExpiry) {
       completeSession(session);
-      response.status(400).json({ error: { type: 'invalid_request_error', message: 'The session is not open.' } });
+      sendError(response, 400);
     } else {
       session.status = 'expired';
       response.json(session);
@@ -85,6 +87,10 @@ function createStripeRouter(sessions: MockSession[]): Router {
 
   router.post('/refunds', ({ body, headers }, response) => {
     const session = getSession(body.payment_intent);
+    if (session.mock.refundErrorStatus) {
+      sendError(response, session.mock.refundErrorStatus);
+      return;
+    }
     const charge = session.payment_intent.latest_charge;
     charge.refunds.data.unshift({ body, idempotencyKey: String(headers['idempotency-key']), status: 'succeeded' });
     Object.assign(charge, { refunded: true, amount_refunded: session.amount_total });

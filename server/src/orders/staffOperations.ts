@@ -9,7 +9,7 @@ import {
 import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/ApiError';
-import { reversePayments } from '../payments/paymentJobs';
+import { enqueuePaymentReversals } from '../payments/paymentJobs';
 import { enqueueOrderPush } from '../push/orderPush';
 import { changeOrderStatus } from './changeOrderStatus';
 import { enqueueCancellationEmail } from './orderEmails';
@@ -44,7 +44,7 @@ export function cancelOrder(context: ServerContext, orderId: string, change: Sta
       throw createConflictError(order, 'cancel the order');
     }
     await changeOrderStatus(transaction, order, { ...change, status: 'cancelled' });
-    await reversePayments(transaction, order.payments);
+    await enqueuePaymentReversals(transaction, order.payments);
     await enqueueCancellationEmail(transaction, order, change.note);
   });
 }

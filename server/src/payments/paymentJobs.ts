@@ -41,7 +41,7 @@ export function reconcileUnsettledPayments(context: ServerContext): Promise<void
 }
 
 /** Enqueues the expiry or refund of a cancelled order's payments, so that cancelling does not wait for the provider. */
-export async function reversePayments(transaction: ServerContext, orderPayments: PaymentRow[]): Promise<void> {
+export async function enqueuePaymentReversals(transaction: ServerContext, orderPayments: PaymentRow[]): Promise<void> {
   for (const { id, orderId, state } of orderPayments) {
     if (state === 'paid') {
       await updatePayment(transaction, id, { state: 'refundPending' });

@@ -3,7 +3,9 @@ import { randomUUID } from 'node:crypto';
 import type { Caller } from '../auth/caller';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/ApiError';
-import { getOrderRecord, runWithOrderLock, type OrderRecord } from '../orders/orderRecords';
+import { callProvider } from '../integrations/providerCalls';
+import { getOrderRecord, type OrderRecord } from '../orders/orderRecords';
+import { runPaymentTransaction } from './paymentTransaction';
 import { reconcilePayment } from './reconcilePayment';
 import { payments, type PaymentRow } from './schema';
 
@@ -15,14 +17,17 @@ async function createPayment(transaction: ServerContext, caller: Caller, order: 
   const paymentId = randomUUID();
   const link = { teamId: caller.teamId, orderId: order.id };
   const charge = { orderId: order.id, amountCents: order.amounts.depositCents };
-  const session = await transaction.integrations.paymentProvider.createSession({
+  const checkoutRequest = {
     ...charge,
     paymentId,
     description: `Deposit for order ${order.number}`,
     customerEmail: order.buyer.email,
     successUrl: buildCheckoutReturnUrl(caller.origin, link, 'completed'),
     cancelUrl: buildCheckoutReturnUrl(caller.origin, link, 'cancelled'),
-  });
+  };
+  const session = await callProvider(transaction, 'paymentProvider', provider =>
+    provider.createSession(checkoutRequest),
+  );
   const [payment] = await transaction.database
     .insert(payments)
     .values({ id: paymentId, ...charge, ...session, state: 'open', createdAt: transaction.clock.getCurrentTime() })
@@ -37,7 +42,7 @@ export async function startCheckout(context: ServerContext, caller: Caller, orde
     // The session may have been paid or have expired, with its webhook still under way.
     await reconcilePayment(context, earlierPayment);
   }
-  return runWithOrderLock(context, orderId, async (transaction, order) => {
+  return runPaymentTransaction(context, orderId, async (transaction, order) => {
     if (!canPayDeposit(order)) {
       const message = `No deposit is due: orderId=${orderId}, status=${order.status}, depositState=${order.depositState}`;
       throw new ApiError({ code: 'depositNotDue' }, message);

@@ -1,10 +1,10 @@
 import type { BillingStore } from '@patiowright/core';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/ApiError';
+import { callProvider } from '../integrations/providerCalls';
 import type { NotificationRequest } from '../integrations/stores/types';
 import { enqueueJob } from '../jobs/enqueueJob';
 import { handleWebhookOnce } from '../webhooks/webhookEvents';
-import { callStore } from './storeRequests';
 import { syncSubscriptionJob } from './syncSubscription';
 
 /** A notification only says which purchase changed. The job asks the store for its state. */
@@ -13,7 +13,7 @@ export async function receiveNotification(
   store: BillingStore,
   request: NotificationRequest,
 ): Promise<void> {
-  const notification = await callStore(context, store, storeApi => storeApi.verifyNotification(request));
+  const notification = await callProvider(context, store, storeApi => storeApi.verifyNotification(request));
   if (!notification) {
     throw new ApiError({ code: 'unauthenticated' }, `The notification failed verification: store=${store}`);
   }

@@ -3,12 +3,12 @@ import { secondsInHour } from 'date-fns/constants';
 import type { Caller } from '../auth/caller';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/ApiError';
+import { callProvider } from '../integrations/providerCalls';
 import { consumeRateLimit, type RateLimit } from '../rateLimits/rateLimits';
 import { getBillingAccount } from './billingAccounts';
-import { callStore } from './storeRequests';
 import { syncSubscription } from './syncSubscription';
 
-const PURCHASE_RATE_LIMIT: RateLimit = { name: 'purchase', maxCount: 60, windowSeconds: secondsInHour };
+const PURCHASES_PER_USER: RateLimit = { name: 'purchasesPerUser', maxCount: 60, windowSeconds: secondsInHour };
 
 /** Any member may deliver a purchase that was made for the team. Only an admin may claim one that has no team. */
 export async function submitPurchase(
@@ -16,8 +16,8 @@ export async function submitPurchase(
   { userId, teamId, role }: Caller,
   { store, proof }: SubmitPurchaseRequest,
 ): Promise<BillingAccount> {
-  await consumeRateLimit(context, PURCHASE_RATE_LIMIT, userId);
-  const purchase = await callStore(context, store, storeApi => storeApi.resolveProof(proof));
+  await consumeRateLimit(context, PURCHASES_PER_USER, userId);
+  const purchase = await callProvider(context, store, storeApi => storeApi.resolveProof(proof));
   const claimingTeamId = role === 'admin' ? teamId : null;
   const subscription = purchase && (await syncSubscription(context, { ...purchase, store }, claimingTeamId));
 

@@ -44,6 +44,11 @@ function buildSessionParams(request: CheckoutRequest): Stripe.Checkout.SessionCr
   };
 }
 
+/** The SDK has other classes for an outage, a rate limit and a wrong key, after which a retry can succeed. */
+function isRejection(error: unknown): boolean {
+  return error instanceof Stripe.errors.StripeInvalidRequestError || error instanceof Stripe.errors.StripeCardError;
+}
+
 export function createStripeProvider(config: StripeConfig): PaymentProvider {
   const stripe = createStripeClient(config);
   const { sessions } = stripe.checkout;
@@ -66,7 +71,16 @@ export function createStripeProvider(config: StripeConfig): PaymentProvider {
     },
 
     async refundPayment(paymentIntentId) {
-      await stripe.refunds.create({ payment_intent: paymentIntentId }, { idempotencyKey: `refund-${paymentIntentId}` });
+      const idempotencyKey = `refund-${paymentIntentId}`;
+      try {
+        await stripe.refunds.create({ payment_intent: paymentIntentId }, { idempotencyKey });
+        return 'accepted';
+      } catch (error) {
+        if (isRejection(error)) {
+          return 'rejected';
+        }
+        throw error;
+      }
     },
 
     parseWebhook(body, signature) {

@@ -29,13 +29,16 @@ export type CheckoutSession = {
 /** `objectId` is the id of the session or payment intent that changed. */
 export type PaymentEvent = { eventId: string; objectId: string };
 
+/** `rejected` means that the same request cannot succeed later. */
+export type RefundResult = 'accepted' | 'rejected';
+
 export type PaymentProvider = {
   createSession: (request: CheckoutRequest) => Promise<{ sessionId: string; checkoutUrl: string }>;
   getSession: (sessionId: string) => Promise<CheckoutSession>;
   /** Rejects unless the session is still open. */
   expireSession: (sessionId: string) => Promise<void>;
   /** Refunds the whole payment. A repeated call creates no second refund. */
-  refundPayment: (paymentIntentId: string) => Promise<void>;
+  refundPayment: (paymentIntentId: string) => Promise<RefundResult>;
   /** Throws `InvalidRequestError` unless `signature` is valid. Returns undefined for an event of no interest. */
   parseWebhook: (body: Buffer, signature: string) => PaymentEvent | undefined;
 };
