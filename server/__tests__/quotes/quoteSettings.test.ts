@@ -3,6 +3,7 @@ import {
   DELIVERY_SKU,
   MAX_CUSTOM_LINE_COUNT,
   type Design,
+  type QuoteDefaults,
   type QuoteSettings,
   type QuoteSettingsPatch,
 } from '@patiowright/core';
@@ -38,6 +39,16 @@ function patchSettings(user: ApiUser, design: Design, patch: QuoteSettingsPatch)
   return user.request('PATCH', `/v1/designs/${design.id}/quote-settings`, patch);
 }
 
+function putDefaults(user: ApiUser, quoteDefaults: QuoteDefaults): Promise<QuoteDefaults> {
+  return user.requestJson('PUT', '/v1/team/quote-defaults', quoteDefaults);
+}
+
+async function runAsHomeowner(contractor: ApiUser, operation: () => Promise<unknown>): Promise<void> {
+  await contractor.requestJson('PATCH', '/v1/me', { accountType: 'homeowner' });
+  await operation();
+  await contractor.requestJson('PATCH', '/v1/me', { accountType: 'contractor' });
+}
+
 test('settings are shared with the team and carried over to later versions', async () => {
   const user = await signUpUser(server.baseUrl, { plan: 'pro' });
   const teammate = await signUpTeammate(user);
@@ -63,7 +74,7 @@ test("the team's defaults apply to new designs only", async () => {
   const user = await signUpUser(server.baseUrl);
   const earlierDesign = await createDesign(user);
   const quoteDefaults = { markupPct: 15, taxPct: 8.25, depositPct: 30 };
-  await user.requestJson('PUT', '/v1/team/quote-defaults', quoteDefaults);
+  await putDefaults(user, quoteDefaults);
 
   const laterDesign = await createDesign(user);
 
@@ -80,6 +91,28 @@ test('a contractor who becomes a homeowner has no markup', async () => {
 
   expect((await getQuoteSettings(user, design.id)).markupPct).toBe(0);
   expect((await getDesign(user, design.id)).quoteSettings.markupPct).toBe(0);
+});
+
+test.each([
+  { method: 'PUT', sendSettings: putSettings },
+  { method: 'PATCH', sendSettings: patchSettings },
+])("a design's markup survives a homeowner's $method", async ({ sendSettings }) => {
+  const user = await signUpUser(server.baseUrl, { accountType: 'contractor' });
+  const design = await createDesign(user);
+  await updateQuoteSettings(user, design.id, { markupPct: 15 });
+
+  await runAsHomeowner(user, () => sendSettings(user, design, { taxPct: 8 }));
+
+  expect(await getQuoteSettings(user, design.id)).toMatchObject({ markupPct: 15, taxPct: 8 });
+});
+
+test("the default markup survives a homeowner's change of the defaults", async () => {
+  const user = await signUpUser(server.baseUrl, { accountType: 'contractor' });
+  await putDefaults(user, { markupPct: 15, taxPct: 0, depositPct: 50 });
+
+  await runAsHomeowner(user, () => putDefaults(user, { markupPct: 0, taxPct: 8, depositPct: 50 }));
+
+  expect((await createDesign(user)).quoteSettings).toMatchObject({ markupPct: 15, taxPct: 8 });
 });
 
 test('Free can choose add-ons', async () => {
@@ -107,6 +140,17 @@ test('after a downgrade the other settings can change while the custom lines sta
   const settings = await updateQuoteSettings(user, design.id, { taxPct: 8 });
 
   expect(settings).toMatchObject({ taxPct: 8, customLines: [PERMIT_LINE] });
+});
+
+test('after a downgrade a second copy of a custom line requires Pro', async () => {
+  const user = await signUpUser(server.baseUrl, { plan: 'pro' });
+  const design = await createDesign(user);
+  await updateQuoteSettings(user, design.id, { customLines: [PERMIT_LINE] });
+  await setPlan(user, 'free');
+
+  const response = await putSettings(user, design, { customLines: [PERMIT_LINE, PERMIT_LINE] });
+
+  expectApiError(response, 402, { code: 'planRequired', feature: 'customLines' });
 });
 
 test.each<[string, Partial<QuoteSettings>]>([

@@ -1,11 +1,7 @@
 import {
   applyQuoteSettingsPatch,
   quoteSettingsSchema,
-  validateQuoteSettings,
-  type Catalog,
-  type CustomLine,
   type Design,
-  type DesignSpec,
   type QuoteSettings,
   type QuoteSettingsPatch,
 } from '@patiowright/core';
@@ -14,12 +10,10 @@ import { getCatalog } from '../catalog/catalog';
 import type { ServerContext } from '../context';
 import { runInTransaction } from '../db/transaction';
 import { getDesign, getDesignRow, getDesignRowForUpdate, matchDesign } from '../designs/designQueries';
-import { designs } from '../designs/schema';
-import { ApiError } from '../http/ApiError';
-import { requireEntitlement } from '../subscriptions/subscriptions';
-import { removeHomeownerMarkup } from './markup';
-
-type SettingsInput = { designId: string; settings: QuoteSettings };
+import { designs, type DesignRow } from '../designs/schema';
+import { getVersionRow } from '../designs/versionQueries';
+import { preserveHiddenMarkup, removeHomeownerMarkup } from './markup';
+import { requireCustomLineEntitlement, requireValidQuoteSettings } from './settingsValidation';
 
 export async function getQuoteSettings(
   context: ServerContext,
@@ -30,45 +24,31 @@ export async function getQuoteSettings(
   return removeHomeownerMarkup(design.quoteSettings, caller.accountType);
 }
 
-function areLinesEqual(first: CustomLine, second: CustomLine): boolean {
-  return first.description === second.description && first.qty === second.qty && first.unitCents === second.unitCents;
-}
-
-/** Only a new or edited custom line needs the entitlement, so a team can keep or remove its lines after a downgrade. */
-export async function requireCustomLineEntitlement(
-  context: ServerContext,
+async function storeQuoteSettings(
+  transaction: ServerContext,
   caller: Caller,
-  { designId, settings }: SettingsInput,
+  { design, settings }: { design: DesignRow; settings: QuoteSettings },
 ): Promise<void> {
-  const { customLines: storedLines } = await getQuoteSettings(context, caller, designId);
-  const hasNewLine = settings.customLines.some(line => !storedLines.some(stored => areLinesEqual(stored, line)));
-  if (hasNewLine) {
-    await requireEntitlement(context, caller.teamId, 'customLines');
-  }
+  const { spec } = await getVersionRow(transaction, caller, { designId: design.id, version: design.currentVersion });
+  await requireCustomLineEntitlement(transaction, design, settings);
+  requireValidQuoteSettings(spec, await getCatalog(transaction), removeHomeownerMarkup(settings, caller.accountType));
+  const quoteSettings = preserveHiddenMarkup(settings, design.quoteSettings, caller.accountType);
+  await transaction.database
+    .update(designs)
+    .set({ quoteSettings, updatedAt: transaction.clock.getCurrentTime() })
+    .where(matchDesign(caller, design.id));
 }
 
-export function requireValidQuoteSettings(spec: DesignSpec, catalog: Catalog, settings: QuoteSettings): void {
-  const fieldErrors = validateQuoteSettings(spec, catalog, settings);
-  if (fieldErrors.length > 0) {
-    const [{ path, message }] = fieldErrors;
-    throw new ApiError({ code: 'invalidQuoteSettings', fieldErrors }, `Invalid ${path}: ${message}`);
-  }
-}
-
-export async function saveQuoteSettings(
+export function replaceQuoteSettings(
   context: ServerContext,
   caller: Caller,
-  input: SettingsInput,
+  { designId, settings }: { designId: string; settings: QuoteSettings },
 ): Promise<QuoteSettings> {
-  const quoteSettings = removeHomeownerMarkup(input.settings, caller.accountType);
-  const { spec } = await getDesign(context, caller, input.designId);
-  await requireCustomLineEntitlement(context, caller, input);
-  requireValidQuoteSettings(spec, await getCatalog(context), quoteSettings);
-  await context.database
-    .update(designs)
-    .set({ quoteSettings, updatedAt: context.clock.getCurrentTime() })
-    .where(matchDesign(caller, input.designId));
-  return quoteSettings;
+  return runInTransaction(context, async transaction => {
+    const design = await getDesignRowForUpdate(transaction, caller, designId);
+    await storeQuoteSettings(transaction, caller, { design, settings });
+    return removeHomeownerMarkup(settings, caller.accountType);
+  });
 }
 
 /** Returns the design, whose `updatedAt` lets the app recognize an older response that arrives later. */
@@ -78,9 +58,9 @@ export function patchQuoteSettings(
   { designId, patch }: { designId: string; patch: QuoteSettingsPatch },
 ): Promise<Design> {
   return runInTransaction(context, async transaction => {
-    const { quoteSettings } = await getDesignRowForUpdate(transaction, caller, designId);
-    const settings = quoteSettingsSchema.parse(applyQuoteSettingsPatch(quoteSettings, patch));
-    await saveQuoteSettings(transaction, caller, { designId, settings });
+    const design = await getDesignRowForUpdate(transaction, caller, designId);
+    const settings = quoteSettingsSchema.parse(applyQuoteSettingsPatch(design.quoteSettings, patch));
+    await storeQuoteSettings(transaction, caller, { design, settings });
     return getDesign(transaction, caller, designId);
   });
 }

@@ -3,9 +3,8 @@ import type { Router } from 'express';
 import { getAdminCaller, getCaller } from '../auth/caller';
 import type { ServerContext } from '../context';
 import { designParamsSchema } from '../designs/params';
-import { updateTeam } from '../teams/teams';
-import { removeHomeownerMarkup } from './markup';
-import { getQuoteSettings, patchQuoteSettings, saveQuoteSettings } from './quoteSettings';
+import { saveQuoteDefaults } from './quoteDefaults';
+import { getQuoteSettings, patchQuoteSettings, replaceQuoteSettings } from './quoteSettings';
 
 export function registerQuoteSettingsRoutes(router: Router, context: ServerContext): void {
   router.get('/designs/:designId/quote-settings', async (request, response) => {
@@ -16,7 +15,7 @@ export function registerQuoteSettingsRoutes(router: Router, context: ServerConte
   router.put('/designs/:designId/quote-settings', async (request, response) => {
     const { designId } = designParamsSchema.parse(request.params);
     const settings = quoteSettingsSchema.parse(request.body);
-    response.json(await saveQuoteSettings(context, getCaller(request), { designId, settings }));
+    response.json(await replaceQuoteSettings(context, getCaller(request), { designId, settings }));
   });
 
   router.patch('/designs/:designId/quote-settings', async (request, response) => {
@@ -26,9 +25,7 @@ export function registerQuoteSettingsRoutes(router: Router, context: ServerConte
   });
 
   router.put('/team/quote-defaults', async (request, response) => {
-    const { teamId, accountType } = getAdminCaller(request);
-    const quoteDefaults = removeHomeownerMarkup(quoteDefaultsSchema.parse(request.body), accountType);
-    await updateTeam(context, teamId, { quoteDefaults });
-    response.json(quoteDefaults);
+    const caller = getAdminCaller(request);
+    response.json(await saveQuoteDefaults(context, caller, quoteDefaultsSchema.parse(request.body)));
   });
 }

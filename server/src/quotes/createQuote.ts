@@ -7,7 +7,7 @@ import { runInTransaction } from '../db/transaction';
 import { getDesignRowForUpdate } from '../designs/designQueries';
 import { ApiError } from '../http/ApiError';
 import { removeHomeownerMarkup } from '../quoteSettings/markup';
-import { requireCustomLineEntitlement } from '../quoteSettings/quoteSettings';
+import { requireCustomLineEntitlement } from '../quoteSettings/settingsValidation';
 import { teams } from '../teams/schema';
 import { lockTeamRow } from '../teams/teams';
 import { buildQuoteContent, type QuoteContent } from './quoteContent';
@@ -68,7 +68,7 @@ export function createQuote(context: ServerContext, caller: Caller, input: Creat
       return getQuote(transaction, caller, id);
     }
     const design = await getDesignRowForUpdate(transaction, caller, designId);
-    await requireCustomLineEntitlement(transaction, caller, { designId, settings });
+    await requireCustomLineEntitlement(transaction, design, settings);
     const content = await buildQuoteContent(transaction, caller, { design, version, settings });
     requireExpectedTotal(content, expectedTotalCents);
     const quote =

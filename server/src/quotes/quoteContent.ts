@@ -16,7 +16,7 @@ import type { ServerContext } from '../context';
 import type { DesignRow } from '../designs/schema';
 import { getVersionRow } from '../designs/versionQueries';
 import { ApiError } from '../http/ApiError';
-import { requireValidQuoteSettings } from '../quoteSettings/quoteSettings';
+import { requireValidQuoteSettings } from '../quoteSettings/settingsValidation';
 import type { QuoteRow } from './schema';
 
 /** Two quotes with equal content are interchangeable. */

@@ -1,0 +1,37 @@
+import {
+  validateQuoteSettings,
+  type Catalog,
+  type CustomLine,
+  type DesignSpec,
+  type QuoteSettings,
+} from '@patiowright/core';
+import type { ServerContext } from '../context';
+import type { DesignRow } from '../designs/schema';
+import { ApiError } from '../http/ApiError';
+import { requireEntitlement } from '../subscriptions/subscriptions';
+
+function countEqualLines(lines: CustomLine[], { description, qty, unitCents }: CustomLine): number {
+  return lines.filter(line => line.description === description && line.qty === qty && line.unitCents === unitCents)
+    .length;
+}
+
+/** Only a new or edited custom line needs the entitlement, so a team can keep or remove its lines after a downgrade. */
+export async function requireCustomLineEntitlement(
+  context: ServerContext,
+  design: DesignRow,
+  { customLines }: QuoteSettings,
+): Promise<void> {
+  const storedLines = design.quoteSettings.customLines;
+  const hasNewLine = customLines.some(line => countEqualLines(customLines, line) > countEqualLines(storedLines, line));
+  if (hasNewLine) {
+    await requireEntitlement(context, design.teamId, 'customLines');
+  }
+}
+
+export function requireValidQuoteSettings(spec: DesignSpec, catalog: Catalog, settings: QuoteSettings): void {
+  const fieldErrors = validateQuoteSettings(spec, catalog, settings);
+  if (fieldErrors.length > 0) {
+    const [{ path, message }] = fieldErrors;
+    throw new ApiError({ code: 'invalidQuoteSettings', fieldErrors }, `Invalid ${path}: ${message}`);
+  }
+}
