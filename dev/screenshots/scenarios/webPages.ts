@@ -1,3 +1,4 @@
+import { buildOrderPageUrl } from '@patiowright/core';
 import type { Page } from '@playwright/test';
 import { createUniqueEmail, readInbox, readSignInCode, sendInvitation, signUpUser } from '../../apiClient';
 import { signUpTeamAdmin } from '../../browser/account';
@@ -18,6 +19,11 @@ test('legal pages', async ({ page, serverUrl }) => {
   await captureScreenVariants(page, 'web-privacy');
   await page.goto(`${serverUrl}/legal/unknown`);
   await captureScreen(page, 'web-not-found');
+});
+
+test('order link page', async ({ page, serverUrl }) => {
+  await page.goto(buildOrderPageUrl(serverUrl, { teamId: crypto.randomUUID(), orderId: crypto.randomUUID() }));
+  await captureScreen(page, 'web-order-link');
 });
 
 test('account deletion page', async ({ page, serverUrl }) => {

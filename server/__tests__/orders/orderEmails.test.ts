@@ -57,6 +57,15 @@ test("the buyer's confirmation links to a page that opens the order in the app",
   expect(page).toContain(`href="${buildOrderDeepLink({ teamId: user.team.id, orderId: order.id })}"`);
 });
 
+test.each(['/v1/links/teams/1b9d', '/v1/links/teams/1b9d/orders/6ec0'])(
+  'the broken link %s is an error page',
+  async path => {
+    const { headers } = await server.request('GET', path);
+
+    expect(headers.get('Content-Type')).toContain('text/html');
+  },
+);
+
 test('a design named <b>Deck & bar</b> is plain text in the email', async () => {
   const order = await createOrder(user, { design: { name: '<b>Deck & bar</b>' } });
 

@@ -11,6 +11,7 @@ import {
 import { runInTransaction } from '../../src/db/transaction';
 import type { PushMessage } from '../../src/integrations/push/types';
 import { cancelOrder } from '../../src/orders/staffOperations';
+import { registerDeviceToken } from '../../src/push/deviceTokens';
 import { registerDevice } from '../support/devices';
 import { deleteMembership } from '../support/memberships';
 import { startTestServer, type TestServer } from '../support/testServer';
@@ -82,6 +83,12 @@ test('signing out removes the token', async () => {
   await payDeposit(teammate, order.id);
 
   expect(await receiveMessages(token)).toEqual([]);
+});
+
+test('a registration that a sign-out overtakes is unauthenticated', async () => {
+  const registration = registerDeviceToken(server.context, { token, sessionId: crypto.randomUUID() });
+
+  await expect(registration).rejects.toMatchObject({ details: { code: 'unauthenticated' } });
 });
 
 test('a token follows the user who signs in on the device', async () => {

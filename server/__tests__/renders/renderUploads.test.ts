@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { request as sendHttpRequest } from 'node:http';
 import sharp from 'sharp';
 import { setAiConsent, setPlan } from '../../../dev/apiClient';
+import { media } from '../../src/media/schema';
 import { createImage, downloadImage } from '../support/images';
 import {
   createRenderFixture,
@@ -112,6 +113,15 @@ test('a repeated id starts one render', async () => {
 
   expect(responses).toMatchObject([{ body: { id } }, { body: { id } }]);
   expect(await fetchRemainingCount(fixture)).toBe(29);
+});
+
+test('a repeated id stores no second copy of the images', async () => {
+  const { body: render } = await requestRender(fixture);
+  const mediaCount = await server.context.database.$count(media);
+
+  await requestRender(fixture, { id: render.id });
+
+  expect(await server.context.database.$count(media)).toBe(mediaCount);
 });
 
 test('the id of another team’s render is not found', async () => {

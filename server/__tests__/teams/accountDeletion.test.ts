@@ -86,6 +86,14 @@ test('the earliest member succeeds the last admin', async () => {
   ]);
 });
 
+test("a team that was named after the deleted user takes its successor's name", async () => {
+  const member = await signUpTeammate(user, { displayName: 'Team tester' });
+
+  await deleteAccount(user);
+
+  expect((await getTeam(member)).name).toBe("Team tester's team");
+});
+
 test('two admins who delete their accounts at once leave an admin', async () => {
   const secondAdmin = await signUpTeammate(user, { role: 'admin' });
   const member = await signUpTeammate(user);

@@ -10,10 +10,8 @@ import { and, eq } from 'drizzle-orm';
 import type { Caller } from '../auth/caller';
 import type { ServerContext } from '../context';
 import { runInTransaction } from '../db/transaction';
-import { sendEmailJob } from '../email/jobs';
-import { renderEmail } from '../email/renderEmail';
+import { enqueueEmail } from '../email/enqueueEmail';
 import { ApiError } from '../http/ApiError';
-import { enqueueJob } from '../jobs/enqueueJob';
 import { consumeRateLimit, type RateLimit } from '../rateLimits/rateLimits';
 import { listMembersForUpdate } from '../teams/members';
 import { getTeamRow } from '../teams/teams';
@@ -25,7 +23,7 @@ import { invitations, type InvitationRow } from './schema';
 const EMAILS_PER_INVITER: RateLimit = { name: 'invitationsPerInviter', maxCount: 50, windowSeconds: secondsInDay };
 const EMAILS_PER_RECIPIENT: RateLimit = { name: 'invitationsPerRecipient', maxCount: 5, windowSeconds: secondsInDay };
 
-function buildSentInvitation({ id, email, role, expiresAt }: InvitationRow): SentInvitation {
+function serializeInvitation({ id, email, role, expiresAt }: InvitationRow): SentInvitation {
   return { id, email, role, expiresAt: expiresAt.toISOString() };
 }
 
@@ -38,7 +36,7 @@ async function enqueueInvitationEmail(transaction: ServerContext, caller: Caller
     inviterName: getUserName(inviter),
     inviterEmail: inviter.email,
   });
-  await enqueueJob(transaction, sendEmailJob, renderEmail(email, content));
+  await enqueueEmail(transaction, email, content);
 }
 
 async function upsertInvitation(
@@ -62,7 +60,7 @@ export async function listSentInvitations(context: ServerContext, teamId: string
     .from(invitations)
     .where(and(eq(invitations.teamId, teamId), matchPendingInvitations(context)))
     .orderBy(invitations.createdAt);
-  return rows.map(buildSentInvitation);
+  return rows.map(serializeInvitation);
 }
 
 /** Emails an invitation. Inviting the same address again renews its invitation. */
@@ -81,7 +79,7 @@ export async function sendInvitation(
       throw new ApiError({ code: 'alreadyMember' }, `email belongs to a member: teamId=${caller.teamId}`);
     }
     await enqueueInvitationEmail(transaction, caller, request.email);
-    return buildSentInvitation(await upsertInvitation(transaction, caller, request));
+    return serializeInvitation(await upsertInvitation(transaction, caller, request));
   });
 }
 

@@ -1,20 +1,30 @@
-import { buildOrderDeepLink, LINK_PAGE_PATH, orderLinkSchema } from '@patiowright/core';
+import { buildOrderDeepLink, LINK_PAGE_PATH, orderLinkSchema, type OrderLink } from '@patiowright/core';
 import type { Router } from 'express';
-import { renderToStaticMarkup } from 'react-dom/server';
-import { EmailLayout } from '../email/EmailLayout';
+import { handleUnknownRoute } from '../http/errorHandler';
+import { handlePageError } from '../web/pageErrors';
+import { PageLayout } from '../web/PageLayout';
+import { sendPage } from '../web/sendPage';
 
 /** The page is public, so it shows nothing of the order and does not reveal whether it exists. */
+function OrderLinkPage({ link }: { link: OrderLink }) {
+  return (
+    <PageLayout title="Your order">
+      <h1>Continue in the app</h1>
+      <div className="card stack">
+        <p>Your order’s status, deposit and documents are in the Patiowright app.</p>
+        <a href={buildOrderDeepLink(link)} className="button button-primary">
+          Open Patiowright
+        </a>
+      </div>
+      <p className="caption">Open this page on the phone or tablet where the app is installed.</p>
+    </PageLayout>
+  );
+}
+
 export function registerOrderLinkPageRoutes(router: Router): void {
   router.get(`${LINK_PAGE_PATH}/teams/:teamId/orders/:orderId`, (request, response) => {
-    const page = (
-      <EmailLayout
-        subject="Your order · Patiowright"
-        heading="Continue in the app"
-        paragraphs={['Your order’s status, deposit and documents are in the Patiowright app.']}
-        action={{ label: 'Open Patiowright', url: buildOrderDeepLink(orderLinkSchema.parse(request.params)) }}
-        footer="Open this page on the phone or tablet where the app is installed."
-      />
-    );
-    response.send(`<!doctype html>${renderToStaticMarkup(page)}`);
+    sendPage(response, <OrderLinkPage link={orderLinkSchema.parse(request.params)} />);
   });
+
+  router.use(LINK_PAGE_PATH, handleUnknownRoute, handlePageError);
 }

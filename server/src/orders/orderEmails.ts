@@ -7,16 +7,11 @@ import {
 } from '@patiowright/core';
 import type { Caller } from '../auth/caller';
 import type { ServerContext } from '../context';
-import { sendEmailJob } from '../email/jobs';
-import { renderEmail } from '../email/renderEmail';
+import { enqueueEmail } from '../email/enqueueEmail';
 import type { EmailContent } from '../email/types';
-import { enqueueJob } from '../jobs/enqueueJob';
+import { buildOrderPath } from '../office/paths';
 import { getManufacturer } from './manufacturer';
 import type { OrderRow } from './schema';
-
-function enqueueEmail(transaction: ServerContext, to: string, content: EmailContent): Promise<void> {
-  return enqueueJob(transaction, sendEmailJob, renderEmail(to, content));
-}
 
 function describeOrder({ snapshot, shippingAddress, note }: OrderRow): string[] {
   const { manufacturerTotalCents, depositCents } = calculateOrderCharges(snapshot.price);
@@ -48,7 +43,7 @@ export async function enqueueSubmissionEmails(
     subject: `New order ${number}: ${snapshot.designName}`,
     heading: `New order ${number}`,
     paragraphs: [`${buyer.teamName} (${buyer.email}) ordered ${designTitle}.`, ...details],
-    action: { label: 'Open the order and its plans', url: `${origin}/office/orders/${orderId}` },
+    action: { label: 'Open the order and its plans', url: `${origin}${buildOrderPath(orderId)}` },
     footer: 'This address receives every new Patiowright order. Production waits for the deposit.',
   });
   await enqueueEmail(transaction, buyer.email, {

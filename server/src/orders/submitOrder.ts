@@ -16,7 +16,7 @@ import { getQuoteRow } from '../quotes/quoteQueries';
 import type { QuoteRow } from '../quotes/schema';
 import { requireEntitlement } from '../subscriptions/subscriptions';
 import { getTeamRow, lockTeamRow } from '../teams/teams';
-import { users } from '../users/schema';
+import { getUserRow } from '../users/users';
 import { enqueueSubmissionEmails } from './orderEmails';
 import { getOrder } from './orderQueries';
 import { orderEvents, orders, type Buyer } from './schema';
@@ -41,7 +41,7 @@ function requireOrderableQuote({ clock }: ServerContext, quote: QuoteRow): void 
 }
 
 async function getBuyer(context: ServerContext, caller: Caller): Promise<Buyer> {
-  const [user] = await context.database.select().from(users).where(eq(users.id, caller.userId));
+  const user = await getUserRow(context, caller.userId);
   const team = await getTeamRow(context, caller.teamId);
   return { name: user.displayName, email: user.email, teamName: team.name };
 }

@@ -2,13 +2,17 @@ import { and, eq } from 'drizzle-orm';
 import { sessions } from '../auth/schema';
 import type { ServerContext } from '../context';
 import { runInTransaction } from '../db/transaction';
+import { ApiError } from '../http/ApiError';
 import { memberships } from '../teams/schema';
 import { deviceTokens, type DeviceTokenRow } from './schema';
 
 /** Replaces the session's earlier token, and takes `token` over from the device's previous session. */
 export function registerDeviceToken(context: ServerContext, { token, sessionId }: DeviceTokenRow): Promise<void> {
   return runInTransaction(context, async ({ database }) => {
-    await database.select({ id: sessions.id }).from(sessions).where(eq(sessions.id, sessionId)).for('no key update');
+    const [session] = await database.select().from(sessions).where(eq(sessions.id, sessionId)).for('no key update');
+    if (!session) {
+      throw new ApiError({ code: 'unauthenticated' }, `Session has ended: sessionId=${sessionId}`);
+    }
     await database.delete(deviceTokens).where(eq(deviceTokens.sessionId, sessionId));
     await database
       .insert(deviceTokens)

@@ -9,7 +9,7 @@ const LABEL = { text: 'AI illustration', font: 'Inter SemiBold 26', paddingPx: 1
 
 export type RenderUpload = { photo: MediaFile; overlay: MediaFile & ImageSize };
 
-type RenderImages = { size: ImageSize; photo: MediaFile; composite: MediaFile };
+export type RenderImages = { size: ImageSize; photo: MediaFile; composite: MediaFile };
 
 async function encodeJpeg(image: Sharp): Promise<MediaFile> {
   return { contentType: 'image/jpeg', content: await image.jpeg({ quality: JPEG_QUALITY }).toBuffer() };

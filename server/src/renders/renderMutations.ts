@@ -15,7 +15,7 @@ import { requireEntitlement } from '../subscriptions/subscriptions';
 import { lockTeamRow } from '../teams/teams';
 import { requireAiConsent } from '../users/aiConsent';
 import { consumeRenderQuota } from './quota';
-import { prepareRenderImages, type RenderUpload } from './renderImages';
+import { prepareRenderImages, type RenderImages, type RenderUpload } from './renderImages';
 import { generateRenderJob } from './renderJob';
 import { getRenderRow, serializeRender } from './renderQueries';
 import { changeRenderState, matchRenderInState } from './renderStates';
@@ -40,38 +40,46 @@ async function startRender(transaction: ServerContext, render: RenderRow): Promi
   await enqueueJob(transaction, generateRenderJob, { renderId: render.id });
 }
 
+async function insertRender(
+  transaction: ServerContext,
+  caller: Caller,
+  { id, designId, version, size, photo, composite }: CreateRenderRequest & RenderImages,
+): Promise<RenderRow> {
+  await getDesignRowForUpdate(transaction, caller, designId);
+  await getVersionRow(transaction, caller, { designId, version });
+  const now = transaction.clock.getCurrentTime();
+  const [render] = await transaction.database
+    .insert(renders)
+    .values({
+      ...size,
+      id,
+      teamId: caller.teamId,
+      designId,
+      version,
+      state: 'queued',
+      photoMediaId: await storeMedia(transaction, photo),
+      compositeMediaId: await storeMedia(transaction, composite),
+      createdAt: now,
+      stateChangedAt: now,
+    })
+    .returning();
+  return render;
+}
+
 /** A repeated `id` returns the existing render. */
 export async function createRender(
   context: ServerContext,
   caller: Caller,
-  { id, designId, version, ...upload }: CreateRenderRequest & RenderUpload,
+  { photo, overlay, ...fields }: CreateRenderRequest & RenderUpload,
 ): Promise<Render> {
-  const { size, photo, composite } = await prepareRenderImages(upload);
+  const images = await prepareRenderImages({ photo, overlay });
   return runInTransaction(context, async transaction => {
     await lockTeamRow(transaction, caller.teamId);
-    await getDesignRowForUpdate(transaction, caller, designId);
-    await getVersionRow(transaction, caller, { designId, version });
-    const now = transaction.clock.getCurrentTime();
-    const [insertedRow] = await transaction.database
-      .insert(renders)
-      .values({
-        ...size,
-        id,
-        teamId: caller.teamId,
-        designId,
-        version,
-        state: 'queued',
-        photoMediaId: await storeMedia(transaction, photo),
-        compositeMediaId: await storeMedia(transaction, composite),
-        createdAt: now,
-        stateChangedAt: now,
-      })
-      .onConflictDoNothing()
-      .returning();
-    if (insertedRow) {
-      await startRender(transaction, insertedRow);
+    const isRepeatedRequest = (await transaction.database.$count(renders, eq(renders.id, fields.id))) > 0;
+    if (!isRepeatedRequest) {
+      await startRender(transaction, await insertRender(transaction, caller, { ...fields, ...images }));
     }
-    return serializeRender(transaction, caller, await getRenderRow(transaction, caller, id));
+    return serializeRender(transaction, caller, await getRenderRow(transaction, caller, fields.id));
   });
 }
 

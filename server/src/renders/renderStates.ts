@@ -39,7 +39,7 @@ export function failRenders(context: ServerContext, condition: SQL | undefined, 
   });
 }
 
-/** The queue keeps the job of a killed worker locked for hours, so its render is failed here and can be retried. */
+/** A render's job has one attempt, so the render of a killed worker is failed here, and the user can retry it. */
 export function failStalledRenders(context: ServerContext): Promise<void> {
   const now = context.clock.getCurrentTime();
   const isStalled = or(

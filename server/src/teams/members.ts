@@ -27,7 +27,7 @@ export async function listMembersForUpdate(transaction: ServerContext, teamId: s
 }
 
 /** Checks that the member exists and that the team keeps an admin. A null `newRole` is a removal. */
-async function validateRoleChange(
+async function requireValidRoleChange(
   transaction: ServerContext,
   { teamId, userId }: MembershipKey,
   newRole: TeamRole | null,
@@ -43,7 +43,7 @@ async function validateRoleChange(
 
 export function updateMemberRole(context: ServerContext, key: MembershipKey, role: TeamRole): Promise<void> {
   return runInTransaction(context, async transaction => {
-    await validateRoleChange(transaction, key, role);
+    await requireValidRoleChange(transaction, key, role);
     await transaction.database.update(memberships).set({ role }).where(matchMembership(key));
   });
 }
@@ -52,7 +52,7 @@ export function updateMemberRole(context: ServerContext, key: MembershipKey, rol
 export function removeMember(context: ServerContext, key: MembershipKey): Promise<void> {
   return runInTransaction(context, async transaction => {
     const user = await getUserRowForUpdate(transaction, key.userId);
-    await validateRoleChange(transaction, key, null);
+    await requireValidRoleChange(transaction, key, null);
     await transaction.database.delete(memberships).where(matchMembership(key));
     await releaseMemberLocks(transaction, key);
 

@@ -6,9 +6,9 @@ import { addMembership } from './memberships';
 import { memberships, teams } from './schema';
 
 type TeamRow = typeof teams.$inferSelect;
-type TeamOwner = { id: string; displayName: string | null };
+export type TeamOwner = { id: string; displayName: string | null };
 
-function getPersonalTeamName(displayName: string | null): string {
+export function getPersonalTeamName(displayName: string | null): string {
   return displayName ? `${displayName}'s team` : 'My team';
 }
 

@@ -1,17 +1,13 @@
+import { getRenderSize } from '@patiowright/core';
 import type { ImageEditParams } from 'openai/resources/images';
 import sharp from 'sharp';
 import { callModel, createOpenAiClient, createUploadFile, type AiConfig } from './openAiClient';
 import { ModelError, type ImageModel, type ModelFile } from './types';
 
-// The geometric mean of 1:1 and 3:2.
-const MAX_SQUARE_ASPECT_RATIO = Math.sqrt(3 / 2);
-
-async function selectOutputSize(image: ModelFile): Promise<ImageEditParams['size']> {
+async function selectOutputSize(image: ModelFile): Promise<string> {
   const { width, height } = await sharp(image.content).metadata();
-  if (width / height > MAX_SQUARE_ASPECT_RATIO) {
-    return '1536x1024';
-  }
-  return height / width > MAX_SQUARE_ASPECT_RATIO ? '1024x1536' : '1024x1024';
+  const { widthPx, heightPx } = getRenderSize({ widthPx: width, heightPx: height });
+  return `${widthPx}x${heightPx}`;
 }
 
 export function createOpenAiImageModel(config: AiConfig): ImageModel {

@@ -1,5 +1,5 @@
 import { callModel, createOpenAiClient, createUploadFile, type AiConfig } from './openAiClient';
-import type { SpeechModel } from './types';
+import { ModelError, type SpeechModel } from './types';
 
 export function createOpenAiSpeechModel(config: AiConfig): SpeechModel {
   const client = createOpenAiClient(config);
@@ -11,6 +11,9 @@ export function createOpenAiSpeechModel(config: AiConfig): SpeechModel {
         prompt: vocabulary.join(', '),
       };
       const { text } = await callModel(timeoutMs, options => client.audio.transcriptions.create(body, options));
+      if (typeof text !== 'string') {
+        throw new ModelError('malformedOutput');
+      }
       return text;
     },
   };
