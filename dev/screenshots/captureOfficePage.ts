@@ -24,6 +24,7 @@ export async function captureOfficePage(page: Page, name: string): Promise<void>
 /** Also captures it dark, on a small phone and on a tablet. */
 export async function captureOfficePageVariants(page: Page, name: string): Promise<void> {
   await page.emulateMedia({ colorScheme: 'dark' });
+  await captureWholePage(page, `office-${name}.dark`, PHONE_VIEWPORT);
   await captureWholePage(page, `office-${name}.desktop-dark`, DESKTOP_VIEWPORT);
   await page.emulateMedia({ colorScheme: 'light' });
   await captureWholePage(page, `office-${name}.small`, SMALL_PHONE_VIEWPORT);

@@ -1,10 +1,14 @@
+time {
+  white-space: nowrap;
+}
+
 .user-text {
   white-space: pre-line;
 }
 
 .specifications {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(max(120px, 30%), 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(max(112px, 30%), 1fr));
   gap: 12px 16px;
 }
 
