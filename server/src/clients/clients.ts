@@ -17,8 +17,6 @@ import { NotFoundError } from '../http/ApiError';
 import { buildPage, decodeCursor } from '../http/pagination';
 import { clients } from './schema';
 
-const SEARCH_COLUMNS = [clients.name, clients.phone, clients.email, clients.siteAddress];
-
 const cursorSchema = z.object({ name: clientFieldsSchema.shape.name, id: z.uuid() });
 
 type ClientRow = typeof clients.$inferSelect & { designCount: number };
@@ -50,7 +48,7 @@ export async function listClients(context: ServerContext, caller: Caller, query:
     .where(
       and(
         eq(clients.teamId, caller.teamId),
-        buildSearchCondition(SEARCH_COLUMNS, query.search),
+        buildSearchCondition([clients.searchName, clients.searchContact], query.search),
         cursor && sql`(${sortName}, ${clients.id}) > (lower(${cursor.name}), ${cursor.id})`,
       ),
     )

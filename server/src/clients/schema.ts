@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { timestamptz } from '../db/columns';
+import { createSearchColumn } from '../db/search';
 import { createTeamIdColumn } from '../teams/schema';
 
 export const clients = pgTable(
@@ -13,6 +14,8 @@ export const clients = pgTable(
     email: text(),
     siteAddress: text(),
     notes: text(),
+    searchName: createSearchColumn('name'),
+    searchContact: createSearchColumn('phone', 'email', 'site_address'),
     createdAt: timestamptz().notNull(),
     updatedAt: timestamptz().notNull(),
   },

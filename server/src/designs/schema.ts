@@ -2,6 +2,7 @@ import type { DesignSpec, QuoteSettings } from '@patiowright/core';
 import { index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { clients } from '../clients/schema';
 import { timestamptz } from '../db/columns';
+import { createSearchColumn } from '../db/search';
 import { media } from '../media/schema';
 import { createTeamIdColumn } from '../teams/schema';
 import { users } from '../users/schema';
@@ -13,6 +14,7 @@ export const designs = pgTable(
     teamId: createTeamIdColumn(),
     clientId: uuid().references(() => clients.id, { onDelete: 'set null' }),
     name: text().notNull(),
+    searchName: createSearchColumn('name'),
     currentVersion: integer().notNull(),
     quoteSettings: jsonb().$type<QuoteSettings>().notNull(),
     lockHolderId: uuid().references(() => users.id, { onDelete: 'set null' }),

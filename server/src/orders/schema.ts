@@ -2,6 +2,7 @@ import type { OrderStatus, QuoteSnapshot, ShippingAddress } from '@patiowright/c
 import { sql } from 'drizzle-orm';
 import { date, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { timestamptz } from '../db/columns';
+import { createSearchColumn } from '../db/search';
 import { teams } from '../teams/schema';
 
 export type Buyer = { name: string | null; email: string; teamName: string };
@@ -20,6 +21,14 @@ export const orders = pgTable(
     snapshot: jsonb().$type<QuoteSnapshot>().notNull(),
     buyer: jsonb().$type<Buyer>().notNull(),
     shippingAddress: jsonb().$type<ShippingAddress>().notNull(),
+    searchText: createSearchColumn(
+      "snapshot ->> 'designName'",
+      "buyer ->> 'name'",
+      "buyer ->> 'email'",
+      "buyer ->> 'teamName'",
+      "shipping_address ->> 'name'",
+      "shipping_address ->> 'address'",
+    ),
     note: text(),
     status: text().$type<OrderStatus>().notNull(),
     estimatedShipDate: date(),

@@ -1,5 +1,5 @@
 import { ORDER_STATUSES, searchQuerySchema, type OrderStatus } from '@patiowright/core';
-import { and, count, desc, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, or, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { ServerContext } from '../../context';
 import { buildSearchCondition } from '../../db/search';
@@ -9,15 +9,6 @@ import { getPageRange, PAGE_SIZE, pageNumberSchema, type PageRange } from '../pa
 
 /** Matches `1042`, `#1042` and `Order 1042`. */
 const ORDER_NUMBER_PATTERN = /^(?:order )?#?(\d{1,9})$/i;
-
-const SEARCHED_TEXTS = [
-  sql`${orders.snapshot} ->> 'designName'`,
-  sql`${orders.buyer} ->> 'name'`,
-  sql`${orders.buyer} ->> 'email'`,
-  sql`${orders.buyer} ->> 'teamName'`,
-  sql`${orders.shippingAddress} ->> 'name'`,
-  sql`${orders.shippingAddress} ->> 'address'`,
-];
 
 export const orderSearchSchema = z.object({
   search: searchQuerySchema.shape.search,
@@ -35,7 +26,7 @@ export type OrderSearchResult = { orders: OrderRecord[]; statusCounts: StatusCou
 function matchSearch(search: string | undefined): SQL | undefined {
   const orderNumber = search?.match(ORDER_NUMBER_PATTERN)?.[1];
   const matchesNumber = orderNumber ? eq(orders.number, Number(orderNumber)) : undefined;
-  return or(matchesNumber, buildSearchCondition(SEARCHED_TEXTS, search));
+  return or(matchesNumber, buildSearchCondition([orders.searchText], search));
 }
 
 /** Without `status`, it counts the orders of every status. */
