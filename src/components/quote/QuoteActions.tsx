@@ -1,6 +1,7 @@
 import type { Feature } from '@patiowright/core';
 import { useState } from 'react';
 import { useFeatureGate } from '../../hooks/useFeatureGate';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Button } from '../Button';
 import { Row } from '../Stack';
@@ -16,6 +17,7 @@ type QuoteActionsProps = {
 export function QuoteActions({ pdfLabel, canOrder, getQuoteId }: QuoteActionsProps) {
   const navigation = useAppNavigation();
   const { isClientView } = useClientView();
+  const isNarrow = useIsNarrowWindow();
   const [pendingFeature, setPendingFeature] = useState<Feature | null>(null);
 
   async function openQuote(feature: Feature, openScreen: (quoteId: string) => void): Promise<void> {
@@ -41,6 +43,7 @@ export function QuoteActions({ pdfLabel, canOrder, getQuoteId }: QuoteActionsPro
         label={pdfLabel}
         variant={hasOrderButton ? 'secondary' : 'primary'}
         isFlexible
+        isCompact={isNarrow}
         isLocked={pdf.isLocked}
         isBusy={pendingFeature === 'quotePdf'}
         isDisabled={pendingFeature === 'orders'}
@@ -50,6 +53,7 @@ export function QuoteActions({ pdfLabel, canOrder, getQuoteId }: QuoteActionsPro
         <Button
           label="Submit order"
           isFlexible
+          isCompact={isNarrow}
           isLocked={order.isLocked}
           isBusy={pendingFeature === 'orders'}
           isDisabled={pendingFeature === 'quotePdf'}
