@@ -1,6 +1,7 @@
 import type { Duration } from 'date-fns';
 import { milliseconds } from 'date-fns/milliseconds';
 import { runOnce } from 'graphile-worker';
+import { Client } from 'pg';
 import { createApiClient, type ApiClient } from '../../../dev/apiClient';
 import { createDevApp } from '../../../dev/server/createDevApp';
 import { createTemporaryDatabase } from '../../../dev/server/databases';
@@ -15,9 +16,11 @@ import type { Integrations } from '../../src/integrations/types';
 import { LONG_JOBS, SHORT_JOBS } from '../../src/jobs/registry';
 import { createWorkerOptions } from '../../src/jobs/worker';
 
-type TestClock = Clock & { advanceTime: (duration: Duration) => void };
+type TestClock = Clock & { advanceTime: (duration: Duration) => void; resetTime: () => void };
 
 type TestServerOptions = {
+  /** SQL that fills the database before it is migrated. */
+  dump?: string;
   environment?: Environment;
   /** Replaces some of the fakes, for example with a real adapter that calls a loopback mock. */
   integrations?: Partial<Integrations>;
@@ -41,6 +44,9 @@ function createTestClock(): TestClock {
     advanceTime(duration) {
       offsetMs += milliseconds(duration);
     },
+    resetTime() {
+      offsetMs = 0;
+    },
   };
 }
 
@@ -51,9 +57,23 @@ async function runQueuedJobs(context: ServerContext): Promise<void> {
   await runOnce({ ...createWorkerOptions(context, [...SHORT_JOBS, ...LONG_JOBS]), concurrency: 1 });
 }
 
+// A dump changes the search path of its connection, so it cannot use the pool.
+async function restoreDump(databaseUrl: string, dump: string): Promise<void> {
+  const client = new Client(databaseUrl);
+  await client.connect();
+  await client.query(dump).finally(() => client.end());
+}
+
 /** Serves the app from this process, on a free loopback port and a temporary database. */
-export async function startTestServer({ environment, integrations }: TestServerOptions = {}): Promise<TestServer> {
+export async function startTestServer({
+  dump,
+  environment,
+  integrations,
+}: TestServerOptions = {}): Promise<TestServer> {
   const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
+  if (dump) {
+    await restoreDump(databaseUrl, dump);
+  }
   const clock = createTestClock();
   const fakes = createFakeIntegrations(clock);
   const logLines: string[] = [];

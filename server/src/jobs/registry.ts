@@ -7,6 +7,7 @@ import { deleteExpiredStaffSessions } from '../office/auth/staffSessions';
 import { reconcilePaymentJob, reconcileUnsettledPayments } from '../payments/paymentJobs';
 import { sendPushJob } from '../push/jobs';
 import { deleteExpiredRateLimits } from '../rateLimits/rateLimits';
+import { deleteOldRenderUsages } from '../renders/quota';
 import { generateRenderJob } from '../renders/renderJob';
 import { failStalledRenders } from '../renders/renderStates';
 import { enqueueSubscriptionSyncs } from '../subscriptions/scheduledSync';
@@ -37,6 +38,7 @@ export const SCHEDULED_JOBS: ScheduledJob[] = [
   { name: 'deleteExpiredSignInCodes', cronPattern: HOURLY, run: deleteExpiredSignInCodes },
   { name: 'deleteExpiredStaffSessions', cronPattern: DAILY, run: deleteExpiredStaffSessions },
   { name: 'deleteFailedJobs', cronPattern: DAILY, run: deleteFailedJobs },
+  { name: 'deleteOldRenderUsages', cronPattern: DAILY, run: deleteOldRenderUsages },
   { name: 'deleteOldWebhookEvents', cronPattern: DAILY, run: deleteOldWebhookEvents },
   { name: 'deleteOrphanedMedia', cronPattern: DAILY, run: deleteOrphanedMedia },
   { name: 'enqueueSubscriptionSyncs', cronPattern: DAILY, run: enqueueSubscriptionSyncs },

@@ -3,7 +3,7 @@ import type { ServerContext } from '../context';
 import { redactEmailAddresses } from '../logger';
 import type { Job, ScheduledJob } from './types';
 
-const JOB_CONCURRENCY = 4;
+export const JOB_CONCURRENCY = 4;
 const LOG_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'trace' } as const;
 
 function createTaskList(context: ServerContext, jobs: Job<unknown>[], scheduledJobs: ScheduledJob[]): TaskList {

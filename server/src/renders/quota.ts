@@ -1,13 +1,17 @@
 import { MONTHLY_RENDER_LIMIT, type RenderQuota } from '@patiowright/core';
-import { and, eq, gte } from 'drizzle-orm';
+import { and, eq, gte, lt } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/ApiError';
 import { renderUsages, type RenderRow } from './schema';
 
+function getMonthStart(time: Date, monthOffset = 0): Date {
+  return new Date(Date.UTC(time.getUTCFullYear(), time.getUTCMonth() + monthOffset));
+}
+
 export async function getRenderQuota({ database, clock }: ServerContext, teamId: string): Promise<RenderQuota> {
   const now = clock.getCurrentTime();
-  const monthStart = new Date(Date.UTC(now.getUTCFullYear(), now.getUTCMonth()));
-  const nextMonthStart = new Date(Date.UTC(now.getUTCFullYear(), now.getUTCMonth() + 1));
+  const monthStart = getMonthStart(now);
+  const nextMonthStart = getMonthStart(now, 1);
   const usedCount = await database.$count(
     renderUsages,
     and(eq(renderUsages.teamId, teamId), gte(renderUsages.createdAt, monthStart)),
@@ -24,4 +28,8 @@ export async function consumeRenderQuota(transaction: ServerContext, { id, teamI
   }
   const createdAt = transaction.clock.getCurrentTime();
   await transaction.database.insert(renderUsages).values({ teamId, renderId: id, createdAt });
+}
+
+export async function deleteOldRenderUsages({ database, clock }: ServerContext): Promise<void> {
+  await database.delete(renderUsages).where(lt(renderUsages.createdAt, getMonthStart(clock.getCurrentTime())));
 }
