@@ -2,7 +2,13 @@ import type { Locator, Page } from '@playwright/test';
 
 export type Point = { x: number; y: number };
 
-export type Touch = { moveTo: (...points: Point[]) => Promise<void>; release: () => Promise<void> };
+export type Touch = {
+  /** Moves the fingers in several events, as a gesture needs to activate. */
+  moveTo: (...points: Point[]) => Promise<void>;
+  /** Moves the fingers in one event. */
+  sendMove: (...points: Point[]) => Promise<void>;
+  release: () => Promise<void>;
+};
 
 const MOVE_STEP_COUNT = 6;
 
@@ -18,19 +24,25 @@ export async function getCenter(locator: Locator): Promise<Point> {
 export async function startTouch(page: Page, ...startPoints: Point[]): Promise<Touch> {
   const session = await page.context().newCDPSession(page);
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: startPoints });
-  let origins = startPoints;
+  let positions = startPoints;
+
+  async function sendMove(...touchPoints: Point[]): Promise<void> {
+    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
+    positions = touchPoints;
+  }
 
   return {
+    sendMove,
     async moveTo(...destinations) {
+      const origins = positions;
       for (let stepIndex = 1; stepIndex <= MOVE_STEP_COUNT; stepIndex++) {
         const fraction = stepIndex / MOVE_STEP_COUNT;
         const touchPoints = origins.map((origin, index) => ({
           x: origin.x + (destinations[index].x - origin.x) * fraction,
           y: origin.y + (destinations[index].y - origin.y) * fraction,
         }));
-        await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
+        await sendMove(...touchPoints);
       }
-      origins = destinations;
     },
     async release() {
       await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
