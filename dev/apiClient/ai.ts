@@ -1,8 +1,8 @@
-import { signUpUser, type ApiUser } from './users';
+import { signUpUser, type ApiUser, type SignUpOptions } from './users';
 
 /** Creates a Pro+ account that has consented to the AI features. */
-export async function signUpAiUser(baseUrl: string): Promise<ApiUser> {
-  const user = await signUpUser(baseUrl, { plan: 'proPlus' });
+export async function signUpAiUser(baseUrl: string, options?: SignUpOptions): Promise<ApiUser> {
+  const user = await signUpUser(baseUrl, { ...options, plan: 'proPlus' });
   await setAiConsent(user, true);
   return user;
 }

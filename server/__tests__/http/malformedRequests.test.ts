@@ -49,13 +49,16 @@ afterAll(() => server.stop());
 /** Sends the route's sample body with each value in place of each field, at any depth, and of the whole body. */
 async function sendAlteredBodies(route: Route, team: TeamFixture, valueByName: object): Promise<Outcome[]> {
   const outcomes: Outcome[] = [];
-  for (const fieldPath of listFieldPaths((await buildSampleRequest(route, team)).body)) {
+  let sample = await buildSampleRequest(route, team);
+  for (const fieldPath of listFieldPaths(sample.body)) {
     for (const [valueName, value] of Object.entries(valueByName)) {
-      // A new sample has new ids, so the server does not answer it as a repeated request.
-      const sample = await buildSampleRequest(route, team);
       const alteredBody = replaceField(sample.body, fieldPath, value);
       const { status, body } = await team.admin.request<Partial<ApiErrorBody>>(route.method, sample.path, alteredBody);
       outcomes.push({ input: `${valueName} at /${fieldPath.join('/')}`, status, message: body.error?.message });
+      if (status < 400) {
+        // A new sample has new ids, so the server does not answer it as a repeated request.
+        sample = await buildSampleRequest(route, team);
+      }
     }
   }
   return outcomes;
@@ -84,8 +87,8 @@ test.each(ALL_ROUTES.filter(hasJsonBody))('$name refuses each malformed field wi
 });
 
 test.each(ALL_ROUTES.filter(route => route.method !== 'GET'))('no body causes a server error in $name', async route => {
-  // A team of its own, because an accepted request changes or deletes a resource.
-  const team = await createTeamFixture(server);
+  // An accepted deletion must not remove a resource of the shared fixture.
+  const team = route.method === 'DELETE' ? await createTeamFixture(server) : fixture;
 
   const outcomes = await sendAlteredBodies(route, team, hasJsonBody(route) ? UNUSUAL_VALUES : MALFORMED_VALUES);
 

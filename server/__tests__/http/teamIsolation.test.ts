@@ -1,6 +1,7 @@
 import {
   createDesign,
   removeMember,
+  signUpAiUser,
   signUpTeammate,
   type ApiClient,
   type ApiResponse,
@@ -9,7 +10,7 @@ import {
 import { expectApiError } from '../support/responses';
 import { PUBLIC_ROUTES, TEAM_ROUTES, type Route } from '../support/routeWalk/routes';
 import { buildSampleRequest, hasJsonBody, type SampleRequest } from '../support/routeWalk/sampleRequests';
-import { createTeamFixture, signUpEntitledUser, type TeamFixture } from '../support/routeWalk/teamFixture';
+import { createTeamFixture, type TeamFixture } from '../support/routeWalk/teamFixture';
 import { startTestServer, type TestServer } from '../support/testServer';
 
 const READ_ROUTES = TEAM_ROUTES.filter(route => route.method === 'GET');
@@ -25,7 +26,8 @@ let otherUser: ApiUser;
 beforeAll(async () => {
   server = await startTestServer();
   fixture = await createTeamFixture(server);
-  otherUser = await signUpEntitledUser(server);
+  // No plan or consent check stops this user's requests.
+  otherUser = await signUpAiUser(server.baseUrl);
   removedMember = await signUpTeammate(fixture.admin, { role: 'admin' });
   await removeMember(fixture.admin, removedMember.user.id);
 });
@@ -80,7 +82,7 @@ test.each(READ_ROUTES)("$name returns none of another team's data, with or witho
 
 test.each(WRITE_ROUTES)("$name neither returns nor changes another team's data", async route => {
   // A user of its own, because one of these routes deletes the caller.
-  const user = await signUpEntitledUser(server);
+  const user = await signUpAiUser(server.baseUrl);
   const originalData = await readFixtureData();
 
   const leakedValues = await findLeakedValues(user, route, await buildSampleRequest(route, fixture));

@@ -7,10 +7,9 @@ import {
   createRender,
   reportAskReply,
   sendInvitation,
-  signUpUser,
+  signUpAiUser,
   submitOrder,
   type ApiUser,
-  type SignUpOptions,
 } from '../../../../dev/apiClient';
 import { buildUploadForm, createImage } from '../images';
 import type { TestServer } from '../testServer';
@@ -23,13 +22,6 @@ export type TeamFixture = {
   parameters: Record<string, string>;
 };
 
-/** No plan or consent check stops this user's requests. */
-export async function signUpEntitledUser(server: TestServer, options?: SignUpOptions): Promise<ApiUser> {
-  const user = await signUpUser(server.baseUrl, { ...options, plan: 'proPlus' });
-  await user.requestJson('PATCH', '/v1/me', { hasAiConsent: true });
-  return user;
-}
-
 async function createCompanyLogo(admin: ApiUser, companyName: string): Promise<string> {
   const form = buildUploadForm(await createImage().toBuffer());
   await admin.requestJson('PUT', '/v1/team/company-profile', { name: companyName });
@@ -40,7 +32,7 @@ async function createCompanyLogo(admin: ApiUser, companyName: string): Promise<s
 /** Creates a team that has one of each resource. */
 export async function createTeamFixture(server: TestServer): Promise<TeamFixture> {
   const marker = `private-${crypto.randomUUID()}`;
-  const admin = await signUpEntitledUser(server, { displayName: marker, email: `${marker}@example.com` });
+  const admin = await signUpAiUser(server.baseUrl, { displayName: marker, email: `${marker}@example.com` });
   const client = await createClient(admin, { name: marker });
   const design = await createDesign(admin, { name: marker, clientId: client.id });
   const quote = await createQuote(admin, design.id);
