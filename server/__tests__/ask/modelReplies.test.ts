@@ -64,6 +64,14 @@ test("the model's question is passed on with an unchanged design", async () => {
   expect(body).toEqual({ commands: [], spec: SPEC, changes: [], message: 'Gas or charcoal?' });
 });
 
+test('a blank message from the model is replaced with advice', async () => {
+  mock.setResponders(respondWithReply({ kind: 'message', message: ' ' }));
+
+  const { body } = await sendAskRequest();
+
+  expect(body.message).toContain('Try describing a kitchen');
+});
+
 test('an edit that changes nothing is answered with a message', async () => {
   mock.setResponders(respondWithEdit(buildWidthIntent('section-1', 96)));
 

@@ -42,8 +42,7 @@ function transcribeAudio({ timeoutMs = LONG_TIMEOUT_MS } = {}): Promise<string> 
 
 async function editImage({ timeoutMs = LONG_TIMEOUT_MS, width = 80, height = 60 } = {}): Promise<Buffer> {
   const image = { content: await createImage({ width, height }).toBuffer(), name: 'yard.png', mimeType: 'image/png' };
-  const referenceImages = [{ ...image, name: 'kitchen.png' }];
-  return createOpenAiImageModel(mock.config).editImage({ image, referenceImages, prompt: 'Blend them.', timeoutMs });
+  return createOpenAiImageModel(mock.config).editImage({ image, prompt: 'Add shadows.', timeoutMs });
 }
 
 test('a blank base URL is a configuration error', () => {
@@ -116,6 +115,12 @@ test('the speech model uploads the recording with its type and the vocabulary', 
   ]);
 });
 
+test('the speech model rejects a response without text with malformedOutput', async () => {
+  mock.setResponders(respondWithJson({}));
+
+  await expect(transcribeAudio()).rejects.toMatchObject({ reason: 'malformedOutput' });
+});
+
 describe('the image model', () => {
   const resultContent = Buffer.from('result');
 
@@ -125,17 +130,14 @@ describe('the image model', () => {
     await expect(editImage()).resolves.toEqual(resultContent);
   });
 
-  test('uploads the image before its references, each with its type', async () => {
+  test('uploads the image with its type', async () => {
     await editImage();
 
     expect(mock.requests).toMatchObject([
       {
         path: '/images/edits',
         body: { model: 'test-image-model', output_format: 'jpeg' },
-        files: [
-          { originalname: 'yard.png', mimetype: 'image/png' },
-          { originalname: 'kitchen.png', mimetype: 'image/png' },
-        ],
+        files: [{ originalname: 'yard.png', mimetype: 'image/png' }],
       },
     ]);
   });

@@ -9,7 +9,7 @@ const REQUESTS_PER_USER: RateLimit = { name: 'askRequestsPerUser', maxCount: 20,
 const REQUESTS_PER_TEAM: RateLimit = { name: 'askRequestsPerTeam', maxCount: 1000, windowSeconds: secondsInDay };
 
 /** Checks the plan and the consent, and counts one request or transcription against the rate limits. */
-export async function requireAskAccess(context: ServerContext, { userId, teamId }: Caller): Promise<void> {
+export async function authorizeAskRequest(context: ServerContext, { userId, teamId }: Caller): Promise<void> {
   await requireEntitlement(context, teamId, 'ask');
   await requireAiConsent(context, userId);
   await consumeRateLimit(context, REQUESTS_PER_USER, userId);

@@ -33,7 +33,8 @@ export async function answerRequest(context: ServerContext, request: AskRequest)
 
   const reply = await generateReply(askContext, []);
   if (reply.kind !== 'edit') {
-    return buildMessageReply(request, reply.kind === 'message' ? reply.message : REFUSAL_MESSAGE);
+    const message = reply.kind === 'message' ? reply.message.trim() : '';
+    return buildMessageReply(request, message || REFUSAL_MESSAGE);
   }
   const result = applyIntents(request.spec, reply.intents, catalog);
   return buildEditReply(askContext, result.ok ? result : await retryEdit(askContext, reply, result.error));

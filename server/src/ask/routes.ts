@@ -4,18 +4,18 @@ import { getCaller } from '../auth/caller';
 import type { ServerContext } from '../context';
 import { receiveFiles } from '../media/fileUpload';
 import { createContentReport } from '../reports/reports';
-import { requireAskAccess } from './access';
+import { authorizeAskRequest } from './access';
 import { answerRequest } from './answerRequest';
 import { transcribeRecording } from './transcribeRecording';
 
 export function registerAskRoutes(router: Router, context: ServerContext): void {
   router.post('/ask', async (request, response) => {
-    await requireAskAccess(context, getCaller(request));
+    await authorizeAskRequest(context, getCaller(request));
     response.json(await answerRequest(context, askRequestSchema.parse(request.body)));
   });
 
   router.post('/ask/transcriptions', async (request, response) => {
-    await requireAskAccess(context, getCaller(request));
+    await authorizeAskRequest(context, getCaller(request));
     const [audio] = await receiveFiles(request, response, { fieldNames: ['audio'], maxFileBytes: MAX_AUDIO_BYTES });
     response.json(await transcribeRecording(context, audio.buffer));
   });

@@ -27,7 +27,6 @@ async function generateResult(context: ServerContext, render: RenderRow): Promis
   const { content, contentType } = await getMedia(context, render.compositeMediaId);
   const result = await context.integrations.imageModel.editImage({
     image: { content, name: 'yard.jpg', mimeType: contentType },
-    referenceImages: [],
     prompt: buildRenderPrompt(await getRenderSpec(context, render), await getCatalog(context)),
     timeoutMs: MODEL_TIMEOUT_MS,
   });

@@ -13,10 +13,10 @@ async function selectOutputSize(image: ModelFile): Promise<string> {
 export function createOpenAiImageModel(config: AiConfig): ImageModel {
   const client = createOpenAiClient(config);
   return {
-    async editImage({ image, referenceImages, prompt, timeoutMs }) {
+    async editImage({ image, prompt, timeoutMs }) {
       const body = {
         model: config.AI_IMAGE_MODEL,
-        image: await Promise.all([image, ...referenceImages].map(createUploadFile)),
+        image: [await createUploadFile(image)],
         prompt,
         size: await selectOutputSize(image),
         output_format: 'jpeg',

@@ -38,7 +38,7 @@ export type SpeechModel = {
   transcribeAudio: (request: TranscriptionRequest) => Promise<string>;
 };
 
-export type ImageEditRequest = { image: ModelFile; referenceImages: ModelFile[]; prompt: string; timeoutMs: number };
+export type ImageEditRequest = { image: ModelFile; prompt: string; timeoutMs: number };
 
 export type ImageModel = {
   /** Resolves to a JPEG of 3:2, 1:1 or 2:3, whichever is nearest to the aspect ratio of `image`. */
