@@ -1,7 +1,9 @@
-import { createDesign, signUpTeammate } from '../../dev/apiClient';
+import { DELIVERY_SKU, findProduct } from '@patiowright/core';
+import { createDesign, signUpTeammate, updateQuoteSettings } from '../../dev/apiClient';
 import { buildSession } from '../../dev/fakes/session';
 import { MAX_RETRY_DELAY_MS } from '../../src/constants/saving';
 import { REQUEST_TIMEOUT_MS } from '../../src/constants/timeouts';
+import { catalogApi, selectCatalog } from '../../src/store/api/catalogApi';
 import { selectIsOnline } from '../../src/store/connection/connectionSlice';
 import type { AppStore } from '../../src/store/createAppStore';
 import { designsReceived } from '../../src/store/designs/designCacheSlice';
@@ -177,4 +179,19 @@ test('counts the unsynced designs of all the user’s teams', async () => {
   stores.forEach(store => store.dispatch(queueNewDesign(NEW_DESIGN)));
 
   expect(stores[0].dispatch(countUnsyncedDesigns(member.user))).toBe(2);
+});
+
+test('refreshes the catalog when the saved design comes back with a newer product', async () => {
+  const { user, store, designId } = await startStoreWithDesign();
+  store.dispatch(
+    catalogApi.util.updateQueryData('getCatalog', undefined, catalog => {
+      catalog.products = catalog.products.filter(product => product.sku !== DELIVERY_SKU);
+    }),
+  );
+  await updateQuoteSettings(user, designId, { addOns: [{ sku: DELIVERY_SKU, qty: 1 }] });
+
+  saveWidth(store, designId, 120);
+  await waitForEmptyQueue(store);
+
+  expect(findProduct(selectCatalog(store.getState()), DELIVERY_SKU)).toBeDefined();
 });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildSession } from '../../dev/fakes/session';
+import { SessionManager } from '../../src/store/session/SessionManager';
 import { readSession, writeSession } from '../../src/store/session/storedSession';
 import { pressButton } from '../support/interactions';
 import { createPhone, launchApp, renderApp, restartApp, setAirplaneMode } from '../support/phone';
@@ -76,4 +77,24 @@ test('counts the page of a captive portal as being offline', async () => {
   await launchApp(phone);
 
   expect(screen.getByRole('heading', { name: 'You’re offline' })).toBeOnTheScreen();
+});
+
+test('can sign out when the account does not load', async () => {
+  const phone = await createPhone(await createUser());
+  await setAirplaneMode(phone, true);
+  await launchApp(phone);
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByRole('button', { name: 'Send code' })).toBeOnTheScreen();
+});
+
+test('a team switch during a sign-out does not store the session again', async () => {
+  const phone = await createPhone(await createUser());
+  const sessionManager = new SessionManager(phone);
+  await sessionManager.restoreSession();
+
+  await Promise.all([sessionManager.signOut(), sessionManager.switchTeam('other-team-id')]);
+
+  expect(await readSession(phone.secretStorage)).toBeNull();
 });

@@ -1,5 +1,6 @@
 import { getDesign } from '../../dev/apiClient';
 import type { LocalFile } from '../../src/services/files';
+import { designsReceived } from '../../src/store/designs/designCacheSlice';
 import { selectLoadedDesign } from '../../src/store/designs/designSelectors';
 import { attachThumbnail } from '../../src/store/thumbnails/attachThumbnail';
 import { setAirplaneMode } from '../support/phone';
@@ -60,4 +61,15 @@ test('captures nothing while the scene shows unsaved edits', async () => {
   await store.dispatch(attachThumbnail(designId, capture));
 
   expect(capture).not.toHaveBeenCalled();
+});
+
+test('keeps a thumbnail when a response from before its upload arrives late', async () => {
+  const { user, store, designId } = await startStoreWithDesign();
+  const earlierDesign = await getDesign(user, designId);
+  await store.dispatch(attachThumbnail(designId, captureThumbnail));
+  await waitForState(store, state => selectLoadedDesign(state, designId).thumbnailUrl);
+
+  store.dispatch(designsReceived([earlierDesign]));
+
+  expect(selectLoadedDesign(store.getState(), designId).thumbnailUrl).not.toBeNull();
 });

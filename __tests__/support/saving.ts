@@ -81,6 +81,12 @@ export function findDesignCard(designName: string, status = '.*') {
   return screen.findByRole('button', { name: new RegExp(`^${designName}, .*${status}$`) });
 }
 
+/** From Home: presses an action in the menu of the design's card. */
+export async function chooseDesignAction(designName: string, actionLabel: string) {
+  await pressButton(`Options for ${designName}`);
+  await pressButton(actionLabel);
+}
+
 export async function leaveDesigner() {
   await pressButton('Back');
   await screen.findByRole('heading', { name: 'Designs' });

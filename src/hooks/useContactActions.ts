@@ -1,5 +1,4 @@
-import { useServices } from '../services/ServicesContext';
-import { useToast } from './useToast';
+import { useOpenUrl } from './useOpenUrl';
 
 type ContactActions = {
   callNumber: (phone: string) => void;
@@ -12,21 +11,15 @@ function getDialableNumber(phone: string): string {
   return phone.replace(/[a-z].*$/i, '').replace(/[^\d+]/g, '');
 }
 
-/** Each action opens the device's app for it, or says that there is none. */
 export function useContactActions(): ContactActions {
-  const { openUrl } = useServices();
-  const { showToast } = useToast();
-
-  function openApp(url: string, failureMessage: string): void {
-    openUrl(url).catch(() => showToast({ message: failureMessage, tone: 'error' }));
-  }
+  const openUrl = useOpenUrl();
 
   return {
-    callNumber: phone => openApp(`tel:${getDialableNumber(phone)}`, 'This device can’t make calls.'),
-    textNumber: phone => openApp(`sms:${getDialableNumber(phone)}`, 'This device can’t send texts.'),
+    callNumber: phone => openUrl(`tel:${getDialableNumber(phone)}`, 'This device can’t make calls.'),
+    textNumber: phone => openUrl(`sms:${getDialableNumber(phone)}`, 'This device can’t send texts.'),
     writeEmail(email, subject) {
       const query = subject ? `?subject=${encodeURIComponent(subject)}` : '';
-      openApp(`mailto:${email}${query}`, 'This device has no mail app.');
+      openUrl(`mailto:${email}${query}`, 'This device has no mail app.');
     },
   };
 }

@@ -6,6 +6,7 @@ import { SEARCH_DEBOUNCE_MS } from '../constants/timeouts';
 import { useListDesignsInfiniteQuery, type DesignFilter } from '../store/api/designsApi';
 import { flattenPages } from '../store/api/pagination';
 import type { PagedQueryState } from '../store/api/queryState';
+import { selectCachedDesign } from '../store/designs/designCacheSlice';
 import { selectLocalDesigns } from '../store/designs/designSelectors';
 import type { LocalDesign } from '../store/designs/localDesign';
 import { useAppSelector } from '../store/hooks';
@@ -40,9 +41,12 @@ export function useDesignList({ search = '', clientId }: DesignFilter): DesignLi
     [localDesigns, oldestListedAt, clientId, searchText],
   );
 
-  const isEmptyOnServer = listedDesigns?.length === 0 && searchText === debouncedSearchText;
+  // The listed designs reach the design cache after the query has settled, and can stop matching once renamed.
+  const hasServerResult = useAppSelector(
+    state => searchText === debouncedSearchText && listedDesigns?.every(({ id }) => selectCachedDesign(state, id)),
+  );
   const hasOfflineResult = !isOnline && (localDesigns.length > 0 || team.designCount === 0);
-  const hasResult = designs.length > 0 || isEmptyOnServer || hasOfflineResult;
+  const hasResult = designs.length > 0 || hasServerResult || hasOfflineResult;
   return { designs: hasResult ? designs : undefined, query: { ...query, hasNextPage } };
 }
 

@@ -1,5 +1,4 @@
 import { canCreateDesign, hasEntitlement } from '@patiowright/core';
-import { useAppNavigation } from '../navigation/useAppNavigation';
 import { selectDesignCache } from '../store/designs/designCacheSlice';
 import { useAppSelector } from '../store/hooks';
 import type { RootState } from '../store/rootReducer';
@@ -11,7 +10,6 @@ type DesignQuota = {
   designCount: number;
   isLimited: boolean;
   isExhausted: boolean;
-  openUpgrade: () => void;
 };
 
 function selectQueuedDesignCount(state: RootState): number {
@@ -20,13 +18,11 @@ function selectQueuedDesignCount(state: RootState): number {
 }
 
 export function useDesignQuota(): DesignQuota {
-  const navigation = useAppNavigation();
   const { team } = useMe();
   const designCount = team.designCount + useAppSelector(selectQueuedDesignCount);
   return {
     designCount,
     isLimited: !hasEntitlement(team.plan, 'unlimitedDesigns'),
     isExhausted: !canCreateDesign(team.plan, designCount),
-    openUpgrade: () => navigation.navigate('Upgrade', { feature: 'unlimitedDesigns' }),
   };
 }

@@ -10,14 +10,14 @@ function getCopyName(name: string): string {
   return copyName.length <= MAX_NAME_LENGTH ? copyName : name;
 }
 
-/** Copies the design's working spec, with its unsaved changes, into a new design. */
+/** Copies the design's working spec, with its unsaved changes, and its quote settings into a new design. */
 export function useDuplicateDesign(designId: string, onDuplicated: (newDesignId: string) => void): DesignDuplication {
   const store = useAppStore();
   const { isLocked, requestCreation } = useCreateDesign(onDuplicated);
 
   function duplicateDesign(): void {
-    const { name, client, spec } = selectLoadedDesign(store.getState(), designId);
-    requestCreation({ name: getCopyName(name), client, spec });
+    const { name, client, spec, quoteSettings } = selectLoadedDesign(store.getState(), designId);
+    requestCreation({ name: getCopyName(name), client, spec, quoteSettings });
   }
 
   return { isLocked, duplicateDesign };

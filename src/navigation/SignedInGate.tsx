@@ -1,4 +1,5 @@
 import type { PropsWithChildren } from 'react';
+import { SignOutHeader } from '../components/account/SignOutHeader';
 import { RequestErrorState } from '../components/RequestErrorState';
 import { Screen } from '../components/Screen';
 import { LaunchScreen } from '../screens/Launch/LaunchScreen';
@@ -14,7 +15,7 @@ export function SignedInGate({ children }: PropsWithChildren) {
   }
   if (missingQuery.error) {
     return (
-      <Screen isBannerHidden>
+      <Screen header={<SignOutHeader />} isBannerHidden>
         <RequestErrorState query={missingQuery} />
       </Screen>
     );

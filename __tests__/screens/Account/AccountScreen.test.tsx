@@ -2,9 +2,10 @@ import { formatDate, type Me } from '@patiowright/core';
 import { screen } from '@testing-library/react-native';
 import { signUpTeammate, submitFakePurchase } from '../../../dev/apiClient';
 import { version } from '../../../package.json';
-import { renderAccount } from '../../support/account';
+import { openAccountTab, renderAccount } from '../../support/account';
 import { fillField, pressButton, pressControl } from '../../support/interactions';
-import { setAirplaneMode } from '../../support/phone';
+import { renderApp, setAirplaneMode } from '../../support/phone';
+import { createPricedDesign } from '../../support/quote';
 import { createUser, SERVER_URL } from '../../support/server';
 
 async function saveName(name: string) {
@@ -44,6 +45,19 @@ test('a homeowner who becomes a contractor gets the Clients tab', async () => {
   await pressControl('radio', 'Contractor');
 
   expect(await screen.findByRole('tab', { name: 'Clients' })).toBeOnTheScreen();
+});
+
+test('a change to Homeowner takes the markup out of the prices on Home', async () => {
+  const { user } = await createPricedDesign({ settings: { markupPct: 10 } });
+  await renderApp(user);
+  await screen.findByText('$5,588');
+  await openAccountTab();
+
+  await pressButton('Account type');
+  await pressControl('radio', 'Homeowner');
+  await pressControl('tab', 'Designs');
+
+  expect(await screen.findByText('$5,080')).toBeOnTheScreen();
 });
 
 test("a member cannot change the team's account type", async () => {

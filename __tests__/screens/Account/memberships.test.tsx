@@ -10,7 +10,7 @@ import {
 import { openAccountTab, switchTeam } from '../../support/account';
 import { pressButton } from '../../support/interactions';
 import { changeAppState, renderApp, restartApp, setAirplaneMode } from '../../support/phone';
-import { findDesignCard, listDesigns } from '../../support/saving';
+import { buildErrorResponse, chooseDesignAction, findDesignCard, listDesigns } from '../../support/saving';
 import { createUser } from '../../support/server';
 
 const PERSONAL_TEAM_NAME = "Crew tester's team";
@@ -117,6 +117,17 @@ describe('switching teams offline', () => {
   });
 });
 
+test('stays in the current team when the server cannot open one that the phone has never loaded', async () => {
+  const phone = await renderApp(await createMember());
+  await findDesignCard('Shared design');
+  phone.network.interceptor.setValue(async () => buildErrorResponse(500, { code: 'internalError' }));
+
+  await switchTeam(PERSONAL_TEAM_NAME);
+
+  await screen.findByText(/^We ran into a problem/);
+  expect(screen.getByText(`Working in ${admin.team.name}`)).toBeOnTheScreen();
+});
+
 describe('a removed member', () => {
   test('lands in the personal team, with an explanation', async () => {
     await renderRemovedMember();
@@ -131,8 +142,7 @@ describe('a removed member', () => {
     const phone = await renderApp(member);
     await findDesignCard('Shared design');
     await setAirplaneMode(phone, true);
-    await pressButton('Options for Shared design');
-    await pressButton('Duplicate');
+    await chooseDesignAction('Shared design', 'Duplicate');
     await act(() => removeMember(admin, member.user.id));
     await setAirplaneMode(phone, false);
     await screen.findByText(/Your unsynced changes stay on this phone/);

@@ -3,7 +3,7 @@ import { signInUser, type ApiUser } from '../../../dev/apiClient';
 import { openAccountTab, renderAccount } from '../../support/account';
 import { pressButton } from '../../support/interactions';
 import { setAirplaneMode } from '../../support/phone';
-import { listDesigns, renderHome } from '../../support/saving';
+import { chooseDesignAction, listDesigns, renderHome } from '../../support/saving';
 import { createUser, SERVER_URL } from '../../support/server';
 import { enterEmailedCode, requestCode } from '../../support/signIn';
 
@@ -13,8 +13,7 @@ const findSignInScreen = () => screen.findByRole('button', { name: 'Send code' }
 async function renderAccountWithUnsyncedDesign() {
   const { user, phone } = await renderHome(['Poolside bar']);
   await setAirplaneMode(phone, true);
-  await pressButton('Options for Poolside bar');
-  await pressButton('Duplicate');
+  await chooseDesignAction('Poolside bar', 'Duplicate');
   await openAccountTab();
   return { user, phone };
 }

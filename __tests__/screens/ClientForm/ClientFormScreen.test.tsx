@@ -56,6 +56,19 @@ test('saving again after a lost reply creates one client', async () => {
   expect(await listClients(user)).toHaveLength(1);
 });
 
+test('saving again after a lost reply stores what was typed since', async () => {
+  const { user, phone } = await renderNewClient('Lakeview residence');
+  dropNextPostReply(phone);
+  await pressButton('Save client');
+  await screen.findByText(/Check your connection/);
+  await fillField('Notes', 'Side gate');
+
+  await pressButton('Save client');
+
+  await screen.findByRole('heading', { name: 'Lakeview residence' });
+  expect(await listClients(user)).toMatchObject([{ notes: 'Side gate' }]);
+});
+
 test('asks before discarding typed text', async () => {
   await renderNewClient('Lakeview residence');
 

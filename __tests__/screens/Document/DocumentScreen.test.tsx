@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setPlan } from '../../../dev/apiClient';
 import { expireSubscription, renderDrawings } from '../../support/drawings';
 import { pressButton } from '../../support/interactions';
 import { setAirplaneMode } from '../../support/phone';
@@ -64,6 +65,15 @@ test('locks the PDF when the subscription ends', async () => {
   const { user } = await renderDocument();
 
   await expireSubscription(user);
+
+  expect(await screen.findByRole('heading', { name: 'PDFs come with Pro' })).toBeOnTheScreen();
+});
+
+test('locks the PDF when the server is first to know that the subscription has ended', async () => {
+  const { user } = await renderDrawings();
+  await setPlan(user, 'free');
+
+  await pressButton('Export PDF');
 
   expect(await screen.findByRole('heading', { name: 'PDFs come with Pro' })).toBeOnTheScreen();
 });

@@ -2,17 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { createClient, signUpTeammate } from '../../../dev/apiClient';
 import { fillField, pressButton, pressControl } from '../../support/interactions';
 import { setAirplaneMode } from '../../support/phone';
-import { findDesignCard, listDesigns, renderHome, takeLock } from '../../support/saving';
-
-async function chooseAction(designName: string, actionLabel: string) {
-  await pressButton(`Options for ${designName}`);
-  await pressButton(actionLabel);
-}
+import { chooseDesignAction, findDesignCard, listDesigns, renderHome, takeLock } from '../../support/saving';
 
 test('renames a design', async () => {
   const { user } = await renderHome(['Lakeview patio']);
 
-  await chooseAction('Lakeview patio', 'Rename');
+  await chooseDesignAction('Lakeview patio', 'Rename');
   await fillField('Name', 'Poolside bar');
   await pressButton('Save name');
 
@@ -24,7 +19,7 @@ test('changes a design’s client', async () => {
   const { user } = await renderHome(['Lakeview patio']);
   await createClient(user, { name: 'Lakeview residence' });
 
-  await chooseAction('Lakeview patio', 'Change client');
+  await chooseDesignAction('Lakeview patio', 'Change client');
   await pressControl('radio', /^Lakeview residence/);
 
   expect(await findDesignCard('Lakeview patio, Lakeview residence')).toBeOnTheScreen();
@@ -33,7 +28,7 @@ test('changes a design’s client', async () => {
 test('deletes a design after a confirmation', async () => {
   const { user } = await renderHome(['Lakeview patio']);
 
-  await chooseAction('Lakeview patio', 'Delete');
+  await chooseDesignAction('Lakeview patio', 'Delete');
   await pressButton('Delete design');
 
   await screen.findByText(/^No designs yet/);
@@ -44,7 +39,7 @@ test('does not delete a design that a teammate is editing', async () => {
   const { user, designs } = await renderHome(['Lakeview patio']);
   await takeLock(await signUpTeammate(user), designs[0].id);
 
-  await chooseAction('Lakeview patio', 'Delete');
+  await chooseDesignAction('Lakeview patio', 'Delete');
   await pressButton('Delete design');
 
   expect(await screen.findByText('Test teammate is editing this design.')).toBeOnTheScreen();
@@ -62,9 +57,9 @@ test('needs a connection to delete a design that the server has', async () => {
 test('deletes a design that is only on the phone, with its waiting save, without a connection', async () => {
   const { phone } = await renderHome(['Lakeview patio']);
   await setAirplaneMode(phone, true);
-  await chooseAction('Lakeview patio', 'Duplicate');
+  await chooseDesignAction('Lakeview patio', 'Duplicate');
 
-  await chooseAction('Lakeview patio copy', 'Delete');
+  await chooseDesignAction('Lakeview patio copy', 'Delete');
   await pressButton('Delete design');
 
   expect(await screen.findByText('Offline. You can keep designing.')).toBeOnTheScreen();

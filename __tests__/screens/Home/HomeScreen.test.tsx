@@ -5,7 +5,13 @@ import { FURNISHED_L_SPEC } from '../../../dev/sampleDesigns';
 import { STARTER_CATALOG } from '../../../dev/starterCatalog';
 import { fillField, pressButton, pressControl } from '../../support/interactions';
 import { createPhone, launchApp, renderApp, setAirplaneMode } from '../../support/phone';
-import { buildErrorResponse, deleteDesignOnServer, findDesignCard, renderHome } from '../../support/saving';
+import {
+  buildErrorResponse,
+  chooseDesignAction,
+  deleteDesignOnServer,
+  findDesignCard,
+  renderHome,
+} from '../../support/saving';
 import { createUser } from '../../support/server';
 
 const PAGE_SIZE = 30;
@@ -149,4 +155,15 @@ test('locks New design at the limit of the Free plan', async () => {
   await renderHome(['Design A', 'Design B', 'Design C']);
 
   expect(screen.getByRole('button', { name: 'New design' })).toHaveProp('accessibilityHint', 'Needs an upgrade');
+});
+
+test('says that nothing matches once the only search result is renamed', async () => {
+  await renderHomeWithTwoPages();
+  await fillField('Search designs', 'Oldest');
+  await chooseDesignAction('Oldest design', 'Rename');
+
+  await fillField('Name', 'Poolside bar');
+  await pressButton('Save name');
+
+  expect(await screen.findByText('No matching designs')).toBeOnTheScreen();
 });

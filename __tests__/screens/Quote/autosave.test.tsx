@@ -11,7 +11,7 @@ import {
   startOfflineQuote,
   typePercent,
 } from '../../support/quote';
-import { buildErrorResponse, getScopedStorage, listDesigns } from '../../support/saving';
+import { buildErrorResponse, getScopedStorage, leaveDesigner, listDesigns } from '../../support/saving';
 import { createUser } from '../../support/server';
 import { createPendingEditStorage } from '../../../src/store/quoteSettings/pendingEdit';
 
@@ -171,6 +171,15 @@ describe('an edit that the server rejects', () => {
     await pressButton('Discard');
 
     await expectTotal('$5,080.00');
+  });
+
+  test('is reported on Home', async () => {
+    await renderRejectedLine();
+
+    await pressButton('Back');
+    await leaveDesigner();
+
+    expect(await screen.findByText('Some work hasn’t synced.')).toBeOnTheScreen();
   });
 
   test('is saved after an upgrade', async () => {

@@ -1,9 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { createDesign, setPlan, signUpTeammate } from '../../../dev/apiClient';
+import { openAccountTab } from '../../support/account';
 import { pressButton } from '../../support/interactions';
-import { changeAppState, setAirplaneMode } from '../../support/phone';
+import { changeAppState, restartApp, setAirplaneMode } from '../../support/phone';
+import { renderQuote, typePercent } from '../../support/quote';
 import {
   buildStraightSpec,
+  chooseDesignAction,
   deleteDesignOnServer,
   findDesignCard,
   listDesigns,
@@ -74,19 +77,47 @@ test('names the teammate whose lock blocks a save, and sends it once the lock is
   expect(await screen.findByText('Everything is saved')).toBeOnTheScreen();
 });
 
-test('saves a design that exceeded the Free limit once the team has upgraded', async () => {
-  const { user, phone } = await renderHome(['Lakeview patio']);
+describe('a design that exceeded the Free limit', () => {
+  async function renderRejectedDesign() {
+    const home = await renderHome(['Lakeview patio']);
+    await setAirplaneMode(home.phone, true);
+    await chooseDesignAction('Lakeview patio', 'Duplicate');
+    await Promise.all([createDesign(home.user), createDesign(home.user)]);
+    await setAirplaneMode(home.phone, false);
+    await pressButton('Review');
+    return home;
+  }
+
+  test('can be saved again once the team has upgraded on another phone', async () => {
+    const { user } = await renderRejectedDesign();
+    await setPlan(user, 'pro');
+    await changeAppState('active');
+
+    await pressButton('Save again');
+
+    await screen.findByText('Everything is saved');
+    expect(await listDesigns(user)).toHaveLength(4);
+  });
+
+  test('is saved after the purchase', async () => {
+    const { user } = await renderRejectedDesign();
+    await pressButton('Upgrade');
+
+    await pressButton('Upgrade to Pro');
+
+    await screen.findByText('Everything is saved');
+    expect(await listDesigns(user)).toHaveLength(4);
+  });
+});
+
+test('lists quote changes that wait for a connection', async () => {
+  const { phone } = await renderQuote();
   await setAirplaneMode(phone, true);
-  await pressButton('Options for Lakeview patio');
-  await pressButton('Duplicate');
-  await Promise.all([createDesign(user), createDesign(user)]);
-  await setAirplaneMode(phone, false);
-  await pressButton('Review');
-  await setPlan(user, 'pro');
-  await changeAppState('active');
+  await typePercent('Markup', '15');
+  await restartApp(phone);
+  await openAccountTab();
 
-  await pressButton('Save again');
+  await pressButton(/^Waiting saves/);
 
-  await screen.findByText('Everything is saved');
-  expect(await listDesigns(user)).toHaveLength(4);
+  expect(await screen.findByText('Quote changes')).toBeOnTheScreen();
 });

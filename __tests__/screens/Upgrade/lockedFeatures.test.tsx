@@ -3,7 +3,7 @@ import { setPlan } from '../../../dev/apiClient';
 import { pressButton } from '../../support/interactions';
 import { changeAppState } from '../../support/phone';
 import { listQuotes, renderQuote } from '../../support/quote';
-import { renderHome } from '../../support/saving';
+import { chooseDesignAction, findDesignCard, renderHome } from '../../support/saving';
 
 test('the PDF that was locked opens after the purchase', async () => {
   await renderQuote({ user: { plan: 'free' } });
@@ -31,6 +31,15 @@ test('a fourth design starts after the purchase', async () => {
   await pressButton('Upgrade to Pro');
 
   expect(await screen.findByRole('button', { name: 'Start designing' })).toBeOnTheScreen();
+});
+
+test('a duplicate beyond the design limit is made after the purchase', async () => {
+  await renderHome(['First patio', 'Second patio', 'Third patio']);
+  await chooseDesignAction('First patio', 'Duplicate');
+
+  await pressButton('Upgrade to Pro');
+
+  expect(await findDesignCard('First patio copy', 'Version 1')).toBeOnTheScreen();
 });
 
 test('closing Upgrade drops the locked action, even if the plan changes later', async () => {

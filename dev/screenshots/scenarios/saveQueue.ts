@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { createDesign, setPlan, signUpUser } from '../../apiClient';
 import { getTemplateSpec } from '../../apiClient/templates';
-import { getButton } from '../../browser/designer';
+import { getButton, openDesigner } from '../../browser/designer';
 import { expect, test } from '../../browser/fixtures';
 import { setAirplaneMode } from '../../browser/network';
 import { captureScreen, captureScreenVariants } from '../capture';
@@ -40,4 +40,21 @@ test('saves that wait, fail and recover', async ({ page, serverUrl, openApp }) =
   await getButton(page, 'Save again').tap();
   await expect(page.getByText('Everything is saved')).toBeVisible();
   await captureScreen(page, 'save-queue-empty');
+});
+
+test('quote changes that wait', async ({ page, serverUrl, openApp }) => {
+  const user = await signUpUser(serverUrl);
+  await createDesign(user, { name: 'Poolside bar', spec: getTemplateSpec('social-island') });
+  await openApp(user);
+  await openDesigner(page, 'Poolside bar');
+  await getButton(page, 'Quote').tap();
+  await setAirplaneMode(page, true);
+  await page.getByLabel('Markup percent').fill('15');
+  await getButton(page, 'Back').tap();
+  await expect(getButton(page, 'Quote')).toBeVisible();
+  await getButton(page, 'Back').tap();
+  await page.getByRole('tab', { name: 'Account' }).tap();
+  await page.getByText('Waiting saves').tap();
+  await expect(page.getByText('Quote changes')).toBeVisible();
+  await captureScreen(page, 'save-queue-quote-changes');
 });

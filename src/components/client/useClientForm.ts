@@ -31,13 +31,20 @@ export function useClientForm(initialClient: Partial<Client>, onSaved: (client: 
     resolver: zodResolver(clientFieldsSchema),
   });
 
+  async function sendClient(fields: ClientFields): Promise<Client> {
+    if (initialClient.id) {
+      return updateClient({ ...getChangedFields(fields, initialClient), clientId: initialClient.id }).unwrap();
+    }
+    const client = await createClient({ ...fields, id: newClientId }).unwrap();
+    // After a lost reply the server returns the client of the first request, without the edits made since.
+    const changes = getChangedFields(fields, client);
+    return Object.keys(changes).length > 0 ? updateClient({ ...changes, clientId: client.id }).unwrap() : client;
+  }
+
   async function saveClient(fields: ClientFields): Promise<void> {
-    const { data: client, error } = await (initialClient.id
-      ? updateClient({ ...getChangedFields(fields, initialClient), clientId: initialClient.id })
-      : createClient({ ...fields, id: newClientId }));
-    if (client) {
-      onSaved(client);
-    } else {
+    try {
+      onSaved(await sendClient(fields));
+    } catch (error) {
       form.setError('root', { message: getErrorMessage(error) });
     }
   }

@@ -2,10 +2,11 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { useCreateDesign } from '../../hooks/useCreateDesign';
 import { useDesignQuota } from '../../hooks/useDesignQuota';
 import { useSaveDesign } from '../../hooks/useSaveDesign';
+import { useUpgradeFlow } from '../../hooks/useUpgradeFlow';
 import { selectLoadedDesign } from '../../store/designs/designSelectors';
+import { removeLocalDesign } from '../../store/designs/designThunks';
 import type { SaveError } from '../../store/drafts/draft';
 import { selectDraft } from '../../store/drafts/draftsSlice';
-import { removeDraft } from '../../store/drafts/draftThunks';
 import { useAppSelector, useAppStore } from '../../store/hooks';
 import type { Action } from '../action';
 import { Banner } from '../Banner';
@@ -21,10 +22,11 @@ export function SaveErrorBanner({ designId, onSavedAsNew, style }: SaveErrorBann
   const store = useAppStore();
   const saveError = useAppSelector(state => selectDraft(state, designId)?.saveError);
   const saveDesign = useSaveDesign(designId);
-  const { isExhausted, openUpgrade } = useDesignQuota();
+  const { isExhausted } = useDesignQuota();
+  const startUpgrade = useUpgradeFlow('unlimitedDesigns', () => saveDesign());
   const { requestCreation } = useCreateDesign(newDesignId => {
     onSavedAsNew(newDesignId);
-    store.dispatch(removeDraft(designId));
+    store.dispatch(removeLocalDesign(designId));
   });
 
   function getRecoveryAction({ code }: SaveError): Action {
@@ -32,7 +34,7 @@ export function SaveErrorBanner({ designId, onSavedAsNew, style }: SaveErrorBann
       return { label: 'Save as new', onPress: () => requestCreation(selectLoadedDesign(store.getState(), designId)) };
     }
     if (code === 'planLimitExceeded' && isExhausted) {
-      return { label: 'Upgrade', onPress: openUpgrade };
+      return { label: 'Upgrade', onPress: startUpgrade };
     }
     return { label: 'Save again', onPress: () => saveDesign() };
   }

@@ -32,12 +32,20 @@ export function useInvitationResponse(invitation: ReceivedInvitation, onClose: (
 
   async function acceptInvitation(): Promise<void> {
     const { error } = await sendAcceptance(invitation.id);
-    return error ? showError(error) : switchTeam(invitation.teamId);
+    if (error) {
+      showError(error);
+    } else {
+      await switchTeam(invitation.teamId);
+    }
   }
 
   async function declineInvitation(): Promise<void> {
     const { error } = await sendDecline(invitation.id);
-    return error ? showError(error) : onClose();
+    if (error) {
+      showError(error);
+    } else {
+      onClose();
+    }
   }
 
   return { isAccepting, isDeclining, errorMessage, acceptInvitation, declineInvitation };

@@ -14,10 +14,13 @@ export function useDeepLinkNavigation({ isEnabled }: { isEnabled: boolean }): vo
   const { user, team } = useMe();
   const pendingLink = useContext(PendingLinkContext);
 
-  const followLink = useEffectEvent(({ link: { teamId, orderId }, clearLink }: PendingLink) => {
+  const followLink = useEffectEvent(async ({ link: { teamId, orderId }, clearLink }: PendingLink) => {
     if (teamId !== team.id && user.teams.some(({ id }) => id === teamId)) {
       // The link stays pending for the other team's navigator.
-      void switchTeam(teamId);
+      const isSwitched = await switchTeam(teamId);
+      if (!isSwitched) {
+        clearLink();
+      }
     } else {
       clearLink();
       navigation.navigate('OrderDetail', { orderId });
@@ -26,7 +29,7 @@ export function useDeepLinkNavigation({ isEnabled }: { isEnabled: boolean }): vo
 
   useEffect(() => {
     if (isEnabled && pendingLink) {
-      followLink(pendingLink);
+      void followLink(pendingLink);
     }
   }, [isEnabled, pendingLink]);
 }

@@ -17,7 +17,7 @@ export type DesignOverlay = 'menu' | 'rename' | 'client' | 'delete';
 
 type DesignActionsProps = {
   design: LocalDesign;
-  overlay: DesignOverlay;
+  overlay: DesignOverlay | null;
   onOpen: (overlay: DesignOverlay) => void;
   onClose: () => void;
 };

@@ -11,10 +11,13 @@ import { useColumnCount } from './useColumnCount';
 
 type DesignGridProps = DesignList & { designs: LocalDesign[] };
 
+/** The selection outlasts its overlay, so that an action which led to Upgrade can continue after the purchase. */
+type Selection = { designId: string; overlay: DesignOverlay | null };
+
 export function DesignGrid({ designs, query }: DesignGridProps) {
   const navigation = useAppNavigation();
   const columnCount = useColumnCount();
-  const [selection, setSelection] = useState<{ designId: string; overlay: DesignOverlay } | null>(null);
+  const [selection, setSelection] = useState<Selection | null>(null);
   const selectedDesign = selection && designs.find(design => design.id === selection.designId);
 
   return (
@@ -40,7 +43,7 @@ export function DesignGrid({ designs, query }: DesignGridProps) {
           design={selectedDesign}
           overlay={selection.overlay}
           onOpen={overlay => setSelection({ ...selection, overlay })}
-          onClose={() => setSelection(null)}
+          onClose={() => setSelection({ ...selection, overlay: null })}
         />
       )}
     </>

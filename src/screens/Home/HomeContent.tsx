@@ -3,9 +3,9 @@ import { RequestErrorState } from '../../components/RequestErrorState';
 import { EMPTY_STATE_IMAGE } from '../../constants/images';
 import type { DesignList } from '../../hooks/useDesignList';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useNewDesignAction } from '../../hooks/useNewDesignAction';
 import { DesignGrid } from './DesignGrid';
 import { DesignGridSkeleton } from './DesignGridSkeleton';
-import { useNewDesignAction } from './useNewDesignAction';
 
 type HomeContentProps = { list: DesignList; isFiltered: boolean; onClearFilters: () => void };
 

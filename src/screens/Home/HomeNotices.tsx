@@ -7,6 +7,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { selectIsOnline } from '../../store/connection/connectionSlice';
 import { selectDraftsByDesignId } from '../../store/drafts/draftsSlice';
 import { useAppSelector } from '../../store/hooks';
+import { selectHasRejectedEdit } from '../../store/quoteSettings/quoteSettingsSlice';
 import type { RootState } from '../../store/rootReducer';
 import { selectQueueEntries, selectSendFailure } from '../../store/saveQueue/saveQueueSlice';
 
@@ -14,13 +15,13 @@ import { selectQueueEntries, selectSendFailure } from '../../store/saveQueue/sav
 function selectHasFailedSaves(state: RootState): boolean {
   const hasRejectedSave = Object.values(selectDraftsByDesignId(state)).some(draft => draft?.saveError);
   const hasBlockedSave = selectQueueEntries(state).some(entry => selectSendFailure(state, entry.designId));
-  return hasRejectedSave || (hasBlockedSave && selectIsOnline(state));
+  return hasRejectedSave || selectHasRejectedEdit(state) || (hasBlockedSave && selectIsOnline(state));
 }
 
 export function HomeNotices() {
   const navigation = useAppNavigation();
   const hasFailedSaves = useAppSelector(selectHasFailedSaves);
-  const { isLimited, isExhausted, designCount, openUpgrade } = useDesignQuota();
+  const { isLimited, isExhausted, designCount } = useDesignQuota();
   return (
     <>
       {hasFailedSaves && (
@@ -37,7 +38,7 @@ export function HomeNotices() {
           tone={isExhausted ? 'primary' : 'neutral'}
           title={`${designCount} of ${FREE_DESIGN_LIMIT} designs`}
           message="on Free"
-          action={{ label: 'Upgrade', onPress: openUpgrade }}
+          action={{ label: 'Upgrade', onPress: () => navigation.navigate('Upgrade', { feature: 'unlimitedDesigns' }) }}
           style={styles.notice}
         />
       )}

@@ -6,10 +6,10 @@ import { Row } from '../../components/Stack';
 import { TabHeader } from '../../components/TabHeader';
 import { useDesignList } from '../../hooks/useDesignList';
 import { useIsContractor } from '../../hooks/useIsContractor';
+import { useNewDesignAction } from '../../hooks/useNewDesignAction';
 import type { DesignClient } from '../../store/designs/designSnapshot';
 import { ClientFilter } from './ClientFilter';
 import { HomeContent } from './HomeContent';
-import { useNewDesignAction } from './useNewDesignAction';
 
 export function HomeScreen() {
   const isContractor = useIsContractor();

@@ -1,31 +1,24 @@
+import { SignOutHeader } from '../../components/account/SignOutHeader';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollBody } from '../../components/ScrollBody';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
-import { useAppDispatch } from '../../store/hooks';
 import { getErrorMessage } from '../../store/http/getErrorMessage';
-import { signOut } from '../../store/session/signOut';
 import { AccountTypeField } from './AccountTypeField';
 import { useProfileForm } from './useProfileForm';
 
 export function OnboardingScreen() {
-  const dispatch = useAppDispatch();
   const isShortWindow = useIsShortWindow();
   const { control, error, isSaving, submitForm } = useProfileForm();
 
   return (
     <Screen
       isBannerHidden
-      header={
-        <ScreenHeader
-          actions={<Button label="Sign out" variant="plain" isCompact onPress={() => dispatch(signOut())} />}
-        />
-      }
+      header={<SignOutHeader />}
       footer={
         <>
           {error ? <Banner tone="error" message={getErrorMessage(error)} /> : null}

@@ -8,6 +8,7 @@ import { RADII, SPACING } from '../../constants/layout';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { LocalDesign } from '../../store/designs/localDesign';
 import { QueueEntryRows } from './QueueEntryRows';
+import { QuoteEditRow } from './QuoteEditRow';
 
 const PREVIEW_WIDTH = 88;
 
@@ -29,6 +30,7 @@ export function UnsyncedDesignCard({ design }: { design: LocalDesign }) {
       />
       <SaveErrorBanner designId={design.id} onSavedAsNew={openDesigner} style={styles.error} />
       <QueueEntryRows designId={design.id} />
+      {design.hasPendingQuoteEdit && design.version !== null && <QuoteEditRow designId={design.id} />}
     </Card>
   );
 }

@@ -8,10 +8,18 @@ import {
 } from '@reduxjs/toolkit/query/react';
 import { requestSettled } from '../connection/connectionSlice';
 import type { StoreDependencies } from '../dependencies';
-import type { RequestError } from '../http/requestError';
+import type { RequestError, RequestErrorCode } from '../http/requestError';
 import type { ApiRequest } from '../http/sendRequest';
 
 export type ApiState = CombinedState<EndpointDefinitions, string, 'api'>;
+
+/** Each means that the plan, the design count, the role or the consent has changed since this phone loaded it. */
+const STALE_ACCOUNT_CODES: RequestErrorCode[] = [
+  'planRequired',
+  'planLimitExceeded',
+  'adminRequired',
+  'aiConsentRequired',
+];
 
 /** Adds the payload's query results to the cache. */
 export const queriesRestored = createAction<ApiState>('api/queriesRestored');
@@ -24,6 +32,9 @@ export function getDependencies({ extra }: Pick<BaseQueryApi, 'extra'>): StoreDe
 const sendQuery: BaseQueryFn<ApiRequest, unknown, RequestError> = async (request, queryApi) => {
   const result = await getDependencies(queryApi).sendRequest(request);
   queryApi.dispatch(requestSettled({ isServerReachable: result.error?.code !== 'unreachable' }));
+  if (result.error && STALE_ACCOUNT_CODES.includes(result.error.code)) {
+    queryApi.dispatch(api.util.invalidateTags(['Me']));
+  }
   return result;
 };
 

@@ -10,7 +10,8 @@ export const meApi = api.injectEndpoints({
     }),
     updateMe: build.mutation<Me, UpdateMeRequest>({
       query: body => ({ method: 'PATCH', path: '/v1/me', body }),
-      invalidatesTags: ['Me'],
+      // The account type decides whether a design's prices include its markup.
+      invalidatesTags: (_me, _error, { accountType }) => (accountType ? ['Me', 'Design'] : ['Me']),
     }),
   }),
 });

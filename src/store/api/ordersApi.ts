@@ -1,5 +1,4 @@
 import type { Checkout, Order, OrderFilter, OrderSummary, Page, SubmitOrderRequest } from '@patiowright/core';
-import { hasErrorCode } from '../http/requestError';
 import { api } from './api';
 import { CURSOR_PAGINATION, type Cursor } from './pagination';
 
@@ -18,7 +17,7 @@ const ordersApi = api.injectEndpoints({
     }),
     submitOrder: build.mutation<Order, SubmitOrderRequest>({
       query: body => ({ method: 'POST', path: '/v1/orders', body }),
-      invalidatesTags: (_order, error) => (hasErrorCode(error, 'planRequired') ? ['Me'] : ['Order', 'Design']),
+      invalidatesTags: ['Order', 'Design'],
     }),
     getCheckout: build.query<Checkout, string>({
       query: orderId => ({ method: 'POST', path: `/v1/orders/${orderId}/checkout` }),

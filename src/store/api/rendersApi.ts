@@ -9,9 +9,6 @@ type RenderUpload = CreateRenderRequest & {
   onProgress: (sentFraction: number) => void;
 };
 
-// A refusal can mean that the plan or the consent has changed since this phone loaded it.
-const ATTEMPT_TAGS = ['Render', 'Me'] as const;
-
 const rendersApi = api.injectEndpoints({
   endpoints: build => ({
     listRenders: build.infiniteQuery<RenderPage, string, Cursor>({
@@ -27,11 +24,11 @@ const rendersApi = api.injectEndpoints({
         files: { photo, overlay },
         onProgress,
       }),
-      invalidatesTags: ATTEMPT_TAGS,
+      invalidatesTags: ['Render'],
     }),
     retryRender: build.mutation<Render, string>({
       query: renderId => ({ method: 'POST', path: `/v1/renders/${renderId}/retry` }),
-      invalidatesTags: ATTEMPT_TAGS,
+      invalidatesTags: ['Render'],
     }),
     deleteRender: build.mutation<null, string>({
       query: renderId => ({ method: 'DELETE', path: `/v1/renders/${renderId}` }),

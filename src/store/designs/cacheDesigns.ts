@@ -22,14 +22,22 @@ type ListRequest = {
 const { getCatalog } = catalogApi.endpoints;
 const selectCatalogQuery = getCatalog.select();
 
-/** A design cannot be drawn or priced without its products, so a newer product refreshes the catalog first. */
+/** A design cannot be drawn or priced without its products. Rejects when the catalog request fails. */
+export function loadMissingProducts(designs: Design[]): CacheThunk {
+  return async (dispatch, getState) => {
+    const catalog = selectCatalogQuery(getState()).data;
+    if (!designs.every(design => areProductsKnown(design, catalog))) {
+      await dispatch(getCatalog.initiate(undefined, { subscribe: false, forceRefetch: true })).unwrap();
+    }
+  };
+}
+
+/** Leaves out a design whose products could not be loaded. */
 export function cacheDesigns(designs: Design[]): CacheThunk {
   return async (dispatch, getState) => {
-    const hasKnownProducts = (design: Design) => areProductsKnown(design, selectCatalogQuery(getState()).data);
-    if (!designs.every(hasKnownProducts)) {
-      await dispatch(getCatalog.initiate(undefined, { subscribe: false, forceRefetch: true }));
-    }
-    dispatch(designsReceived(designs.filter(hasKnownProducts)));
+    await dispatch(loadMissingProducts(designs)).catch(() => undefined);
+    const catalog = selectCatalogQuery(getState()).data;
+    dispatch(designsReceived(designs.filter(design => areProductsKnown(design, catalog))));
   };
 }
 

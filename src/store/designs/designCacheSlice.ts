@@ -45,7 +45,9 @@ function mergeDesign(cached: Design | undefined, received: Design): Design {
     return received;
   }
   const isOutdated = received.currentVersion < cached.currentVersion || received.updatedAt < cached.updatedAt;
-  return isOutdated || isEqual(cached, received) ? cached : { ...received, spec: cached.spec };
+  // Uploading a thumbnail does not change `updatedAt`, so a copy from before the upload looks current.
+  const merged = { ...received, spec: cached.spec, thumbnailUrl: received.thumbnailUrl ?? cached.thumbnailUrl };
+  return isOutdated || isEqual(cached, merged) ? cached : merged;
 }
 
 export const { designsReceived, designsEvicted, thumbnailUploaded } = designCacheSlice.actions;

@@ -47,7 +47,7 @@ export const selectLocalDesigns = createSelector([selectDesignSources], ({ listD
 );
 
 export const selectUnsyncedDesigns = createSelector([selectLocalDesigns], designs =>
-  designs.filter(design => design.saveStatus !== 'saved'),
+  designs.filter(design => design.saveStatus !== 'saved' || design.hasPendingQuoteEdit),
 );
 
 export function selectLoadedDesign(state: RootState, designId: string): LocalDesign {

@@ -1,4 +1,4 @@
-import { designSpecSchema } from '@patiowright/core';
+import { designSpecSchema, quoteSettingsSchema } from '@patiowright/core';
 import { z } from 'zod';
 
 /** The `baseVersion` of a design that the server has not stored yet. */
@@ -14,6 +14,8 @@ export const designSnapshotSchema = z.object({
   name: z.string(),
   client: designClientSchema.nullable(),
   spec: designSpecSchema,
+  /** Read only when the design cache lacks the design, as it does after a teammate has deleted it. */
+  quoteSettings: quoteSettingsSchema.optional(),
   /** The server's version from which `spec` descends. */
   baseVersion: z.int().nonnegative(),
   updatedAt: z.iso.datetime(),
@@ -26,6 +28,15 @@ export type DesignClient = z.infer<typeof designClientSchema>;
 export type DesignDetails = Pick<DesignSnapshot, 'name' | 'client'>;
 
 export function createSnapshot(fields: Omit<DesignSnapshot, 'schemaVersion' | 'updatedAt'>): DesignSnapshot {
-  const { designId, name, client, spec, baseVersion } = fields;
-  return { schemaVersion: 1, designId, name, client, spec, baseVersion, updatedAt: new Date().toISOString() };
+  const { designId, name, client, spec, quoteSettings, baseVersion } = fields;
+  return {
+    schemaVersion: 1,
+    designId,
+    name,
+    client,
+    spec,
+    quoteSettings,
+    baseVersion,
+    updatedAt: new Date().toISOString(),
+  };
 }

@@ -3,6 +3,7 @@ import type { AppThunk } from '../createAppStore';
 import { flushDrafts, removeDraft, updateDraft } from '../drafts/draftThunks';
 import { getErrorMessage } from '../http/getErrorMessage';
 import { hasErrorCode } from '../http/requestError';
+import { removePendingEdit } from '../quoteSettings/settingsThunks';
 import { dropEntries, updateEntry } from '../saveQueue/queueThunks';
 import { selectDesignEntries } from '../saveQueue/saveQueueSlice';
 import { designsEvicted, designsReceived, selectCachedDesign } from './designCacheSlice';
@@ -29,7 +30,7 @@ export function updateDesignDetails(
   };
 }
 
-/** Deletes the design with its draft and queued saves. Resolves to the user's error message if the server keeps it. */
+/** Deletes the design with its unsynced work. Resolves to the user's error message if the server keeps it. */
 export function deleteDesign(designId: string): AppThunk<Promise<string | undefined>> {
   return async (dispatch, getState) => {
     // Also sent for a design that seems to be on this phone only, because the reply to its creation can have been lost.
@@ -40,9 +41,17 @@ export function deleteDesign(designId: string): AppThunk<Promise<string | undefi
         return getErrorMessage(error);
       }
     }
+    dispatch(removeLocalDesign(designId));
+    return undefined;
+  };
+}
+
+/** Removes everything that the phone holds of the design. */
+export function removeLocalDesign(designId: string): AppThunk {
+  return (dispatch, getState) => {
     dispatch(dropEntries(selectDesignEntries(getState(), designId)));
     dispatch(removeDraft(designId));
+    dispatch(removePendingEdit(designId));
     dispatch(designsEvicted([designId]));
-    return undefined;
   };
 }

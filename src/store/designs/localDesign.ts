@@ -31,6 +31,7 @@ export type LocalDesign = DesignDetails & {
   thumbnailUrl: string | null;
   /** Includes the edits that the server has not confirmed. */
   quoteSettings: QuoteSettings;
+  hasPendingQuoteEdit: boolean;
   markupPct: number;
   orderStatus: OrderStatus | null;
   updatedAt: string;
@@ -68,14 +69,22 @@ export function buildLocalDesign(id: string, sources: DesignSources): LocalDesig
     saveError: draft?.saveError ?? null,
     thumbnailUrl: newest === cachedDesign ? cachedDesign.thumbnailUrl : null,
     quoteSettings,
+    hasPendingQuoteEdit: sources.settingsPatch !== undefined,
     markupPct: quoteSettings.markupPct,
     orderStatus: cachedDesign?.orderStatus ?? null,
     updatedAt: newest.updatedAt,
   };
 }
 
-function buildQuoteSettings({ cachedDesign, quoteDefaults, settingsPatch }: DesignSources): QuoteSettings {
-  const storedSettings = cachedDesign?.quoteSettings ?? { ...DEFAULT_QUOTE_SETTINGS, ...quoteDefaults };
+function buildQuoteSettings({
+  draft,
+  entries,
+  cachedDesign,
+  quoteDefaults,
+  settingsPatch,
+}: DesignSources): QuoteSettings {
+  const storedDesign = cachedDesign ?? draft ?? entries.at(-1);
+  const storedSettings = storedDesign?.quoteSettings ?? { ...DEFAULT_QUOTE_SETTINGS, ...quoteDefaults };
   return settingsPatch ? applyQuoteSettingsPatch(storedSettings, settingsPatch) : storedSettings;
 }
 

@@ -1,8 +1,7 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { KeyValueStorage } from '../../services/storage';
-import { meApi } from '../api/meApi';
 import type { RequestError } from '../http/requestError';
-import { entryStored } from '../saveQueue/saveQueueSlice';
+import { entryStored, retryRequested } from '../saveQueue/saveQueueSlice';
 import { createPendingEditStorage, type PendingEdit } from './pendingEdit';
 
 /** A rejected edit stays on the phone, but is not resent until something that the server checks has changed. */
@@ -31,20 +30,22 @@ export const quoteSettingsSlice = createSlice({
       state.failuresByDesignId[payload.designId] = payload.failure;
     },
   },
-  // A new version or a new plan can make a rejected edit acceptable.
+  // A new version can make a rejected edit acceptable.
   extraReducers: builder =>
-    builder.addMatcher(isAnyOf(entryStored, meApi.endpoints.getMe.matchFulfilled), state => {
+    builder.addMatcher(isAnyOf(entryStored, retryRequested), state => {
       state.failuresByDesignId = {};
     }),
   selectors: {
     selectPendingEdits: state => state.editsByDesignId,
     selectPendingEdit: (state, designId: string): PendingEdit | undefined => state.editsByDesignId[designId],
+    selectHasRejectedEdit: state => Object.values(state.failuresByDesignId).some(failure => failure?.isRejected),
     selectEditFailure: (state, designId: string) => state.failuresByDesignId[designId],
   },
 });
 
 export const { editChanged, editRemoved, editFailed } = quoteSettingsSlice.actions;
-export const { selectPendingEdits, selectPendingEdit, selectEditFailure } = quoteSettingsSlice.selectors;
+export const { selectPendingEdits, selectPendingEdit, selectHasRejectedEdit, selectEditFailure } =
+  quoteSettingsSlice.selectors;
 
 export function loadQuoteSettingsState(storage: KeyValueStorage): QuoteSettingsState {
   const edits = createPendingEditStorage(storage).readRecords();

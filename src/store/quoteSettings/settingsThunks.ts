@@ -2,12 +2,15 @@ import { mergeQuoteSettingsPatches, type QuoteSettingsPatch } from '@patiowright
 import { quoteSettingsApi } from '../api/quoteSettingsApi';
 import type { AppThunk } from '../createAppStore';
 import { cacheDesigns } from '../designs/cacheDesigns';
+import { selectDraft } from '../drafts/draftsSlice';
+import { updateDraft } from '../drafts/draftThunks';
 import { toRequestError, type RequestError, type RequestErrorCode } from '../http/requestError';
+import { selectDesignEntries } from '../saveQueue/saveQueueSlice';
 import { tryWriteRecord } from '../storage/tryWriteRecord';
 import { createPendingEditStorage, type PendingEdit } from './pendingEdit';
 import { editChanged, editFailed, editRemoved, selectEditFailure, selectPendingEdit } from './quoteSettingsSlice';
 
-const REJECTION_CODES: RequestErrorCode[] = ['invalidQuoteSettings', 'invalidRequest', 'planRequired'];
+const REJECTION_CODES: RequestErrorCode[] = ['invalidQuoteSettings', 'invalidRequest', 'notFound', 'planRequired'];
 
 /** Applies `patch` at once, and returns whether the device stored it. It is sent to the server in either case. */
 export function editQuoteSettings(designId: string, patch: QuoteSettingsPatch): AppThunk<boolean> {
@@ -35,6 +38,7 @@ export function sendPendingEdit(edit: PendingEdit): AppThunk<Promise<RequestErro
       return toRequestError(error);
     }
     await dispatch(cacheDesigns([design]));
+    dispatch(updateDraft(design.id, { quoteSettings: design.quoteSettings }));
     return null;
   };
 }
@@ -46,7 +50,9 @@ export function settlePendingEdit(edit: PendingEdit, error: RequestError | null)
     if (selectPendingEdit(getState(), designId) !== edit) {
       return;
     }
-    if (!error || error.code === 'notFound') {
+    // The edit of a deleted design is kept for as long as the user can save that design as a new one.
+    const hasUnsyncedSpec = selectDraft(getState(), designId) || selectDesignEntries(getState(), designId).length > 0;
+    if (!error || (error.code === 'notFound' && !hasUnsyncedSpec)) {
       dispatch(removePendingEdit(designId));
       return;
     }

@@ -1,7 +1,10 @@
+import { selectMe } from '../api/meApi';
 import { selectIsOnline } from '../connection/connectionSlice';
 import type { AppStore } from '../createAppStore';
 import { selectIsLocalOnly } from '../designs/designSelectors';
+import { observeState } from '../observeState';
 import type { RootState } from '../rootReducer';
+import { retryRequested } from '../saveQueue/saveQueueSlice';
 import { getRetryDelayMs } from '../saveQueue/sendErrors';
 import { selectEditFailure, selectPendingEdit, selectPendingEdits } from './quoteSettingsSlice';
 import { sendPendingEdit, settlePendingEdit } from './settingsThunks';
@@ -48,10 +51,17 @@ export function startSettingsSync(store: AppStore): () => void {
     }
   }
 
+  // A new plan can make a rejected edit acceptable.
+  const stopObservingPlan = observeState(
+    store,
+    state => selectMe(state)?.team.plan,
+    () => store.dispatch(retryRequested()),
+  );
   const unsubscribe = store.subscribe(scheduleEdits);
   scheduleEdits();
 
   return () => {
+    stopObservingPlan();
     unsubscribe();
     timeoutIdsByDesignId.forEach(timeoutId => clearTimeout(timeoutId));
     timeoutIdsByDesignId.clear();

@@ -1,21 +1,26 @@
-import type { DesignSpec, DesignVersion } from '@patiowright/core';
+import type { DesignSpec, DesignVersion, QuoteSettings } from '@patiowright/core';
 import type { AppThunk } from '../createAppStore';
 import { selectIsLocalOnly, selectLoadedDesign } from '../designs/designSelectors';
 import { createSnapshot, UNCREATED_VERSION, type DesignDetails } from '../designs/designSnapshot';
 import { takeSnapshot } from '../designs/takeSnapshot';
 import { STORAGE_SAVE_ERROR } from '../drafts/draft';
 import { removeDraft, updateDraft } from '../drafts/draftThunks';
+import { copyQuoteSettings } from '../quoteSettings/copyQuoteSettings';
 import { historyCleared } from '../workingDesign/workingDesignSlice';
 import { enqueueEntry } from './queueThunks';
 import { selectDesignEntries } from './saveQueueSlice';
 
-export type NewDesign = DesignDetails & { spec: DesignSpec };
+/** Without `quoteSettings`, the design starts with the team's defaults. */
+export type NewDesign = DesignDetails & { spec: DesignSpec; quoteSettings?: QuoteSettings };
 
 /** Queues a new design and returns its id, or null when the device rejects the write. */
-export function createDesign(design: NewDesign): AppThunk<string | null> {
+export function createDesign({ quoteSettings, ...design }: NewDesign): AppThunk<string | null> {
   return (dispatch, _getState, { services }) => {
     const snapshot = createSnapshot({ ...design, designId: services.createUuid(), baseVersion: UNCREATED_VERSION });
     const isQueued = dispatch(enqueueEntry({ ...snapshot, type: 'createDesign', note: null }));
+    if (isQueued && quoteSettings) {
+      dispatch(copyQuoteSettings(snapshot.designId, quoteSettings));
+    }
     return isQueued ? snapshot.designId : null;
   };
 }

@@ -3,6 +3,7 @@ import isEqual from 'fast-deep-equal';
 import { designsApi } from '../api/designsApi';
 import { versionsApi } from '../api/versionsApi';
 import type { AppThunk } from '../createAppStore';
+import { loadMissingProducts } from '../designs/cacheDesigns';
 import { FIRST_VERSION } from '../designs/designSnapshot';
 import { hasErrorCode, toRequestError } from '../http/requestError';
 import type { ApiResult } from '../http/sendRequest';
@@ -19,7 +20,9 @@ const UNTRACKED = { track: false };
 export function sendEntry(entry: QueueEntry): AppThunk<Promise<ApiResult<StoredSave>>> {
   return async dispatch => {
     try {
-      return { data: await dispatch(entry.type === 'createDesign' ? sendDesign(entry) : sendVersion(entry)) };
+      const storedSave = await dispatch(entry.type === 'createDesign' ? sendDesign(entry) : sendVersion(entry));
+      await dispatch(loadMissingProducts([storedSave.design]));
+      return { data: storedSave };
     } catch (error) {
       return { error: toRequestError(error) };
     }

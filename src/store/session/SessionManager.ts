@@ -113,8 +113,13 @@ export class SessionManager {
   }
 
   private async storeSession(session: Session | null): Promise<void> {
-    await writeSession(this.services.secretStorage, session);
+    // Assigned before the write, so that a concurrent token refresh cannot undo a sign-out or a team switch.
     this.session = session;
+    try {
+      await writeSession(this.services.secretStorage, session);
+    } catch {
+      this.services.crashReporter.recordError(new Error('secretStorage rejected the write of the session'));
+    }
   }
 
   private notifyListeners(): void {
