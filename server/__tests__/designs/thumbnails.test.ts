@@ -42,6 +42,15 @@ test('a thumbnail belongs to its own version only', async () => {
   ]);
 });
 
+test('a second upload keeps the first thumbnail', async () => {
+  const { user, design, response } = await uploadThumbnail(buildUploadForm(await createImage().toBuffer()));
+  const secondForm = buildUploadForm(await createImage({ background: 'blue' }).toBuffer());
+
+  await user.requestJson('PUT', `/v1/designs/${design.id}/versions/1/thumbnail`, secondForm);
+
+  expect((await getDesign(user, design.id)).thumbnailUrl).toBe(response.body.thumbnailUrl);
+});
+
 test('a rotated photo is stored upright and without EXIF data', async () => {
   const photo = await createImage({ width: 80, height: 60 }).jpeg().withMetadata({ orientation: 6 }).toBuffer();
 

@@ -63,13 +63,14 @@ export function saveVersion(context: ServerContext, caller: Caller, input: SaveI
   });
 }
 
+/** Keeps an earlier thumbnail, so that the image of a quoted or ordered version cannot change. */
 export async function saveThumbnail(
   context: ServerContext,
   caller: Caller,
   input: VersionKey & { image: MediaFile },
 ): Promise<UploadThumbnailResponse> {
-  const { designId, version } = await getVersionRow(context, caller, input);
-  const thumbnailMediaId = await storeMedia(context, input.image);
+  const { designId, version, thumbnailMediaId: earlierMediaId } = await getVersionRow(context, caller, input);
+  const thumbnailMediaId = earlierMediaId ?? (await storeMedia(context, input.image));
   await context.database
     .update(designVersions)
     .set({ thumbnailMediaId })
