@@ -1,4 +1,6 @@
+import { readFileSync } from 'node:fs';
 import { parseConfig, serverConfigSchema } from '../src/config';
+import { productionConfigSchema } from '../src/productionConfig';
 
 const REQUIRED_VARIABLES = {
   SUPPORT_EMAIL: 'support@example.com',
@@ -29,4 +31,12 @@ test('the error names an invalid variable without printing its value', () => {
 
   expect(parseShortSecret).toThrow('SIGNING_SECRET is invalid');
   expect(parseShortSecret).not.toThrow('short-value');
+});
+
+test.each(['.env.example', 'docs/deployment.md'])('%s names every production variable', path => {
+  const words = readFileSync(new URL(`../../${path}`, import.meta.url), 'utf8').split(/\W+/);
+
+  const missingNames = Object.keys(productionConfigSchema.shape).filter(name => !words.includes(name));
+
+  expect(missingNames).toEqual([]);
 });
