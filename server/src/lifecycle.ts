@@ -22,6 +22,7 @@ export async function startServer(context: ServerContext, app: Express): Promise
   context.logger.info({ host: context.config.HOST, port: httpServer.port }, 'Server started');
 
   async function stop(): Promise<void> {
+    context.logger.info('Server stopping');
     await Promise.all([httpServer.close(), worker.stop()]);
     await context.pool.end();
     context.logger.info('Server stopped');

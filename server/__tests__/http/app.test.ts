@@ -1,6 +1,10 @@
+import { eq, sql } from 'drizzle-orm';
 import { signUpUser } from '../../../dev/apiClient';
+import { runInTransaction } from '../../src/db/transaction';
+import { teams } from '../../src/teams/schema';
 import { expectApiError } from '../support/responses';
 import { startTestServer, type TestServer } from '../support/testServer';
+import { waitUntil } from '../support/waitUntil';
 
 let server: TestServer;
 
@@ -11,6 +15,11 @@ afterAll(() => server.stop());
 
 function failNextQuery(): void {
   jest.spyOn(server.context.pool, 'query').mockImplementationOnce(() => Promise.reject(new Error('Connection lost')));
+}
+
+async function isQueryBlocked(): Promise<boolean> {
+  const isBlocked = sql`datname = current_database() and wait_event_type = 'Lock'`;
+  return (await server.context.database.$count(sql`pg_stat_activity`, isBlocked)) > 0;
 }
 
 test('the health check succeeds while the database answers', async () => {
@@ -44,6 +53,27 @@ test("a team's data is excluded from HTTP caches", async () => {
   const { headers } = await user.request('GET', '/v1/clients');
 
   expect(headers.get('Cache-Control')).toBe('no-store');
+});
+
+test('a large API response is compressed', async () => {
+  const user = await signUpUser(server.baseUrl);
+
+  const { headers } = await user.request('GET', '/v1/catalog');
+
+  expect(headers.get('Content-Encoding')).toBe('gzip');
+});
+
+test('a write whose team is deleted during the request is not found', async () => {
+  const user = await signUpUser(server.baseUrl);
+
+  const { creation } = await runInTransaction(server.context, async ({ database }) => {
+    await database.delete(teams).where(eq(teams.id, user.team.id));
+    const pendingResponse = user.request('POST', '/v1/clients', { name: 'Lakeview' });
+    await waitUntil('the request waits for the deletion', isQueryBlocked);
+    return { creation: pendingResponse };
+  });
+
+  expectApiError(await creation, 404, { code: 'notFound' });
 });
 
 test('an unexpected error is logged, and its details stay out of the response', async () => {

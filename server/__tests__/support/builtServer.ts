@@ -13,7 +13,8 @@ export const BUNDLE_PATH = 'server/dist/main.js';
 export type BuiltServer = {
   baseUrl: string;
   port: string;
-  logLines: string[];
+  /** Resolves at the next log line that contains `message`. */
+  waitForLog: (message: string) => Promise<void>;
   /** Sends `signal`, by default SIGTERM, and resolves with the exit code. */
   terminate: (signal?: NodeJS.Signals) => Promise<number | null>;
 };
@@ -37,16 +38,18 @@ export async function startBuiltServer(
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exit = once(child, 'exit');
-  const logLines: string[] = [];
-  await new Promise<void>((resolve, reject) => {
-    child.once('exit', exitCode => reject(new Error(`The server exited during startup with code ${exitCode}`)));
-    createInterface(child.stdout).on('line', line => {
-      logLines.push(line);
-      if (line.includes('"Server started"')) {
-        resolve();
-      }
+  const log = createInterface(child.stdout);
+
+  function waitForLog(message: string): Promise<void> {
+    return new Promise((resolve, reject) => {
+      log.once('close', () => reject(new Error(`The server exited before it logged "${message}"`)));
+      log.on('line', line => {
+        if (line.includes(message)) {
+          resolve();
+        }
+      });
     });
-  });
+  }
 
   async function terminate(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> {
     child.kill(signal);
@@ -54,5 +57,6 @@ export async function startBuiltServer(
     return exitCode;
   }
 
-  return { baseUrl, port, logLines, terminate };
+  await waitForLog('Server started');
+  return { baseUrl, port, waitForLog, terminate };
 }

@@ -9,14 +9,13 @@ import { buildServer, startBuiltServer, type BuiltServer } from '../support/buil
 import { createDatabaseContext, insertEntitledUser } from '../support/databaseUsers';
 import { startProviderMocks, type ProviderMocks } from '../support/providerMocks';
 import { sendConcurrently } from '../support/responses';
+import { waitUntil } from '../support/waitUntil';
 import { createPostgresCluster, type PostgresCluster } from './postgresCluster';
 import { startWorkload, type Acknowledgments } from './workload';
 
 const USER_COUNT = 12;
 const PAYMENTS_BETWEEN_FAULTS = 30;
 const OUTAGE_DURATION_MS = 3000;
-const POLL_INTERVAL_MS = 50;
-const WAIT_TIMEOUT_MS = 150_000;
 const SCENARIO_TIMEOUT_MS = 400_000;
 
 let cluster: PostgresCluster;
@@ -24,16 +23,6 @@ let context: ServerContext;
 let mocks: ProviderMocks;
 let servers: BuiltServer[];
 let acknowledgments: Acknowledgments;
-
-async function waitUntil(description: string, isSatisfied: () => boolean | Promise<boolean>): Promise<void> {
-  const deadlineMs = Date.now() + WAIT_TIMEOUT_MS;
-  while (!(await isSatisfied())) {
-    if (Date.now() > deadlineMs) {
-      throw new Error(`Timed out after ${WAIT_TIMEOUT_MS} ms waiting until ${description}`);
-    }
-    await delay(POLL_INTERVAL_MS);
-  }
-}
 
 function waitForPayments(): Promise<void> {
   const paymentCount = acknowledgments.payments.length + PAYMENTS_BETWEEN_FAULTS;
