@@ -7,6 +7,8 @@ import { fillField, pressButton, pressControl } from '../../support/interactions
 import { renderApp } from '../../support/phone';
 import { createUser } from '../../support/server';
 
+const POINT_BESIDE_KITCHEN = { absoluteX: 0, absoluteY: 1300 };
+
 async function openSinksTab() {
   await pressButton('Add');
   await pressControl('tab', 'Sinks');
@@ -107,11 +109,20 @@ describe('dragging a product', () => {
     expect(await findAdjustable(SINK.name)).toHaveAccessibilityValue({ now: 40 });
   });
 
+  test('plays a haptic tick when it is picked up', async () => {
+    const { phone } = await renderDesigner();
+    await openSinksTab();
+
+    await dragProduct(SINK_ITEM.productSku, POINT_BESIDE_KITCHEN);
+
+    expect(phone.deviceLog.haptics).toEqual(['selection']);
+  });
+
   test('returns to the catalog when it is dropped beside the kitchen', async () => {
     await renderDesigner();
     await openSinksTab();
 
-    await dragProduct(SINK_ITEM.productSku, { absoluteX: 0, absoluteY: 1300 });
+    await dragProduct(SINK_ITEM.productSku, POINT_BESIDE_KITCHEN);
 
     expect(screen.getByRole('heading', { name: 'Add to main section' })).toBeOnTheScreen();
     expect(screen.getByText('Version 1 · Saved')).toBeOnTheScreen();

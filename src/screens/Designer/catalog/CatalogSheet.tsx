@@ -63,6 +63,8 @@ export function CatalogSheet({ workspace, maxHeight, replacedItem, onHeightChang
         {/* The list keeps its height in the collapsed sheet, or it would recycle the card that holds the gesture. */}
         <Column
           isFlexible
+          // A change of opacity would otherwise reparent the native list, and iOS then cancels the touch on its card.
+          collapsable={false}
           onLayout={event => setContentHeight(event.nativeEvent.layout.height)}
           style={draggedProduct && [styles.hidden, { minHeight: contentHeight }]}
         >

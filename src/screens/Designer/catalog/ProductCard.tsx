@@ -17,7 +17,6 @@ import { getProductImage } from '../../../constants/images';
 import { BORDER_WIDTH, RADII, SPACING } from '../../../constants/layout';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
-import { useServices } from '../../../services/ServicesContext';
 import type { ProductDragHandlers } from './useProductDrag';
 
 export type ProductCardOptions = {
@@ -36,7 +35,6 @@ const MIN_DRAG_DISTANCE = 12;
 
 export function ProductCard({ product, markupPct, isReplacing, dragHandlers, onSelect }: ProductCardProps) {
   const { colors } = useAppTheme();
-  const { haptics } = useServices();
   const isShortWindow = useIsShortWindow();
   const price = formatMoney(applyMarkup(product.priceCents, markupPct));
   const sizes = [`${formatInches(product.widthIn)} wide`, describeCutout(product)];
@@ -61,7 +59,8 @@ export function ProductCard({ product, markupPct, isReplacing, dragHandlers, onS
           aria-label={`${isReplacing ? 'Replace with' : 'Add'} ${product.brand} ${product.name}, ${price}`}
           accessibilityHint={sizes.join('. ')}
           onPress={() => onSelect(product)}
-          onLongPress={haptics.playSelection}
+          // A long press starts the drag, so its release must not also count as a tap.
+          onLongPress={() => undefined}
           delayLongPress={DRAG_DELAY_MS}
           style={[styles.card, { borderColor: colors.border }]}
         >

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import type { ScreenPoint } from '../../../scene/camera/types';
+import { useServices } from '../../../services/ServicesContext';
 import { createAddStep } from '../drag/steps';
 import type { Workspace } from '../useWorkspace';
 
@@ -19,6 +20,7 @@ type ProductDrag = {
 };
 
 export function useProductDrag({ editor, drag, viewRef, elevationRef }: Workspace): ProductDrag {
+  const { haptics } = useServices();
   const [draggedProduct, setDraggedProduct] = useState<PlaceableProduct | null>(null);
   const touchPoint = useSharedValue<ScreenPoint>({ x: 0, y: 0 });
 
@@ -28,6 +30,7 @@ export function useProductDrag({ editor, drag, viewRef, elevationRef }: Workspac
   const dragHandlers: ProductDragHandlers = {
     onStart(product, windowPoint) {
       Keyboard.dismiss();
+      haptics.playSelection();
       touchPoint.set(windowPoint);
       setDraggedProduct(product);
     },
