@@ -41,3 +41,7 @@ test('opens patiowright:// links', () => {
     expect.objectContaining({ data: { scheme: 'patiowright' } }),
   );
 });
+
+test('keeps a phone in portrait', () => {
+  expect(manifest.application.activity.screenOrientation).toBe('portrait');
+});

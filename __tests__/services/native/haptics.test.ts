@@ -1,8 +1,19 @@
 import '../../support/nativeMocks';
-import { notificationAsync, selectionAsync } from 'expo-haptics';
+import { AndroidHaptics, notificationAsync, performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
+import { Platform } from 'react-native';
 import { createNativeHaptics } from '../../../src/services/native/haptics';
 
-test('playSelection plays the selection feedback', () => {
+test('playSelection plays the system tick on Android', () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+
+  createNativeHaptics().playSelection();
+
+  expect(performAndroidHapticsAsync).toHaveBeenCalledWith(AndroidHaptics.Clock_Tick);
+});
+
+test('playSelection plays the selection feedback on iOS', () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+
   createNativeHaptics().playSelection();
 
   expect(selectionAsync).toHaveBeenCalledTimes(1);
