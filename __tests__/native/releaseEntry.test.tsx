@@ -1,19 +1,11 @@
 import '../support/nativeMocks';
 import { render, screen } from '@testing-library/react-native';
-import { AppRegistry } from 'react-native';
 import { createUniqueEmail, readInbox } from '../../dev/apiClient';
 import { fillField, pressButton } from '../support/interactions';
+import { loadReleaseEntry } from '../support/releaseEntry';
 import { SERVER_URL } from '../support/server';
 
 const originalFetch = globalThis.fetch;
-
-function loadReleaseEntry() {
-  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
-  process.env.EXPO_PUBLIC_API_URL = SERVER_URL;
-  jest.requireActual('../../index');
-  const [[appName, getRootComponent]] = registerComponent.mock.calls;
-  return { appName, RootComponent: getRootComponent() };
-}
 
 const { appName, RootComponent } = loadReleaseEntry();
 
