@@ -60,6 +60,12 @@ test('is adjustable with a screen reader', () => {
   expect(getStepper()).toHaveAccessibilityValue({ text: '97″' });
 });
 
+test('gives screen readers a fractional value as an integer and as exact text', () => {
+  renderComponent(<WidthStepper value={32.25} />);
+
+  expect(getStepper()).toHaveAccessibilityValue({ now: 32, text: formatInches(32.25) });
+});
+
 test('accepts a typed length', async () => {
   renderComponent(<WidthStepper />);
 

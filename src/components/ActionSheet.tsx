@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import type { Action } from './action';
+import { LOCKED_HINT, type Action } from './action';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
@@ -34,7 +34,7 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
           <ListRow
             key={action.label}
             aria-label={action.label}
-            accessibilityHint={action.description}
+            accessibilityHint={action.isLocked ? LOCKED_HINT : action.description}
             title={action.label}
             subtitle={action.description}
             icon={action.icon}

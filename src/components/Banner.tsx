@@ -7,12 +7,8 @@ import { Icon, type IconName } from './Icon';
 import { InlineAction } from './InlineAction';
 import { Row } from './Stack';
 import { Text } from './Text';
-
-const TONE_ICONS: Partial<Record<Tone, IconName>> = {
-  success: 'check-circle-outline',
-  warning: 'alert-outline',
-  error: 'alert-circle-outline',
-};
+import { getToneIcon } from './toneIcons';
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 type BannerProps = {
   /** Bold words before the message, on the same line. */
@@ -24,13 +20,14 @@ type BannerProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-export function Banner({ title, message, tone = 'warning', icon = TONE_ICONS[tone], action, style }: BannerProps) {
+export function Banner({ title, message, tone = 'warning', icon = getToneIcon(tone), action, style }: BannerProps) {
   const { colors } = useAppTheme();
   const { container, content } = TONE_COLORS[tone];
+  useVoiceOverAnnouncement(tone === 'error' ? message : null);
   return (
     <View style={[styles.banner, { backgroundColor: colors[container] }, style]}>
       <Row isFlexible style={[styles.content, action && styles.contentBeforeAction]}>
-        <Icon name={icon ?? 'information-outline'} size="small" color={content} />
+        <Icon name={icon} size="small" color={content} />
         <Text role="alert" aria-live="polite" variant="label" weight="regular" color={content} isFlexible>
           {title ? <Text variant="label" weight="semibold" color={content}>{`${title} `}</Text> : null}
           {message}

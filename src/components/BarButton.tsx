@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { CONTROL_HEIGHT, RADII, SPACING } from '../constants/layout';
 import { useAppTheme } from '../hooks/useAppTheme';
-import type { Action } from './action';
+import { LOCKED_HINT, type Action } from './action';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -31,7 +31,7 @@ export function BarButton({
       role={role}
       aria-label={label}
       aria-selected={role === 'tab' ? isActive : undefined}
-      accessibilityHint={isLocked ? 'Needs an upgrade' : undefined}
+      accessibilityHint={isLocked ? LOCKED_HINT : undefined}
       isDisabled={isDisabled}
       onPress={onPress}
       style={styles.button}

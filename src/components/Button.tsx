@@ -2,7 +2,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { ColorPair } from '../constants/colors';
 import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, RADII, SPACING } from '../constants/layout';
 import { useAppTheme } from '../hooks/useAppTheme';
-import type { Action } from './action';
+import { LOCKED_HINT, type Action } from './action';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
 import { Column, Row } from './Stack';
@@ -59,7 +59,7 @@ export function Button({
     <Touchable
       aria-label={accessibleLabel}
       aria-busy={isBusy}
-      accessibilityHint={isLocked ? 'Needs an upgrade' : undefined}
+      accessibilityHint={isLocked ? LOCKED_HINT : undefined}
       isDisabled={isDisabled}
       onPress={pressUnlessBusy}
       style={[

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { Image, ScrollView, StyleSheet, View, type ImageSourcePropType } from 'react-native';
 import { TONE_COLORS, type Tone } from '../constants/colors';
 import { MAX_DIALOG_WIDTH, RADII, SPACING } from '../constants/layout';
@@ -19,7 +18,6 @@ type EmptyStateProps = {
   secondaryAction?: ButtonProps;
   /** Set inside content that already scrolls. Otherwise the state fills its parent and scrolls itself. */
   isInline?: boolean;
-  children?: ReactNode;
 };
 
 export function EmptyState({
@@ -31,7 +29,6 @@ export function EmptyState({
   action,
   secondaryAction,
   isInline,
-  children,
 }: EmptyStateProps) {
   const { colors } = useAppTheme();
   const isCompact = useIsShortWindow() || isInline;
@@ -68,7 +65,6 @@ export function EmptyState({
           </Text>
         ) : null}
       </Column>
-      {children}
       {(action || secondaryAction) && (
         <Column gap="medium">
           {action && <Button {...action} />}

@@ -1,8 +1,11 @@
 import { Text } from './Text';
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 type FieldErrorProps = { message?: string | null };
 
 export function FieldError({ message }: FieldErrorProps) {
+  useVoiceOverAnnouncement(message);
+
   if (!message) {
     return null;
   }

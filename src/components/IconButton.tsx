@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
+import { IconButton as PaperIconButton } from 'react-native-paper';
 import { TONE_COLORS, type ColorName, type ColorPair } from '../constants/colors';
-import { MIN_TOUCH_SIZE, RADII } from '../constants/layout';
+import { DISABLED_OPACITY, MIN_TOUCH_SIZE, RADII } from '../constants/layout';
 import { useAppTheme } from '../hooks/useAppTheme';
 import type { Action } from './action';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
-import { Touchable } from './Touchable';
 
 const VARIANT_COLORS = {
   plain: { container: 'transparent', content: 'text' },
@@ -25,25 +25,23 @@ type IconButtonProps = Action & {
 export function IconButton({ icon, label, onPress, variant = 'plain', color, isBusy, isDisabled }: IconButtonProps) {
   const { colors } = useAppTheme();
   const { container, content } = VARIANT_COLORS[variant];
+  const isInactive = Boolean(isDisabled || isBusy);
+  const renderIcon = () =>
+    isBusy ? <Spinner color={content} /> : <Icon name={icon} size="large" color={color ?? content} />;
   return (
-    <Touchable
-      aria-label={label}
+    <PaperIconButton
+      accessibilityLabel={label}
       aria-busy={isBusy}
-      isDisabled={isDisabled || isBusy}
-      onPress={onPress}
-      style={[styles.button, { backgroundColor: colors[container] }]}
-    >
-      {isBusy ? <Spinner color={content} /> : <Icon name={icon} size="large" color={color ?? content} />}
-    </Touchable>
+      icon={renderIcon}
+      disabled={isInactive}
+      rippleColor={colors.pressed}
+      onPress={() => onPress()}
+      style={[styles.button, isInactive && styles.inactive, { backgroundColor: colors[container] }]}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    borderRadius: RADII.pill,
-  },
+  button: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, margin: 0, borderRadius: RADII.pill },
+  inactive: { opacity: DISABLED_OPACITY },
 });

@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-import type { ColorName } from '../constants/colors';
 import { Row } from './Stack';
 import { Text } from './Text';
 
@@ -8,11 +7,10 @@ type KeyValueRowProps = {
   /** Secondary text after the label. */
   note?: string;
   value: string;
-  valueColor?: ColorName;
   isEmphasized?: boolean;
 };
 
-export function KeyValueRow({ label, note, value, valueColor, isEmphasized }: KeyValueRowProps) {
+export function KeyValueRow({ label, note, value, isEmphasized }: KeyValueRowProps) {
   const variant = isEmphasized ? 'heading' : 'body';
   return (
     <Row
@@ -27,7 +25,7 @@ export function KeyValueRow({ label, note, value, valueColor, isEmphasized }: Ke
         {label}
         {note ? <Text variant="caption" color="textSecondary">{` · ${note}`}</Text> : null}
       </Text>
-      <Text variant={variant} color={valueColor} align="right" isTabular style={styles.value}>
+      <Text variant={variant} align="right" isTabular style={styles.value}>
         {value}
       </Text>
     </Row>

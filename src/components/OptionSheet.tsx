@@ -8,7 +8,6 @@ type OptionSheetProps<Value> = Omit<SingleSelectProps<Value>, 'label' | 'options
   options: readonly (Option<Value> & { leading?: ReactNode })[];
   isOpen: boolean;
   title: string;
-  subtitle?: string;
   footer?: ReactNode;
   onClose: () => void;
 };

@@ -47,6 +47,7 @@ export function PagedList<Item>({
       onRefresh={onRefresh && startRefresh}
       onEndReached={hasNextPage && !isLoadingNextPage ? onLoadNextPage : undefined}
       maintainVisibleContentPosition={CONTENT_POSITION}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={isPadded ? styles.content : undefined}
       ListFooterComponent={

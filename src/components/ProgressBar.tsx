@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import type { ColorName } from '../constants/colors';
 import { RADII } from '../constants/layout';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { useTransitionStyle } from '../hooks/useTransitionStyle';
@@ -9,10 +8,9 @@ type ProgressBarProps = {
   label: string;
   /** From 0 to 1. */
   progress: number;
-  color?: ColorName;
 };
 
-export function ProgressBar({ label, progress, color = 'primary' }: ProgressBarProps) {
+export function ProgressBar({ label, progress }: ProgressBarProps) {
   const { colors } = useAppTheme();
   const transition = useTransitionStyle('width');
   const progressPct = Math.round(progress * 100);
@@ -26,7 +24,7 @@ export function ProgressBar({ label, progress, color = 'primary' }: ProgressBarP
       aria-valuenow={progressPct}
       style={[styles.track, { backgroundColor: colors.border }]}
     >
-      <Animated.View style={[styles.fill, transition, { width: `${progressPct}%`, backgroundColor: colors[color] }]} />
+      <Animated.View style={[styles.fill, transition, { width: `${progressPct}%`, backgroundColor: colors.primary }]} />
     </View>
   );
 }

@@ -8,7 +8,6 @@ import type { TextFieldProps } from './TextField';
 
 type PromptFormProps = {
   title: string;
-  subtitle?: string;
   label: string;
   initialValue?: string;
   schema: z.ZodType<string, string>;

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_PADDING, SPACING, type SpacingName } from '../constants/layout';
@@ -8,17 +8,15 @@ type ScrollBodyProps = {
   gap?: SpacingName;
   /** Enables pull to refresh. The spinner shows until the returned promise settles. */
   onRefresh?: () => unknown;
-  ref?: Ref<ScrollView>;
   children: ReactNode;
 };
 
 /** The padded, scrolling content of a Screen. */
-export function ScrollBody({ gap = 'medium', onRefresh, ref, children }: ScrollBodyProps) {
+export function ScrollBody({ gap = 'medium', onRefresh, children }: ScrollBodyProps) {
   const insets = useSafeAreaInsets();
   const { isRefreshing, startRefresh } = usePullToRefresh(onRefresh);
   return (
     <ScrollView
-      ref={ref}
       keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={startRefresh} />}
       contentContainerStyle={[styles.content, { gap: SPACING[gap], paddingBottom: insets.bottom + SCREEN_PADDING }]}

@@ -14,7 +14,6 @@ const THUMB_INSET = 3;
 type SegmentedControlProps<Value> = SingleSelectProps<Value> & {
   /** `tab` where the control switches views, `radio` where it sets a value. */
   optionRole?: 'tab' | 'radio';
-  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -24,7 +23,6 @@ export function SegmentedControl<Value>({
   value,
   onChange,
   optionRole = 'tab',
-  isDisabled,
   style,
 }: SegmentedControlProps<Value>) {
   const { colors } = useAppTheme();
@@ -53,7 +51,6 @@ export function SegmentedControl<Value>({
             key={String(option.value)}
             aria-label={option.label}
             {...getSelectionProps(optionRole, isSelected)}
-            isDisabled={isDisabled}
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >

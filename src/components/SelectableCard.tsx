@@ -9,8 +9,6 @@ import { Card } from './Card';
 
 type SelectableCardProps = Action & {
   isSelected: boolean;
-  isPadded?: boolean;
-  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 };

@@ -1,6 +1,6 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useLayoutEffect, useMemo, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { useMemo, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { Easing, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_SHEET_WIDTH, SCREEN_PADDING, SPACING, type SpacingName } from '../constants/layout';
@@ -53,8 +53,6 @@ function OpenSheet({
   const snapPoints = useMemo(() => [height], [height]);
   const { sheetRef, requestClose } = useSwipeToClose(header.onClose);
   const bottomPadding = { paddingBottom: insets.bottom + SPACING.medium };
-
-  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Overlay isModal={hasBackdrop} sheetHeight={height} hasFooter={Boolean(footer)} onDismiss={header.onClose}>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII } from '../constants/layout';
 import { useAppTheme } from '../hooks/useAppTheme';
+import { clamp } from '../scene/mesh/scalar';
 import { StepButton } from './stepperParts/StepButton';
 import { StepperInput, type StepperTextEntry } from './stepperParts/StepperInput';
 import { StepperValue } from './stepperParts/StepperValue';
@@ -19,7 +20,6 @@ type StepperProps = HoldCallbacks & {
   value: number;
   onChange: (value: number) => void;
   formatValue?: (value: number) => string;
-  step?: number;
   /** Omit `min` and `max` where the caller clamps the value and explains the limit. */
   min?: number;
   max?: number;
@@ -27,7 +27,6 @@ type StepperProps = HoldCallbacks & {
   textEntry?: StepperTextEntry;
   variant?: keyof typeof VARIANT_ICONS;
   isCompact?: boolean;
-  isDisabled?: boolean;
 };
 
 export function Stepper({
@@ -35,13 +34,12 @@ export function Stepper({
   value,
   onChange,
   formatValue = String,
-  step = 1,
   min = -Infinity,
   max = Infinity,
   textEntry,
   variant = 'amount',
   isCompact,
-  ...buttonProps
+  ...holdCallbacks
 }: StepperProps) {
   const { colors } = useAppTheme();
   const [isTyping, setIsTyping] = useState(false);
@@ -49,22 +47,21 @@ export function Stepper({
 
   const changeValue = (requestedValue: number) => {
     setIsTyping(false);
-    const clampedValue = Math.min(max, Math.max(min, requestedValue));
+    const clampedValue = clamp(requestedValue, min, max);
     if (clampedValue !== value) {
       onChange(clampedValue);
     }
   };
-  const decreaseValue = () => changeValue(value - step);
-  const increaseValue = () => changeValue(value + step);
+  const stepValue = (direction: 1 | -1) => changeValue(value + direction);
 
   return (
     <View style={[styles.stepper, { backgroundColor: colors.surfaceMuted }]}>
       <StepButton
-        {...buttonProps}
+        {...holdCallbacks}
         label={`Decrease ${label}`}
         icon={icons.decrease}
         isAtLimit={value <= min}
-        onStep={decreaseValue}
+        onStep={() => stepValue(-1)}
       />
       <View style={[styles.value, isCompact && styles.compactValue, isTyping && styles.input]}>
         {textEntry && isTyping ? (
@@ -79,20 +76,18 @@ export function Stepper({
           <StepperValue
             label={label}
             value={value}
-            text={formatValue(value)}
-            isDisabled={buttonProps.isDisabled}
-            onIncrease={increaseValue}
-            onDecrease={decreaseValue}
+            valueText={formatValue(value)}
+            onAdjust={stepValue}
             onPress={textEntry && (() => setIsTyping(true))}
           />
         )}
       </View>
       <StepButton
-        {...buttonProps}
+        {...holdCallbacks}
         label={`Increase ${label}`}
         icon={icons.increase}
         isAtLimit={value >= max}
-        onStep={increaseValue}
+        onStep={() => stepValue(1)}
       />
     </View>
   );

@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { DISABLED_OPACITY, MIN_TOUCH_SIZE, RADII, SHADOWS, SPACING } from '../constants/layout';
+import { MIN_TOUCH_SIZE, RADII, SHADOWS, SPACING } from '../constants/layout';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { useTransitionStyle } from '../hooks/useTransitionStyle';
 
@@ -8,9 +8,9 @@ const TRACK_WIDTH = 51;
 const THUMB_SIZE = 27;
 const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - 2 * SPACING.xxsmall;
 
-export type SwitchProps = { label: string; isOn: boolean; onChange: (isOn: boolean) => void; isDisabled?: boolean };
+export type SwitchProps = { label: string; isOn: boolean; onChange: (isOn: boolean) => void };
 
-export function Switch({ label, isOn, onChange, isDisabled }: SwitchProps) {
+export function Switch({ label, isOn, onChange }: SwitchProps) {
   const { colors } = useAppTheme();
   const trackTransition = useTransitionStyle('backgroundColor');
   const thumbTransition = useTransitionStyle('transform');
@@ -21,9 +21,8 @@ export function Switch({ label, isOn, onChange, isDisabled }: SwitchProps) {
       role="switch"
       aria-label={label}
       aria-checked={isOn}
-      disabled={isDisabled}
       onPress={() => onChange(!isOn)}
-      style={[styles.target, isDisabled && styles.disabled]}
+      style={styles.target}
     >
       <Animated.View
         style={[styles.track, trackTransition, { backgroundColor: isOn ? colors.primary : colors.borderStrong }]}
@@ -38,7 +37,6 @@ export function Switch({ label, isOn, onChange, isDisabled }: SwitchProps) {
 
 const styles = StyleSheet.create({
   target: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
-  disabled: { opacity: DISABLED_OPACITY },
   track: { width: TRACK_WIDTH, padding: SPACING.xxsmall, borderRadius: RADII.pill },
   thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: RADII.pill, boxShadow: SHADOWS.control },
 });

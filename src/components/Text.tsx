@@ -40,6 +40,7 @@ export function Text({
         align && { textAlign: align },
         isTabular && styles.tabular,
         isFlexible && styles.flexible,
+        textProps.adjustsFontSizeToFit && styles.fitted,
         style,
       ]}
     />
@@ -49,4 +50,6 @@ export function Text({
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },
   flexible: { flex: 1 },
+  // iOS does not scale a fixed line height, so in a frame that is rounded below it the font would shrink to 4 points.
+  fitted: { lineHeight: undefined },
 });

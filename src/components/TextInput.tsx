@@ -14,6 +14,8 @@ export function TextInput({ style, ...inputProps }: TextInputProps) {
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
+      // An iOS number pad has no return key, and gets a toolbar with one only when this is set.
+      enterKeyHint={inputProps.multiline ? undefined : 'done'}
       {...inputProps}
       style={[styles.input, { color: colors.text }, style]}
     />
@@ -23,12 +25,9 @@ export function TextInput({ style, ...inputProps }: TextInputProps) {
 const styles = StyleSheet.create({
   input: {
     flex: 1,
-    minWidth: 0,
     minHeight: MIN_TOUCH_SIZE,
     padding: 0,
     fontFamily: FONT_FAMILIES.regular,
     fontSize: TYPOGRAPHY.control.fontSize,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });

@@ -7,11 +7,7 @@ export function UiProvider({ children }: PropsWithChildren) {
   const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
   return (
     <PaperProvider theme={theme}>
-      <StatusBar
-        barStyle={theme.dark ? 'light-content' : 'dark-content'}
-        backgroundColor={theme.colors.transparent}
-        translucent
-      />
+      <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
       {children}
     </PaperProvider>
   );

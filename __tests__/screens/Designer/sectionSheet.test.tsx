@@ -28,6 +28,16 @@ describe('size', () => {
     expect(await findAdjustable('Width')).toHaveAccessibilityValue({ now: 96 });
   });
 
+  test('a width that is still being typed is applied when the sheet closes', async () => {
+    await renderSectionSheet();
+    await pressControl('adjustable', 'Width');
+    fireEvent.changeText(screen.getByLabelText('Width'), '10');
+
+    await pressButton('Close');
+
+    expect(await screen.findByRole('tab', { name: 'Main section, 10′' })).toBeOnTheScreen();
+  });
+
   test('the running price and the overall size follow an edit while the sheet is open', async () => {
     await renderSectionSheet();
 

@@ -1,6 +1,6 @@
 import { NavigationContext, NavigationRouteContext, useIsFocused } from '@react-navigation/native';
-import { useContext, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { useContext, useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { DURATIONS_MS } from '../../constants/motion';
@@ -26,6 +26,12 @@ export function Overlay({ isModal, sheetHeight = 0, hasFooter, onDismiss, childr
   const isVisible = useIsFocused();
   const { isCovered } = useOverlayEntry({ isVisible, isModal, sheetHeight, hasFooter });
   useAndroidBackButton(isVisible, onDismiss);
+  // KeyboardAvoidingView ignores a keyboard that opened before it mounted, which would then cover the overlay.
+  useLayoutEffect(() => {
+    if (isVisible) {
+      Keyboard.dismiss();
+    }
+  }, [isVisible]);
 
   // A Paper portal renders under its host, outside the owning screen's contexts.
   const navigation = useContext(NavigationContext);

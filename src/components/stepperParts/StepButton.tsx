@@ -9,16 +9,14 @@ type StepButtonProps = HoldCallbacks & {
   label: string;
   icon: IconName;
   isAtLimit: boolean;
-  isDisabled?: boolean;
   onStep: () => void;
 };
 
-export function StepButton({ label, icon, isAtLimit, isDisabled, onStep, ...holdCallbacks }: StepButtonProps) {
+export function StepButton({ label, icon, isAtLimit, onStep, ...holdCallbacks }: StepButtonProps) {
   const { startHold, endHold } = useHoldRepeat(onStep, holdCallbacks);
   return (
     <Touchable
       aria-label={label}
-      isDisabled={isDisabled}
       delayLongPress={HOLD_REPEAT.delayMs}
       onPress={onStep}
       onLongPress={startHold}

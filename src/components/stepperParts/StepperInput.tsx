@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { StyleSheet, type KeyboardTypeOptions } from 'react-native';
+import { useEffectEvent, useLayoutEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { RADII, SELECTED_BORDER_WIDTH } from '../../constants/layout';
 import { FONT_FAMILIES } from '../../constants/typography';
 import { useAppTheme } from '../../hooks/useAppTheme';
@@ -10,7 +10,6 @@ export type StepperTextEntry = {
   /** Returns null for text that is not a value. */
   parseText: (text: string) => number | null;
   errorMessage: string;
-  keyboardType?: KeyboardTypeOptions;
 };
 
 type StepperInputProps = StepperTextEntry & {
@@ -20,21 +19,12 @@ type StepperInputProps = StepperTextEntry & {
   onClose: () => void;
 };
 
-export function StepperInput({
-  label,
-  initialText,
-  parseText,
-  errorMessage,
-  keyboardType = 'numbers-and-punctuation',
-  onSubmit,
-  onClose,
-}: StepperInputProps) {
+export function StepperInput({ label, initialText, parseText, errorMessage, onSubmit, onClose }: StepperInputProps) {
   const { colors } = useAppTheme();
   const { showToast } = useToast();
   const [text, setText] = useState(initialText);
 
-  const submitText = () => {
-    onClose();
+  const submitText = useEffectEvent(() => {
     if (text === initialText || text.trim() === '') {
       return;
     }
@@ -44,17 +34,19 @@ export function StepperInput({
     } else {
       onSubmit(value);
     }
-  };
+  });
+  // Submitted on unmount, because a tap on another control, such as a sheet's Close button, causes no blur event.
+  useLayoutEffect(() => () => submitText(), []);
 
   return (
     <TextInput
       aria-label={label}
       value={text}
       onChangeText={setText}
-      onSubmitEditing={submitText}
-      onBlur={submitText}
+      onSubmitEditing={onClose}
+      onBlur={onClose}
       submitBehavior="submit"
-      keyboardType={keyboardType}
+      keyboardType="numbers-and-punctuation"
       enterKeyHint="done"
       autoCapitalize="none"
       autoCorrect={false}

@@ -3,21 +3,15 @@ import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { MAX_SHEET_WIDTH, RADII, SHADOWS, SPACING } from '../../constants/layout';
 import { DURATIONS_MS } from '../../constants/motion';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { Icon, type IconName } from '../Icon';
+import { Icon } from '../Icon';
 import { InlineAction } from '../InlineAction';
 import { Text } from '../Text';
+import { getToneIcon } from '../toneIcons';
 import { Touchable } from '../Touchable';
-import type { ToastOptions, ToastTone } from './ToastContext';
+import type { ToastOptions } from './ToastContext';
 
 const ENTERING = FadeInDown.duration(DURATIONS_MS.medium);
 const EXITING = FadeOut.duration(DURATIONS_MS.short);
-
-const TONE_ICONS: Record<ToastTone, IconName> = {
-  info: 'information-outline',
-  success: 'check-circle-outline',
-  warning: 'alert-outline',
-  error: 'alert-circle-outline',
-};
 
 type ToastProps = ToastOptions & { onDismiss: () => void };
 
@@ -35,7 +29,7 @@ export function Toast({ message, tone = 'info', action, onDismiss }: ToastProps)
       style={[styles.toast, { backgroundColor: colors.inverseSurface }]}
     >
       <Touchable role="alert" onPress={onDismiss} style={styles.content}>
-        {!action && <Icon name={TONE_ICONS[tone]} color={tone === 'error' ? 'inversePrimary' : 'inverseText'} />}
+        {!action && <Icon name={getToneIcon(tone)} color={tone === 'error' ? 'inversePrimary' : 'inverseText'} />}
         <Text variant="label" weight="regular" color="inverseText" isFlexible>
           {message}
         </Text>

@@ -15,7 +15,6 @@ export function DrawingTabs({ spec }: { spec: DesignSpec }) {
       <SegmentedControl
         label="Drawings"
         options={[OVERALL_TAB, ...sectionTabs]}
-        optionRole="tab"
         value={selectedTab}
         onChange={setSelectedTab}
         style={styles.tabs}

@@ -6,6 +6,8 @@ import { applyPan, applyPinch, NO_ZOOM, type Zoom } from './zoom';
 type ZoomControls = { zoom: Zoom; isZoomed: boolean; gesture: ComposedGesture; toggleZoom: () => void };
 
 const BUTTON_ZOOM: Zoom = { ...NO_ZOOM, scale: 2.5 };
+/** Below the thresholds of the scroll view and the back swipe, so that a drag on a zoomed drawing moves the drawing. */
+const PAN_THRESHOLD = 4;
 
 export function useZoom(viewTitle: string, { width, height }: DrawingSize): ZoomControls {
   const [zoom, setZoom] = useState(NO_ZOOM);
@@ -22,6 +24,7 @@ export function useZoom(viewTitle: string, { width, height }: DrawingSize): Zoom
     // Until the drawing is zoomed, a drag scrolls the screen.
     const pan = Gesture.Pan()
       .enabled(isZoomed)
+      .minDistance(PAN_THRESHOLD)
       .averageTouches(true)
       .runOnJS(true)
       .onChange(({ changeX, changeY }) => setZoom(current => applyPan(current, { x: changeX, y: changeY }, frame)));

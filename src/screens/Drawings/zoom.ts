@@ -1,4 +1,5 @@
 import type { DrawingSize, Point2, Rectangle } from '@patiowright/core';
+import { clamp } from '../../scene/mesh/scalar';
 
 /** `offset` is how far the drawing's center is from the frame's center, in points. */
 export type Zoom = { scale: number; offset: Point2 };
@@ -7,25 +8,22 @@ export const NO_ZOOM: Zoom = { scale: 1, offset: { x: 0, y: 0 } };
 
 const MAX_SCALE = 6;
 
-function clampMagnitude(value: number, maxMagnitude: number): number {
-  return Math.max(-maxMagnitude, Math.min(value, maxMagnitude));
-}
-
 /** Moves the drawing by `change`, but not so far that it leaves the frame. */
 export function applyPan({ scale, offset }: Zoom, change: Point2, frame: DrawingSize): Zoom {
-  const overflowRatio = (scale - 1) / 2;
+  const maxOffsetX = (frame.width * (scale - 1)) / 2;
+  const maxOffsetY = (frame.height * (scale - 1)) / 2;
   return {
     scale,
     offset: {
-      x: clampMagnitude(offset.x + change.x, frame.width * overflowRatio),
-      y: clampMagnitude(offset.y + change.y, frame.height * overflowRatio),
+      x: clamp(offset.x + change.x, -maxOffsetX, maxOffsetX),
+      y: clamp(offset.y + change.y, -maxOffsetY, maxOffsetY),
     },
   };
 }
 
 /** Multiplies the scale by `scaleChange`, keeping the point of the drawing that is at `focus` in the frame there. */
 export function applyPinch(zoom: Zoom, pinch: { scaleChange: number; focus: Point2 }, frame: DrawingSize): Zoom {
-  const scale = Math.max(1, Math.min(zoom.scale * pinch.scaleChange, MAX_SCALE));
+  const scale = clamp(zoom.scale * pinch.scaleChange, 1, MAX_SCALE);
   const growthRatio = scale / zoom.scale - 1;
   const change = {
     x: (frame.width / 2 + zoom.offset.x - pinch.focus.x) * growthRatio,

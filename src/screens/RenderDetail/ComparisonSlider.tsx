@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { getAdjustableProps } from '../../components/adjustableProps';
 import { ErrorState } from '../../components/ErrorState';
 import { FloatingPill } from '../../components/FloatingPill';
 import { Icon } from '../../components/Icon';
@@ -13,7 +14,6 @@ import { clamp } from '../../scene/mesh/scalar';
 const INITIAL_FRACTION = 0.3;
 const FRACTION_STEP = 0.1;
 const DIVIDER_WIDTH = 2;
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 type ComparisonSliderProps = { beforeUrl: string; afterUrl: string; size: Size };
 
@@ -25,6 +25,12 @@ export function ComparisonSlider({ beforeUrl, afterUrl, size }: ComparisonSlider
   const beforeWidth = beforeFraction * size.width;
   const beforePct = Math.round(beforeFraction * 100);
   const moveDivider = (fraction: number) => setBeforeFraction(clamp(fraction));
+  const adjustableProps = getAdjustableProps({
+    label: 'Before and after',
+    value: beforePct,
+    valueText: `${beforePct}% before`,
+    onAdjust: direction => moveDivider(beforeFraction + direction * FRACTION_STEP),
+  });
   const pan = Gesture.Pan()
     .withTestId('comparison-pan')
     .runOnJS(true)
@@ -36,17 +42,7 @@ export function ComparisonSlider({ beforeUrl, afterUrl, size }: ComparisonSlider
   }
   return (
     <GestureDetector gesture={pan}>
-      <View
-        accessible
-        accessibilityRole="adjustable"
-        aria-label="Before and after"
-        aria-valuenow={beforePct}
-        aria-valuetext={`${beforePct}% before`}
-        accessibilityActions={ADJUST_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          moveDivider(beforeFraction + (nativeEvent.actionName === 'increment' ? FRACTION_STEP : -FRACTION_STEP))
-        }
-      >
+      <View {...adjustableProps}>
         <Image source={{ uri: afterUrl }} onError={() => setHasFailed(true)} style={size} />
         <View style={styles.afterLabel}>
           <StatusBadge label="After" />

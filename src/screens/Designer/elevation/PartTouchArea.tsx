@@ -1,14 +1,13 @@
 import { formatInches, projectRectangle } from '@patiowright/core';
-import { View, type AccessibilityActionEvent } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { getAdjustableProps } from '../../../components/adjustableProps';
 import { createShiftStep } from '../drag/steps';
 import { convertOffsetForSide, type MovablePart } from '../parts';
 import { createDragGesture, type ElevationContext } from './createDragGesture';
 import { getTouchAreaStyle } from './touchArea';
 
 type PartTouchAreaProps = ElevationContext & { part: MovablePart };
-
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }, { name: 'increment' }, { name: 'decrement' }];
 
 /** Selects and drags a part. A screen reader adjusts it by the inch. */
 export function PartTouchArea({ part, ...context }: PartTouchAreaProps) {
@@ -24,25 +23,18 @@ export function PartTouchArea({ part, ...context }: PartTouchAreaProps) {
     `elevation-pan-${part.id}`,
   );
 
-  const runAccessibilityAction = ({ nativeEvent: { actionName } }: AccessibilityActionEvent) => {
-    if (actionName === 'activate') {
-      selectPart();
-      return;
-    }
-    const rightwardIn = Math.sign(layout.inchesPerPoint);
-    workspace.commitStep(createShiftStep(part, actionName === 'increment' ? rightwardIn : -rightwardIn));
-  };
+  const adjustableProps = getAdjustableProps({
+    label: part.name,
+    value: distanceIn,
+    valueText: `${formatInches(distanceIn)} from the left`,
+    onAdjust: direction => workspace.commitStep(createShiftStep(part, direction * Math.sign(layout.inchesPerPoint))),
+    onActivate: selectPart,
+  });
 
   return (
     <GestureDetector gesture={Gesture.Race(pan, tap)}>
       <View
-        accessible
-        accessibilityRole="adjustable"
-        aria-label={part.name}
-        aria-valuenow={distanceIn}
-        aria-valuetext={`${formatInches(distanceIn)} from the left`}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={runAccessibilityAction}
+        {...adjustableProps}
         collapsable={false}
         style={getTouchAreaStyle(projectRectangle(part.box, layout.projection))}
       />

@@ -4,6 +4,7 @@ import type { IconName } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { useVoiceOverAnnouncement } from '../../../components/useVoiceOverAnnouncement';
 import type { Tone } from '../../../constants/colors';
 import { MAX_DIALOG_WIDTH, RADII, SHADOWS, SPACING } from '../../../constants/layout';
 import { useAppTheme } from '../../../hooks/useAppTheme';
@@ -48,6 +49,7 @@ function getCoaching(phase: ArPhase, spec: DesignSpec): Coaching {
 export function ArCoaching({ phase, spec }: { phase: ArPhase; spec: DesignSpec }) {
   const { colors } = useAppTheme();
   const { icon, tone, title, message } = getCoaching(phase, spec);
+  useVoiceOverAnnouncement(`${title}. ${message}`);
   return (
     <Row gap="medium" style={[styles.card, { backgroundColor: colors.surface }]}>
       <IconTile icon={icon} tone={tone} />
