@@ -139,6 +139,23 @@ describe('a purchase', () => {
   });
 });
 
+describe('the log', () => {
+  test('names the reason that a purchase failed verification', async () => {
+    await submitPurchase(await buyInStore({ bundleId: 'com.example.other' }));
+
+    expect(mock.logLines.at(-1)).toContain('INVALID_APP_IDENTIFIER');
+  });
+
+  test("names the status of the store's error response", async () => {
+    const subscription = await buyInStore();
+    mock.subscriptions.delete(subscription);
+
+    await submitPurchase(subscription);
+
+    expect(server.logLines).toContainEqual(expect.stringContaining('App Store request failed: status=500'));
+  });
+});
+
 describe('a notification', () => {
   test.each([Environment.PRODUCTION, Environment.SANDBOX])(
     'from %s grants a purchase that the phone never sent',

@@ -6,6 +6,7 @@ import {
   type JWSTransactionDecodedPayload,
 } from '@apple/app-store-server-library';
 import express, { type Express } from 'express';
+import { pino } from 'pino';
 import { parseConfig } from '../../src/config';
 import { createAppStore } from '../../src/integrations/stores/appStore';
 import { appStoreConfigSchema } from '../../src/integrations/stores/appStoreEnvironment';
@@ -23,6 +24,8 @@ export type AppleSubscription = {
 export type AppStoreMock = {
   /** The real adapter, which calls this mock. */
   appStore: SubscriptionStore;
+  /** What the adapter has logged. */
+  logLines: string[];
   signer: AppleSigner;
   /** What the API reports. It fails with a 500 for any other subscription. */
   subscriptions: Set<AppleSubscription>;
@@ -59,8 +62,11 @@ export async function startAppStoreMock(): Promise<AppStoreMock> {
     ...generateAppStoreEnvironment(signer.rootCertificate, production.baseUrl),
     APP_STORE_SANDBOX_API_URL: sandbox.baseUrl,
   });
+  const logLines: string[] = [];
+  const logger = pino({}, { write: line => logLines.push(line) });
   return {
-    appStore: createAppStore(config, { shouldCheckRevocation: false }),
+    appStore: createAppStore(config, { shouldCheckRevocation: false, logger }),
+    logLines,
     signer,
     subscriptions,
     stop: () => Promise.all([production.stop(), sandbox.stop()]),

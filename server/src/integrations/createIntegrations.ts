@@ -1,3 +1,4 @@
+import type { Logger } from 'pino';
 import { z } from 'zod';
 import { aiConfigSchema } from './ai/openAiClient';
 import { createOpenAiImageModel } from './ai/openAiImageModel';
@@ -21,9 +22,9 @@ export const integrationsConfigSchema = z.object({
   ...aiConfigSchema.shape,
 });
 
-export function createIntegrations(config: z.infer<typeof integrationsConfigSchema>): Integrations {
+export function createIntegrations(config: z.infer<typeof integrationsConfigSchema>, logger: Logger): Integrations {
   return {
-    appStore: createAppStore(config, { shouldCheckRevocation: true }),
+    appStore: createAppStore(config, { shouldCheckRevocation: true, logger }),
     googlePlay: createGooglePlay(config, fetch),
     imageModel: createOpenAiImageModel(config),
     languageModel: createOpenAiLanguageModel(config),
