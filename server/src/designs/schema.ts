@@ -1,5 +1,5 @@
 import type { DesignSpec, QuoteSettings } from '@patiowright/core';
-import { index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, json, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { clients } from '../clients/schema';
 import { timestamptz } from '../db/columns';
 import { createSearchColumn } from '../db/search';
@@ -7,6 +7,7 @@ import { media } from '../media/schema';
 import { createTeamIdColumn } from '../teams/schema';
 import { users } from '../users/schema';
 
+// Lists return many specs and settings, which no query looks into. PostgreSQL outputs json much faster than jsonb.
 export const designs = pgTable(
   'designs',
   {
@@ -16,7 +17,7 @@ export const designs = pgTable(
     name: text().notNull(),
     searchName: createSearchColumn('name'),
     currentVersion: integer().notNull(),
-    quoteSettings: jsonb().$type<QuoteSettings>().notNull(),
+    quoteSettings: json().$type<QuoteSettings>().notNull(),
     lockHolderId: uuid().references(() => users.id, { onDelete: 'set null' }),
     lockExpiresAt: timestamptz(),
     createdAt: timestamptz().notNull(),
@@ -39,7 +40,7 @@ export const designVersions = pgTable(
     version: integer().notNull(),
     /** Null for version 1, whose request is identified by the design's id. */
     idempotencyKey: text(),
-    spec: jsonb().$type<DesignSpec>().notNull(),
+    spec: json().$type<DesignSpec>().notNull(),
     note: text(),
     thumbnailMediaId: uuid().references(() => media.id),
     authorId: uuid().references(() => users.id, { onDelete: 'set null' }),
