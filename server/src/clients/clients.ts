@@ -43,16 +43,15 @@ function serializeClient(row: ClientRow): Client {
 /** Sorted by name. */
 export async function listClients(context: ServerContext, caller: Caller, query: SearchQuery): Promise<Page<Client>> {
   const cursor = decodeCursor(cursorSchema, query.cursor);
-  const sortName = sql`lower(${clients.name})`;
   const rows = await selectClients(context)
     .where(
       and(
         eq(clients.teamId, caller.teamId),
         buildSearchCondition([clients.searchName, clients.searchContact], query.search),
-        cursor && sql`(${sortName}, ${clients.id}) > (lower(${cursor.name}), ${cursor.id})`,
+        cursor && sql`(${clients.searchName}, ${clients.id}) > (lower(${cursor.name}), ${cursor.id})`,
       ),
     )
-    .orderBy(sortName, clients.id)
+    .orderBy(clients.searchName, clients.id)
     .limit(query.limit + 1);
   return buildPage(rows, {
     limit: query.limit,

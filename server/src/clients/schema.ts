@@ -1,4 +1,3 @@
-import { sql } from 'drizzle-orm';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { timestamptz } from '../db/columns';
 import { createSearchColumn } from '../db/search';
@@ -19,5 +18,5 @@ export const clients = pgTable(
     createdAt: timestamptz().notNull(),
     updatedAt: timestamptz().notNull(),
   },
-  table => [index('clients_list_index').on(table.teamId, sql`lower(${table.name})`, table.id)],
+  table => [index().on(table.teamId, table.searchName, table.id)],
 );

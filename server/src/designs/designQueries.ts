@@ -37,13 +37,18 @@ function selectDesignDetails({ database }: ServerContext) {
 }
 
 function serializeDesign(context: ServerContext, caller: Caller, row: DesignDetailsRow): Design {
-  const { quoteSettings, thumbnailMediaId, createdAt, updatedAt, ...fields } = row;
+  const { id, name, client, currentVersion, spec, orderStatus, quoteSettings, thumbnailMediaId } = row;
   return {
-    ...fields,
+    id,
+    name,
+    client,
+    currentVersion,
+    spec,
+    orderStatus,
     quoteSettings: removeHomeownerMarkup(quoteSettings, caller.accountType),
     thumbnailUrl: thumbnailMediaId && createImageUrl(context, caller.origin, thumbnailMediaId),
-    createdAt: createdAt.toISOString(),
-    updatedAt: updatedAt.toISOString(),
+    createdAt: row.createdAt.toISOString(),
+    updatedAt: row.updatedAt.toISOString(),
   };
 }
 

@@ -1,4 +1,0 @@
-ALTER TABLE "clients" ADD COLUMN "search_name" text GENERATED ALWAYS AS (lower(coalesce(name, ''))) STORED;--> statement-breakpoint
-ALTER TABLE "clients" ADD COLUMN "search_contact" text GENERATED ALWAYS AS (lower(coalesce(phone, '') || chr(10) || coalesce(email, '') || chr(10) || coalesce(site_address, ''))) STORED;--> statement-breakpoint
-ALTER TABLE "designs" ADD COLUMN "search_name" text GENERATED ALWAYS AS (lower(coalesce(name, ''))) STORED;--> statement-breakpoint
-ALTER TABLE "orders" ADD COLUMN "search_text" text GENERATED ALWAYS AS (lower(coalesce(snapshot ->> 'designName', '') || chr(10) || coalesce(buyer ->> 'name', '') || chr(10) || coalesce(buyer ->> 'email', '') || chr(10) || coalesce(buyer ->> 'teamName', '') || chr(10) || coalesce(shipping_address ->> 'name', '') || chr(10) || coalesce(shipping_address ->> 'address', ''))) STORED;
