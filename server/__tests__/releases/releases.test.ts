@@ -1,0 +1,47 @@
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import { sql } from 'drizzle-orm';
+import { readdirSync, readFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { signInUser, type ApiUser } from '../../../dev/apiClient';
+import { payments } from '../../src/payments/schema';
+import { startTestServer, type TestServer } from '../support/testServer';
+import { FIXTURE_DIRECTORY, FIXTURE_ENVIRONMENT, type Recording } from './releaseFixture';
+
+const RELEASE_VERSIONS = readdirSync(FIXTURE_DIRECTORY)
+  .filter(fileName => fileName.endsWith('.sql'))
+  .map(fileName => basename(fileName, '.sql'));
+
+describe.each(RELEASE_VERSIONS)('the migrated database of release %s', releaseVersion => {
+  const dump = readFileSync(join(FIXTURE_DIRECTORY, `${releaseVersion}.sql`), 'utf8');
+  const recording: Recording = JSON.parse(readFileSync(join(FIXTURE_DIRECTORY, `${releaseVersion}.json`), 'utf8'));
+  let server: TestServer;
+  let user: ApiUser;
+
+  beforeAll(async () => {
+    server = await startTestServer({ dump, environment: FIXTURE_ENVIRONMENT });
+    server.clock.advanceTime({ seconds: differenceInSeconds(recording.recordedAt, new Date()) });
+    user = await signInUser(server.baseUrl, recording.email);
+  });
+  afterAll(() => server.stop());
+
+  test('had rows in every table', () => {
+    const filledTables = new Set(dump.match(/(?<=^INSERT INTO public\.)\w+/gm));
+
+    expect(filledTables).toEqual(new Set(dump.match(/(?<=^CREATE TABLE public\.)\w+/gm)));
+  });
+
+  test.each(Object.entries(recording.responseByPath))('answers GET %s as it did', async (path, recordedResponse) => {
+    expect(await user.requestJson('GET', path)).toMatchObject(recordedResponse);
+  });
+
+  test('completes the jobs that were queued', async () => {
+    const workerServer = await startTestServer({ dump });
+    workerServer.fakes.paymentProvider.restoreSessions(await workerServer.context.database.select().from(payments));
+
+    await workerServer.runJobs();
+
+    const remainingJobCount = await workerServer.context.database.$count(sql`graphile_worker.jobs`);
+    await workerServer.stop();
+    expect(remainingJobCount).toBe(0);
+  });
+});
