@@ -1,12 +1,9 @@
+import type { QueryState } from '../store/api/queryState';
 import { getErrorMessage } from '../store/http/getErrorMessage';
 import { hasErrorCode } from '../store/http/requestError';
 import { ErrorState } from './ErrorState';
 
-type RequestErrorStateProps = {
-  /** The result of the query hook whose request failed. */
-  query: { error?: unknown; isFetching: boolean; refetch: () => unknown };
-  isInline?: boolean;
-};
+type RequestErrorStateProps = { query: QueryState; isInline?: boolean };
 
 export function RequestErrorState({ query, isInline }: RequestErrorStateProps) {
   return (

@@ -1,7 +1,5 @@
-import type { DesignIssue } from '@patiowright/core';
 import { useRef, useState, type RefObject } from 'react';
 import type { KitchenViewHandle } from '../../scene/view/types';
-import { useDesignWarnings } from './checks/useDesignWarnings';
 import type { DragController, DragStep } from './drag/DragController';
 import { useDragController } from './drag/useDragController';
 import { useDesignEditor, type DesignEditor } from './useDesignEditor';
@@ -14,7 +12,6 @@ type ElevationHandle = Pick<KitchenViewHandle, 'findDropPosition'>;
 export type Workspace = SheetControls & {
   editor: DesignEditor;
   selection: Selection;
-  warnings: DesignIssue[];
   drag: DragController;
   viewRef: RefObject<KitchenViewHandle | null>;
   elevationRef: RefObject<ElevationHandle | null>;
@@ -31,7 +28,6 @@ export function useWorkspace(designId: string, isReadOnly: boolean): Workspace {
   const elevationRef = useRef<ElevationHandle>(null);
   const editor = useDesignEditor(designId, isReadOnly);
   const selection = useSelection(editor.spec, viewRef);
-  const warnings = useDesignWarnings(editor.spec);
   const sheetControls = useDesignerSheet(isReadOnly);
   const [isPanelCollapsed, setIsPanelCollapsed] = useState(false);
 
@@ -50,7 +46,6 @@ export function useWorkspace(designId: string, isReadOnly: boolean): Workspace {
     ...sheetControls,
     editor,
     selection,
-    warnings,
     drag,
     viewRef,
     elevationRef,

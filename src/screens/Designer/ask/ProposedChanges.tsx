@@ -6,6 +6,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Column, Row } from '../../../components/Stack';
 import { StatusBadge } from '../../../components/StatusBadge';
 import { Text } from '../../../components/Text';
+import { useVoiceOverAnnouncement } from '../../../components/useVoiceOverAnnouncement';
 import type { Tone } from '../../../constants/colors';
 import { useDesignWarnings } from '../checks/useDesignWarnings';
 import { formatChange, formatChangeCount, formatPriceDelta } from './formatChanges';
@@ -20,11 +21,13 @@ const CHANGE_TONES: Record<DesignChange['kind'], Tone> = {
 
 export function ProposedChanges({ proposal, markupPct }: { proposal: AskReply; markupPct: number }) {
   const warningCount = useDesignWarnings(proposal.spec).length;
+  const heading = formatChangeCount(proposal.changes);
+  useVoiceOverAnnouncement(heading);
   return (
     <Column gap="small">
       <Row>
         <Text role="heading" aria-live="polite" variant="heading" isFlexible>
-          {formatChangeCount(proposal.changes)}
+          {heading}
         </Text>
         {warningCount === 0 ? (
           <StatusBadge tone="success" icon="check" label="Everything fits" />

@@ -1,7 +1,7 @@
-import { formatWholeDollars, type DesignChange } from '@patiowright/core';
+import { formatCount, formatWholeDollars, type DesignChange } from '@patiowright/core';
 
 export function formatChangeCount(changes: DesignChange[]): string {
-  return changes.length === 1 ? '1 change' : `${changes.length} changes`;
+  return formatCount(changes.length, 'change');
 }
 
 export function formatChange({ title, detail }: DesignChange): string {

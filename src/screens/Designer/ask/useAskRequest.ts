@@ -1,5 +1,5 @@
 import type { AskReply, DesignSpec } from '@patiowright/core';
-import isDeepEqual from 'fast-deep-equal';
+import isEqual from 'fast-deep-equal';
 import { useSendAskRequestMutation } from '../../../store/api/askApi';
 
 /** `stale` is a proposal for a design that has changed since the request. */
@@ -31,7 +31,7 @@ export function useAskRequest(spec: DesignSpec): AskRequestControls {
     if (reply.message !== null) {
       return { status: 'answered', message: reply.message };
     }
-    return isDeepEqual(originalArgs?.spec, spec) ? { status: 'proposed', proposal: reply } : { status: 'stale' };
+    return isEqual(originalArgs?.spec, spec) ? { status: 'proposed', proposal: reply } : { status: 'stale' };
   }
 
   return {

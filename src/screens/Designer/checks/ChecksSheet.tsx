@@ -7,9 +7,11 @@ import { DockedSheet } from '../DockedSheet';
 import type { DockedSheetProps } from '../sheetTypes';
 import type { WorkspaceProps } from '../useWorkspace';
 import { CheckRow } from './CheckRow';
+import { useDesignWarnings } from './useDesignWarnings';
 
 export function ChecksSheet({ workspace, ...sheetProps }: WorkspaceProps & DockedSheetProps) {
-  const { editor, selection, warnings } = workspace;
+  const { editor, selection } = workspace;
+  const warnings = useDesignWarnings(editor.spec);
   const catalog = useCatalog();
   const canAddAll = !editor.isReadOnly && listAdditiveFixes(warnings).length > 1;
   const addMissingItems = () => editor.applyEdit(listMissingItemCommands(editor.spec, catalog));

@@ -1,27 +1,24 @@
 import { formatLength, formatWholeDollars, getOverallSize } from '@patiowright/core';
 import { StyleSheet } from 'react-native';
 import { AnimatedPrice } from '../../../components/AnimatedPrice';
-import { Chip } from '../../../components/Chip';
 import { FloatingPill } from '../../../components/FloatingPill';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { MIN_TOUCH_SIZE } from '../../../constants/layout';
 import { useDesignPrice } from '../../../hooks/useDesignPrice';
-import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
+import { ChecksChip } from '../checks/ChecksChip';
 import type { WorkspaceProps } from '../useWorkspace';
 
 /** With its margins. Sheets and toasts leave this much room for the summary. */
 export const SUMMARY_HEIGHT = 56;
 
 /** The running price, the overall size and the count of design checks. */
-export function DesignSummary({ workspace: { editor, warnings, sheet, proposedSpec, openSheet } }: WorkspaceProps) {
-  const isNarrow = useIsNarrowWindow();
+export function DesignSummary({ workspace: { editor, sheet, proposedSpec, openSheet } }: WorkspaceProps) {
   const spec = proposedSpec ?? editor.spec;
   const priceCents = useDesignPrice(spec, editor.markupPct);
   const { widthIn, depthIn } = getOverallSize(spec);
   const size = `${formatLength(widthIn)} × ${formatLength(depthIn)}`;
-  const checksLabel = `${warnings.length} to check`;
-  const hasChecksChip = warnings.length > 0 && sheet?.kind !== 'checks' && sheet?.kind !== 'ask';
+  const hasChecksChip = sheet?.kind !== 'checks' && sheet?.kind !== 'ask';
 
   return (
     <Row justify="space-between" style={styles.row}>
@@ -29,15 +26,7 @@ export function DesignSummary({ workspace: { editor, warnings, sheet, proposedSp
         <AnimatedPrice cents={priceCents} weight="semibold" />
         <Text variant="label" weight="regular" color="textSecondary" isTabular>{`· ${size}`}</Text>
       </FloatingPill>
-      {hasChecksChip && (
-        <Chip
-          tone="warning"
-          icon="alert-outline"
-          aria-label={checksLabel}
-          label={isNarrow ? String(warnings.length) : checksLabel}
-          onPress={() => openSheet({ kind: 'checks' })}
-        />
-      )}
+      {hasChecksChip && <ChecksChip spec={editor.spec} onPress={() => openSheet({ kind: 'checks' })} />}
     </Row>
   );
 }

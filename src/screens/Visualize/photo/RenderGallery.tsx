@@ -3,6 +3,7 @@ import { PagedList } from '../../../components/PagedList';
 import { RequestErrorState } from '../../../components/RequestErrorState';
 import { EMPTY_STATE_IMAGE } from '../../../constants/images';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { getPaginationProps } from '../../../store/api/pagination';
 import { GallerySkeleton } from './GallerySkeleton';
 import { RenderCard } from './RenderCard';
 import { useLiveRenders } from './useLiveRenders';
@@ -37,9 +38,7 @@ export function RenderGallery({ designId, designName }: RenderGalleryProps) {
           onOpen={resultUrl => navigation.navigate('RenderDetail', { render: { ...render, resultUrl }, designName })}
         />
       )}
-      hasNextPage={query.hasNextPage}
-      isLoadingNextPage={query.isFetchingNextPage}
-      onLoadNextPage={query.fetchNextPage}
+      {...getPaginationProps(query)}
       onRefresh={query.refetch}
     />
   );
