@@ -1,17 +1,18 @@
 import { screen } from '@testing-library/react-native';
 import { createDesign, saveVersion } from '../../dev/apiClient';
 import { openDesigner, setSectionWidth } from '../support/designer';
+import { buildStraightSpec } from '../support/designerSpecs';
 import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/phone';
-import { buildStraightSpec, listVersionWidths, openVersion } from '../support/saving';
+import { listVersionWidths, openVersion } from '../support/saving';
 import { createUser } from '../support/server';
 
 describe('Versions', () => {
   test('a design at v3 that is edited and saved becomes v4, and v3 can still be opened unchanged', async () => {
     const user = await createUser();
     const design = await createDesign(user);
-    await saveVersion(user, design.id, { spec: buildStraightSpec(108) });
-    await saveVersion(user, design.id, { spec: buildStraightSpec(120) });
+    await saveVersion(user, design.id, { spec: buildStraightSpec({ widthIn: 108 }) });
+    await saveVersion(user, design.id, { spec: buildStraightSpec({ widthIn: 120 }) });
     await renderApp(user);
     await openDesigner(design.name);
 

@@ -4,10 +4,10 @@ import { buildSession } from '../../dev/fakes/session';
 import { writeSession } from '../../src/store/session/storedSession';
 import { openDesigner, renderDesigner, setSectionWidth } from '../support/designer';
 import { pressButton } from '../support/interactions';
+import { dropNextPostReply, recordRequestUrls } from '../support/network';
 import { changeAppState, launchApp, renderApp, restartApp, setAirplaneMode } from '../support/phone';
 import {
   deleteDesignOnServer,
-  dropNextPostReply,
   findDesignCard,
   leaveDesigner,
   listVersionWidths,
@@ -103,11 +103,7 @@ describe('when another user signs in on a phone with a waiting save', () => {
     await setAirplaneMode(phone, true);
     await saveWidthFromHome('Lakeview patio', '120');
     screen.unmount();
-    const requestUrls: string[] = [];
-    phone.network.interceptor.setValue((request, forwardRequest) => {
-      requestUrls.push(request.url);
-      return forwardRequest();
-    });
+    const requestUrls = recordRequestUrls(phone);
     await setAirplaneMode(phone, false);
     await writeSession(phone.secretStorage, buildSession(await createUser()));
     await launchApp(phone);

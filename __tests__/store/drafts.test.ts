@@ -1,8 +1,9 @@
 import { DRAFT_WRITE_INTERVAL_MS } from '../../src/constants/saving';
 import { selectConflictingVersion, selectLoadedDesign } from '../../src/store/designs/designSelectors';
 import { startDraftAutosave } from '../../src/store/drafts/startDraftAutosave';
+import { buildStraightSpec } from '../support/designerSpecs';
 import { changeAppState } from '../support/phone';
-import { buildStraightSpec, readStoredDrafts } from '../support/saving';
+import { readStoredDrafts } from '../support/saving';
 import { editWidth, saveWidth, startStoreWithDesign, stopStore, waitForEmptyQueue } from '../support/store';
 
 afterEach(() => jest.useRealTimers());
@@ -16,7 +17,7 @@ test('writes the draft every 10 seconds', async () => {
 
   jest.advanceTimersByTime(DRAFT_WRITE_INTERVAL_MS);
 
-  expect(readStoredDrafts(phone, user)).toMatchObject([{ designId, spec: buildStraightSpec(120) }]);
+  expect(readStoredDrafts(phone, user)).toMatchObject([{ designId, spec: buildStraightSpec({ widthIn: 120 }) }]);
   stopAutosave();
 });
 
@@ -26,7 +27,7 @@ test('writes the draft when the app goes to the background', async () => {
 
   await changeAppState('background');
 
-  expect(readStoredDrafts(phone, user)).toMatchObject([{ designId, spec: buildStraightSpec(120) }]);
+  expect(readStoredDrafts(phone, user)).toMatchObject([{ designId, spec: buildStraightSpec({ widthIn: 120 }) }]);
 });
 
 test('removes the stored draft when a later edit is saved', async () => {
@@ -58,7 +59,7 @@ test('writes a rejected draft once the device has space', async () => {
   phone.storage.isFull.setValue(false);
   await changeAppState('active');
 
-  expect(readStoredDrafts(phone, user)).toMatchObject([{ spec: buildStraightSpec(120), saveError: null }]);
+  expect(readStoredDrafts(phone, user)).toMatchObject([{ spec: buildStraightSpec({ widthIn: 120 }), saveError: null }]);
 });
 
 test('does not take the user’s own save for a conflict with a later draft', async () => {

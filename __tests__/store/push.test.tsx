@@ -9,13 +9,8 @@ import {
   receiveNotifications,
   waitForTokenRegistration,
 } from '../support/orders';
-import { changeAppState, renderApp } from '../support/phone';
+import { renderApp, returnFromBackground } from '../support/phone';
 import { createUser } from '../support/server';
-
-async function returnFromBackground() {
-  await changeAppState('background');
-  await changeAppState('active');
-}
 
 test('tapping a notification opens its order', async () => {
   const { user, order } = await createUserWithOrder();

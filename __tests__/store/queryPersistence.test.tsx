@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton, pressControl } from '../support/interactions';
-import { changeAppState, renderApp, setAirplaneMode } from '../support/phone';
+import { renderApp, returnFromBackground, setAirplaneMode } from '../support/phone';
 import { createUser } from '../support/server';
 
 test('keeps the data of a closed screen when the app returns to the foreground without a connection', async () => {
@@ -11,8 +11,7 @@ test('keeps the data of a closed screen when the app returns to the foreground w
   await pressButton('Back');
 
   await setAirplaneMode(phone, true);
-  await changeAppState('background');
-  await changeAppState('active');
+  await returnFromBackground();
   await pressButton(/Company profile/);
 
   expect(await screen.findByLabelText('Company name')).toBeOnTheScreen();

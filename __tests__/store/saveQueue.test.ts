@@ -8,24 +8,18 @@ import { selectIsOnline } from '../../src/store/connection/connectionSlice';
 import type { AppStore } from '../../src/store/createAppStore';
 import { designsReceived } from '../../src/store/designs/designCacheSlice';
 import { selectLoadedDesign } from '../../src/store/designs/designSelectors';
-import { updateDesignDetails } from '../../src/store/designs/designThunks';
+import { deleteDesign, updateDesignDetails } from '../../src/store/designs/designThunks';
+import { editQuoteSettings } from '../../src/store/quoteSettings/settingsThunks';
 import { countUnsyncedDesigns } from '../../src/store/saveQueue/countUnsyncedDesigns';
 import { selectLatestNotice } from '../../src/store/saveQueue/saveNoticeSlice';
 import { retryRequested, selectQueueEntries, selectSendFailure } from '../../src/store/saveQueue/saveQueueSlice';
 import { createDesign as queueNewDesign } from '../../src/store/saveQueue/saveThunks';
 import { getRetryDelayMs } from '../../src/store/saveQueue/sendErrors';
 import { writeSession } from '../../src/store/session/storedSession';
+import { buildStraightSpec } from '../support/designerSpecs';
+import { buildErrorResponse, dropNextPostReply, stallRequests } from '../support/network';
 import { createPhone, setAirplaneMode } from '../support/phone';
-import {
-  buildErrorResponse,
-  buildStraightSpec,
-  deleteDesignOnServer,
-  dropNextPostReply,
-  listDesigns,
-  listVersionWidths,
-  readStoredDrafts,
-  takeLock,
-} from '../support/saving';
+import { deleteDesignOnServer, listDesigns, listVersionWidths, readStoredDrafts, takeLock } from '../support/saving';
 import { createUser } from '../support/server';
 import {
   editWidth,
@@ -37,7 +31,7 @@ import {
   waitForState,
 } from '../support/store';
 
-const NEW_DESIGN = { name: 'Side yard', client: null, spec: buildStraightSpec(96) };
+const NEW_DESIGN = { name: 'Side yard', client: null, spec: buildStraightSpec({ widthIn: 96 }) };
 
 function waitForFailure(store: AppStore, designId: string): Promise<void> {
   return waitForState(store, state => selectSendFailure(state, designId));
@@ -76,9 +70,7 @@ test.each([
 
 test('keeps the entry, and counts as offline, when the server hangs', async () => {
   const { phone, store, designId } = await startStoreWithDesign();
-  phone.network.interceptor.setValue(
-    request => new Promise((_resolve, reject) => request.signal?.addEventListener('abort', reject)),
-  );
+  stallRequests(phone);
   jest.useFakeTimers();
 
   saveWidth(store, designId, 120);
@@ -123,7 +115,7 @@ test('keeps the edits that followed a rejected save as the draft', async () => {
   await waitForEmptyQueue(store);
 
   expect(readStoredDrafts(phone, user)).toMatchObject([
-    { spec: buildStraightSpec(130), saveError: { code: 'designDeleted' } },
+    { spec: buildStraightSpec({ widthIn: 130 }), saveError: { code: 'designDeleted' } },
   ]);
 });
 
@@ -136,7 +128,7 @@ test('keeps a spec that the server finds invalid as the draft, with the serverâ€
   await waitForEmptyQueue(store);
 
   expect(readStoredDrafts(phone, user)).toMatchObject([
-    { spec: buildStraightSpec(120), saveError: { message: 'That spot is taken by the outlet.' } },
+    { spec: buildStraightSpec({ widthIn: 120 }), saveError: { message: 'That spot is taken by the outlet.' } },
   ]);
 });
 
@@ -148,7 +140,7 @@ test('keeps a rejected entry in the queue while the device cannot store its draf
   phone.storage.isFull.setValue(true);
   await waitForFailure(store, designId);
 
-  expect(selectQueueEntries(store.getState())).toMatchObject([{ spec: buildStraightSpec(120) }]);
+  expect(selectQueueEntries(store.getState())).toMatchObject([{ spec: buildStraightSpec({ widthIn: 120 }) }]);
 });
 
 test('stores a name that changed after the reply to the creation was lost', async () => {
@@ -194,4 +186,15 @@ test('refreshes the catalog when the saved design comes back with a newer produc
   await waitForEmptyQueue(store);
 
   expect(findProduct(selectCatalog(store.getState()), DELIVERY_SKU)).toBeDefined();
+});
+
+test('leaves nothing unsynced after a design with quote edits is deleted offline', async () => {
+  const { user, phone, store } = await startStoreWithDesign();
+  await setAirplaneMode(phone, true);
+  const designId = String(store.dispatch(queueNewDesign(NEW_DESIGN)));
+  store.dispatch(editQuoteSettings(designId, { markupPct: 10 }));
+
+  await store.dispatch(deleteDesign(designId));
+
+  expect(store.dispatch(countUnsyncedDesigns(user.user))).toBe(0);
 });

@@ -2,7 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { buildSession } from '../../dev/fakes/session';
 import { SessionManager } from '../../src/store/session/SessionManager';
 import { readSession, writeSession } from '../../src/store/session/storedSession';
+import { renderAccount } from '../support/account';
 import { pressButton } from '../support/interactions';
+import { recordRequestUrls, restoreNetwork } from '../support/network';
 import { createPhone, launchApp, renderApp, restartApp, setAirplaneMode } from '../support/phone';
 import { createUser } from '../support/server';
 
@@ -26,11 +28,7 @@ test('opens Home after a restart without a connection', async () => {
 
 test('refreshes an expired access token once for concurrent requests', async () => {
   const phone = await createPhoneWithTokens({ accessToken: 'expired' });
-  const requestUrls: string[] = [];
-  phone.network.interceptor.setValue((request, forwardRequest) => {
-    requestUrls.push(request.url);
-    return forwardRequest();
-  });
+  const requestUrls = recordRequestUrls(phone);
 
   await launchApp(phone);
 
@@ -55,7 +53,7 @@ test('stays signed in when the reply to a refresh is lost', async () => {
   });
   await launchApp(phone);
 
-  phone.network.interceptor.setValue(null);
+  restoreNetwork(phone);
   await pressButton('Retry');
 
   expect(await screen.findByRole('heading', { name: 'Designs' })).toBeOnTheScreen();
@@ -97,4 +95,13 @@ test('a team switch during a sign-out does not store the session again', async (
   await Promise.all([sessionManager.signOut(), sessionManager.switchTeam('other-team-id')]);
 
   expect(await readSession(phone.secretStorage)).toBeNull();
+});
+
+test('signs out when the keychain rejects the removal of the session', async () => {
+  const phone = await renderAccount(await createUser());
+  phone.secretStorage.deleteSecret = () => Promise.reject(new Error('The keychain is unavailable'));
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByRole('button', { name: 'Send code' })).toBeOnTheScreen();
 });

@@ -51,3 +51,8 @@ export async function changeAppState(appState: AppStateStatus) {
   AppState.currentState = appState;
   await act(async () => appStateListeners.forEach(listener => listener(appState)));
 }
+
+export async function returnFromBackground() {
+  await changeAppState('background');
+  await changeAppState('active');
+}

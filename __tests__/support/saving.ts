@@ -1,11 +1,4 @@
-import {
-  createDesignSpec,
-  MAX_PAGE_SIZE,
-  type Design,
-  type DesignSpec,
-  type DesignVersion,
-  type Page,
-} from '@patiowright/core';
+import { MAX_PAGE_SIZE, type Design, type DesignSpec, type DesignVersion, type Page } from '@patiowright/core';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createDesign, type ApiUser, type SignUpOptions } from '../../dev/apiClient';
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
@@ -17,11 +10,6 @@ import { openDesigner, setSectionWidth } from './designer';
 import { pressButton } from './interactions';
 import { renderApp } from './phone';
 import { createUser } from './server';
-
-export function buildStraightSpec(widthIn: number): DesignSpec {
-  const spec = createDesignSpec('straight');
-  return { ...spec, sections: [{ ...spec.sections[0], widthIn }] };
-}
 
 export function getScopedStorage(phone: FakeServices, user: ApiUser): KeyValueStorage {
   return createPrefixedStorage(phone.storage, getScopeKey(buildSession(user)));
@@ -59,22 +47,6 @@ export async function releaseLock(user: ApiUser, designId: string): Promise<void
 
 export async function deleteDesignOnServer(user: ApiUser, designId: string): Promise<void> {
   await user.requestJson('DELETE', `/v1/designs/${designId}`);
-}
-
-/** Lets the server process the phone's next POST request, and loses the reply. */
-export function dropNextPostReply(phone: FakeServices): void {
-  phone.network.interceptor.setValue(async (request, forwardRequest) => {
-    const response = await forwardRequest();
-    if (request.method !== 'POST') {
-      return response;
-    }
-    phone.network.interceptor.setValue(null);
-    throw new TypeError('Network request failed');
-  });
-}
-
-export function buildErrorResponse(status: number, error: { code: string; [detail: string]: unknown }): Response {
-  return new Response(JSON.stringify({ error }), { status });
 }
 
 export function findDesignCard(designName: string, status = '.*') {

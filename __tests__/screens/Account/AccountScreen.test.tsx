@@ -35,7 +35,7 @@ test('keeps a name that cannot be saved offline, with the reason', async () => {
 test('a homeowner has no team or company profile', async () => {
   await renderAccount(await createUser({ accountType: 'homeowner' }));
 
-  expect(screen.queryByRole('button', { name: /^(Team|Company profile)$/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^(Team|Company profile)$/ })).not.toBeOnTheScreen();
 });
 
 test('a homeowner who becomes a contractor gets the Clients tab', async () => {
@@ -64,7 +64,7 @@ test("a member cannot change the team's account type", async () => {
   await renderAccount(await signUpTeammate(await createUser()));
 
   expect(screen.getByText('Account type')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Account type' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Account type' })).not.toBeOnTheScreen();
 });
 
 test('shows when the plan renews', async () => {

@@ -9,8 +9,9 @@ import {
 } from '../../../dev/apiClient';
 import { openAccountTab, switchTeam } from '../../support/account';
 import { pressButton } from '../../support/interactions';
+import { failRequests } from '../../support/network';
 import { changeAppState, renderApp, restartApp, setAirplaneMode } from '../../support/phone';
-import { buildErrorResponse, chooseDesignAction, findDesignCard, listDesigns } from '../../support/saving';
+import { chooseDesignAction, findDesignCard, listDesigns } from '../../support/saving';
 import { createUser } from '../../support/server';
 
 const PERSONAL_TEAM_NAME = "Crew tester's team";
@@ -120,7 +121,7 @@ describe('switching teams offline', () => {
 test('stays in the current team when the server cannot open one that the phone has never loaded', async () => {
   const phone = await renderApp(await createMember());
   await findDesignCard('Shared design');
-  phone.network.interceptor.setValue(async () => buildErrorResponse(500, { code: 'internalError' }));
+  failRequests(phone);
 
   await switchTeam(PERSONAL_TEAM_NAME);
 
@@ -162,6 +163,6 @@ describe('a removed member', () => {
     await restartApp(phone);
 
     expect(await findEmptyHome()).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'OK' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'OK' })).not.toBeOnTheScreen();
   });
 });

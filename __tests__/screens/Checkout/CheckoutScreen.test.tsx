@@ -16,7 +16,7 @@ test('a bank debit shows as processing, with no second Pay deposit', async () =>
   await pressButton('Pay by bank debit');
 
   expect(await screen.findByText('Payment processing')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Pay deposit' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Pay deposit' })).not.toBeOnTheScreen();
 });
 
 test('a completed checkout is only processing until the server confirms it', async () => {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { listClients, renderClientDetail, renderClients } from '../../support/clients';
 import { fillField, pressButton } from '../../support/interactions';
+import { dropNextPostReply } from '../../support/network';
 import { setAirplaneMode } from '../../support/phone';
-import { dropNextPostReply } from '../../support/saving';
 
 async function renderNewClient(name: string) {
   const rendered = await renderClients();

@@ -2,8 +2,8 @@ import { MAX_PAGE_SIZE } from '@patiowright/core';
 import { screen } from '@testing-library/react-native';
 import { renderClients } from '../../support/clients';
 import { fillField, pressButton, pressControl } from '../../support/interactions';
+import { failRequests, restoreNetwork } from '../../support/network';
 import { createPhone, launchApp, renderApp, restartApp, setAirplaneMode } from '../../support/phone';
-import { buildErrorResponse } from '../../support/saving';
 import { createUser } from '../../support/server';
 
 const CLIENTS = [{ name: 'Lakeview residence' }, { name: 'Ольга Петрова', siteAddress: '18 Cedar Court' }];
@@ -63,13 +63,11 @@ test('the search works offline after a restart', async () => {
 
 test('Retry loads the list after a server error', async () => {
   const phone = await createPhone(await createUser());
-  phone.network.interceptor.setValue(async (request, forwardRequest) =>
-    request.url.includes('/v1/clients') ? buildErrorResponse(500, { code: 'internalError' }) : forwardRequest(),
-  );
+  failRequests(phone, '/v1/clients');
   await launchApp(phone);
   await pressControl('tab', 'Clients');
   await screen.findByRole('button', { name: 'Retry', busy: false });
-  phone.network.interceptor.setValue(null);
+  restoreNetwork(phone);
 
   await pressButton('Retry');
 

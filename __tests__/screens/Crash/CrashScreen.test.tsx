@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import type { FakeServices } from '../../../dev/fakes/createFakeServices';
 import { renderDesigner, setSectionWidth } from '../../support/designer';
 import { pressButton } from '../../support/interactions';
+import { restoreNetwork } from '../../support/network';
 import { setAirplaneMode } from '../../support/phone';
 import { findDesignCard, readStoredDrafts, renderHome } from '../../support/saving';
 
@@ -19,7 +20,7 @@ async function causeRenderError(phone: FakeServices) {
   );
   await setAirplaneMode(phone, false);
   await screen.findByRole('button', { name: 'Restart' });
-  phone.network.interceptor.setValue(null);
+  restoreNetwork(phone);
 }
 
 test('reports a render error', async () => {

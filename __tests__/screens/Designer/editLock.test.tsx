@@ -2,10 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { saveVersion, signUpTeammate } from '../../../dev/apiClient';
 import { LOCK_RENEWAL_INTERVAL_MS } from '../../../src/constants/saving';
 import { openDesigner, setSectionWidth } from '../../support/designer';
+import { buildStraightSpec } from '../../support/designerSpecs';
 import { pressButton } from '../../support/interactions';
 import { changeAppState, setAirplaneMode } from '../../support/phone';
 import {
-  buildStraightSpec,
   findDesignCard,
   leaveDesigner,
   releaseLock,
@@ -71,7 +71,7 @@ test('renews the lock on edits, at most once a minute', async () => {
 
 test('becomes editable, with the teammate’s version, once the lock is free', async () => {
   const { teammate, designId } = await openLockedDesign();
-  await saveVersion(teammate, designId, { spec: buildStraightSpec(120) });
+  await saveVersion(teammate, designId, { spec: buildStraightSpec({ widthIn: 120 }) });
   await releaseLock(teammate, designId);
 
   await returnToForeground();

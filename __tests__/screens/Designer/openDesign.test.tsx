@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { saveVersion, signUpTeammate } from '../../../dev/apiClient';
 import { addProduct, openDesigner, renderDesigner, setSectionWidth } from '../../support/designer';
+import { buildStraightSpec } from '../../support/designerSpecs';
 import { pressButton } from '../../support/interactions';
 import { changeAppState, restartApp, setAirplaneMode } from '../../support/phone';
 import {
-  buildStraightSpec,
   deleteDesignOnServer,
   findDesignCard,
   leaveDesigner,
@@ -19,7 +19,7 @@ async function reopenWithNewerVersion() {
   const { user, design, phone } = await renderDesignerWithLock();
   await setSectionWidth('120');
   await releaseLock(user, design.id);
-  await saveVersion(await signUpTeammate(user), design.id, { spec: buildStraightSpec(144) });
+  await saveVersion(await signUpTeammate(user), design.id, { spec: buildStraightSpec({ widthIn: 144 }) });
   await restartApp(phone);
   await pressButton(new RegExp(`^${design.name},`));
 }
@@ -64,7 +64,7 @@ test('opens a teammate’s newer version when the user prefers it to the draft',
 
 test('opens the latest version of a listed design after a cold start without a connection', async () => {
   const { user, designs, phone } = await renderHome(['Lakeview patio']);
-  await saveVersion(user, designs[0].id, { spec: buildStraightSpec(120) });
+  await saveVersion(user, designs[0].id, { spec: buildStraightSpec({ widthIn: 120 }) });
   await restartApp(phone);
   await findDesignCard('Lakeview patio', 'Version 2');
   await setAirplaneMode(phone, true);

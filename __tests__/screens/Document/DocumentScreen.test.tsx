@@ -2,8 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setPlan } from '../../../dev/apiClient';
 import { expireSubscription, renderDrawings } from '../../support/drawings';
 import { pressButton } from '../../support/interactions';
+import { failRequests, restoreNetwork } from '../../support/network';
 import { setAirplaneMode } from '../../support/phone';
-import { buildErrorResponse } from '../../support/saving';
 
 async function renderDocument() {
   const rendered = await renderDrawings();
@@ -42,10 +42,10 @@ test('keeps the PDF open when sharing fails offline', async () => {
 
 test('Retry opens the PDF after its request failed', async () => {
   const { phone } = await renderDrawings();
-  phone.network.interceptor.setValue(async () => buildErrorResponse(500, { code: 'internalError' }));
+  failRequests(phone);
   await pressButton('Export PDF');
   await screen.findByRole('heading', { name: 'Something went wrong' });
-  phone.network.interceptor.setValue(null);
+  restoreNetwork(phone);
 
   await pressButton('Retry');
 

@@ -1,17 +1,10 @@
-import { DEFAULT_QUOTE_SETTINGS, formatWholeDollars, priceDesign, type Catalog } from '@patiowright/core';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createClient, createDesign, updateQuoteSettings } from '../../../dev/apiClient';
 import { FURNISHED_L_SPEC } from '../../../dev/sampleDesigns';
-import { STARTER_CATALOG } from '../../../dev/starterCatalog';
 import { fillField, pressButton, pressControl } from '../../support/interactions';
+import { failRequests, restoreNetwork, transformNextCatalog } from '../../support/network';
 import { createPhone, launchApp, renderApp, setAirplaneMode } from '../../support/phone';
-import {
-  buildErrorResponse,
-  chooseDesignAction,
-  deleteDesignOnServer,
-  findDesignCard,
-  renderHome,
-} from '../../support/saving';
+import { chooseDesignAction, deleteDesignOnServer, findDesignCard, renderHome } from '../../support/saving';
 import { createUser } from '../../support/server';
 
 const PAGE_SIZE = 30;
@@ -40,27 +33,20 @@ test('shows a design’s price with its markup', async () => {
   const user = await createUser();
   const design = await createDesign(user);
   await updateQuoteSettings(user, design.id, { markupPct: 25 });
-  const { totals } = priceDesign(design.spec, STARTER_CATALOG, {
-    ...DEFAULT_QUOTE_SETTINGS,
-    addOns: [],
-    markupPct: 25,
-  });
 
   await renderApp(user);
 
-  expect(await screen.findByText(formatWholeDollars(totals.subtotalCents))).toBeOnTheScreen();
+  expect(await screen.findByText('$6,350')).toBeOnTheScreen();
 });
 
 test('offers Retry when the list fails to load', async () => {
   const user = await createUser();
   await createDesign(user, { name: 'Lakeview patio' });
   const phone = await createPhone(user);
-  phone.network.interceptor.setValue(async (request, forwardRequest) =>
-    request.url.includes('/designs') ? buildErrorResponse(500, { code: 'internalError' }) : forwardRequest(),
-  );
+  failRequests(phone, '/designs');
   await launchApp(phone);
   await screen.findByRole('button', { name: 'Retry' });
-  phone.network.interceptor.setValue(null);
+  restoreNetwork(phone);
 
   await pressButton('Retry');
 
@@ -81,14 +67,7 @@ test('lists a design whose product is newer than the phone’s catalog', async (
   const user = await createUser();
   await createDesign(user, { name: 'Lakeview patio', spec: FURNISHED_L_SPEC });
   const phone = await createPhone(user);
-  const products = STARTER_CATALOG.products.filter(product => product.category !== 'sink');
-  phone.network.interceptor.setValue(async (request, forwardRequest) => {
-    if (!request.url.endsWith('/catalog')) {
-      return forwardRequest();
-    }
-    phone.network.interceptor.setValue(null);
-    return new Response(JSON.stringify({ ...STARTER_CATALOG, products } satisfies Catalog));
-  });
+  transformNextCatalog(phone, products => products.filter(product => product.category !== 'sink'));
 
   await launchApp(phone);
 
@@ -106,9 +85,7 @@ test('searches the designs that are not loaded yet', async () => {
 test('loads the next page at the end of the list', async () => {
   const phone = await renderHomeWithTwoPages();
   // Without the server's search, only the second page can deliver the design.
-  phone.network.interceptor.setValue(async (request, forwardRequest) =>
-    request.url.includes('search=') ? buildErrorResponse(500, { code: 'internalError' }) : forwardRequest(),
-  );
+  failRequests(phone, 'search=');
 
   fireListEvent('endReached');
   await fillField('Search designs', 'oldest');

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { createOrder, progressOrder, setOrderShipDate, type ApiUser } from '../../../dev/apiClient';
+import { SINK_SPEC } from '../../support/designerSpecs';
 import { pressButton, pressControl } from '../../support/interactions';
+import { transformNextCatalog } from '../../support/network';
 import { createUserWithOrder } from '../../support/orders';
-import { renderApp, restartApp, setAirplaneMode } from '../../support/phone';
+import { createPhone, launchApp, renderApp, restartApp, setAirplaneMode } from '../../support/phone';
 import { createUser } from '../../support/server';
 
 async function renderOrders(user: ApiUser) {
@@ -72,6 +74,19 @@ test('the list is available after an offline launch', async () => {
   await setAirplaneMode(phone, true);
 
   await restartApp(phone);
+  await pressControl('tab', 'Orders');
+
+  expect(await findOrderCard()).toBeOnTheScreen();
+});
+
+test('an order is listed when its product is newer than the phone’s catalog', async () => {
+  const user = await createUser({ plan: 'pro' });
+  const phone = await createPhone(user);
+  transformNextCatalog(phone, products => products.filter(product => product.category !== 'sink'));
+  await launchApp(phone);
+  await screen.findByText(/^No designs yet/);
+  await createOrder(user, { design: { spec: SINK_SPEC } });
+
   await pressControl('tab', 'Orders');
 
   expect(await findOrderCard()).toBeOnTheScreen();

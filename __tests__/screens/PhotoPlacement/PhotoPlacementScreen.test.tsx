@@ -3,8 +3,8 @@ import { listRenders, setAiConsent } from '../../../dev/apiClient';
 import { KitchenView } from '../../../src/scene/view/KitchenView';
 import { setSectionWidth } from '../../support/designer';
 import { pressButton, pressControl } from '../../support/interactions';
+import { dropNextPostReply } from '../../support/network';
 import { setAirplaneMode } from '../../support/phone';
-import { dropNextPostReply } from '../../support/saving';
 import {
   createVisualizeFixture,
   fireGesture,

@@ -2,7 +2,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { setPlan, signUpTeammate, updateQuoteSettings } from '../../../dev/apiClient';
 import type { FakeServices } from '../../../dev/fakes/createFakeServices';
 import { pressButton } from '../../support/interactions';
-import { changeAppState, restartApp, setAirplaneMode } from '../../support/phone';
+import { buildErrorResponse, restoreNetwork } from '../../support/network';
+import { changeAppState, restartApp, returnFromBackground, setAirplaneMode } from '../../support/phone';
 import {
   addCustomLine,
   expectStoredSettings,
@@ -11,7 +12,7 @@ import {
   startOfflineQuote,
   typePercent,
 } from '../../support/quote';
-import { buildErrorResponse, getScopedStorage, leaveDesigner, listDesigns } from '../../support/saving';
+import { getScopedStorage, leaveDesigner, listDesigns } from '../../support/saving';
 import { createUser } from '../../support/server';
 import { createPendingEditStorage } from '../../../src/store/quoteSettings/pendingEdit';
 
@@ -22,7 +23,7 @@ function holdNextReply(phone: FakeServices, method: string) {
     if (request.method !== method || !request.url.includes('/v1/designs/')) {
       return forwardRequest();
     }
-    phone.network.interceptor.setValue(null);
+    restoreNetwork(phone);
     const bodyText = await (await forwardRequest()).text();
     await new Promise<void>(resolve => (deliverReply = resolve));
     return new Response(bodyText);
@@ -39,7 +40,7 @@ function failNextEdit(phone: FakeServices, { isStored }: { isStored: boolean }):
     if (request.method !== 'PATCH') {
       return forwardRequest();
     }
-    phone.network.interceptor.setValue(null);
+    restoreNetwork(phone);
     if (isStored) {
       await forwardRequest();
     }
@@ -128,8 +129,7 @@ test('saves an edit that is made while an earlier one is being sent', async () =
 test('ignores older settings that arrive after an edit was saved', async () => {
   const rendered = await renderQuote();
   const { waitUntilHeld, releaseReply } = holdNextReply(rendered.phone, 'GET');
-  await changeAppState('background');
-  await changeAppState('active');
+  await returnFromBackground();
   await waitUntilHeld();
   await typePercent('Tax', '10');
   await waitUntilSynced(rendered);

@@ -1,9 +1,10 @@
-import { DELIVERY_SKU, type Catalog, type Part } from '@patiowright/core';
+import { DELIVERY_SKU, type Part } from '@patiowright/core';
 import { screen } from '@testing-library/react-native';
 import type { FakeServices } from '../../../dev/fakes/createFakeServices';
 import { setSectionWidth } from '../../support/designer';
 import { pressButton } from '../../support/interactions';
-import { changeAppState, setAirplaneMode } from '../../support/phone';
+import { transformNextCatalog } from '../../support/network';
+import { returnFromBackground, setAirplaneMode } from '../../support/phone';
 import { expectTotal, listQuotes, openQuote, renderQuote, typePercent } from '../../support/quote';
 
 async function generatePdf() {
@@ -19,20 +20,11 @@ async function renderUnsavedQuote() {
   return rendered;
 }
 
-/** Changes a part in the phone's copy of the catalog only, because all tests share the server's. */
 async function changeCachedPart(phone: FakeServices, sku: string, changes: Partial<Part>) {
-  phone.network.interceptor.setValue(async (request, forwardRequest) => {
-    const response = await forwardRequest();
-    if (!request.url.endsWith('/v1/catalog')) {
-      return response;
-    }
-    phone.network.interceptor.setValue(null);
-    const catalog: Catalog = await response.json();
-    const products = catalog.products.map(product => (product.sku === sku ? { ...product, ...changes } : product));
-    return new Response(JSON.stringify({ ...catalog, products }));
-  });
-  await changeAppState('background');
-  await changeAppState('active');
+  transformNextCatalog(phone, products =>
+    products.map(product => (product.sku === sku ? { ...product, ...changes } : product)),
+  );
+  await returnFromBackground();
 }
 
 test('the PDF includes a markup whose field is still focused', async () => {

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { createDesign, setPlan, signUpTeammate } from '../../../dev/apiClient';
 import { openAccountTab } from '../../support/account';
+import { buildStraightSpec } from '../../support/designerSpecs';
 import { pressButton } from '../../support/interactions';
 import { changeAppState, restartApp, setAirplaneMode } from '../../support/phone';
 import { renderQuote, typePercent } from '../../support/quote';
 import {
-  buildStraightSpec,
   chooseDesignAction,
   deleteDesignOnServer,
   findDesignCard,
@@ -46,7 +46,9 @@ test('shows the reason and keeps the draft of a rejected design, and sends the o
   expect(await screen.findByText(/^“Design A” wasn’t saved\. This design was deleted\./)).toBeOnTheScreen();
   await findDesignCard('Design A', 'Not saved');
   await findDesignCard('Design C', 'Version 2');
-  expect(readStoredDrafts(phone, user)).toMatchObject([{ name: 'Design A', spec: buildStraightSpec(120) }]);
+  expect(readStoredDrafts(phone, user)).toMatchObject([
+    { name: 'Design A', spec: buildStraightSpec({ widthIn: 120 }) },
+  ]);
   expect(await listVersionWidths(user, designs[1].id)).toEqual([96, 120]);
   expect(await listVersionWidths(user, designs[2].id)).toEqual([96, 120]);
 });
@@ -60,7 +62,9 @@ test('offers to save as a new design when a teammate deleted the design', async 
   await pressButton('Save as new');
 
   await screen.findByText('Version 1 · Saved');
-  expect(await listDesigns(user)).toMatchObject([{ name: 'Lakeview patio', spec: buildStraightSpec(120) }]);
+  expect(await listDesigns(user)).toMatchObject([
+    { name: 'Lakeview patio', spec: buildStraightSpec({ widthIn: 120 }) },
+  ]);
   expect(readStoredDrafts(phone, user)).toEqual([]);
 });
 

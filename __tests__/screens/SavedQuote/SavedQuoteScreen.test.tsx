@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { createQuote, saveVersion, signUpTeammate, updateQuoteSettings } from '../../../dev/apiClient';
 import { buildStraightSpec } from '../../support/designerSpecs';
 import { pressButton, pressControl } from '../../support/interactions';
+import { buildErrorResponse, restoreNetwork } from '../../support/network';
 import { createPricedDesign, expectTotal, launchQuote } from '../../support/quote';
-import { buildErrorResponse } from '../../support/saving';
 
 /** Opens a quote of $5,588.00. `buildResponse` replaces the server's answer, whose clock all tests share. */
 async function renderSavedQuote(buildResponse?: (quote: Quote) => Response) {
@@ -78,7 +78,7 @@ test('an expired quote cannot be ordered', async () => {
 test('Retry loads the quote after a server error', async () => {
   const phone = await renderSavedQuote(() => buildErrorResponse(500, { code: 'internalError' }));
   await screen.findByRole('button', { name: 'Retry' });
-  phone.network.interceptor.setValue(null);
+  restoreNetwork(phone);
 
   await pressButton('Retry');
 

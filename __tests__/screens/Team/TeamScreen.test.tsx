@@ -2,8 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createUniqueEmail, readInbox, sendInvitation, signUpTeammate, type ApiUser } from '../../../dev/apiClient';
 import { openAccountTab, openTeam, renderAccount } from '../../support/account';
 import { fillField, pressButton, pressControl } from '../../support/interactions';
+import { failRequests, restoreNetwork } from '../../support/network';
 import { restartApp, setAirplaneMode } from '../../support/phone';
-import { buildErrorResponse } from '../../support/saving';
 import { createUser, SERVER_URL } from '../../support/server';
 
 let admin: ApiUser;
@@ -89,7 +89,7 @@ test('promotes a member', async () => {
   await pressButton('Options for Crew tester');
   await pressButton('Make admin');
 
-  await waitFor(() => expect(screen.queryByRole('heading', { name: 'Members' })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('heading', { name: 'Members' })).not.toBeOnTheScreen());
   expect(screen.getByText('Crew tester')).toBeOnTheScreen();
 });
 
@@ -100,7 +100,7 @@ test('an admin who becomes a member loses the controls', async () => {
   await pressButton('Make member');
 
   await screen.findByRole('heading', { name: 'Members' });
-  expect(screen.queryByRole('button', { name: /^(Invite|Rename|Options)/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^(Invite|Rename|Options)/ })).not.toBeOnTheScreen();
 });
 
 test('removes a member after a confirmation', async () => {
@@ -146,11 +146,11 @@ test('shows the members after a restart without a connection', async () => {
 
 test('loads the team on Retry after a server error', async () => {
   const phone = await renderAccount(admin);
-  phone.network.interceptor.setValue(async () => buildErrorResponse(500, { code: 'internalError' }));
+  failRequests(phone);
   await pressButton('Team');
   await screen.findByRole('button', { name: 'Retry' });
 
-  phone.network.interceptor.setValue(null);
+  restoreNetwork(phone);
   await pressButton('Retry');
 
   expect(await screen.findByRole('heading', { name: 'Admins' })).toBeOnTheScreen();

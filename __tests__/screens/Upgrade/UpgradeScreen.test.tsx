@@ -3,8 +3,8 @@ import { signUpTeammate, submitFakePurchase, type FakePurchaseOptions } from '..
 import { describeBillingPeriod } from '../../../src/screens/Upgrade/billingPeriod';
 import { launchUpgrade, openUpgrade } from '../../support/billing';
 import { pressButton, pressControl } from '../../support/interactions';
+import { failRequests } from '../../support/network';
 import { renderApp, setAirplaneMode } from '../../support/phone';
-import { buildErrorResponse } from '../../support/saving';
 import { createUser } from '../../support/server';
 
 async function launchAsSubscriber(options?: FakePurchaseOptions) {
@@ -52,9 +52,7 @@ test('loads the prices on Retry after the store was unavailable', async () => {
 
 test('says so when the server fails', async () => {
   const phone = await renderApp(await createUser());
-  phone.network.interceptor.setValue(async (request, forwardRequest) =>
-    request.url.endsWith('/billing') ? buildErrorResponse(500, { code: 'internalError' }) : forwardRequest(),
-  );
+  failRequests(phone, '/billing');
 
   await openUpgrade();
 
@@ -98,12 +96,12 @@ test('refers a member to an admin', async () => {
   await launchUpgrade(await signUpTeammate(await createUser()));
 
   expect(screen.getByText('Ask a team admin to change the plan.')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /^(Upgrade to|Restore)/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^(Upgrade to|Restore)/ })).not.toBeOnTheScreen();
 });
 
 test('offers no purchase to a team that pays the other store', async () => {
   await launchAsSubscriber({ store: 'googlePlay' });
 
   expect(await screen.findByText(/billed by another app store/)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /^Upgrade to/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^Upgrade to/ })).not.toBeOnTheScreen();
 });

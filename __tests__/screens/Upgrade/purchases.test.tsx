@@ -3,8 +3,8 @@ import type { ApiUser } from '../../../dev/apiClient';
 import type { FakeServices } from '../../../dev/fakes/createFakeServices';
 import { buyInStore, findPlanCard, getServerPlan, launchUpgrade } from '../../support/billing';
 import { pressButton } from '../../support/interactions';
+import { failRequests, restoreNetwork } from '../../support/network';
 import { changeAppState } from '../../support/phone';
-import { buildErrorResponse } from '../../support/saving';
 import { createUser } from '../../support/server';
 
 function findPlanHeading(planLabel: string) {
@@ -21,12 +21,10 @@ describe('on Free', () => {
   });
 
   async function buyWhileServerFails() {
-    phone.network.interceptor.setValue(async (request, forwardRequest) =>
-      request.url.endsWith('/purchases') ? buildErrorResponse(503, { code: 'serviceUnavailable' }) : forwardRequest(),
-    );
+    failRequests(phone, '/purchases');
     await pressButton('Upgrade to Pro');
     await screen.findByText('Your purchase is safe.');
-    phone.network.interceptor.setValue(null);
+    restoreNetwork(phone);
   }
 
   test('a purchase grants the plan and is finished', async () => {
@@ -57,7 +55,7 @@ describe('on Free', () => {
     await act(async () => phone.billing.approvePendingPurchases());
 
     expect(await findPlanHeading('Pro')).toBeOnTheScreen();
-    expect(screen.queryByText(/Purchase pending/)).toBeNull();
+    expect(screen.queryByText(/Purchase pending/)).not.toBeOnTheScreen();
   });
 
   test('a purchase that the server has not stored stays unfinished', async () => {

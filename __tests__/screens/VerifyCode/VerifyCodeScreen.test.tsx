@@ -4,6 +4,7 @@ import { createUniqueEmail, readSignInCode, signInUser } from '../../../dev/apiC
 import type { FakeServices } from '../../../dev/fakes/createFakeServices';
 import { REQUEST_TIMEOUT_MS, RESEND_CODE_DELAY_SECONDS } from '../../../src/constants/timeouts';
 import { fillField, pressButton } from '../../support/interactions';
+import { restoreNetwork, stallRequests } from '../../support/network';
 import { renderApp } from '../../support/phone';
 import { SERVER_URL } from '../../support/server';
 import { enterEmailedCode, requestCode } from '../../support/signIn';
@@ -66,7 +67,7 @@ test('counts down instead of offering a new code right after sending one', async
   await openCodeScreen();
 
   expect(screen.getByText(/^Send a new code in \d+s$/)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Send a new code' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Send a new code' })).not.toBeOnTheScreen();
 });
 
 test('signs in with a new code requested after the countdown', async () => {
@@ -82,14 +83,12 @@ test('signs in with a new code requested after the countdown', async () => {
 
 test('retries the same code after the request times out', async () => {
   const { phone, code } = await openCodeScreen();
-  phone.network.interceptor.setValue(
-    ({ signal }) => new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
-  );
+  stallRequests(phone);
   await fillField('Sign-in code', code);
   await screen.findByRole('button', { name: 'Sign in', busy: true });
   await advanceClock(REQUEST_TIMEOUT_MS);
 
-  phone.network.interceptor.setValue(null);
+  restoreNetwork(phone);
   await pressButton('Retry');
 
   expect(await findOnboardingScreen()).toBeOnTheScreen();

@@ -2,10 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { createDesign, saveVersion, signUpTeammate } from '../../../dev/apiClient';
 import { ALL_FIELDS_SPEC } from '../../../dev/sampleDesigns';
 import { openDesigner, renderDesigner, setSectionWidth } from '../../support/designer';
+import { buildStraightSpec, SINK_SPEC } from '../../support/designerSpecs';
 import { pressButton } from '../../support/interactions';
-import { renderApp, restartApp, setAirplaneMode } from '../../support/phone';
+import { transformNextCatalog } from '../../support/network';
+import { createPhone, launchApp, renderApp, restartApp, setAirplaneMode } from '../../support/phone';
 import {
-  buildStraightSpec,
+  chooseDesignAction,
   findDesignCard,
   leaveDesigner,
   listDesigns,
@@ -22,7 +24,7 @@ async function openDesignWithTwoVersions({ isLocked = false } = {}) {
   const user = await createUser();
   const teammate = await signUpTeammate(user);
   const design = await createDesign(user);
-  await saveVersion(teammate, design.id, { spec: buildStraightSpec(108) });
+  await saveVersion(teammate, design.id, { spec: buildStraightSpec({ widthIn: 108 }) });
   if (isLocked) {
     await takeLock(teammate, design.id);
   }
@@ -39,6 +41,19 @@ test('lists a version with its price, author and changes', async () => {
   expect(await screen.findByRole('button', { name: /^Version 2/ })).toHaveTextContent(
     /\$[\d,]+Today, .* · Test teammate.*Width 96 → 108 in/,
   );
+});
+
+test('lists an earlier version whose product is newer than the phone’s catalog', async () => {
+  const user = await createUser();
+  const design = await createDesign(user, { spec: SINK_SPEC });
+  await saveVersion(user, design.id, { spec: buildStraightSpec({}) });
+  const phone = await createPhone(user);
+  transformNextCatalog(phone, products => products.filter(product => product.category !== 'sink'));
+  await launchApp(phone);
+
+  await chooseDesignAction(design.name, 'Versions');
+
+  expect(await screen.findByRole('button', { name: /^Version 1/ })).toBeOnTheScreen();
 });
 
 test('says that the list needs a connection', async () => {
@@ -82,8 +97,7 @@ test('a design that uses every field comes back identical after save, reopen, re
   await restoreVersion(1);
   await screen.findByText('Version 4 · Saved');
   await leaveDesigner();
-  await pressButton(`Options for ${design.name}`);
-  await pressButton('Duplicate');
+  await chooseDesignAction(design.name, 'Duplicate');
   await findDesignCard(`${design.name} copy`, 'Version 1');
 
   const [, , savedSpec, restoredSpec] = await listVersionSpecs(user, design.id);

@@ -2,8 +2,8 @@ import type { Render } from '@patiowright/core';
 import { screen, waitFor } from '@testing-library/react-native';
 import { expireSubscription } from '../../support/drawings';
 import { pressButton, pressControl } from '../../support/interactions';
+import { buildErrorResponse } from '../../support/network';
 import { changeAppState, setAirplaneMode } from '../../support/phone';
-import { buildErrorResponse } from '../../support/saving';
 import {
   createServerRender,
   createVisualizeFixture,

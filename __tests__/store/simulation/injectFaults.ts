@@ -1,5 +1,5 @@
 import type { FakeNetwork, RequestInterceptor } from '../../../dev/fakes/network';
-import { buildErrorResponse } from '../../support/saving';
+import { buildErrorResponse } from '../../support/network';
 
 export type NetworkFault = 'none' | 'dropRequest' | 'dropReply' | 'expireToken';
 

@@ -6,8 +6,9 @@ import type {
   UploadThumbnailResponse,
 } from '@patiowright/core';
 import type { LocalFile } from '../../services/files';
+import { loadMissingProducts } from '../designs/cacheDesigns';
 import { api } from './api';
-import { CURSOR_PAGINATION, type Cursor } from './pagination';
+import { CURSOR_PAGINATION, flattenPages, type Cursor } from './pagination';
 
 export type ThumbnailUpload = { designId: string; version: number; image: LocalFile };
 
@@ -20,6 +21,14 @@ export const versionsApi = api.injectEndpoints({
         params: { cursor: pageParam },
       }),
       providesTags: (_pages, _error, designId) => [{ type: 'Version', id: designId }],
+      onQueryStarted: async (_designId, { dispatch, queryFulfilled }) => {
+        try {
+          const { data } = await queryFulfilled;
+          await dispatch(loadMissingProducts(flattenPages(data) ?? []));
+        } catch {
+          // Both requests are repeated on reconnecting and on returning to the foreground.
+        }
+      },
     }),
     saveVersion: build.mutation<SaveVersionResponse, SaveVersionRequest & { designId: string }>({
       query: ({ designId, ...body }) => ({ method: 'POST', path: `/v1/designs/${designId}/versions`, body }),

@@ -1,7 +1,8 @@
-import { findProduct, type Catalog, type Design, type Page } from '@patiowright/core';
+import type { Design, Page } from '@patiowright/core';
 import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import { api } from '../api/api';
 import { catalogApi } from '../api/catalogApi';
+import { areProductsKnown, type ProductSource } from './areProductsKnown';
 import { designsEvicted, designsReceived, selectDesignCache, type DesignCacheState } from './designCacheSlice';
 
 /** An endpoint dispatches these thunks, and RTK Query types its `extra` argument as unknown. */
@@ -22,11 +23,11 @@ type ListRequest = {
 const { getCatalog } = catalogApi.endpoints;
 const selectCatalogQuery = getCatalog.select();
 
-/** A design cannot be drawn or priced without its products. Rejects when the catalog request fails. */
-export function loadMissingProducts(designs: Design[]): CacheThunk {
+/** A spec cannot be drawn or priced without its products. Rejects when the catalog request fails. */
+export function loadMissingProducts(sources: ProductSource[]): CacheThunk {
   return async (dispatch, getState) => {
     const catalog = selectCatalogQuery(getState()).data;
-    if (!designs.every(design => areProductsKnown(design, catalog))) {
+    if (!sources.every(source => areProductsKnown(source, catalog))) {
       await dispatch(getCatalog.initiate(undefined, { subscribe: false, forceRefetch: true })).unwrap();
     }
   };
@@ -58,13 +59,6 @@ export function cacheDesignPages({ isFiltered, previousPages, queryFulfilled }: 
       dispatch(api.util.invalidateTags(missingIds.map(id => ({ type: 'Design', id }))));
     }
   };
-}
-
-function areProductsKnown({ spec, quoteSettings }: Design, catalog: Catalog | undefined): boolean {
-  const { countertopId, sidingId, trimId } = spec.finishes;
-  const itemSkus = spec.sections.flatMap(section => section.items.map(item => item.productSku));
-  const skus = [countertopId, sidingId, trimId, ...itemSkus, ...quoteSettings.addOns.map(addOn => addOn.sku)];
-  return catalog !== undefined && skus.every(sku => findProduct(catalog, sku));
 }
 
 /** Returns the known designs that are recent enough to be on `pages`, and are not. */

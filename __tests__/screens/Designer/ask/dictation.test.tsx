@@ -7,8 +7,8 @@ import {
   sendAskRequest,
 } from '../../../support/ask';
 import { fillField, pressButton } from '../../../support/interactions';
+import { buildErrorResponse } from '../../../support/network';
 import { changeAppState } from '../../../support/phone';
-import { buildErrorResponse } from '../../../support/saving';
 
 const DENIED_MESSAGE = /Allow the microphone/;
 

@@ -8,8 +8,8 @@ import {
   sendAskRequest,
 } from '../../../support/ask';
 import { pressButton } from '../../../support/interactions';
+import { buildErrorResponse } from '../../../support/network';
 import { setAirplaneMode } from '../../../support/phone';
-import { buildErrorResponse } from '../../../support/saving';
 
 test('"Make it 30 feet" is rejected with the limit, and the design is unchanged', async () => {
   await renderAsk();

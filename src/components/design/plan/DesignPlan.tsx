@@ -9,6 +9,7 @@ import { memo } from 'react';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useCatalog } from '../../../hooks/useCatalog';
+import { areProductsKnown } from '../../../store/designs/areProductsKnown';
 import { PlanAppliance } from './PlanAppliance';
 import { PlanDimensions } from './PlanDimensions';
 import { buildAreasPath, createPlanProjection, listStoolOutlines, PLAN_VIEW_SIZE } from './planFrame';
@@ -33,6 +34,7 @@ function PlanSvg({ spec, hasDimensions }: DesignPlanProps) {
   const projectArea = createPlanProjection(spec);
   const outlines = getPlanOutlines(spec);
   const structurePath = buildAreasPath(outlines.map(projectArea));
+  const itemOutlines = areProductsKnown({ spec }, catalog) ? getItemPlanOutlines(spec, catalog) : [];
   const stools = listStoolOutlines(spec).map(projectArea);
 
   return (
@@ -48,7 +50,7 @@ function PlanSvg({ spec, hasDimensions }: DesignPlanProps) {
       <Path d={structurePath} stroke={colors.text} strokeWidth={OUTLINE_WIDTH} strokeLinejoin="round" />
       <Path d={structurePath} fill={colors.surfaceRaised} />
       <Path d={buildAreasPath(outlines.filter(isRaised).map(projectArea))} fill={colors.border} />
-      {getItemPlanOutlines(spec, catalog).map(outline => (
+      {itemOutlines.map(outline => (
         <PlanAppliance key={outline.item.id} modelType={outline.product.modelType} area={projectArea(outline)} />
       ))}
       {hasDimensions && <PlanDimensions spec={spec} bounds={projectArea(getPlanBounds(spec))} stools={stools} />}
