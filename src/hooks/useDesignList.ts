@@ -43,7 +43,10 @@ export function useDesignList({ search = '', clientId }: DesignFilter): DesignLi
 
   // The listed designs reach the design cache after the query has settled, and can stop matching once renamed.
   const hasServerResult = useAppSelector(
-    state => searchText === debouncedSearchText && listedDesigns?.every(({ id }) => selectCachedDesign(state, id)),
+    state =>
+      designs.length === 0 &&
+      searchText === debouncedSearchText &&
+      listedDesigns?.every(({ id }) => selectCachedDesign(state, id)),
   );
   const hasOfflineResult = !isOnline && (localDesigns.length > 0 || team.designCount === 0);
   const hasResult = designs.length > 0 || hasServerResult || hasOfflineResult;

@@ -40,7 +40,7 @@ export function LogoCard({ logoUrl, isReadOnly }: LogoCardProps) {
               isDisabled={isSaving}
               onPress={chooseLogo}
             />
-            {logoUrl && (
+            {logoUrl !== null && (
               <Chip
                 label="Remove"
                 aria-label="Remove logo"

@@ -12,6 +12,7 @@ import type { IconName } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
 import { StatusBadge } from '../../components/StatusBadge';
 import { Text } from '../../components/Text';
+import { useVoiceOverAnnouncement } from '../../components/useVoiceOverAnnouncement';
 import type { Tone } from '../../constants/colors';
 import { SPACING } from '../../constants/layout';
 
@@ -33,6 +34,7 @@ function hasDepositBadge({ status, depositState }: Order): boolean {
 
 export function StatusCard({ order }: { order: Order }) {
   const { status, depositState, clientName } = order;
+  useVoiceOverAnnouncement(ORDER_STATUS_LABELS[status]);
   return (
     <Card>
       <DesignPreview spec={order.spec} thumbnailUrl={order.thumbnailUrl} />

@@ -5,6 +5,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useVoiceOverAnnouncement } from '../../components/useVoiceOverAnnouncement';
 import { MAX_SHEET_WIDTH } from '../../constants/layout';
 import { useMe } from '../../hooks/useMe';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -13,6 +14,8 @@ import { SuccessImage } from './SuccessImage';
 export function OrderSuccess({ order }: { order: Order }) {
   const navigation = useAppNavigation();
   const { email } = useMe().user;
+  const title = `Order ${order.number} is in`;
+  useVoiceOverAnnouncement(title);
 
   function openOrder(): void {
     navigation.popTo('Tabs', { screen: 'Orders' });
@@ -36,7 +39,7 @@ export function OrderSuccess({ order }: { order: Order }) {
         <Column gap="medium" justify="center" style={styles.content}>
           <SuccessImage order={order} />
           <Text role="heading" aria-live="polite" variant="display" align="center">
-            {`Order ${order.number} is in`}
+            {title}
           </Text>
           <Text align="center">Production starts once the deposit is paid. We’ll keep you posted at every step.</Text>
           <Text variant="caption" color="textSecondary" align="center">

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { createSignInCodeRequestSchema } from '@patiowright/core';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { Column } from '../../components/Stack';
@@ -18,6 +19,8 @@ export function EmailForm({ onCodeSent }: EmailFormProps) {
   });
 
   const submitForm = handleSubmit(async ({ email }) => {
+    // The code screen avoids only a keyboard that opens after it has mounted.
+    Keyboard.dismiss();
     const { error } = await requestSignInCode({ email });
     if (error) {
       setError('email', { message: getErrorMessage(error) });

@@ -49,7 +49,7 @@ export function PlanCard({ plan, offer, isSelected, onPress }: PlanCardProps) {
             </SkeletonGroup>
           )}
         </Row>
-        {renewal && (
+        {renewal !== null && (
           <Text variant="label" color="textSecondary">
             {renewal}
           </Text>

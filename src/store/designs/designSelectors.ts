@@ -21,7 +21,7 @@ const selectDesignSources = createSelector(
     selectPendingEdits,
   ],
   (drafts, entriesByDesignId, cache, failures, isOnline, quoteDefaults, pendingEdits) => ({
-    listDesignIds: () => [...new Set([...Object.keys(drafts), ...entriesByDesignId.keys(), ...Object.keys(cache)])],
+    unsyncedIds: [...Object.keys(drafts), ...entriesByDesignId.keys(), ...Object.keys(pendingEdits)],
     findDesign: (designId: string) =>
       buildLocalDesign(designId, {
         draft: drafts[designId],
@@ -39,15 +39,24 @@ export const selectLocalDesign = createSelector(
   ({ findDesign }, designId) => findDesign(designId),
 );
 
-/** Every design that the phone knows, most recently changed first. */
-export const selectLocalDesigns = createSelector([selectDesignSources], ({ listDesignIds, findDesign }) =>
-  listDesignIds()
+function listNewestFirst(
+  designIds: string[],
+  findDesign: (designId: string) => LocalDesign | undefined,
+): LocalDesign[] {
+  return [...new Set(designIds)]
     .flatMap(designId => findDesign(designId) ?? [])
-    .sort((first, second) => (first.updatedAt < second.updatedAt ? 1 : -1)),
+    .sort((first, second) => (first.updatedAt < second.updatedAt ? 1 : -1));
+}
+
+/** Every design that the phone knows. */
+export const selectLocalDesigns = createSelector(
+  [selectDesignSources, selectDesignCache],
+  ({ unsyncedIds, findDesign }, cache) => listNewestFirst([...unsyncedIds, ...Object.keys(cache)], findDesign),
 );
 
-export const selectUnsyncedDesigns = createSelector([selectLocalDesigns], designs =>
-  designs.filter(design => design.saveStatus !== 'saved' || design.hasPendingQuoteEdit),
+/** The designs with a draft, a queued save or a pending edit of their quote settings. */
+export const selectUnsyncedDesigns = createSelector([selectDesignSources], ({ unsyncedIds, findDesign }) =>
+  listNewestFirst(unsyncedIds, findDesign),
 );
 
 export function selectLoadedDesign(state: RootState, designId: string): LocalDesign {
