@@ -3,10 +3,8 @@ import { DESIGN_TEMPLATES } from '@patiowright/core';
 import { STARTER_CATALOG } from './catalog/starterCatalog';
 import { renderDocument } from './documents/pdf/renderDocument';
 
-const WARMUP_DOCUMENT_COUNT = 3;
-
 // Rendering is several times slower until V8 has compiled the font and layout code.
-for (const { name, spec } of DESIGN_TEMPLATES.slice(0, WARMUP_DOCUMENT_COUNT)) {
+for (const { name, spec } of DESIGN_TEMPLATES) {
   await renderDocument({ type: 'drawings', design: { designName: name, version: 1, spec, catalog: STARTER_CATALOG } });
 }
 

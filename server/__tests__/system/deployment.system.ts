@@ -27,6 +27,7 @@ const DEPLOYED_PATHS = [
   'packages/core/package.json',
   'server/package.json',
   'server/dist',
+  'server/fonts',
   'server/migrations',
   'server/static',
 ];

@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { join } from 'node:path';
 import { create as parseFont, type Font } from 'fontkit';
+import { FONTS_DIRECTORY } from '../../paths';
 
 type FontFaces = { normal: string; bold: string };
 
@@ -16,7 +18,11 @@ function resolveNotoSansFaces(script: string): FontFaces {
 }
 
 export const FONTS = {
-  Inter: resolveFontFaces('inter/400Regular/Inter_400Regular.ttf', 'inter/600SemiBold/Inter_600SemiBold.ttf'),
+  // `npm run assets:pdf-fonts` generates these two.
+  Inter: {
+    normal: join(FONTS_DIRECTORY, 'Inter_400Regular.ttf'),
+    bold: join(FONTS_DIRECTORY, 'Inter_600SemiBold.ttf'),
+  },
   Bricolage: resolveFontFaces('bricolage-grotesque/700Bold/BricolageGrotesque_700Bold.ttf'),
   NotoSansArabic: resolveNotoSansFaces('Arabic'),
   NotoSansDevanagari: resolveNotoSansFaces('Devanagari'),

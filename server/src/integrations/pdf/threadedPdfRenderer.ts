@@ -5,6 +5,8 @@ import type { PdfRenderer } from './types';
 
 // More capacity comes from more server processes.
 const THREAD_COUNT = 1;
+// With the default size, the garbage collector copies a document's objects many times while it is rendered.
+const YOUNG_GENERATION_SIZE_MB = 192;
 
 /** A `Buffer` arrives in another thread as a `Uint8Array`. */
 type ClonedFile = { contentType: string; content: Uint8Array };
@@ -15,6 +17,7 @@ export function createThreadedPdfRenderer(): PdfRenderer {
     name: 'renderDocument',
     minThreads: THREAD_COUNT,
     maxThreads: THREAD_COUNT,
+    resourceLimits: { maxYoungGenerationSizeMb: YOUNG_GENERATION_SIZE_MB },
   });
   return {
     async renderDocument(request) {

@@ -1,0 +1,17 @@
+// Writes copies of Inter for the server's PDFs, with every character but only the OpenType features that they use.
+// Evaluating the other features is a large part of a PDF's rendering time.
+import { create as parseFont } from 'fontkit';
+import { readFile, writeFile } from 'node:fs/promises';
+import subsetFont from 'subset-font';
+
+const WEIGHTS = ['400Regular', '600SemiBold'];
+const SUBSET_OPTIONS = { keepFeatures: ['kern', 'tnum'], noHinting: true };
+
+async function generateFont(weight) {
+  const fileName = `Inter_${weight}.ttf`;
+  const font = await readFile(`node_modules/@expo-google-fonts/inter/${weight}/${fileName}`);
+  const characters = String.fromCodePoint(...parseFont(font).characterSet);
+  await writeFile(`server/fonts/${fileName}`, await subsetFont(font, characters, SUBSET_OPTIONS));
+}
+
+await Promise.all(WEIGHTS.map(generateFont));
