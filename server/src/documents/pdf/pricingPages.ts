@@ -28,9 +28,9 @@ function buildGroupTable({ title, lines }: QuoteGroup): Content {
     { title: 'Quantity', share: 0.11, style: 'figure' },
     { title: 'Amount', share: 0.17, style: 'figure' },
   ];
-  const rows = lines.map(line => [
+  const rows = lines.map((line): Content[] => [
     buildLineDescription(line),
-    { text: formatLineQuantity(line), style: ['figure', 'secondary'] },
+    { text: formatLineQuantity(line), style: 'secondary', alignment: 'right' },
     { text: formatMoney(line.markedUpCents), style: 'figure' },
   ]);
   return { ...buildTable(columns, rows), marginBottom: SPACING.medium };
