@@ -36,11 +36,15 @@ describe.each(RELEASE_VERSIONS)('the migrated database of release %s', releaseVe
 
   test('completes the jobs that were queued', async () => {
     const workerServer = await startTestServer({ dump });
-    workerServer.fakes.paymentProvider.restoreSessions(await workerServer.context.database.select().from(payments));
+    const { database } = workerServer.context;
+    workerServer.fakes.paymentProvider.restoreSessions(await database.select().from(payments));
+    await database.execute(
+      sql`select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at => now())`,
+    );
 
     await workerServer.runJobs();
 
-    const remainingJobCount = await workerServer.context.database.$count(sql`graphile_worker.jobs`);
+    const remainingJobCount = await database.$count(sql`graphile_worker.jobs`);
     await workerServer.stop();
     expect(remainingJobCount).toBe(0);
   });

@@ -63,6 +63,15 @@ test.each(['esbuild', 'jest', 'react-native', 'tsx'])('the installation has no %
   expect(await readdir(join(directory, 'node_modules'))).not.toContain(packageName);
 });
 
+test('npm start runs the bundle', async () => {
+  const execution = runProgram('npm', ['start', '--no-update-notifier'], {
+    cwd: directory,
+    env: { PATH: process.env.PATH },
+  });
+
+  await expect(execution).rejects.toMatchObject({ stderr: expect.stringContaining('DATABASE_URL is not set') });
+});
+
 test('two processes that start together on an empty database are both healthy', async () => {
   const responses = await Promise.all(servers.map(server => fetch(`${server.baseUrl}/health`)));
 
