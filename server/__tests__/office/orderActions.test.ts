@@ -26,6 +26,11 @@ function submitAction(action: string, fields?: Record<string, string>): Promise<
   return browser.submitForm(`/office/orders/${deposit.order.id}/${action}`, fields);
 }
 
+function submitBalance(): Promise<PageResponse> {
+  const { manufacturerTotalCents, depositCents } = deposit.order.amounts;
+  return submitAction('balance', { balanceCents: String(manufacturerTotalCents - depositCents) });
+}
+
 async function readOrderPage(subpath = ''): Promise<string> {
   return getPageText(await browser.openPage(`/office/orders/${deposit.order.id}${subpath}`));
 }
@@ -137,11 +142,25 @@ describe('with a paid deposit', () => {
   });
 
   test('recording the balance twice pays the order once', async () => {
-    await submitAction('balance');
-    await submitAction('balance');
+    await submitBalance();
+    await submitBalance();
 
     const { amounts } = await deposit.reloadOrder();
     expect(amounts).toMatchObject({ paidCents: amounts.manufacturerTotalCents, balanceCents: 0 });
+  });
+
+  test('a balance that a refund has changed since its confirmation page is not recorded', async () => {
+    await updateCharge('charge.refunded', { amount_refunded: 10_000 });
+
+    await submitBalance();
+
+    expect((await deposit.reloadOrder()).amounts.paidCents).toBe(deposit.order.amounts.depositCents - 10_000);
+  });
+
+  test('the confirmation of a cancellation promises no refund after one has failed', async () => {
+    await updateCharge('refund.failed', { refunds: { data: [{ status: 'failed' }] } });
+
+    expect(await readOrderPage('/cancel')).toContain('isn’t refunded automatically');
   });
 
   test('the confirmation of a cancellation names the refund', async () => {
@@ -158,7 +177,7 @@ describe('with a paid deposit', () => {
   });
 
   test('the recorded balance of a cancelled order is flagged for a manual refund', async () => {
-    await submitAction('balance');
+    await submitBalance();
 
     await submitAction('cancel');
 

@@ -22,6 +22,11 @@ beforeEach(async () => {
 
 const advanceTo = (status: OrderStatus) => advanceOrder(server.context, order.id, { ...STAFF_CHANGE, status });
 
+function recordBalance(): Promise<void> {
+  const { manufacturerTotalCents, depositCents } = order.amounts;
+  return recordBalanceReceived(server.context, order.id, manufacturerTotalCents - depositCents);
+}
+
 test('an order passes through every step to installed', async () => {
   await progressOrder(user, order.id, { status: 'installed' });
 
@@ -75,12 +80,14 @@ test('the buyer sees the ship date as a calendar date', async () => {
 test('recording the balance settles the manufacturer total', async () => {
   await payDeposit(user, order.id);
 
-  await recordBalanceReceived(server.context, order.id);
+  await recordBalance();
 
   const { amounts } = await getOrder(user, order.id);
   expect(amounts).toMatchObject({ paidCents: amounts.manufacturerTotalCents, balanceCents: 0 });
 });
 
 test('the balance cannot be recorded before the deposit', async () => {
-  await expect(recordBalanceReceived(server.context, order.id)).rejects.toMatchObject(CONFLICT_ERROR);
+  await expect(recordBalanceReceived(server.context, order.id, order.amounts.balanceCents)).rejects.toMatchObject(
+    CONFLICT_ERROR,
+  );
 });

@@ -8,7 +8,6 @@ import {
 import type { Caller } from '../auth/caller';
 import type { ServerContext } from '../context';
 import { enqueueEmail } from '../email/enqueueEmail';
-import type { EmailContent } from '../email/types';
 import { buildOrderPath } from '../office/paths';
 import { getManufacturer } from './manufacturer';
 import type { OrderRow } from './schema';

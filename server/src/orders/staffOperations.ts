@@ -63,12 +63,13 @@ export function setShipDate(context: ServerContext, orderId: string, estimatedSh
   });
 }
 
-export function recordBalanceReceived(context: ServerContext, orderId: string): Promise<void> {
+/** `balanceCents` is the amount that staff confirmed. A refund since then makes it outdated. */
+export function recordBalanceReceived(context: ServerContext, orderId: string, balanceCents: number): Promise<void> {
   return runWithOrderLock(context, orderId, async ({ database, clock }, order) => {
-    if (!canRecordBalance(order)) {
-      throw createConflictError(order, `record balanceCents=${order.amounts.balanceCents}`);
+    if (!canRecordBalance(order) || balanceCents !== order.amounts.balanceCents) {
+      throw createConflictError(order, `record balanceCents=${balanceCents}`);
     }
-    const balanceReceivedCents = order.balanceReceivedCents + order.amounts.balanceCents;
+    const balanceReceivedCents = order.balanceReceivedCents + balanceCents;
     await database
       .update(orders)
       .set({ balanceReceivedCents, balanceReceivedAt: clock.getCurrentTime() })

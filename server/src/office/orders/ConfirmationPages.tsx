@@ -82,6 +82,9 @@ function describeDepositRefund({ payments, depositState }: OrderRecord): string 
   if (payments.some(payment => payment.isAccepted && payment.isDisputed)) {
     return 'The disputed deposit isn’t refunded, because the bank has already taken it back.';
   }
+  if (depositState === 'refundFailed') {
+    return 'An earlier refund failed, so the deposit isn’t refunded automatically.';
+  }
   if (depositState === 'processing') {
     return 'The deposit is still processing, and is refunded if it clears.';
   }
@@ -107,11 +110,17 @@ export function CancelOrderPage({ order, form = EMPTY_FORM }: NotePageProps) {
 }
 
 export function RecordBalancePage({ order }: { order: OrderRecord }) {
+  const { balanceCents } = order.amounts;
   return (
-    <ConfirmationPage order={order} action="balance" submitButton={{ label: 'Record balance' }}>
+    <ConfirmationPage
+      order={order}
+      action="balance"
+      submitButton={{ label: 'Record balance' }}
+      hiddenFields={{ balanceCents: String(balanceCents) }}
+    >
       <p>
-        Confirm that you’ve received <strong>{formatMoney(order.amounts.balanceCents)}</strong>. The buyer then sees the
-        order as paid in full. This can’t be undone.
+        Confirm that you’ve received <strong>{formatMoney(balanceCents)}</strong>. The buyer then sees the order as paid
+        in full. This can’t be undone.
       </p>
     </ConfirmationPage>
   );

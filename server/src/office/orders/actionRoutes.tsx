@@ -12,7 +12,7 @@ import { buildOrderPath } from '../paths';
 import { sendOfficePage } from '../sendOfficePage';
 import { AdvanceOrderPage, CancelOrderPage, RecordBalancePage } from './ConfirmationPages';
 import { OrderPage } from './detail/OrderPage';
-import { createShipDateFormSchema, noteFormSchema, targetStatusSchema } from './orderForms';
+import { balanceFormSchema, createShipDateFormSchema, noteFormSchema, targetStatusSchema } from './orderForms';
 import { getRequestedOrder, ORDER_ROUTE } from './routes';
 
 function redirectToOrder(request: Request, response: Response, noticeId: NoticeId): void {
@@ -87,7 +87,8 @@ function registerBalanceRoutes(router: Router, context: ServerContext): void {
   });
 
   router.post(`${ORDER_ROUTE}/balance`, async (request, response) => {
-    await recordBalanceReceived(context, orderParamsSchema.parse(request.params).orderId);
+    const { orderId } = orderParamsSchema.parse(request.params);
+    await recordBalanceReceived(context, orderId, balanceFormSchema.parse(request.body).balanceCents);
     redirectToOrder(request, response, 'balanceRecorded');
   });
 }

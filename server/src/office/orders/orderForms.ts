@@ -10,6 +10,8 @@ export const noteFormSchema = z.object({ note: orderNoteSchema });
 /** A request names the status to advance to, so that a repeated one cannot take a second step. */
 export const targetStatusSchema = z.object({ status: z.enum(ORDER_STATUSES) });
 
+export const balanceFormSchema = z.object({ balanceCents: z.coerce.number().int() });
+
 function formatIsoDate(instant: Date, timeZone: string): string {
   // The Swedish date format is ISO 8601.
   return instant.toLocaleDateString('sv-SE', { timeZone });
