@@ -11,10 +11,13 @@ import {
   type ApiResponse,
   type ApiUser,
 } from '../../../dev/apiClient';
+import { runInTransaction } from '../../src/db/transaction';
 import { deleteExpiredInvitations } from '../../src/invitations/invitations';
 import { invitations } from '../../src/invitations/schema';
+import { lockTeamRow } from '../../src/teams/teams';
 import { countByStatus, expectApiError, fetchPages, sendConcurrently } from '../support/responses';
 import { startTestServer, type TestServer } from '../support/testServer';
+import { waitUntil } from '../support/waitUntil';
 
 let server: TestServer;
 let admin: ApiUser;
@@ -39,6 +42,13 @@ function requestInvitation(email: string): Promise<ApiResponse<unknown>> {
 
 function requestAcceptance(user: ApiUser, invitation: SentInvitation): Promise<ApiResponse<unknown>> {
   return user.request('POST', `/v1/me/invitations/${invitation.id}/accept`);
+}
+
+async function hasBlockedQuery(): Promise<boolean> {
+  const { rows } = await server.context.pool.query(
+    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+  );
+  return rows.length > 0;
 }
 
 async function advanceDays(days: number): Promise<void> {
@@ -100,6 +110,21 @@ test('of a concurrent acceptance and revocation, only one succeeds', async () =>
   ]);
 
   expect(countByStatus(responses)).toEqual({ 204: 1, 404: 1 });
+});
+
+test('an acceptance that overlaps a change of the role grants the new role', async () => {
+  const invitation = await sendInvitation(admin, recipient.email, 'admin');
+
+  const { acceptance } = await runInTransaction(server.context, async transaction => {
+    await lockTeamRow(transaction, admin.team.id);
+    await transaction.database.update(invitations).set({ role: 'member' }).where(eq(invitations.id, invitation.id));
+    const blockedRequest = requestAcceptance(recipient, invitation);
+    await waitUntil('the acceptance waits for the team lock', hasBlockedQuery);
+    return { acceptance: blockedRequest };
+  });
+  await acceptance;
+
+  expect((await getTeam(admin)).members).toMatchObject([{ role: 'admin' }, { role: 'member' }]);
 });
 
 test('inviting an address again updates its one invitation', async () => {

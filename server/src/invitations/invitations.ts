@@ -23,12 +23,13 @@ export async function getPendingInvitation(
   return invitation;
 }
 
-/** Of two concurrent calls, such as an acceptance and a revocation, the second throws `notFound`. */
-export async function deleteInvitation({ database }: ServerContext, { id }: InvitationRow): Promise<void> {
-  const { rowCount } = await database.delete(invitations).where(eq(invitations.id, id));
-  if (rowCount === 0) {
+/** Returns the deleted row. Of two concurrent calls, such as an acceptance and a revocation, the second throws. */
+export async function deleteInvitation({ database }: ServerContext, { id }: InvitationRow): Promise<InvitationRow> {
+  const [invitation] = await database.delete(invitations).where(eq(invitations.id, id)).returning();
+  if (!invitation) {
     throw new NotFoundError(`Invitation is already deleted: invitationId=${id}`);
   }
+  return invitation;
 }
 
 export async function deleteExpiredInvitations(context: ServerContext): Promise<void> {

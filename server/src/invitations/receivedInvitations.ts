@@ -41,8 +41,9 @@ export function acceptInvitation(context: ServerContext, { userId }: Caller, inv
     await getUserRowForUpdate(transaction, userId);
     const invitation = await getPendingInvitation(transaction, matchRecipient(transaction, userId), invitationId);
     await lockTeamRow(transaction, invitation.teamId);
-    await deleteInvitation(transaction, invitation);
-    await addMembership(transaction, { userId, teamId: invitation.teamId, role: invitation.role });
+    // An admin can change the role until the team is locked.
+    const { teamId, role } = await deleteInvitation(transaction, invitation);
+    await addMembership(transaction, { userId, teamId, role });
   });
 }
 
