@@ -1,6 +1,6 @@
 import type { Router } from 'express';
 import type { ServerContext } from '../../../server/src/context';
-import { orderParamsSchema } from '../../../server/src/orders/routes';
+import { orderParamsSchema } from '../../../server/src/orders/params';
 import { listPayments, updatePayment } from '../../../server/src/payments/paymentQueries';
 
 /** The fake payment provider has no disputes, so this marks the order's newest payment directly. */

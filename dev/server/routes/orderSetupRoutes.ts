@@ -2,7 +2,7 @@ import { ORDER_STATUSES, orderNoteSchema } from '@patiowright/core';
 import type { Router } from 'express';
 import { z } from 'zod';
 import type { ServerContext } from '../../../server/src/context';
-import { orderParamsSchema } from '../../../server/src/orders/routes';
+import { orderParamsSchema } from '../../../server/src/orders/params';
 import { advanceOrder, cancelOrder, setShipDate } from '../../../server/src/orders/staffOperations';
 import { STAFF_TEST_EMAIL } from '../seed/testLogins';
 

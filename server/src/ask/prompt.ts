@@ -4,6 +4,7 @@ import {
   DEFAULT_STEP_UP,
   END_CLEARANCE_IN,
   getDesignWarnings,
+  getUnitPriceCents,
   isPlaceableProduct,
   SECTION_DEPTH_LIMITS,
   SECTION_HEIGHT_LIMITS,
@@ -44,11 +45,9 @@ The user message is JSON with the user's request (text), the current design (spe
 - "fixWarnings" adds missing outlets, gas shutoffs, vents and access doors, and corrects clearances. End with it when you design a whole kitchen.`;
 
 function describeProduct(product: Product): string {
-  const { sku, category, brand, name, priceCents } = product;
-  const details = isPlaceableProduct(product)
-    ? [priceCents, product.widthIn, product.mountType]
-    : [product.pricePerFtCents ?? priceCents];
-  return [sku, category, `${brand} ${name}`, ...details].join(' | ');
+  const { sku, category, brand, name } = product;
+  const details = isPlaceableProduct(product) ? [product.widthIn, product.mountType] : [];
+  return [sku, category, `${brand} ${name}`, getUnitPriceCents(product), ...details].join(' | ');
 }
 
 /** The same for every user, so that the provider can cache it. */

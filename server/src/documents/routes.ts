@@ -5,7 +5,7 @@ import { getCaller, type Caller } from '../auth/caller';
 import type { ServerContext } from '../context';
 import { versionParamsSchema } from '../designs/params';
 import { getOrderRecord } from '../orders/orderRecords';
-import { orderParamsSchema } from '../orders/routes';
+import { orderParamsSchema } from '../orders/params';
 import { getQuoteRow } from '../quotes/quoteQueries';
 import { quoteParamsSchema } from '../quotes/routes';
 import type { QuoteRow } from '../quotes/schema';

@@ -1,13 +1,11 @@
 import { orderListQuerySchema, submitOrderRequestSchema } from '@patiowright/core';
 import type { Router } from 'express';
-import { z } from 'zod';
 import { getCaller } from '../auth/caller';
 import type { ServerContext } from '../context';
 import { startCheckout } from '../payments/startCheckout';
 import { getOrder, listOrders } from './orderQueries';
+import { orderParamsSchema } from './params';
 import { submitOrder } from './submitOrder';
-
-export const orderParamsSchema = z.object({ orderId: z.uuid() });
 
 export function registerOrderRoutes(router: Router, context: ServerContext): void {
   router.get('/orders', async (request, response) => {

@@ -3,7 +3,7 @@ import type { NextFunction, Request, Response, Router } from 'express';
 import type { ServerContext } from '../../context';
 import { ApiError } from '../../http/ApiError';
 import { listOrderEvents } from '../../orders/orderRecords';
-import { orderParamsSchema } from '../../orders/routes';
+import { orderParamsSchema } from '../../orders/params';
 import { advanceOrder, cancelOrder, recordBalanceReceived, setShipDate } from '../../orders/staffOperations';
 import { getStaffEmail } from '../auth/staffMiddleware';
 import { buildRejectedForm, getFieldErrors } from '../forms';

@@ -3,7 +3,7 @@ import type { ServerContext } from '../../context';
 import { formatFileName } from '../../documents/documentNames';
 import { buildQuoteDrawingsPdf } from '../../documents/documents';
 import { getOrderRecord, listOrderEvents, type OrderRecord } from '../../orders/orderRecords';
-import { orderParamsSchema } from '../../orders/routes';
+import { orderParamsSchema } from '../../orders/params';
 import { buildOrderPath, OFFICE_PATHS } from '../paths';
 import { sendOfficePage } from '../sendOfficePage';
 import { OrderPage } from './detail/OrderPage';

@@ -1,0 +1,3 @@
+import { z } from 'zod';
+
+export const orderParamsSchema = z.object({ orderId: z.uuid() });
