@@ -153,3 +153,16 @@ test("a removed member's lock does not return when the member does", async () =>
 
   expect((await admin.request('PUT', lockPath)).status).toBe(200);
 });
+
+test.each([
+  ['removing', (formerAdmin: ApiUser) => removeMember(admin, formerAdmin.user.id)],
+  ['demoting', (formerAdmin: ApiUser) => requestRole(admin, formerAdmin, 'member')],
+])('%s an admin revokes only the invitations that they sent', async (_action, endAdminRole) => {
+  const formerAdmin = await signUpTeammate(admin, { role: 'admin' });
+  await sendInvitation(formerAdmin, 'revoked@example.com', 'admin');
+  await sendInvitation(admin, 'kept@example.com');
+
+  await endAdminRole(formerAdmin);
+
+  expect((await getTeam(admin)).invitations).toMatchObject([{ email: 'kept@example.com' }]);
+});

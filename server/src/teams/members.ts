@@ -1,9 +1,10 @@
 import { isLastAdmin, type TeamMember, type TeamRole } from '@patiowright/core';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import { runInTransaction } from '../db/transaction';
 import { releaseMemberLocks } from '../designs/editLock';
 import { ApiError, NotFoundError } from '../http/ApiError';
+import { invitations } from '../invitations/schema';
 import { users } from '../users/schema';
 import { getUserRowForUpdate } from '../users/users';
 import { listUserTeams, matchMembership, type MembershipKey } from './memberships';
@@ -41,10 +42,18 @@ async function requireValidRoleChange(
   }
 }
 
+/** A former admin could otherwise regain access through an invitation to another address of theirs. */
+async function revokeSentInvitations({ database }: ServerContext, { teamId, userId }: MembershipKey): Promise<void> {
+  await database.delete(invitations).where(and(eq(invitations.teamId, teamId), eq(invitations.inviterId, userId)));
+}
+
 export function updateMemberRole(context: ServerContext, key: MembershipKey, role: TeamRole): Promise<void> {
   return runInTransaction(context, async transaction => {
     await requireValidRoleChange(transaction, key, role);
     await transaction.database.update(memberships).set({ role }).where(matchMembership(key));
+    if (role !== 'admin') {
+      await revokeSentInvitations(transaction, key);
+    }
   });
 }
 
@@ -55,6 +64,7 @@ export function removeMember(context: ServerContext, key: MembershipKey): Promis
     await requireValidRoleChange(transaction, key, null);
     await transaction.database.delete(memberships).where(matchMembership(key));
     await releaseMemberLocks(transaction, key);
+    await revokeSentInvitations(transaction, key);
 
     const remainingTeams = await listUserTeams(transaction, user.id);
     if (remainingTeams.length === 0) {
