@@ -71,15 +71,15 @@ test('says that exporting needs a connection while offline', async () => {
   expect(await screen.findByText('Exporting needs a connection.')).toBeOnTheScreen();
 });
 
-test('offers to save unsaved changes before an export', async () => {
-  const { design } = await renderDesigner({}, { plan: 'pro' });
+test('an export continues once the unsaved changes are saved', async () => {
+  await renderDesigner({}, { plan: 'pro' });
   await setSectionWidth("10'");
   await openDrawings();
 
   await pressButton('Export PDF');
-  await pressButton('Save');
+  await pressButton('Save and continue');
 
-  expect(await screen.findByText(`${design.name} · Version 2`)).toBeOnTheScreen();
+  expect(await screen.findByLabelText('PDF')).toBeOnTheScreen();
 });
 
 test('locks the drawings when the subscription ends', async () => {

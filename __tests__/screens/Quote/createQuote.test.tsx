@@ -1,9 +1,10 @@
 import { DELIVERY_SKU, type Part } from '@patiowright/core';
 import { screen } from '@testing-library/react-native';
+import { createClient } from '../../../dev/apiClient';
 import type { FakeServices } from '../../../dev/fakes/createFakeServices';
 import { setSectionWidth } from '../../support/designer';
-import { pressButton } from '../../support/interactions';
-import { transformNextCatalog } from '../../support/network';
+import { pressButton, pressControl } from '../../support/interactions';
+import { failRequests, transformNextCatalog } from '../../support/network';
 import { returnFromBackground, setAirplaneMode } from '../../support/phone';
 import { expectTotal, listQuotes, openQuote, renderQuote, typePercent } from '../../support/quote';
 
@@ -56,18 +57,52 @@ test('Submit order opens the review of the quote on the screen', async () => {
   expect(await listQuotes(user, design.id)).toMatchObject([{ totalCents: 558_800 }]);
 });
 
+test('a client who is chosen on the quote receives the order', async () => {
+  const { user } = await renderQuote();
+  const client = await createClient(user);
+  await pressButton(/^Client, Add/);
+  await pressControl('radio', new RegExp(client.name));
+  await screen.findByRole('button', { name: `Client, ${client.name}` });
+
+  await pressButton('Submit order');
+
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue(client.name);
+});
+
 test.each(['Generate PDF', 'Submit order'])('%s is locked on Free', async name => {
   await renderQuote({ user: { plan: 'free' } });
 
   expect(screen.getByRole('button', { name })).toHaveProp('accessibilityHint', 'Needs an upgrade');
 });
 
-test('unsaved changes must be saved first', async () => {
-  await renderUnsavedQuote();
-
+test('Save and continue quotes the unsaved changes as a new version', async () => {
+  const { user, design } = await renderUnsavedQuote();
   await pressButton('Generate PDF');
 
-  expect(await screen.findByText('Save the design first, so the quote matches a version.')).toBeOnTheScreen();
+  await pressButton('Save and continue');
+
+  await screen.findByLabelText('PDF');
+  expect(await listQuotes(user, design.id)).toMatchObject([{ version: 2, totalCents: 569_500 }]);
+});
+
+test('declining to save the changes creates no quote', async () => {
+  const { user, design } = await renderUnsavedQuote();
+  await pressButton('Generate PDF');
+
+  await pressButton('Cancel');
+
+  expect(await screen.findByRole('button', { name: 'Submit order', disabled: false })).toBeOnTheScreen();
+  expect(await listQuotes(user, design.id)).toEqual([]);
+});
+
+test('a save that the server postpones stops the quote and says why', async () => {
+  const { phone } = await renderUnsavedQuote();
+  failRequests(phone, '/versions');
+  await pressButton('Generate PDF');
+
+  await pressButton('Save and continue');
+
+  expect(await screen.findByText(/Your last save is still syncing/)).toBeOnTheScreen();
 });
 
 test('after Save, the quote refers to the new version', async () => {

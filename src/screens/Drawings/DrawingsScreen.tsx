@@ -1,28 +1,27 @@
+import { hasEntitlement } from '@patiowright/core';
 import { formatSaveStatus } from '../../components/design/saveStatus';
 import { LockedFeatureState } from '../../components/LockedFeatureState';
-import { IconButton } from '../../components/IconButton';
 import { RequestErrorState } from '../../components/RequestErrorState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useFeatureGate } from '../../hooks/useFeatureGate';
 import { useLocalDesign } from '../../hooks/useLocalDesign';
+import { useMe } from '../../hooks/useMe';
 import type { ScreenProps } from '../../navigation/routes';
 import { DrawingsSkeleton } from './DrawingsSkeleton';
 import { DrawingTabs } from './DrawingTabs';
-import { useExportDrawings } from './useExportDrawings';
+import { ExportButton } from './ExportButton';
 
 export function DrawingsScreen({ navigation, route }: ScreenProps<'Drawings'>) {
   const { designId } = route.params;
   const { design, query } = useLocalDesign(designId);
-  const exportDrawings = useExportDrawings(designId, design);
-  const { isLocked, requestFeature } = useFeatureGate('drawings', exportDrawings);
+  const isLocked = !hasEntitlement(useMe().team.plan, 'drawings');
 
   const header = (
     <ScreenHeader
       title="Plans"
       subtitle={design && `${design.name} · ${formatSaveStatus(design)}`}
       onBack={navigation.goBack}
-      actions={design && !isLocked && <IconButton icon="export-variant" label="Export PDF" onPress={requestFeature} />}
+      actions={design && !isLocked && <ExportButton designId={designId} />}
     />
   );
 

@@ -8,11 +8,11 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { useIsContractor } from '../../hooks/useIsContractor';
 import { useRefresh } from '../../hooks/useRefresh';
 import type { LocalDesign } from '../../store/designs/localDesign';
-import { CompanyProfileLink } from './CompanyProfileLink';
 import { DesignWarnings } from './DesignWarnings';
 import { EarlierQuotes } from './EarlierQuotes';
 import { EditableLines } from './extras/EditableLines';
 import { QuoteFooter } from './QuoteFooter';
+import { QuoteParties } from './QuoteParties';
 import { RateTiles } from './rates/RateTiles';
 import { usePercentField } from './rates/usePercentField';
 import { SettingsNotice } from './SettingsNotice';
@@ -43,7 +43,7 @@ export function QuoteEditor({ design }: { design: LocalDesign }) {
         <SettingsNotice quote={quote} />
         <DesignWarnings quote={quote} />
         <PriceBreakdown totals={quote.price.totals} rates={isClientView ? quote.settings : undefined} />
-        {isContractor && !isClientView && <CompanyProfileLink />}
+        {isContractor && !isClientView && <QuoteParties design={design} />}
         {design.version !== null && <EarlierQuotes designId={design.id} />}
       </ScrollBody>
     </Screen>

@@ -1,7 +1,9 @@
 import { Banner } from '../../components/Banner';
 import { SaveErrorBanner } from '../../components/design/SaveErrorBanner';
+import { SaveFirstDialog } from '../../components/design/SaveFirstDialog';
 import { QuoteActions } from '../../components/quote/QuoteActions';
 import { useSaveDesign } from '../../hooks/useSaveDesign';
+import { useSavedVersion } from '../../hooks/useSavedVersion';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useCreateQuote } from './useCreateQuote';
 import type { WorkingQuoteProps } from './useWorkingQuote';
@@ -12,7 +14,8 @@ export function QuoteFooter({ quote, fieldError }: QuoteFooterProps) {
   const navigation = useAppNavigation();
   const { id, saveStatus } = quote.design;
   const saveDesign = useSaveDesign(id);
-  const createQuote = useCreateQuote(quote, fieldError);
+  const { savePrompt, requestSavedVersion } = useSavedVersion(id);
+  const createQuote = useCreateQuote({ quote, fieldError, requestSavedVersion });
 
   return (
     <>
@@ -26,6 +29,7 @@ export function QuoteFooter({ quote, fieldError }: QuoteFooterProps) {
       )}
       <SaveErrorBanner designId={id} onSavedAsNew={designId => navigation.popTo('Designer', { designId })} />
       <QuoteActions pdfLabel="Generate PDF" canOrder getQuoteId={createQuote} />
+      {savePrompt && <SaveFirstDialog {...savePrompt} />}
     </>
   );
 }

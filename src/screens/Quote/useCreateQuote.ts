@@ -6,8 +6,18 @@ import { useCreateQuoteMutation } from '../../store/api/quotesApi';
 import { getErrorMessage } from '../../store/http/getErrorMessage';
 import type { WorkingQuote } from './useWorkingQuote';
 
+type CreateQuoteOptions = {
+  quote: WorkingQuote;
+  fieldError: string | undefined;
+  requestSavedVersion: () => Promise<number | null>;
+};
+
 /** Returns the function that stores the quote on the screen. It resolves to the id, or to null after a toast. */
-export function useCreateQuote(quote: WorkingQuote, fieldError: string | undefined): () => Promise<string | null> {
+export function useCreateQuote({
+  quote,
+  fieldError,
+  requestSavedVersion,
+}: CreateQuoteOptions): () => Promise<string | null> {
   const { createUuid } = useServices();
   const isOnline = useIsOnline();
   const { showToast } = useToast();
@@ -15,14 +25,8 @@ export function useCreateQuote(quote: WorkingQuote, fieldError: string | undefin
   const { design, settings, price, settingsError } = quote;
 
   function findBlockingReason(): string | undefined {
-    if (design.hasUnsavedChanges) {
-      return 'Save the design first, so the quote matches a version.';
-    }
     if (!isOnline) {
       return 'PDFs and orders need a connection. Your quote is kept on this phone.';
-    }
-    if (design.saveStatus !== 'saved') {
-      return 'Your last save is still syncing. Try again in a moment.';
     }
     return fieldError ?? settingsError;
   }
@@ -32,8 +36,10 @@ export function useCreateQuote(quote: WorkingQuote, fieldError: string | undefin
     const blockingReason = findBlockingReason();
     if (blockingReason) {
       showToast({ message: blockingReason, tone: 'warning' });
+      return null;
     }
-    if (blockingReason || design.version === null) {
+    const version = await requestSavedVersion();
+    if (version === null) {
       return null;
     }
 
@@ -41,7 +47,7 @@ export function useCreateQuote(quote: WorkingQuote, fieldError: string | undefin
       ...settings,
       id: createUuid(),
       designId: design.id,
-      version: design.version,
+      version,
       expectedTotalCents: price.totals.totalCents,
       timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
     });

@@ -3,7 +3,7 @@ import type { LocalFile } from '../../services/files';
 import { entryDropped, entryStored } from '../saveQueue/saveQueueSlice';
 
 /** It is uploaded once the capture has delivered `image` and the queue has delivered `version`, in either order. */
-type PendingThumbnail = { designId: string; version?: number; image?: LocalFile };
+type PendingThumbnail = { designId: string; version?: number; image?: LocalFile; isUploading?: boolean };
 
 /** By id, which for a queued save is the id of its entry. The images are temporary files, so nothing is persisted. */
 const INITIAL_STATE: Record<string, PendingThumbnail> = {};
@@ -20,6 +20,9 @@ export const thumbnailsSlice = createSlice({
         state[id].image = image;
       }
     },
+    uploadStarted: (state, { payload: id }: PayloadAction<string>) => {
+      state[id].isUploading = true;
+    },
     thumbnailRemoved: (state, { payload: id }: PayloadAction<string>) => {
       delete state[id];
     },
@@ -34,8 +37,12 @@ export const thumbnailsSlice = createSlice({
       .addCase(entryDropped, (state, { payload: entry }) => {
         delete state[entry.id];
       }),
-  selectors: { selectPendingThumbnails: state => state },
+  selectors: {
+    selectPendingThumbnails: state => state,
+    selectHasPendingUpload: (state, designId: string) =>
+      Object.values(state).some(thumbnail => thumbnail.designId === designId && thumbnail.image !== undefined),
+  },
 });
 
-export const { captureStarted, captureFinished, thumbnailRemoved } = thumbnailsSlice.actions;
-export const { selectPendingThumbnails } = thumbnailsSlice.selectors;
+export const { captureStarted, captureFinished, uploadStarted, thumbnailRemoved } = thumbnailsSlice.actions;
+export const { selectPendingThumbnails, selectHasPendingUpload } = thumbnailsSlice.selectors;

@@ -26,7 +26,9 @@ export function EditableLines({ quote }: WorkingQuoteProps) {
       <QuoteLines lines={quote.price.lines} onEditExtra={isClientView ? undefined : editExtra}>
         {!isClientView && (
           <ListRow
+            aria-label="Add a line or add-on"
             title="Add a line or add-on"
+            subtitle="Delivery, installation and more"
             icon="plus"
             color="primary"
             trailingIcon={null}
