@@ -33,6 +33,16 @@ async function openDesignWithTwoVersions({ isLocked = false } = {}) {
   return { user, design, phone };
 }
 
+async function saveWidthsOffline(widthTexts: string[]) {
+  const designer = await renderDesigner();
+  await setAirplaneMode(designer.phone, true);
+  for (const widthText of widthTexts) {
+    await setSectionWidth(widthText);
+    await pressButton('Save');
+  }
+  return designer;
+}
+
 test('lists a version with its price, author and changes', async () => {
   await openDesignWithTwoVersions();
 
@@ -63,6 +73,24 @@ test('says that the list needs a connection', async () => {
   await pressButton('Versions');
 
   expect(await screen.findByRole('heading', { name: 'You’re offline' })).toBeOnTheScreen();
+});
+
+test('lists a save that has not synced, with its changes', async () => {
+  await saveWidthsOffline(['108']);
+
+  await pressButton('Versions');
+
+  expect(await screen.findByRole('button', { name: /^Version 2/ })).toHaveTextContent(/Not synced.*Width 96 → 108 in/);
+});
+
+test('restores a save that has not synced', async () => {
+  const { user, design, phone } = await saveWidthsOffline(['108', '120']);
+
+  await restoreVersion(2);
+  await setAirplaneMode(phone, false);
+
+  await screen.findByText('Version 4 · Saved');
+  expect(await listVersionWidths(user, design.id)).toEqual([96, 108, 120, 108]);
 });
 
 test('keeps unsaved changes as a version before the restored one', async () => {

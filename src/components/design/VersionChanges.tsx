@@ -1,7 +1,7 @@
 import { diffDesignSpecs, type DesignChange } from '@patiowright/core';
 import { useMemo } from 'react';
 import { useCatalog } from '../../hooks/useCatalog';
-import type { VersionHistoryItem } from '../../hooks/useVersionHistory';
+import type { VersionHistoryItem } from '../../store/designs/versionHistory';
 import { Icon, type IconName } from '../Icon';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';

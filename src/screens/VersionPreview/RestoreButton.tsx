@@ -1,4 +1,3 @@
-import type { DesignVersion } from '@patiowright/core';
 import { useState } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -8,10 +7,15 @@ import { useStorageErrorToast } from '../../hooks/useStorageErrorToast';
 import { useToast } from '../../hooks/useToast';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { LocalDesign } from '../../store/designs/localDesign';
+import type { VersionHistoryItem } from '../../store/designs/versionHistory';
 import { useAppDispatch } from '../../store/hooks';
 import { restoreVersion } from '../../store/saveQueue/saveThunks';
 
-type RestoreButtonProps = { design: LocalDesign; version: DesignVersion };
+type RestoreButtonProps = { design: LocalDesign; version: VersionHistoryItem };
+
+function isWorkingVersion(design: LocalDesign, { isWaiting, version, spec }: VersionHistoryItem): boolean {
+  return isWaiting ? spec === design.spec : version === design.version && design.saveStatus === 'saved';
+}
 
 export function RestoreButton({ design, version }: RestoreButtonProps) {
   const navigation = useAppNavigation();
@@ -32,7 +36,7 @@ export function RestoreButton({ design, version }: RestoreButtonProps) {
     }
   }
 
-  if (version.version === design.version && design.saveStatus === 'saved') {
+  if (isWorkingVersion(design, version)) {
     return <Button label="Back to the design" variant="secondary" onPress={openDesigner} />;
   }
   if (isReadOnly) {

@@ -9,7 +9,7 @@ import { Text } from '../../components/Text';
 import { MAX_SHEET_WIDTH, RADII, SCREEN_PADDING, SHADOWS, SPACING } from '../../constants/layout';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useDesignPrice } from '../../hooks/useDesignPrice';
-import type { VersionHistoryItem } from '../../hooks/useVersionHistory';
+import type { VersionHistoryItem } from '../../store/designs/versionHistory';
 import type { LocalDesign } from '../../store/designs/localDesign';
 import { RestoreButton } from './RestoreButton';
 

@@ -11,7 +11,7 @@ import { VersionScene } from './VersionScene';
 export function VersionPreviewScreen({ navigation, route: { params } }: ScreenProps<'VersionPreview'>) {
   const { design, query: designQuery } = useLocalDesign(params.designId);
   const { versions, query: historyQuery } = useVersionHistory(params.designId);
-  const version = versions?.find(candidate => candidate.version === params.version);
+  const version = versions.find(candidate => candidate.version === params.version);
   const header = (
     <ScreenHeader title={design?.name} subtitle={`Version ${params.version} · View only`} onBack={navigation.goBack} />
   );

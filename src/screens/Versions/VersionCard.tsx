@@ -10,7 +10,7 @@ import { StatusBadge } from '../../components/StatusBadge';
 import { Text } from '../../components/Text';
 import { RADII, SPACING } from '../../constants/layout';
 import { useDesignPrice } from '../../hooks/useDesignPrice';
-import type { VersionHistoryItem } from '../../hooks/useVersionHistory';
+import type { VersionHistoryItem } from '../../store/designs/versionHistory';
 
 export const VERSION_PREVIEW_WIDTH = 116;
 
@@ -27,7 +27,8 @@ export function VersionCard({ version, markupPct, isLatest, onPress }: VersionCa
         <Column gap="xxsmall" isFlexible>
           <Row gap="xsmall" justify="space-between" style={styles.titleRow}>
             <Text variant="heading">Version {version.version}</Text>
-            {isLatest && <StatusBadge label="Latest" tone="success" />}
+            {version.isWaiting && <StatusBadge label="Not synced" tone="warning" />}
+            {isLatest && !version.isWaiting && <StatusBadge label="Latest" tone="success" />}
           </Row>
           <Text weight="semibold" isTabular>
             {formatWholeDollars(priceCents)}

@@ -1,4 +1,3 @@
-import { formatCount } from '@patiowright/core';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
@@ -17,9 +16,9 @@ type VersionListProps = { designId: string; design: LocalDesign | undefined; des
 
 export function VersionList({ designId, design, designQuery }: VersionListProps) {
   const navigation = useAppNavigation();
-  const { versions, query } = useVersionHistory(designId);
+  const { versions, isIncomplete, query } = useVersionHistory(designId);
 
-  if (!design || !versions) {
+  if (!design || (isIncomplete && versions.length === 0)) {
     const pendingQuery = design ? query : designQuery;
     return pendingQuery.error ? <RequestErrorState query={pendingQuery} /> : <VersionListSkeleton />;
   }
@@ -28,7 +27,7 @@ export function VersionList({ designId, design, designQuery }: VersionListProps)
       <EmptyState
         icon="history"
         title="No versions yet"
-        message="This design is only on this phone so far. Its versions appear here once it syncs."
+        message="This design is only on this phone so far. Its versions appear here once it is saved."
         secondaryAction={{ label: 'View waiting saves', onPress: () => navigation.navigate('SaveQueue') }}
       />
     );
@@ -47,11 +46,12 @@ export function VersionList({ designId, design, designQuery }: VersionListProps)
         />
       )}
       ListHeaderComponent={
-        design.saveStatus === 'waiting' ? (
+        isIncomplete && query.error ? (
           <Banner
-            icon="cloud-clock-outline"
+            icon="cloud-off-outline"
             tone="neutral"
-            message={`${formatCount(design.waitingSaveCount, 'save')} will appear here after syncing.`}
+            message="We couldn’t load the earlier versions."
+            action={{ label: 'Retry', onPress: query.refetch }}
             style={styles.banner}
           />
         ) : null
