@@ -1,8 +1,11 @@
+import { formatLength, formatWholeDollars, getOverallSize, getSeatCount, type DesignSpec } from '@patiowright/core';
 import { Image, StyleSheet, View, type ImageSourcePropType } from 'react-native';
 import { SelectableCard } from '../../components/SelectableCard';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../constants/layout';
+import { useDesignPrice } from '../../hooks/useDesignPrice';
+import { useMe } from '../../hooks/useMe';
 
 /** On a phone, part of the third card stays in view to show that the row scrolls. */
 const MIN_CARD_WIDTH = 164;
@@ -10,22 +13,34 @@ const IMAGE_ASPECT_RATIO = 1.4;
 
 type StartingPointCardProps = {
   name: string;
-  summary: string;
+  spec: DesignSpec;
   image: ImageSourcePropType;
   isSelected: boolean;
   onPress: () => void;
 };
 
-export function StartingPointCard({ name, summary, image, ...cardProps }: StartingPointCardProps) {
+function describeCapacity(spec: DesignSpec): string {
+  const { widthIn, depthIn } = getOverallSize(spec);
+  const size = `${formatLength(widthIn)} × ${formatLength(depthIn)}`;
+  const seatCount = spec.sections.reduce((count, section) => count + getSeatCount(spec, section), 0);
+  return seatCount > 0 ? `${size} · Seats ${seatCount}` : size;
+}
+
+export function StartingPointCard({ name, spec, image, ...cardProps }: StartingPointCardProps) {
+  const price = formatWholeDollars(useDesignPrice(spec, useMe().team.quoteDefaults.markupPct));
+  const capacity = describeCapacity(spec);
   return (
-    <SelectableCard {...cardProps} label={`${name}, ${summary}`} style={styles.card}>
+    <SelectableCard {...cardProps} label={`${name}, ${capacity}, ${price}`} style={styles.card}>
       <View aria-hidden style={styles.imageFrame}>
         <Image source={image} style={styles.image} />
       </View>
       <Column style={styles.caption}>
         <Text weight="semibold">{name}</Text>
         <Text variant="caption" color="textSecondary" isTabular>
-          {summary}
+          {capacity}
+        </Text>
+        <Text variant="caption" weight="semibold" isTabular>
+          {price}
         </Text>
       </Column>
     </SelectableCard>
