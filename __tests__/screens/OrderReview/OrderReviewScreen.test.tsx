@@ -52,6 +52,14 @@ test('the review says when delivery is not included', async () => {
   expect(screen.getByRole('alert', { name: /Delivery isn’t included/ })).toBeOnTheScreen();
 });
 
+test('adding delivery from the review returns to the quote with its price', async () => {
+  await renderReview();
+
+  await pressButton('Add');
+
+  expect(await screen.findByRole('button', { name: 'Curbside delivery, $650.00' })).toBeOnTheScreen();
+});
+
 test('the review shows the open warnings', async () => {
   await renderReview({ design: { spec: ALL_FIELDS_SPEC } });
 

@@ -48,7 +48,7 @@ export function StatusCard({ order }: { order: Order }) {
           )}
         </Row>
         <Text variant="caption" color="textSecondary" isTabular>
-          {[clientName, formatMoney(order.totalCents)].filter(Boolean).join(' · ')}
+          {[clientName, `Order total ${formatMoney(order.totalCents)}`].filter(Boolean).join(' · ')}
         </Text>
       </Column>
     </Card>

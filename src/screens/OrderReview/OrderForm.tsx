@@ -9,8 +9,9 @@ import { Column } from '../../components/Stack';
 import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ChargesCard } from './ChargesCard';
+import { DeliveryNotice } from './DeliveryNotice';
 import { QuoteCard } from './QuoteCard';
-import { QuoteNotices } from './QuoteNotices';
+import { QuoteWarnings } from './QuoteWarnings';
 import { ShippingFields } from './ShippingFields';
 import { useActiveOrder } from './useActiveOrder';
 import { useOrderForm } from './useOrderForm';
@@ -43,7 +44,8 @@ export function OrderForm({ header, quote, onSubmitted }: OrderFormProps) {
             action={{ label: 'View', onPress: () => openOrder(activeOrder.id) }}
           />
         )}
-        <QuoteNotices snapshot={quote.snapshot} />
+        <DeliveryNotice quote={quote} />
+        <QuoteWarnings snapshot={quote.snapshot} />
         <ChargesCard price={quote.snapshot.price} />
         <ShippingFields form={form} />
       </ScrollBody>

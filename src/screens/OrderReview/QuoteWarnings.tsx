@@ -1,24 +1,14 @@
-import { isDeliveryIncluded, listQuoteWarnings, type QuoteSnapshot } from '@patiowright/core';
+import { listQuoteWarnings, type QuoteSnapshot } from '@patiowright/core';
 import { useMemo, useState } from 'react';
 import { Banner } from '../../components/Banner';
 import { Sheet } from '../../components/Sheet';
 
-export function QuoteNotices({ snapshot }: { snapshot: QuoteSnapshot }) {
+export function QuoteWarnings({ snapshot }: { snapshot: QuoteSnapshot }) {
   const warnings = useMemo(() => listQuoteWarnings(snapshot), [snapshot]);
-  return (
-    <>
-      {!isDeliveryIncluded(snapshot) && (
-        <Banner
-          tone="neutral"
-          icon="truck-outline"
-          title="Delivery isn’t included."
-          message="Add it to the quote, or arrange pickup with the manufacturer."
-        />
-      )}
-      {warnings.length === 1 && <Banner message={warnings[0]} />}
-      {warnings.length > 1 && <WarningSummary warnings={warnings} />}
-    </>
-  );
+  if (warnings.length === 0) {
+    return null;
+  }
+  return warnings.length === 1 ? <Banner message={warnings[0]} /> : <WarningSummary warnings={warnings} />;
 }
 
 function WarningSummary({ warnings }: { warnings: string[] }) {
