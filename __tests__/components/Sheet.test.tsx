@@ -1,6 +1,6 @@
 import { useNavigation, type NavigationProp, type ParamListBase } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { useState, type ComponentProps } from 'react';
 import { BackHandler, Dimensions, Platform } from 'react-native';
 import { Button } from '../../src/components/Button';
@@ -64,6 +64,17 @@ test('reports its height when it opens and 0 when it closes', async () => {
   await pressButton('Close');
 
   expect(onHeightChange.mock.calls).toEqual([[Dimensions.get('window').height / 2], [0]]);
+});
+
+test('stays shorter than a container that shrinks', async () => {
+  const containerHeight = 300;
+  const onHeightChange = jest.fn();
+  renderComponent(<SheetOwner heightRatio={0.9} onHeightChange={onHeightChange} />);
+  await pressButton('Open');
+
+  fireEvent(screen.getByLabelText('Left section'), 'layout', { nativeEvent: { layout: { height: containerHeight } } });
+
+  expect(onHeightChange.mock.lastCall[0]).toBeLessThan(containerHeight);
 });
 
 describe('on Android', () => {

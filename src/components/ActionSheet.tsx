@@ -1,7 +1,9 @@
-import { View } from 'react-native';
 import { LOCKED_HINT, type Action } from './action';
 import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { ListGroup } from './ListGroup';
 import { ListRow } from './ListRow';
+import type { SheetHeaderContent } from './overlay/SheetHeader';
 import { Sheet } from './Sheet';
 
 export type MenuAction = Action & {
@@ -12,13 +14,7 @@ export type MenuAction = Action & {
   isDisabled?: boolean;
 };
 
-type ActionSheetProps = {
-  isOpen: boolean;
-  title: string;
-  subtitle?: string;
-  actions: readonly MenuAction[];
-  onClose: () => void;
-};
+type ActionSheetProps = SheetHeaderContent & { isOpen: boolean; actions: readonly MenuAction[] };
 
 /** A menu. Choosing an action calls `onClose` first, then the action's `onPress`. */
 export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
@@ -28,8 +24,8 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
   };
 
   return (
-    <Sheet {...sheetProps} titleVariant="heading" isPadded={false}>
-      <View>
+    <Sheet {...sheetProps}>
+      <ListGroup>
         {actions.map(action => (
           <ListRow
             key={action.label}
@@ -37,14 +33,14 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
             accessibilityHint={action.isLocked ? LOCKED_HINT : action.description}
             title={action.label}
             subtitle={action.description}
-            icon={action.icon}
+            leading={<IconTile icon={action.icon} tone={action.isDestructive ? 'error' : 'neutral'} />}
             color={action.isDestructive ? 'error' : 'text'}
             trailingIcon={action.isLocked ? 'lock-outline' : null}
             isDisabled={action.isDisabled}
             onPress={() => runAction(action)}
           />
         ))}
-      </View>
+      </ListGroup>
     </Sheet>
   );
 }

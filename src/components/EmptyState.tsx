@@ -1,8 +1,10 @@
+import type { ReactNode } from 'react';
 import { Image, ScrollView, StyleSheet, View, type ImageSourcePropType } from 'react-native';
 import { TONE_COLORS, type Tone } from '../constants/colors';
 import { MAX_DIALOG_WIDTH, RADII, SPACING } from '../constants/layout';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { useIsShortWindow } from '../hooks/useIsShortWindow';
+import { useIsWideWindow } from '../hooks/useIsWideWindow';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Stack';
@@ -12,6 +14,8 @@ type EmptyStateProps = {
   title: string;
   message?: string;
   image?: ImageSourcePropType;
+  /** Shown over a corner of `image`. */
+  imageBadge?: ReactNode;
   icon?: IconName;
   tone?: Tone;
   action?: ButtonProps;
@@ -24,6 +28,7 @@ export function EmptyState({
   title,
   message,
   image,
+  imageBadge,
   icon,
   tone = 'primary',
   action,
@@ -32,6 +37,7 @@ export function EmptyState({
 }: EmptyStateProps) {
   const { colors } = useAppTheme();
   const isCompact = useIsShortWindow() || isInline;
+  const isSpacious = useIsWideWindow() && !isCompact;
   const toneColors = TONE_COLORS[tone];
 
   const content = (
@@ -39,9 +45,15 @@ export function EmptyState({
       {image !== undefined && (
         <View
           aria-hidden
-          style={[styles.imageFrame, isCompact && styles.compactImageFrame, { backgroundColor: colors.scene }]}
+          style={[
+            styles.imageFrame,
+            isCompact && styles.compactImageFrame,
+            isSpacious && styles.spaciousImageFrame,
+            { backgroundColor: colors.scene },
+          ]}
         >
           <Image source={image} style={styles.image} />
+          <View style={styles.imageBadge}>{imageBadge}</View>
         </View>
       )}
       {icon && (
@@ -99,6 +111,8 @@ const styles = StyleSheet.create({
   },
   imageFrame: { alignSelf: 'center', width: '92%', aspectRatio: 10 / 7, overflow: 'hidden', borderRadius: RADII.sheet },
   compactImageFrame: { width: '64%' },
+  spaciousImageFrame: { width: 520 },
+  imageBadge: { position: 'absolute', top: SPACING.medium, left: SPACING.medium },
   image: { width: '100%', height: '100%' },
   iconCircle: {
     alignSelf: 'center',

@@ -6,17 +6,25 @@ import { Icon, type IconName } from './Icon';
 import { Column } from './Stack';
 
 const TILE_SIZE = 36;
+const COMPACT_TILE_SIZE = 24;
 
-type IconTileProps = { icon: IconName; tone?: Tone };
+type IconTileProps = { icon: IconName; tone?: Tone; isCompact?: boolean };
 
-export function IconTile({ icon, tone = 'neutral' }: IconTileProps) {
+export function IconTile({ icon, tone = 'neutral', isCompact }: IconTileProps) {
   const { colors } = useAppTheme();
   const { container, content } = TONE_COLORS[tone];
   return (
-    <Column align="center" justify="center" style={[styles.tile, { backgroundColor: colors[container] }]}>
-      <Icon name={icon} color={content} />
+    <Column
+      align="center"
+      justify="center"
+      style={[styles.tile, isCompact && styles.compact, { backgroundColor: colors[container] }]}
+    >
+      <Icon name={icon} size={isCompact ? 'xsmall' : 'medium'} color={content} />
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ tile: { width: TILE_SIZE, height: TILE_SIZE, borderRadius: RADII.small } });
+const styles = StyleSheet.create({
+  tile: { width: TILE_SIZE, height: TILE_SIZE, borderRadius: RADII.small },
+  compact: { width: COMPACT_TILE_SIZE, height: COMPACT_TILE_SIZE, borderRadius: RADII.pill },
+});

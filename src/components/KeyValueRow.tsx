@@ -12,6 +12,8 @@ type KeyValueRowProps = {
 
 export function KeyValueRow({ label, note, value, isEmphasized }: KeyValueRowProps) {
   const variant = isEmphasized ? 'heading' : 'body';
+  // Tabular figures also widen a hyphen, which would split a word such as "L-shaped".
+  const hasDigits = /\d/.test(value);
   return (
     <Row
       accessible
@@ -25,7 +27,7 @@ export function KeyValueRow({ label, note, value, isEmphasized }: KeyValueRowPro
         {label}
         {note ? <Text variant="caption" color="textSecondary">{` · ${note}`}</Text> : null}
       </Text>
-      <Text variant={variant} align="right" isTabular style={styles.value}>
+      <Text variant={variant} align="right" isTabular={hasDigits} style={styles.value}>
         {value}
       </Text>
     </Row>

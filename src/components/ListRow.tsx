@@ -12,6 +12,7 @@ const MAX_LINE_COUNT = 3;
 type ListRowProps = AccessibilityProps & {
   title: string;
   subtitle?: string | null;
+  maxTitleLineCount?: number;
   maxSubtitleLineCount?: number;
   value?: string;
   /** The color of the title and the icon. */
@@ -31,6 +32,7 @@ type ListRowProps = AccessibilityProps & {
 export function ListRow({
   title,
   subtitle,
+  maxTitleLineCount = MAX_LINE_COUNT,
   maxSubtitleLineCount = MAX_LINE_COUNT,
   value,
   color,
@@ -48,7 +50,7 @@ export function ListRow({
       {icon && <Icon name={icon} color={color} />}
       {leading}
       <Column isFlexible>
-        <Text weight={subtitle ? 'semibold' : 'medium'} color={color} numberOfLines={MAX_LINE_COUNT}>
+        <Text weight={subtitle || leading ? 'semibold' : 'medium'} color={color} numberOfLines={maxTitleLineCount}>
           {title}
         </Text>
         {subtitle ? (

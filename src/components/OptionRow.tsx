@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import type { Action } from './action';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
+import { SelectionMark } from './SelectionMark';
 
 type OptionRowProps = Action & {
   description?: string | null;
@@ -10,7 +12,7 @@ type OptionRowProps = Action & {
   isSelected: boolean;
 };
 
-export function OptionRow({ label, description, isSelected, ...rowProps }: OptionRowProps) {
+export function OptionRow({ label, description, icon, leading, isSelected, ...rowProps }: OptionRowProps) {
   return (
     <ListRow
       {...rowProps}
@@ -20,7 +22,8 @@ export function OptionRow({ label, description, isSelected, ...rowProps }: Optio
       accessibilityHint={description ?? undefined}
       title={label}
       subtitle={description}
-      trailing={isSelected && <Icon name="check" color="primary" />}
+      leading={icon ? <IconTile icon={icon} /> : leading}
+      trailing={<SelectionMark isSelected={isSelected} />}
       trailingIcon={null}
     />
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { ListGroup } from './ListGroup';
 import type { Option, SingleSelectProps } from './option';
 import { OptionRow } from './OptionRow';
 import { Sheet } from './Sheet';
@@ -25,16 +26,18 @@ export function OptionSheet<Value>({
   };
 
   return (
-    <Sheet {...sheetProps} isPadded={false}>
+    <Sheet {...sheetProps}>
       <View role="radiogroup">
-        {options.map(({ value, ...option }) => (
-          <OptionRow
-            key={String(value)}
-            {...option}
-            isSelected={value === selectedValue}
-            onPress={() => selectValue(value)}
-          />
-        ))}
+        <ListGroup>
+          {options.map(({ value, ...option }) => (
+            <OptionRow
+              key={String(value)}
+              {...option}
+              isSelected={value === selectedValue}
+              onPress={() => selectValue(value)}
+            />
+          ))}
+        </ListGroup>
       </View>
     </Sheet>
   );

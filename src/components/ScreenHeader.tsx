@@ -37,6 +37,12 @@ export function ScreenHeader({ title, subtitle, onBack, onClose, actions }: Scre
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 56, paddingLeft: SCREEN_PADDING, paddingRight: SCREEN_PADDING, paddingVertical: SPACING.xsmall },
+  header: {
+    minHeight: 58,
+    paddingLeft: SCREEN_PADDING,
+    paddingRight: SCREEN_PADDING,
+    paddingTop: SPACING.xsmall,
+    paddingBottom: SPACING.small,
+  },
   headerWithButton: { paddingLeft: SPACING.xsmall },
 });

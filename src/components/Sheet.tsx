@@ -3,8 +3,9 @@ import { useMemo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { Easing, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_SHEET_WIDTH, SCREEN_PADDING, SPACING, type SpacingName } from '../constants/layout';
+import { MAX_CONTENT_WIDTH, MAX_PANEL_WIDTH, SCREEN_PADDING, SPACING, type SpacingName } from '../constants/layout';
 import { DURATIONS_MS } from '../constants/motion';
+import { Divider } from './Divider';
 import { Overlay } from './overlay/Overlay';
 import { SheetBackground } from './overlay/SheetBackground';
 import { SheetHeader, SheetHeaderContext, type SheetHeaderContent } from './overlay/SheetHeader';
@@ -49,7 +50,11 @@ function OpenSheet({
   ...header
 }: OpenSheetProps) {
   const insets = useSafeAreaInsets();
-  const { height, topInset, setPartHeight } = useSheetHeight({ heightRatio, maxHeightRatio, onHeightChange });
+  const { height, isOverflowing, setPartHeight, setContainerHeight } = useSheetHeight({
+    heightRatio,
+    maxHeightRatio,
+    onHeightChange,
+  });
   const snapPoints = useMemo(() => [height], [height]);
   const { sheetRef, requestClose } = useSwipeToClose(header.onClose);
   const bottomPadding = { paddingBottom: insets.bottom + SPACING.medium };
@@ -64,7 +69,8 @@ function OpenSheet({
           aria-label={header.title}
           exiting={EXITING}
           pointerEvents="box-none"
-          style={styles.container}
+          onLayout={event => setContainerHeight(event.nativeEvent.layout.height)}
+          style={[styles.container, { maxWidth: hasBackdrop ? MAX_CONTENT_WIDTH : MAX_PANEL_WIDTH }]}
         >
           <BottomSheet
             ref={sheetRef}
@@ -72,7 +78,7 @@ function OpenSheet({
             accessibilityRole={null}
             accessibilityLabel={null}
             snapPoints={snapPoints}
-            topInset={topInset}
+            topInset={insets.top}
             animationConfigs={ANIMATION}
             enableDynamicSizing={false}
             enablePanDownToClose
@@ -101,6 +107,11 @@ function OpenSheet({
               <View style={[styles.fixedContent, isPadded && styles.padded]}>{children}</View>
             )}
             <View onLayout={event => setPartHeight('footer', event.nativeEvent.layout.height)}>
+              {footer && isOverflowing ? (
+                <View style={styles.footerDivider}>
+                  <Divider />
+                </View>
+              ) : null}
               {footer ? <View style={[styles.padded, styles.footer, bottomPadding]}>{footer}</View> : null}
             </View>
           </BottomSheet>
@@ -111,10 +122,11 @@ function OpenSheet({
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: MAX_SHEET_WIDTH },
+  container: { flex: 1, alignSelf: 'center', width: '100%' },
   padded: { paddingHorizontal: SCREEN_PADDING },
   toolbar: { gap: SPACING.small, paddingTop: SPACING.xxsmall, paddingBottom: SPACING.small },
   content: { paddingTop: SPACING.xsmall, paddingBottom: SPACING.xsmall },
   fixedContent: { flex: 1 },
+  footerDivider: { position: 'absolute', top: 0, left: 0, right: 0 },
   footer: { gap: SPACING.small, paddingTop: SPACING.medium },
 });

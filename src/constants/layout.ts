@@ -16,6 +16,8 @@ export const DISABLED_OPACITY = 0.4;
 
 export const MAX_CONTENT_WIDTH = 720;
 export const MAX_SHEET_WIDTH = 600;
+/** A panel under the 3D view spans a tablet in portrait, and is centered in landscape. */
+export const MAX_PANEL_WIDTH = 840;
 export const MAX_DIALOG_WIDTH = 400;
 
 /** Outlines a raised surface in the dark theme, where its shadow does not show. */

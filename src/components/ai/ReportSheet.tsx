@@ -66,7 +66,13 @@ export function ReportSheet({ title, sendReport, onClose }: ReportSheetProps) {
         </ListGroup>
         <FieldError message={reason.fieldState.error?.message} />
       </Column>
-      <FormTextField control={control} name="comment" label="Details (optional)" multiline />
+      <FormTextField
+        control={control}
+        name="comment"
+        label="Details (optional)"
+        placeholder="What went wrong?"
+        multiline
+      />
     </FormSheet>
   );
 }

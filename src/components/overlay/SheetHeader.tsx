@@ -33,7 +33,7 @@ export function SheetHeader() {
     <View onLayout={onLayout} style={styles.header}>
       <DragIndicator />
       <Row>
-        <Column isFlexible>
+        <Column isFlexible style={styles.titles}>
           <Row>
             <Text role="heading" variant={titleVariant} numberOfLines={2} style={styles.title}>
               {title}
@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
     paddingLeft: SCREEN_PADDING,
     paddingRight: SPACING.medium,
   },
+  titles: { paddingVertical: SPACING.xsmall },
   title: { flexShrink: 1 },
   closeButton: { borderRadius: RADII.pill },
 });

@@ -5,6 +5,8 @@ import { SPACING } from '../../constants/layout';
 
 /** The sheet starts to open toward these estimates, and is retargeted once its parts are measured. */
 const ESTIMATED_PART_HEIGHTS = { header: 64, toolbar: 0, content: 240, footer: 0 };
+/** Must be above 0: when its container is resized, BottomSheet does not move to a position of 0. */
+const TOP_MARGIN = SPACING.small;
 
 type SheetPart = keyof typeof ESTIMATED_PART_HEIGHTS;
 
@@ -17,16 +19,25 @@ export type SheetHeightOptions = {
   onHeightChange?: (height: number) => void;
 };
 
-type SheetHeight = { height: number; topInset: number; setPartHeight: (part: SheetPart, height: number) => void };
+type SheetHeight = {
+  height: number;
+  /** True when the content is taller than its share of the sheet, and so scrolls. */
+  isOverflowing: boolean;
+  setPartHeight: (part: SheetPart, height: number) => void;
+  /** Receives the height of the window above the keyboard. */
+  setContainerHeight: (height: number) => void;
+};
 
 export function useSheetHeight({ heightRatio, maxHeightRatio = 1, onHeightChange }: SheetHeightOptions): SheetHeight {
   const { height: windowHeight } = useWindowDimensions();
-  const topInset = useSafeAreaInsets().top + SPACING.small;
+  const insets = useSafeAreaInsets();
+  const [containerHeight, setContainerHeight] = useState(windowHeight);
   const [partHeights, setPartHeights] = useState(ESTIMATED_PART_HEIGHTS);
 
   const fittedHeight = partHeights.header + partHeights.toolbar + partHeights.content + partHeights.footer;
   const requestedHeight = heightRatio ? windowHeight * heightRatio : fittedHeight;
-  const height = Math.ceil(Math.min(requestedHeight, windowHeight * maxHeightRatio, windowHeight - topInset));
+  const availableHeight = Math.max(containerHeight - insets.top - TOP_MARGIN, ESTIMATED_PART_HEIGHTS.header);
+  const height = Math.ceil(Math.min(requestedHeight, windowHeight * maxHeightRatio, availableHeight));
 
   const emitHeight = useEffectEvent((reportedHeight: number) => onHeightChange?.(reportedHeight));
   useEffect(() => {
@@ -36,7 +47,8 @@ export function useSheetHeight({ heightRatio, maxHeightRatio = 1, onHeightChange
 
   return {
     height,
-    topInset,
+    isOverflowing: fittedHeight > height,
+    setContainerHeight,
     setPartHeight: (part, partHeight) => setPartHeights(previous => ({ ...previous, [part]: partHeight })),
   };
 }

@@ -1,5 +1,5 @@
 import { applyMarkup, type AskReply, type DesignChange } from '@patiowright/core';
-import { CHANGE_ICONS } from '../../../components/design/changeIcons';
+import { CHANGE_ICONS, CHANGE_TONES } from '../../../components/design/changeIcons';
 import { IconTile } from '../../../components/IconTile';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
@@ -7,17 +7,8 @@ import { Column, Row } from '../../../components/Stack';
 import { StatusBadge } from '../../../components/StatusBadge';
 import { Text } from '../../../components/Text';
 import { useVoiceOverAnnouncement } from '../../../components/useVoiceOverAnnouncement';
-import type { Tone } from '../../../constants/colors';
 import { useDesignWarnings } from '../checks/useDesignWarnings';
 import { formatChange, formatChangeCount, formatPriceDelta } from './formatChanges';
-
-const CHANGE_TONES: Record<DesignChange['kind'], Tone> = {
-  added: 'success',
-  removed: 'error',
-  moved: 'dimension',
-  resized: 'dimension',
-  changed: 'primary',
-};
 
 export function ProposedChanges({ proposal, markupPct }: { proposal: AskReply; markupPct: number }) {
   const warningCount = useDesignWarnings(proposal.spec).length;

@@ -1,9 +1,8 @@
 import type { PlaceableProduct } from '@patiowright/core';
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { PagedList } from '../../../components/PagedList';
-import { MAX_SHEET_WIDTH } from '../../../constants/layout';
+import { useIsWideWindow } from '../../../hooks/useIsWideWindow';
 import { CategoryChips } from './CategoryChips';
 import { ProductCard, type ProductCardOptions } from './ProductCard';
 import { createFilter, filterProducts, listActiveCategories, listBrands } from './productFilter';
@@ -11,10 +10,10 @@ import { ProductFilterBar } from './ProductFilterBar';
 
 type ProductBrowserProps = ProductCardOptions & { products: PlaceableProduct[] };
 
-const COLUMN_COUNTS = { phone: 2, tablet: 3 };
+const COLUMN_COUNTS = { phone: 2, tablet: 4 };
 
 export function ProductBrowser({ products, ...cardOptions }: ProductBrowserProps) {
-  const { width: windowWidth } = useWindowDimensions();
+  const isWideWindow = useIsWideWindow();
   const [filter, setFilter] = useState(createFilter(cardOptions.isReplacing ? null : 'cooking'));
   const categories = listActiveCategories(filter);
 
@@ -25,7 +24,7 @@ export function ProductBrowser({ products, ...cardOptions }: ProductBrowserProps
         // A new key returns the list to its top.
         key={[filter.brand, ...categories].join()}
         items={filterProducts(products, filter)}
-        numColumns={windowWidth < MAX_SHEET_WIDTH ? COLUMN_COUNTS.phone : COLUMN_COUNTS.tablet}
+        numColumns={isWideWindow ? COLUMN_COUNTS.tablet : COLUMN_COUNTS.phone}
         keyExtractor={product => product.sku}
         renderItem={product => <ProductCard {...cardOptions} product={product} />}
         ListHeaderComponent={
@@ -41,6 +40,7 @@ export function ProductBrowser({ products, ...cardOptions }: ProductBrowserProps
           <EmptyState
             isInline
             icon="magnify"
+            tone="neutral"
             title="No matching products"
             message="Try another word or brand."
             secondaryAction={{ label: 'Clear filters', onPress: () => setFilter(createFilter(filter.tab)) }}

@@ -16,6 +16,7 @@ import { Touchable } from '../../../components/Touchable';
 import { getProductImage } from '../../../constants/images';
 import { BORDER_WIDTH, RADII, SPACING } from '../../../constants/layout';
 import { useAppTheme } from '../../../hooks/useAppTheme';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import type { ProductDragHandlers } from './useProductDrag';
 
@@ -35,6 +36,7 @@ const MIN_DRAG_DISTANCE = 12;
 
 export function ProductCard({ product, markupPct, isReplacing, dragHandlers, onSelect }: ProductCardProps) {
   const { colors } = useAppTheme();
+  const isNarrowWindow = useIsNarrowWindow();
   const isShortWindow = useIsShortWindow();
   const price = formatMoney(applyMarkup(product.priceCents, markupPct));
   const sizes = [`${formatInches(product.widthIn)} wide`, describeCutout(product)];
@@ -84,7 +86,14 @@ export function ProductCard({ product, markupPct, isReplacing, dragHandlers, onS
             ))}
           </Column>
           <Row gap="xxsmall" style={styles.priceRow}>
-            <Text variant="control" isTabular isFlexible numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+              variant={isNarrowWindow ? 'label' : 'control'}
+              weight="semibold"
+              isTabular
+              isFlexible
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {price}
             </Text>
             <View style={[styles.actionIcon, { backgroundColor: colors.primaryContainer }]}>

@@ -7,7 +7,7 @@ import {
   type DesignIssue,
 } from '@patiowright/core';
 import { Image, StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button';
+import { Chip } from '../../../components/Chip';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { getProductImage } from '../../../constants/images';
@@ -55,14 +55,14 @@ export function CheckRow({ editor, warning, onShow }: CheckRowProps) {
         }
       />
       {suggestedFix && !editor.isReadOnly && (
-        <Button
-          label={suggestedFix.label}
-          icon="auto-fix"
-          variant="secondary"
-          isCompact
-          onPress={() => editor.applyEdit(suggestedFix.commands)}
-          style={styles.fix}
-        />
+        <View style={styles.fix}>
+          <Chip
+            label={suggestedFix.label}
+            icon="auto-fix"
+            tone="primary"
+            onPress={() => editor.applyEdit(suggestedFix.commands)}
+          />
+        </View>
       )}
     </View>
   );
@@ -71,5 +71,11 @@ export function CheckRow({ editor, warning, onShow }: CheckRowProps) {
 const styles = StyleSheet.create({
   leading: { alignItems: 'center', width: MIN_TOUCH_SIZE },
   image: { width: MIN_TOUCH_SIZE + SPACING.medium, height: MIN_TOUCH_SIZE },
-  fix: { alignSelf: 'flex-start', marginLeft: TEXT_INSET, marginRight: SPACING.large, marginBottom: SPACING.medium },
+  fix: {
+    alignItems: 'flex-start',
+    marginTop: -SPACING.small,
+    marginLeft: TEXT_INSET,
+    marginRight: SPACING.large,
+    marginBottom: SPACING.small,
+  },
 });

@@ -22,6 +22,7 @@ export function SceneArea({ workspace, children }: SceneAreaProps) {
   const hasRoom = areaHeight >= MIN_HEIGHT_FOR_CONTROLS;
   // Behind a tall sheet the kitchen keeps its size, ready for a product that is dragged out of the catalog.
   const framedHeight = hasRoom ? areaHeight : windowHeight / 2;
+  const topInset = workspace.sheet?.kind === 'ask' ? 0 : FRAME_INSETS.top;
 
   return (
     <>
@@ -29,7 +30,7 @@ export function SceneArea({ workspace, children }: SceneAreaProps) {
       <View style={[styles.canvas, { height: windowHeight }]}>
         <DesignerScene
           workspace={workspace}
-          insets={{ top: FRAME_INSETS.top, bottom: windowHeight - framedHeight + FRAME_INSETS.bottom }}
+          insets={{ top: topInset, bottom: windowHeight - framedHeight + FRAME_INSETS.bottom }}
         />
       </View>
       <View onLayout={event => setAreaHeight(event.nativeEvent.layout.height)} style={styles.area}>

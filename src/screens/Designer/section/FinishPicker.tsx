@@ -5,6 +5,7 @@ import { SelectableCard } from '../../../components/SelectableCard';
 import { Column } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { SPACING } from '../../../constants/layout';
+import { useFontScale } from '../../../hooks/useFontScale';
 
 export type FinishOption = {
   id: string;
@@ -21,10 +22,11 @@ const SWATCH_HEIGHT = 60;
 
 export function FinishPicker({ title, options, selectedId, onSelect }: FinishPickerProps) {
   const scrollRef = useRef<ScrollView>(null);
+  const cardWidth = CARD_WIDTH * useFontScale();
 
   const revealSelectedOption = () => {
     const precedingIndex = Math.max(0, options.findIndex(option => option.id === selectedId) - 1);
-    scrollRef.current?.scrollTo({ x: precedingIndex * (CARD_WIDTH + SPACING.small), animated: false });
+    scrollRef.current?.scrollTo({ x: precedingIndex * (cardWidth + SPACING.small), animated: false });
   };
 
   return (
@@ -39,7 +41,8 @@ export function FinishPicker({ title, options, selectedId, onSelect }: FinishPic
             label={priceLabel ? `${name}, ${priceLabel}` : name}
             isSelected={id === selectedId}
             onPress={() => onSelect(id)}
-            style={styles.card}
+            hasMark
+            style={{ width: cardWidth }}
           >
             <View aria-hidden style={[styles.swatch, { backgroundColor: color }]}>
               {image !== undefined && <Image source={image} style={styles.swatch} />}
@@ -62,7 +65,6 @@ export function FinishPicker({ title, options, selectedId, onSelect }: FinishPic
 }
 
 const styles = StyleSheet.create({
-  card: { width: CARD_WIDTH },
   swatch: { width: '100%', height: SWATCH_HEIGHT },
   caption: { padding: SPACING.small },
 });
