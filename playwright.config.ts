@@ -19,6 +19,6 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: '__tests__/e2e', testMatch: '*.spec.ts' },
-    { name: 'screenshots', testDir: 'dev/screenshots/scenarios', testMatch: '*.ts', use: { deviceScaleFactor: 2 } },
+    { name: 'screenshots', testDir: 'dev/screenshots/scenarios', testMatch: '*.ts', use: { deviceScaleFactor: 1.5 } },
   ],
 });

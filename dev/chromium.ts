@@ -11,7 +11,7 @@ export function getChromiumLaunchOptions(): LaunchOptions {
   }
   return {
     executablePath,
-    // SwiftShader provides WebGL on a machine without a GPU.
-    args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader', '--disable-quic'],
+    // SwiftShader provides WebGL on a machine without a GPU. Chromium's software compositor is far faster for the rest.
+    args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader', '--disable-gpu-compositing', '--disable-quic'],
   };
 }

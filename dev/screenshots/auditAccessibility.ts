@@ -31,7 +31,9 @@ export async function auditAccessibility(page: Page): Promise<string[]> {
 }
 
 async function findAxeViolations(page: Page): Promise<string[]> {
-  await page.evaluate(axe.source);
+  if (await page.evaluate(() => !('axe' in window))) {
+    await page.evaluate(axe.source);
+  }
   const { violations } = await page.evaluate(
     runOnly => window.axe.run({ runOnly, iframes: false, resultTypes: ['violations'] }),
     AXE_RULES,

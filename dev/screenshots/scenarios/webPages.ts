@@ -4,7 +4,7 @@ import { createUniqueEmail, readInbox, readSignInCode, sendInvitation, signUpUse
 import { signUpTeamAdmin } from '../../browser/account';
 import { getButton } from '../../browser/designer';
 import { expect, test } from '../../browser/fixtures';
-import { captureScreen, captureScreenVariants } from '../capture';
+import { capturePageVariants, captureScreen } from '../capture';
 
 async function showNewestEmail(page: Page, serverUrl: string, address: string): Promise<void> {
   await expect.poll(() => readInbox(serverUrl, address)).not.toEqual([]);
@@ -16,7 +16,7 @@ test('legal pages', async ({ page, serverUrl }) => {
   await page.goto(`${serverUrl}/legal/terms`);
   await captureScreen(page, 'web-terms');
   await page.goto(`${serverUrl}/legal/privacy`);
-  await captureScreenVariants(page, 'web-privacy');
+  await capturePageVariants(page, 'web-privacy');
   await page.goto(`${serverUrl}/legal/unknown`);
   await captureScreen(page, 'web-not-found');
 });
@@ -29,7 +29,7 @@ test('order link page', async ({ page, serverUrl }) => {
 test('account deletion page', async ({ page, serverUrl }) => {
   const { email } = await signUpUser(serverUrl);
   await page.goto(`${serverUrl}/account/delete`);
-  await captureScreenVariants(page, 'web-delete-account');
+  await capturePageVariants(page, 'web-delete-account');
 
   await page.getByLabel('Email').fill(email);
   await getButton(page, 'Email me a code').tap();
