@@ -33,6 +33,7 @@ export function AccountTypeField({ control }: AccountTypeFieldProps) {
               key={accountType}
               label={`${label}. ${description}`}
               isSelected={field.value === accountType}
+              hasMark
               onPress={() => selectAccountType(accountType)}
               style={styles.card}
             >

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { SignOutHeader } from '../../components/account/SignOutHeader';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -6,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { SPACING } from '../../constants/layout';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { getErrorMessage } from '../../store/http/getErrorMessage';
 import { AccountTypeField } from './AccountTypeField';
@@ -27,7 +29,7 @@ export function OnboardingScreen() {
       }
     >
       <ScrollBody gap={isShortWindow ? 'medium' : 'xlarge'}>
-        <Column gap="small">
+        <Column gap="small" style={!isShortWindow && styles.introduction}>
           <Text role="heading" variant={isShortWindow ? 'title' : 'display'}>
             Let’s get you set up
           </Text>
@@ -50,3 +52,5 @@ export function OnboardingScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ introduction: { paddingTop: SPACING.xlarge } });

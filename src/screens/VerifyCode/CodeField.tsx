@@ -23,7 +23,7 @@ function parseCode(text: string, previousCode: string): string {
 export function CodeField({ code, hasError, onChange }: CodeFieldProps) {
   const { colors } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const boxColors = { backgroundColor: colors.surface, borderColor: hasError ? colors.error : colors.border };
+  const boxColors = { backgroundColor: colors.background, borderColor: hasError ? colors.error : colors.borderStrong };
 
   return (
     <View>

@@ -1,9 +1,6 @@
 import { SIGN_IN_CODE_LIFETIME_MINUTES } from '@patiowright/core';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
-import { IconTile } from '../../components/IconTile';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { MIN_TOUCH_SIZE } from '../../constants/layout';
@@ -12,12 +9,12 @@ type ResendPromptProps = { remainingSeconds: number; isResending: boolean; onRes
 
 export function ResendPrompt({ remainingSeconds, isResending, onResend }: ResendPromptProps) {
   return (
-    <ListGroup>
-      <ListRow
-        leading={<IconTile icon="email-search-outline" tone="primary" />}
-        title="Can’t find it?"
-        subtitle={`Check your spam folder. A code works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`}
-      />
+    <Column>
+      <Text
+        variant="caption"
+        color="textSecondary"
+        align="center"
+      >{`Can’t find it? Check your spam folder.\nA code works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`}</Text>
       {remainingSeconds > 0 ? (
         <Column justify="center" style={styles.countdown}>
           <Text variant="label" color="textSecondary" align="center" isTabular>
@@ -27,7 +24,7 @@ export function ResendPrompt({ remainingSeconds, isResending, onResend }: Resend
       ) : (
         <Button label="Send a new code" variant="text" isCompact isBusy={isResending} onPress={onResend} />
       )}
-    </ListGroup>
+    </Column>
   );
 }
 
