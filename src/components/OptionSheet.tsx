@@ -5,6 +5,8 @@ import type { Option, SingleSelectProps } from './option';
 import { OptionRow } from './OptionRow';
 import { Sheet } from './Sheet';
 
+const MAX_HEIGHT_RATIO = 0.72;
+
 type OptionSheetProps<Value> = Omit<SingleSelectProps<Value>, 'label' | 'options'> & {
   options: readonly (Option<Value> & { leading?: ReactNode })[];
   isOpen: boolean;
@@ -26,7 +28,7 @@ export function OptionSheet<Value>({
   };
 
   return (
-    <Sheet {...sheetProps}>
+    <Sheet {...sheetProps} maxHeightRatio={MAX_HEIGHT_RATIO}>
       <View role="radiogroup">
         <ListGroup>
           {options.map(({ value, ...option }) => (

@@ -2,8 +2,10 @@ import { formatWholeDollars, ORDER_STATUS_LABELS } from '@patiowright/core';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/layout';
 import { useDesignPrice } from '../../hooks/useDesignPrice';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { LocalDesign } from '../../store/designs/localDesign';
 import { Card } from '../Card';
+import { FloatingPill } from '../FloatingPill';
 import { IconButton } from '../IconButton';
 import { OrderStatusBadge } from '../order/OrderStatusBadge';
 import { Column, Row } from '../Stack';
@@ -17,10 +19,16 @@ type DesignCardProps = { design: LocalDesign; onPress: () => void; onMenuPress?:
 
 export function DesignCard({ design, onPress, onMenuPress }: DesignCardProps) {
   const { name, client, version } = design;
+  const isNarrow = useIsNarrowWindow();
   const priceLabel = formatWholeDollars(useDesignPrice(design.spec, design.markupPct));
   const orderStatus = design.orderStatus === 'cancelled' ? null : design.orderStatus;
   const orderLabel = orderStatus && ORDER_STATUS_LABELS[orderStatus];
   const label = [name, client?.name, priceLabel, formatSaveStatus(design), orderLabel].filter(Boolean).join(', ');
+  const price = (
+    <Text variant="control" isTabular>
+      {priceLabel}
+    </Text>
+  );
 
   return (
     <View>
@@ -31,6 +39,11 @@ export function DesignCard({ design, onPress, onMenuPress }: DesignCardProps) {
             {orderStatus && <OrderStatusBadge status={orderStatus} />}
             <SaveStatusBadge design={design} />
           </Row>
+          {isNarrow && (
+            <FloatingPill isPadded style={styles.pricePill}>
+              {price}
+            </FloatingPill>
+          )}
         </View>
         <Row style={[styles.summary, onMenuPress && styles.summaryBeforeMenu]}>
           <Column isFlexible>
@@ -50,9 +63,7 @@ export function DesignCard({ design, onPress, onMenuPress }: DesignCardProps) {
               </Text>
             </Row>
           </Column>
-          <Text variant="control" weight="semibold" isTabular>
-            {priceLabel}
-          </Text>
+          {!isNarrow && price}
         </Row>
       </Card>
       {onMenuPress && (
@@ -71,6 +82,7 @@ export function DesignCard({ design, onPress, onMenuPress }: DesignCardProps) {
 
 const styles = StyleSheet.create({
   badges: { position: 'absolute', top: SPACING.medium, left: SPACING.medium, right: SPACING.medium, flexWrap: 'wrap' },
+  pricePill: { position: 'absolute', right: SPACING.small, bottom: SPACING.small, paddingVertical: SPACING.xsmall },
   summary: { paddingHorizontal: SPACING.large, paddingVertical: SPACING.medium },
   summaryBeforeMenu: { paddingRight: MIN_TOUCH_SIZE + SPACING.xsmall },
   clientName: { flexShrink: 1 },

@@ -1,18 +1,20 @@
 import { diffDesignSpecs, type DesignChange } from '@patiowright/core';
 import { useMemo } from 'react';
+import type { Tone } from '../../constants/colors';
 import { useCatalog } from '../../hooks/useCatalog';
 import type { VersionHistoryItem } from '../../store/designs/versionHistory';
-import { Icon, type IconName } from '../Icon';
+import type { IconName } from '../Icon';
+import { IconTile } from '../IconTile';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
-import { CHANGE_ICONS } from './changeIcons';
+import { CHANGE_ICONS, CHANGE_TONES } from './changeIcons';
 
-type ChangeLine = { icon: IconName; title: string; detail?: string };
+type ChangeLine = { icon: IconName; tone?: Tone; title: string; detail?: string };
 
 type VersionChangesProps = { version: VersionHistoryItem; maxLineCount?: number };
 
 function describeChange({ kind, title, detail }: DesignChange): ChangeLine {
-  return { icon: CHANGE_ICONS[kind], title, detail };
+  return { icon: CHANGE_ICONS[kind], tone: CHANGE_TONES[kind], title, detail };
 }
 
 function limitLines(lines: ChangeLine[], maxLineCount: number): ChangeLine[] {
@@ -41,9 +43,9 @@ export function VersionChanges({ version, maxLineCount = Infinity }: VersionChan
 
   return (
     <Column gap="small">
-      {lines.map(({ icon, title, detail }, index) => (
-        <Row key={index} align="flex-start">
-          <Icon name={icon} size="small" color="textSecondary" />
+      {lines.map(({ icon, tone, title, detail }, index) => (
+        <Row key={index}>
+          <IconTile icon={icon} tone={tone} isCompact />
           <Text variant="label" isFlexible>
             {title}
             {detail ? <Text variant="label" weight="regular" color="textSecondary">{` · ${detail}`}</Text> : null}

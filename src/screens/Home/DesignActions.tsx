@@ -69,6 +69,7 @@ export function DesignActions({ design, overlay, onOpen, onClose }: DesignAction
       <ActionSheet
         isOpen={overlay === 'menu'}
         title={design.name}
+        titleVariant="heading"
         subtitle={formatSaveStatus(design)}
         actions={actions}
         onClose={onClose}

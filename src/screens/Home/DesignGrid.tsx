@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { DesignCard } from '../../components/design/DesignCard';
 import { PagedList } from '../../components/PagedList';
+import { useColumnCount } from '../../hooks/useColumnCount';
 import type { DesignList } from '../../hooks/useDesignList';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { getPaginationProps } from '../../store/api/pagination';
 import type { LocalDesign } from '../../store/designs/localDesign';
 import { DesignActions, type DesignOverlay } from './DesignActions';
 import { HomeNotices } from './HomeNotices';
-import { useColumnCount } from './useColumnCount';
 
 type DesignGridProps = DesignList & { designs: LocalDesign[] };
 

@@ -4,7 +4,7 @@ import { PREVIEW_ASPECT_RATIO } from '../../components/design/DesignPreview';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { Column, Row } from '../../components/Stack';
 import { SCREEN_PADDING, SPACING } from '../../constants/layout';
-import { useColumnCount } from './useColumnCount';
+import { useColumnCount } from '../../hooks/useColumnCount';
 
 const ROW_COUNT = 3;
 

@@ -32,6 +32,7 @@ export function MemberMenu({ member, onRemove, onClose }: MemberMenuProps) {
 
   return (
     <ActionSheet
+      titleVariant="heading"
       isOpen
       title={getUserName(member)}
       subtitle={`${TEAM_ROLE_TEXTS[member.role].label} · ${member.email}`}

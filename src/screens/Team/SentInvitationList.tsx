@@ -67,6 +67,7 @@ function InvitationMenu({ invitation, onClose }: InvitationMenuProps) {
 
   return (
     <ActionSheet
+      titleVariant="heading"
       isOpen
       title={invitation.email}
       subtitle={describeInvitation(invitation)}

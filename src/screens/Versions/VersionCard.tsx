@@ -1,8 +1,8 @@
 import { formatWholeDollars } from '@patiowright/core';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { DesignPreview } from '../../components/design/DesignPreview';
-import { formatTimeAndAuthor } from '../../components/design/formatDay';
+import { formatDayAndTime } from '../../components/design/formatDay';
 import { VersionChanges } from '../../components/design/VersionChanges';
 import { Divider } from '../../components/Divider';
 import { Column, Row } from '../../components/Stack';
@@ -10,6 +10,7 @@ import { StatusBadge } from '../../components/StatusBadge';
 import { Text } from '../../components/Text';
 import { RADII, SPACING } from '../../constants/layout';
 import { useDesignPrice } from '../../hooks/useDesignPrice';
+import { useIsWideWindow } from '../../hooks/useIsWideWindow';
 import type { VersionHistoryItem } from '../../store/designs/versionHistory';
 
 export const VERSION_PREVIEW_WIDTH = 116;
@@ -20,24 +21,38 @@ type VersionCardProps = { version: VersionHistoryItem; markupPct: number; isLate
 
 export function VersionCard({ version, markupPct, isLatest, onPress }: VersionCardProps) {
   const priceCents = useDesignPrice(version.spec, markupPct);
+  const isWideWindow = useIsWideWindow();
+  const Summary = isWideWindow ? Column : Row;
   return (
     <Card onPress={onPress} style={styles.card}>
-      <Row gap="medium">
-        <DesignPreview spec={version.spec} thumbnailUrl={version.thumbnailUrl} isCompact style={styles.preview} />
-        <Column gap="xxsmall" isFlexible>
-          <Row gap="xsmall" justify="space-between" style={styles.titleRow}>
-            <Text variant="heading">Version {version.version}</Text>
+      <Summary gap="medium">
+        <View style={!isWideWindow && styles.compactPreview}>
+          <DesignPreview
+            spec={version.spec}
+            thumbnailUrl={version.thumbnailUrl}
+            isCompact={!isWideWindow}
+            style={styles.preview}
+          />
+          <View style={styles.badge}>
             {version.isWaiting && <StatusBadge label="Not synced" tone="warning" />}
             {isLatest && !version.isWaiting && <StatusBadge label="Latest" tone="success" />}
+          </View>
+        </View>
+        <Column gap="xxsmall" isFlexible={!isWideWindow}>
+          <Row justify="space-between" style={styles.titleRow}>
+            <Text variant="heading">Version {version.version}</Text>
+            <Text weight="semibold" isTabular>
+              {formatWholeDollars(priceCents)}
+            </Text>
           </Row>
-          <Text weight="semibold" isTabular>
-            {formatWholeDollars(priceCents)}
+          <Text variant="caption" color="textSecondary">
+            {formatDayAndTime(version.createdAt)}
           </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            {formatTimeAndAuthor(version)}
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {version.authorName}
           </Text>
         </Column>
-      </Row>
+      </Summary>
       <Divider />
       <VersionChanges version={version} maxLineCount={MAX_CHANGE_LINE_COUNT} />
     </Card>
@@ -45,7 +60,9 @@ export function VersionCard({ version, markupPct, isLatest, onPress }: VersionCa
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.medium, padding: SPACING.medium },
-  preview: { width: VERSION_PREVIEW_WIDTH, borderRadius: RADII.small },
-  titleRow: { flexWrap: 'wrap' },
+  card: { flexGrow: 1, gap: SPACING.medium, padding: SPACING.medium },
+  compactPreview: { width: VERSION_PREVIEW_WIDTH },
+  preview: { borderRadius: RADII.small },
+  badge: { position: 'absolute', top: -SPACING.xsmall, left: -SPACING.xsmall },
+  titleRow: { flexWrap: 'wrap', rowGap: 0 },
 });

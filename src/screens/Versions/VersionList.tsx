@@ -4,6 +4,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
 import { RequestErrorState } from '../../components/RequestErrorState';
 import { SPACING } from '../../constants/layout';
+import { useColumnCount } from '../../hooks/useColumnCount';
 import { useVersionHistory } from '../../hooks/useVersionHistory';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { getPaginationProps } from '../../store/api/pagination';
@@ -16,6 +17,7 @@ type VersionListProps = { designId: string; design: LocalDesign | undefined; des
 
 export function VersionList({ designId, design, designQuery }: VersionListProps) {
   const navigation = useAppNavigation();
+  const columnCount = useColumnCount();
   const { versions, isIncomplete, query } = useVersionHistory(designId);
 
   if (!design || (isIncomplete && versions.length === 0)) {
@@ -36,6 +38,7 @@ export function VersionList({ designId, design, designQuery }: VersionListProps)
     <PagedList
       {...getPaginationProps(query)}
       items={versions}
+      numColumns={columnCount}
       keyExtractor={({ version }) => String(version)}
       renderItem={(version, index) => (
         <VersionCard

@@ -70,7 +70,7 @@ export function VisualizeScreen({ navigation, route }: ScreenProps<'Visualize'>)
   }
 
   return (
-    <Screen header={header} footer={design && mode === 'photo' && <NewRenderActions designId={designId} />}>
+    <Screen isFullWidth header={header} footer={design && mode === 'photo' && <NewRenderActions designId={designId} />}>
       {renderContent()}
     </Screen>
   );

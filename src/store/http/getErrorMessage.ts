@@ -3,7 +3,7 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { secondsToMilliseconds } from 'date-fns/secondsToMilliseconds';
 import { isRequestError } from './requestError';
 
-const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Please try again.';
+const UNEXPECTED_ERROR_MESSAGE = 'That didn’t work. Please try again.';
 
 /** Returns what went wrong, in the user's words. */
 export function getErrorMessage(error: unknown): string {

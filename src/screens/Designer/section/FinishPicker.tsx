@@ -34,7 +34,13 @@ export function FinishPicker({ title, options, selectedId, onSelect }: FinishPic
       <Text role="heading" weight="semibold">
         {title}
       </Text>
-      <HorizontalScroll ref={scrollRef} role="radiogroup" aria-label={title} onContentSizeChange={revealSelectedOption}>
+      <HorizontalScroll
+        ref={scrollRef}
+        role="radiogroup"
+        aria-label={title}
+        contentContainerStyle={styles.growing}
+        onContentSizeChange={revealSelectedOption}
+      >
         {options.map(({ id, name, priceLabel, image, color }) => (
           <SelectableCard
             key={id}
@@ -42,7 +48,7 @@ export function FinishPicker({ title, options, selectedId, onSelect }: FinishPic
             isSelected={id === selectedId}
             onPress={() => onSelect(id)}
             hasMark
-            style={{ width: cardWidth }}
+            style={[styles.growing, { width: cardWidth }]}
           >
             <View aria-hidden style={[styles.swatch, { backgroundColor: color }]}>
               {image !== undefined && <Image source={image} style={styles.swatch} />}
@@ -65,6 +71,7 @@ export function FinishPicker({ title, options, selectedId, onSelect }: FinishPic
 }
 
 const styles = StyleSheet.create({
+  growing: { flexGrow: 1 },
   swatch: { width: '100%', height: SWATCH_HEIGHT },
   caption: { padding: SPACING.small },
 });

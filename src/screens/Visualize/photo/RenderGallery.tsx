@@ -2,6 +2,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { PagedList } from '../../../components/PagedList';
 import { RequestErrorState } from '../../../components/RequestErrorState';
 import { EMPTY_STATE_IMAGE } from '../../../constants/images';
+import { useColumnCount } from '../../../hooks/useColumnCount';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { getPaginationProps } from '../../../store/api/pagination';
 import { GallerySkeleton } from './GallerySkeleton';
@@ -12,6 +13,7 @@ type RenderGalleryProps = { designId: string; designName: string };
 
 export function RenderGallery({ designId, designName }: RenderGalleryProps) {
   const navigation = useAppNavigation();
+  const columnCount = useColumnCount();
   const { renders, query } = useLiveRenders(designId);
 
   if (!renders) {
@@ -29,6 +31,7 @@ export function RenderGallery({ designId, designName }: RenderGalleryProps) {
   return (
     <PagedList
       items={renders}
+      numColumns={Math.min(columnCount, renders.length)}
       keyExtractor={render => render.id}
       renderItem={render => (
         <RenderCard
