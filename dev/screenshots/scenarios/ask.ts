@@ -81,6 +81,7 @@ test('ask by voice', async ({ page, launchDesigner }) => {
   await captureScreen(page, 'ask-microphone-denied');
 
   await getButton(page, 'Close').tap();
+  await captureScreen(page, 'ask-discard');
   await getButton(page, 'Discard').tap();
   await setAirplaneMode(page, true);
   await getButton(page, 'Ask').tap();

@@ -3,14 +3,13 @@ import { getButton, getSlider, pickUpProduct, test } from '../../browser/designe
 import { expect } from '../../browser/fixtures';
 import { getCenter, startTouch } from '../../browser/touch';
 import { FURNISHED_L_SPEC, LARGE_U_SPEC } from '../../sampleDesigns';
-import { captureScreen, captureScreenVariants } from '../capture';
-
-const LONG_NAME =
-  'Lakeview residence poolside entertaining pavilion with pizza oven, raised bar and seating for twelve, revised in spring';
+import { captureLandscape, captureScreen, captureScreenVariants } from '../capture';
+import { LONG_NAME } from '../longName';
 
 test('designer with a furnished kitchen', async ({ page, launchDesigner }) => {
   await launchDesigner({ name: 'Lakeview patio', spec: FURNISHED_L_SPEC }, { plan: 'proPlus' });
   await captureScreen(page, 'designer-content');
+  await captureLandscape(page, 'designer-content');
 
   await getSlider(page, 'Drop-in sink').tap();
   await getButton(page, 'Increase Position').tap();
@@ -38,8 +37,16 @@ test('designer with an empty kitchen on the Free plan', async ({ page, launchDes
 
   await getButton(page, 'Grill options').tap();
   await captureScreen(page, 'designer-item-menu');
+  await getButton(page, 'Replace').tap();
+  await captureScreen(page, 'designer-replace');
+  await getButton(page, 'Close').tap();
+
+  await getButton(page, 'Grill options').tap();
   await getButton(page, 'Adjust its plunge area').tap();
   await captureScreen(page, 'designer-plunge');
+  await getButton(page, 'Plunge area options').tap();
+  await getButton(page, 'Change width or drop').tap();
+  await captureScreen(page, 'designer-plunge-size');
 });
 
 test('designer with a long name and a large kitchen', async ({ page, launchDesigner }) => {

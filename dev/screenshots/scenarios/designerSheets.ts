@@ -17,10 +17,14 @@ test('catalog sheet', async ({ page, launchDesigner }) => {
   await launchDesigner({ spec: createDesignSpec('L') });
   await getButton(page, 'Add').tap();
   await captureScreenVariants(page, 'designer-catalog');
-  await getButton(page, /^Add Blaze Prelude/).tap();
-  await captureScreen(page, 'designer-catalog-error');
   await page.getByRole('searchbox').fill('hot tub');
   await captureScreen(page, 'designer-catalog-no-results');
+  await getButton(page, 'Clear filters').tap();
+  await getButton(page, 'All brands').tap();
+  await captureScreen(page, 'designer-catalog-brands');
+  await page.getByRole('radio', { name: 'Blaze' }).tap();
+  await getButton(page, /^Add Blaze Prelude/).tap();
+  await captureScreen(page, 'designer-catalog-error');
 });
 
 test('checks sheet and design menu', async ({ page, launchDesigner }) => {
@@ -30,9 +34,15 @@ test('checks sheet and design menu', async ({ page, launchDesigner }) => {
     .first()
     .tap();
   await captureScreenVariants(page, 'designer-checks');
+  await getButton(page, 'Add everything that’s missing').tap();
+  await captureScreen(page, 'designer-checks-empty');
 
   await getButton(page, 'Design options').tap();
   await captureScreen(page, 'designer-menu');
   await getButton(page, 'Layout').tap();
   await captureScreen(page, 'designer-layout');
+  await getButton(page, 'Close').tap();
+  await getButton(page, 'Design options').tap();
+  await getButton(page, 'Fuel').tap();
+  await captureScreen(page, 'designer-fuel');
 });

@@ -3,8 +3,10 @@ import type { Page } from '@playwright/test';
 import { createDesign, setPlan, signUpUser, type ApiUser } from '../../apiClient';
 import { getButton } from '../../browser/designer';
 import { test as appTest, expect } from '../../browser/fixtures';
+import { setAirplaneMode } from '../../browser/network';
 import { FURNISHED_L_SPEC, LARGE_U_SPEC } from '../../sampleDesigns';
 import { captureScreen, captureScreenVariants } from '../capture';
+import { LONG_NAME } from '../longName';
 
 const PDF_ROUTE = '**/drawings-pdf';
 
@@ -21,10 +23,6 @@ const test = appTest.extend<{ openDrawings: (overrides?: Partial<CreateDesignReq
     }),
 });
 
-function setConnected(page: Page, isConnected: boolean): Promise<void> {
-  return page.evaluate(value => window.services.network.isConnected.setValue(value), isConnected);
-}
-
 test('plans of a furnished kitchen', async ({ page, openDrawings }) => {
   await openDrawings();
   await captureScreenVariants(page, 'plans-overall');
@@ -33,13 +31,13 @@ test('plans of a furnished kitchen', async ({ page, openDrawings }) => {
   await page.getByRole('tab', { name: 'Right' }).tap();
   await page.getByText('Check cut-outs').scrollIntoViewIfNeeded();
   await captureScreen(page, 'plans-schedule');
-  await setConnected(page, false);
+  await setAirplaneMode(page, true);
   await getButton(page, 'Export PDF').tap();
   await captureScreen(page, 'plans-offline');
 });
 
 test('plans of a crowded kitchen', async ({ page, openDrawings }) => {
-  await openDrawings({ name: 'Poolside kitchen with a raised bar and two pizza ovens', spec: LARGE_U_SPEC });
+  await openDrawings({ name: LONG_NAME, spec: LARGE_U_SPEC });
   await page.getByRole('tab', { name: 'Middle' }).tap();
   await captureScreen(page, 'plans-long-names');
   await getButton(page, 'Zoom in, Front').tap();
@@ -57,9 +55,9 @@ test('PDF viewer', async ({ page, openDrawings }) => {
   await expect(page.getByText(/\d+ pages/)).toBeVisible();
   await captureScreenVariants(page, 'document-content');
 
-  await setConnected(page, false);
+  await setAirplaneMode(page, true);
   await setPlan(user, 'free');
-  await setConnected(page, true);
+  await setAirplaneMode(page, false);
   await expect(getButton(page, 'Upgrade to Pro')).toBeVisible();
   await captureScreen(page, 'document-gated');
   await getButton(page, 'Back').tap();
@@ -73,13 +71,13 @@ test('PDF viewer without a PDF', async ({ page, openDrawings }) => {
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'document-error');
 
-  await setConnected(page, false);
+  await setAirplaneMode(page, true);
   await getButton(page, 'Retry').tap();
   await captureScreen(page, 'document-offline');
 
   await page.unroute(PDF_ROUTE);
   await page.route('**/v1/media/**', () => {});
-  await setConnected(page, true);
+  await setAirplaneMode(page, false);
   await expect(page.getByRole('progressbar', { name: 'Preparing the PDF' })).toBeVisible();
   await captureScreen(page, 'document-loading');
 });

@@ -1,4 +1,3 @@
-import { MAX_NAME_LENGTH } from '@patiowright/core';
 import { createClient, createDesign, signUpUser, updateQuoteSettings, type ApiUser } from '../../apiClient';
 import { getTemplateSpec, uploadTemplateThumbnail } from '../../apiClient/templates';
 import { getButton } from '../../browser/designer';
@@ -6,9 +5,8 @@ import { expect, test } from '../../browser/fixtures';
 import { setAirplaneMode, stallRequests } from '../../browser/network';
 import { LARGE_U_SPEC } from '../../sampleDesigns';
 import { PRO_PLUS_CLIENTS } from '../../server/seed/sampleData';
-import { captureScreen, captureScreenVariants } from '../capture';
-
-const LONG_NAME = ''.padEnd(MAX_NAME_LENGTH - 1, 'Lakeview residence poolside pavilion ');
+import { captureLandscape, captureScreen, captureScreenVariants } from '../capture';
+import { LONG_NAME } from '../longName';
 
 async function createSampleDesigns(user: ApiUser): Promise<void> {
   for (const { designs, ...clientFields } of PRO_PLUS_CLIENTS) {
@@ -27,9 +25,13 @@ test('home with designs', async ({ page, serverUrl, openApp }) => {
   const menuButton = getButton(page, 'Options for Lakeside entertainer');
   await expect(menuButton).toBeVisible();
   await captureScreenVariants(page, 'home-content');
+  await captureLandscape(page, 'home-content');
+  await getButton(page, 'All clients').tap();
+  await captureScreen(page, 'home-client-filter');
+  await getButton(page, 'Close').tap();
 
   await menuButton.tap();
-  await captureScreen(page, 'home-menu');
+  await captureScreenVariants(page, 'home-menu');
   await getButton(page, 'Rename').tap();
   await captureScreen(page, 'home-rename');
   await getButton(page, 'Close').tap();
@@ -46,13 +48,17 @@ test('home with designs', async ({ page, serverUrl, openApp }) => {
 test('home at the Free limit, with drawn plans', async ({ page, serverUrl, openApp }) => {
   const user = await signUpUser(serverUrl);
   await createDesign(user, { name: 'Side yard grill', spec: getTemplateSpec('chefs-wall') });
+  await createDesign(user, { name: 'Lakeview patio', spec: getTemplateSpec('entertainer') });
   const client = await createClient(user, { name: LONG_NAME });
   const largeDesign = await createDesign(user, { name: LONG_NAME, clientId: client.id, spec: LARGE_U_SPEC });
   await updateQuoteSettings(user, largeDesign.id, { markupPct: 300 });
-  await createDesign(user, { name: 'Lakeview patio', spec: getTemplateSpec('entertainer') });
   await openApp(user);
   await expect(page.getByText('Lakeview patio')).toBeVisible();
   await captureScreenVariants(page, 'home-gated-long-names');
+
+  await setAirplaneMode(page, true);
+  await getButton(page, /^Options for Lakeview residence/).tap();
+  await captureScreen(page, 'home-menu-offline-long-names');
 });
 
 test('home without designs', async ({ page, serverUrl, openApp }) => {
@@ -84,4 +90,6 @@ test('new design', async ({ page, serverUrl, openApp }) => {
   await page.getByLabel('Name').fill(`${LONG_NAME} again`);
   await getButton(page, 'Start designing').tap();
   await captureScreen(page, 'new-design-long-names');
+  await getButton(page, 'Close').tap();
+  await captureScreenVariants(page, 'new-design-discard');
 });

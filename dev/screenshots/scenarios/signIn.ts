@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { createUniqueEmail, readSignInCode, signInUser } from '../../apiClient';
 import { expect, test } from '../../browser/fixtures';
-import { captureScreen, captureScreenVariants } from '../capture';
+import { captureLandscape, captureScreen, captureScreenVariants } from '../capture';
 
 async function submitEmail(page: Page, email: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
@@ -12,6 +12,7 @@ test('sign in', async ({ page, openApp }) => {
   await openApp();
   await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
   await captureScreenVariants(page, 'sign-in-content');
+  await captureLandscape(page, 'sign-in-content');
 
   await submitEmail(page, 'lakeview@');
   await expect(page.getByText('Enter an email address')).toBeVisible();

@@ -79,6 +79,9 @@ test('photo render', async ({ page, openVisualize }) => {
   await captureScreenVariants(page, 'photo-gallery');
   await getButton(page, /^AI illustration/).tap();
   await captureScreenVariants(page, 'photo-render');
+  await getButton(page, 'Report render').tap();
+  await captureScreen(page, 'photo-render-report');
+  await getButton(page, 'Close').tap();
   await getButton(page, 'Delete render').tap();
   await captureScreen(page, 'photo-render-delete');
   await getButton(page, 'Cancel').tap();
