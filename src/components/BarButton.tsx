@@ -3,6 +3,7 @@ import { CONTROL_HEIGHT, RADII, SPACING } from '../constants/layout';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { LOCKED_HINT, type Action } from './action';
 import { Icon, type IconName } from './Icon';
+import { memoizeButton } from './memoizeButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -15,7 +16,9 @@ type BarButtonProps = Action & {
 };
 
 /** An icon over a label, for the tab bar and the Designer's action bar. */
-export function BarButton({
+export const BarButton = memoizeButton(PlainBarButton);
+
+function PlainBarButton({
   icon,
   label,
   onPress,

@@ -4,6 +4,7 @@ import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, RADII, SPACING } from '../constants/lay
 import { useAppTheme } from '../hooks/useAppTheme';
 import { LOCKED_HINT, type Action } from './action';
 import { Icon, type IconName } from './Icon';
+import { memoizeButton } from './memoizeButton';
 import { Spinner } from './Spinner';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -33,7 +34,9 @@ export type ButtonProps = Action & {
   style?: StyleProp<ViewStyle>;
 };
 
-export function Button({
+export const Button = memoizeButton(PlainButton);
+
+function PlainButton({
   label,
   onPress,
   variant = 'primary',

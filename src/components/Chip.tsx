@@ -5,6 +5,7 @@ import { useAppTheme } from '../hooks/useAppTheme';
 import type { Action } from './action';
 import { Icon, type IconName } from './Icon';
 import { InsetPressable } from './InsetPressable';
+import { memoizeButton } from './memoizeButton';
 import { getSelectionProps, type SelectableRole } from './selectionProps';
 import { Text } from './Text';
 
@@ -38,7 +39,9 @@ function getChipColors(isSelected: boolean, tone: Tone | undefined): ChipColors 
   return { container: 'surface', border: 'border', content: 'text', detail: 'textSecondary' };
 }
 
-export function Chip({
+export const Chip = memoizeButton(PlainChip);
+
+function PlainChip({
   label,
   detail,
   icon,

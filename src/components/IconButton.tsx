@@ -5,6 +5,7 @@ import { DISABLED_OPACITY, MIN_TOUCH_SIZE, RADII } from '../constants/layout';
 import { useAppTheme } from '../hooks/useAppTheme';
 import type { Action } from './action';
 import { Icon, type IconName } from './Icon';
+import { memoizeButton } from './memoizeButton';
 import { Spinner } from './Spinner';
 
 const VARIANT_COLORS = {
@@ -22,7 +23,9 @@ type IconButtonProps = Action & {
   isDisabled?: boolean;
 };
 
-export function IconButton({ icon, label, onPress, variant = 'plain', color, isBusy, isDisabled }: IconButtonProps) {
+export const IconButton = memoizeButton(PlainIconButton);
+
+function PlainIconButton({ icon, label, onPress, variant = 'plain', color, isBusy, isDisabled }: IconButtonProps) {
   const { colors } = useAppTheme();
   const { container, content } = VARIANT_COLORS[variant];
   const isInactive = Boolean(isDisabled || isBusy);

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII } from '../constants/layout';
 import { useAppTheme } from '../hooks/useAppTheme';
+import { useStableCallback } from '../hooks/useStableCallback';
 import { clamp } from '../scene/mesh/scalar';
 import { StepButton } from './stepperParts/StepButton';
 import { StepperInput, type StepperTextEntry } from './stepperParts/StepperInput';
@@ -39,11 +40,16 @@ export function Stepper({
   textEntry,
   variant = 'amount',
   isCompact,
-  ...holdCallbacks
+  onHoldStart,
+  onHoldEnd,
 }: StepperProps) {
   const { colors } = useAppTheme();
   const [isTyping, setIsTyping] = useState(false);
   const icons = VARIANT_ICONS[variant];
+  const holdCallbacks = {
+    onHoldStart: useStableCallback(() => onHoldStart?.()),
+    onHoldEnd: useStableCallback(() => onHoldEnd?.()),
+  };
 
   const changeValue = (requestedValue: number) => {
     setIsTyping(false);
@@ -61,7 +67,7 @@ export function Stepper({
         label={`Decrease ${label}`}
         icon={icons.decrease}
         isAtLimit={value <= min}
-        onStep={() => stepValue(-1)}
+        onPress={() => stepValue(-1)}
       />
       <View style={[styles.value, isCompact && styles.compactValue, isTyping && styles.input]}>
         {textEntry && isTyping ? (
@@ -87,7 +93,7 @@ export function Stepper({
         label={`Increase ${label}`}
         icon={icons.increase}
         isAtLimit={value >= max}
-        onStep={() => stepValue(1)}
+        onPress={() => stepValue(1)}
       />
     </View>
   );

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { MIN_TOUCH_SIZE, RADII, SHADOWS, SPACING } from '../constants/layout';
@@ -10,7 +11,9 @@ const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - 2 * SPACING.xxsmall;
 
 export type SwitchProps = { label: string; isOn: boolean; onChange: (isOn: boolean) => void };
 
-export function Switch({ label, isOn, onChange }: SwitchProps) {
+export const Switch = memo(PlainSwitch);
+
+function PlainSwitch({ label, isOn, onChange }: SwitchProps) {
   const { colors } = useAppTheme();
   const trackTransition = useTransitionStyle('backgroundColor');
   const thumbTransition = useTransitionStyle('transform');

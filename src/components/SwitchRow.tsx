@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useStableCallback } from '../hooks/useStableCallback';
 import { ControlRow } from './ControlRow';
 import { Switch, type SwitchProps } from './Switch';
 
@@ -8,11 +9,12 @@ type SwitchRowProps = SwitchProps & {
   children?: ReactNode;
 };
 
-export function SwitchRow({ description, children, ...switchProps }: SwitchRowProps) {
+export function SwitchRow({ description, children, onChange, ...switchProps }: SwitchRowProps) {
+  const changeValue = useStableCallback(onChange);
   return (
     <ControlRow label={switchProps.label} description={description}>
       {children}
-      <Switch {...switchProps} />
+      <Switch {...switchProps} onChange={changeValue} />
     </ControlRow>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 import type { ColorName } from '../constants/colors';
@@ -18,7 +18,9 @@ export type TextProps = NativeTextProps & {
   children: ReactNode;
 };
 
-export function Text({
+export const Text = memo(PlainText);
+
+function PlainText({
   variant = 'body',
   weight,
   color = 'text',

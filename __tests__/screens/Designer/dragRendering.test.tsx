@@ -1,13 +1,15 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import type { ElementType } from 'react';
 import { FURNISHED_L_SPEC } from '../../../dev/sampleDesigns';
 import { DrawingLayer } from '../../../src/components/drawing/DrawingLayer';
+import { Touchable } from '../../../src/components/Touchable';
 import { ElevationDrawing } from '../../../src/screens/Designer/elevation/ElevationDrawing';
 import { SelectionRow } from '../../../src/screens/Designer/panel/SelectionRow';
 import { DesignerScene } from '../../../src/screens/Designer/scene/DesignerScene';
-import { renderDesigner } from '../../support/designer';
+import { renderDesigner, selectPart } from '../../support/designer';
 import { SINK } from '../../support/designerSpecs';
 import { holdPart } from '../../support/drags';
+import { pressButton } from '../../support/interactions';
 
 type Instance = typeof screen.root;
 
@@ -17,6 +19,10 @@ function listUpdatedInstances(action: () => void): Instance[] {
   const previousProps = new Set(listInstances().map(instance => instance.props));
   action();
   return listInstances().filter(instance => !previousProps.has(instance.props));
+}
+
+function countInstances(instances: Instance[], type: unknown): number {
+  return instances.filter(instance => instance.type === type).length;
 }
 
 async function listInstancesUpdatedByDragStep() {
@@ -38,5 +44,39 @@ test('a drag step re-renders only the 3D view, the drawing and the selection row
 test('a drag step redraws the section and the dragged item, and no other item', async () => {
   const instances = await listInstancesUpdatedByDragStep();
 
-  expect(instances.filter(instance => instance.type === DrawingLayer.type)).toHaveLength(2);
+  expect(countInstances(instances, DrawingLayer.type)).toBe(2);
+});
+
+async function listInstancesUpdatedByStepper(label: string) {
+  const button = await screen.findByRole('button', { name: `Increase ${label}` });
+  // The first edit enables Save and Undo.
+  fireEvent.press(button);
+  return listUpdatedInstances(() => fireEvent.press(button));
+}
+
+async function listInstancesUpdatedByNudge() {
+  await renderDesigner({ spec: FURNISHED_L_SPEC });
+  await selectPart(SINK.name);
+  return listInstancesUpdatedByStepper('Position');
+}
+
+test('a nudge redraws the section and the nudged item, and no other item', async () => {
+  const instances = await listInstancesUpdatedByNudge();
+
+  expect(countInstances(instances, DrawingLayer.type)).toBe(2);
+});
+
+test('a nudge re-renders no button', async () => {
+  const instances = await listInstancesUpdatedByNudge();
+
+  expect(countInstances(instances, Touchable)).toBe(0);
+});
+
+test('an edit in the section sheet does not redraw the elevation under it', async () => {
+  await renderDesigner({ spec: FURNISHED_L_SPEC });
+  await pressButton('Size and shape');
+
+  const instances = await listInstancesUpdatedByStepper('Width');
+
+  expect(countInstances(instances, ElevationDrawing)).toBe(0);
 });

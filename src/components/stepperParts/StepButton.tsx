@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII } from '../../constants/layout';
 import { HOLD_REPEAT } from '../../constants/motion';
 import { Icon, type IconName } from '../Icon';
+import { memoizeButton } from '../memoizeButton';
 import { Touchable } from '../Touchable';
 import { useHoldRepeat, type HoldCallbacks } from './useHoldRepeat';
 
@@ -9,16 +10,19 @@ type StepButtonProps = HoldCallbacks & {
   label: string;
   icon: IconName;
   isAtLimit: boolean;
-  onStep: () => void;
+  /** Also called for each step of a hold. */
+  onPress: () => void;
 };
 
-export function StepButton({ label, icon, isAtLimit, onStep, ...holdCallbacks }: StepButtonProps) {
-  const { startHold, endHold } = useHoldRepeat(onStep, holdCallbacks);
+export const StepButton = memoizeButton(PlainStepButton);
+
+function PlainStepButton({ label, icon, isAtLimit, onPress, ...holdCallbacks }: StepButtonProps) {
+  const { startHold, endHold } = useHoldRepeat(onPress, holdCallbacks);
   return (
     <Touchable
       aria-label={label}
       delayLongPress={HOLD_REPEAT.delayMs}
-      onPress={onStep}
+      onPress={onPress}
       onLongPress={startHold}
       onPressOut={endHold}
       style={styles.button}

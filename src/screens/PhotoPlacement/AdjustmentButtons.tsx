@@ -11,7 +11,7 @@ const SCALE_STEP = 1.06;
 const TURN_STEP_DEG = 6;
 const TILT_STEP_DEG = 2;
 
-type Step = { label: string; icon: IconName; onStep: () => void };
+type Step = { label: string; icon: IconName; onPress: () => void };
 
 function StepGroup({ title, steps }: { title: string; steps: Step[] }) {
   const { colors } = useAppTheme();
@@ -39,22 +39,22 @@ export function AdjustmentButtons({
       <StepGroup
         title="Size"
         steps={[
-          { label: 'Smaller', icon: 'minus', onStep: () => scaleKitchen(1 / SCALE_STEP) },
-          { label: 'Larger', icon: 'plus', onStep: () => scaleKitchen(SCALE_STEP) },
+          { label: 'Smaller', icon: 'minus', onPress: () => scaleKitchen(1 / SCALE_STEP) },
+          { label: 'Larger', icon: 'plus', onPress: () => scaleKitchen(SCALE_STEP) },
         ]}
       />
       <StepGroup
         title="Turn"
         steps={[
-          { label: 'Turn left', icon: 'rotate-left', onStep: () => turnKitchen(-TURN_STEP_DEG) },
-          { label: 'Turn right', icon: 'rotate-right', onStep: () => turnKitchen(TURN_STEP_DEG) },
+          { label: 'Turn left', icon: 'rotate-left', onPress: () => turnKitchen(-TURN_STEP_DEG) },
+          { label: 'Turn right', icon: 'rotate-right', onPress: () => turnKitchen(TURN_STEP_DEG) },
         ]}
       />
       <StepGroup
         title="Tilt"
         steps={[
-          { label: 'View from lower', icon: 'chevron-down', onStep: () => tiltKitchen(-TILT_STEP_DEG) },
-          { label: 'View from higher', icon: 'chevron-up', onStep: () => tiltKitchen(TILT_STEP_DEG) },
+          { label: 'View from lower', icon: 'chevron-down', onPress: () => tiltKitchen(-TILT_STEP_DEG) },
+          { label: 'View from higher', icon: 'chevron-up', onPress: () => tiltKitchen(TILT_STEP_DEG) },
         ]}
       />
     </Row>

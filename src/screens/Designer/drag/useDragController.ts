@@ -1,22 +1,18 @@
 import { previewCommand, type DesignSpec } from '@patiowright/core';
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useCatalog } from '../../../hooks/useCatalog';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import { useServices } from '../../../services/ServicesContext';
 import { DragController, type DragDependencies, type DragStep } from './DragController';
 
 export function useDragController(spec: DesignSpec, commitStep: (step: DragStep) => void): DragController {
   const catalog = useCatalog();
   const { haptics } = useServices();
-  const dependencies: DragDependencies = {
+  const getDependencies = useStableCallback((): DragDependencies => ({
     haptics,
     commitStep,
     previewStep: ({ command }) => previewCommand(spec, command, catalog),
-  };
-  const dependenciesRef = useRef(dependencies);
-  useLayoutEffect(() => {
-    dependenciesRef.current = dependencies;
-  });
-
-  const [controller] = useState(() => new DragController(() => dependenciesRef.current));
+  }));
+  const [controller] = useState(() => new DragController(getDependencies));
   return controller;
 }

@@ -3,10 +3,10 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { useActivePart } from '../drag/useActivePart';
-import type { ElevationContext } from './createDragGesture';
 import { DimensionLine } from './DimensionLine';
 import { getWidthDimension, listPartDimensions } from './dimensions';
 import { SectionDrawing } from './SectionDrawing';
+import type { ElevationContext } from './useDragGesture';
 
 /** The part of the elevation that follows a drag. */
 export function ElevationDrawing({ workspace, layout, scroller }: ElevationContext) {

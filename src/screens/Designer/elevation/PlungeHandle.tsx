@@ -7,8 +7,8 @@ import { useAppTheme } from '../../../hooks/useAppTheme';
 import { createResizeStep } from '../drag/steps';
 import { useActivePart } from '../drag/useActivePart';
 import type { PlungePart } from '../parts';
-import { createDragGesture, type ElevationContext } from './createDragGesture';
 import { getTouchAreaStyle } from './touchArea';
+import { useDragGesture, type ElevationContext } from './useDragGesture';
 
 type PlungeHandleProps = ElevationContext & { part: PlungePart; edge: keyof Span };
 
@@ -16,8 +16,8 @@ type PlungeHandleProps = ElevationContext & { part: PlungePart; edge: keyof Span
 export function PlungeHandle(props: PlungeHandleProps) {
   const { part, edge, layout } = props;
   const edgeBox = { ...part.box, minX: part.box[edge], maxX: part.box[edge] };
-  const pan = createDragGesture(props, shiftIn => createResizeStep(part, edge, shiftIn)).withTestId(
-    `elevation-pan-${part.id}-${edge}`,
+  const pan = useDragGesture(props, `elevation-pan-${part.id}-${edge}`, shiftIn =>
+    createResizeStep(part, edge, shiftIn),
   );
 
   return (

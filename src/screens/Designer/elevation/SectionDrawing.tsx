@@ -62,8 +62,14 @@ function ItemSymbol({ layout, geometry, tone }: ItemSymbolProps) {
   return <DrawingLayer primitives={projectShapes(shapes, layout.projection)} tone={tone} />;
 }
 
-// Compared by value, because a drag step rebuilds the geometry of the items that did not move.
-const MemoizedItemSymbol = memo(ItemSymbol, isEqual);
+function listSymbolInputs({ layout, geometry, tone }: ItemSymbolProps): unknown[] {
+  return [geometry, tone, layout.section.heightIn, layout.inchesPerPoint, layout.projection({ x: 0, y: 0 })];
+}
+
+// Compared by value, because an edit rebuilds the layout and the geometry of the items that did not move.
+const MemoizedItemSymbol = memo(ItemSymbol, (previous, next) =>
+  isEqual(listSymbolInputs(previous), listSymbolInputs(next)),
+);
 
 function Highlight({ layout, part, tone }: HighlightProps) {
   const color = useAppTheme().colors[TONE_COLORS[tone].content];

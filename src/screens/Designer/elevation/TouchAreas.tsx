@@ -1,10 +1,10 @@
 import { getElevationLayers, getSpanWidthIn, type ItemGeometry } from '@patiowright/core';
 import { useEffect } from 'react';
 import { createItemPart, findPlungePart, type MovablePart } from '../parts';
-import type { ElevationContext } from './createDragGesture';
 import type { ElevationLayout } from './layout';
 import { PartTouchArea } from './PartTouchArea';
 import { PlungeHandle } from './PlungeHandle';
+import type { ElevationContext } from './useDragGesture';
 
 type TouchAreasProps = ElevationContext & { geometries: ItemGeometry[] };
 

@@ -2,8 +2,8 @@ import { getFootprintWidthIn } from '@patiowright/core';
 import { useImperativeHandle, useRef, type RefObject } from 'react';
 import type { View } from 'react-native';
 import { snapOffset } from '../drag/steps';
-import type { ElevationContext } from './createDragGesture';
 import { toSectionX } from './layout';
+import type { ElevationContext } from './useDragGesture';
 
 /** Lets a product from the catalog be dropped on the elevation. Attach the returned ref to the elevation's frame. */
 export function useDropZone({ workspace, layout, scroller }: ElevationContext): RefObject<View | null> {
