@@ -1,4 +1,4 @@
-import { formatDate, type DesignVersion } from '@patiowright/core';
+import type { DesignVersion } from '@patiowright/core';
 import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
@@ -12,7 +12,7 @@ export function formatDay(isoTime: string): string {
   if (isYesterday(isoTime)) {
     return 'Yesterday';
   }
-  return isThisYear(isoTime) ? format(isoTime, 'MMM d') : formatDate(isoTime);
+  return format(isoTime, isThisYear(isoTime) ? 'MMM d' : 'MMM d, yyyy');
 }
 
 export function formatDayAndTime(isoTime: string): string {

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { describeClient } from '../../components/client/describeClient';
+import { memoizeButton } from '../../components/memoizeButton';
 import { Column } from '../../components/Stack';
 import { StatusBadge } from '../../components/StatusBadge';
 import { Text } from '../../components/Text';
@@ -10,7 +11,9 @@ import { SPACING } from '../../constants/layout';
 
 type ClientCardProps = { client: Client; onPress: () => void };
 
-export function ClientCard({ client, onPress }: ClientCardProps) {
+export const ClientCard = memoizeButton(PlainClientCard);
+
+function PlainClientCard({ client, onPress }: ClientCardProps) {
   const { name, designCount } = client;
   const description = describeClient(client);
   return (
