@@ -2,16 +2,27 @@ import type { TextFieldProps } from './TextField';
 
 export const PHONE_FIELD_PROPS = {
   label: 'Phone',
+  icon: 'phone-outline',
   inputMode: 'tel',
-  placeholder: '(555) 123-4567',
+  placeholder: 'Add a phone number',
 } satisfies TextFieldProps;
 
 export const EMAIL_FIELD_PROPS = {
   label: 'Email',
+  icon: 'email-outline',
   inputMode: 'email',
   placeholder: 'name@example.com',
   autoCapitalize: 'none',
   autoCorrect: false,
+} satisfies TextFieldProps;
+
+/** Multiline, so that a long address wraps. */
+export const ADDRESS_FIELD_PROPS = {
+  label: 'Address',
+  icon: 'map-marker-outline',
+  placeholder: 'Street, city, state and ZIP',
+  autoCapitalize: 'words',
+  multiline: true,
 } satisfies TextFieldProps;
 
 /** Makes the return key move to the next field, without closing the keyboard in between. */

@@ -57,6 +57,14 @@ test("saves the team's default percents", async () => {
   expect(team.quoteDefaults).toEqual({ markupPct: 15, taxPct: 8.25, depositPct: 50 });
 });
 
+test('previews the company name before it is saved', async () => {
+  await renderCompanyProfile();
+
+  await fillField('Company name', 'Hill Country Outdoor');
+
+  expect(screen.getByText('Hill Country Outdoor', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
 test('leaves without a question after saving', async () => {
   await renderCompanyProfile();
   await fillField('Email', 'Sales@Example.com');

@@ -61,6 +61,9 @@ test('the first client', async ({ page, serverUrl, openApp }) => {
   await page.getByLabel('Email').fill('lakeview');
   await getButton(page, 'Save client').tap();
   await captureScreen(page, 'client-form-error');
+  await getButton(page, 'Close').tap();
+  await captureScreen(page, 'client-form-discard');
+  await getButton(page, 'Keep editing').tap();
   await page.getByLabel('Name').fill(LONG_NAME);
   await page.getByLabel('Email').fill('property.management.and.landscaping.office@lakeview-residence.example.com');
   await getButton(page, 'Save client').tap();

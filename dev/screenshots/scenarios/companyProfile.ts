@@ -1,25 +1,23 @@
 import type { Page } from '@playwright/test';
-import { createDesign, signUpTeammate, signUpUser, type ApiUser } from '../../apiClient';
+import { signUpTeammate, signUpUser, type ApiUser } from '../../apiClient';
+import { openAccountTab } from '../../browser/account';
 import { getButton } from '../../browser/designer';
 import { expect, test } from '../../browser/fixtures';
 import { stallRequests } from '../../browser/network';
-import { openQuote } from '../../browser/quote';
 import { SAMPLE_COMPANY, SAMPLE_QUOTE_DEFAULTS } from '../../server/seed/sampleData';
 import { captureScreen, captureScreenVariants } from '../capture';
 
 const LOGO_PATH = 'android/app/src/main/res/mipmap-xxxhdpi/ic_launcher.png';
-const DESIGN_NAME = 'Lakeview patio';
 
 async function createCompany(serverUrl: string): Promise<ApiUser> {
   const admin = await signUpUser(serverUrl, { plan: 'pro' });
   await admin.requestJson('PUT', '/v1/team/company-profile', SAMPLE_COMPANY);
   await admin.requestJson('PUT', '/v1/team/quote-defaults', SAMPLE_QUOTE_DEFAULTS);
-  await createDesign(admin, { name: DESIGN_NAME });
   return admin;
 }
 
 async function openCompanyProfile(page: Page): Promise<void> {
-  await openQuote(page, DESIGN_NAME);
+  await openAccountTab(page);
   await getButton(page, 'Company profile').tap();
 }
 
@@ -30,11 +28,21 @@ test("an admin's company profile", async ({ page, serverUrl, openApp }) => {
   await getButton(page, 'Add logo').tap();
   await expect(getButton(page, 'Remove logo')).toBeVisible();
   await captureScreenVariants(page, 'company-profile-content');
+  await getButton(page, 'Remove logo').tap();
+  await captureScreen(page, 'company-profile-remove-logo');
+  await getButton(page, 'Cancel').tap();
 
   await page.getByRole('textbox', { name: 'Tax', exact: true }).fill('35');
   await getButton(page, 'Save profile').tap();
-  await page.getByText('Printed above the signature line').scrollIntoViewIfNeeded();
+  await page.getByRole('textbox', { name: 'Terms' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'company-profile-field-error');
+});
+
+test('a company profile that is not filled in', async ({ page, serverUrl, openApp }) => {
+  await openApp(await signUpUser(serverUrl));
+  await openCompanyProfile(page);
+  await expect(getButton(page, 'Add logo')).toBeVisible();
+  await captureScreen(page, 'company-profile-empty');
 });
 
 test("a member's company profile", async ({ page, serverUrl, openApp }) => {

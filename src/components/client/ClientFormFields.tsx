@@ -1,45 +1,73 @@
-import { EMAIL_FIELD_PROPS, getNextKeyProps, PHONE_FIELD_PROPS } from '../fieldProps';
-import { FormTextField } from '../FormTextField';
+import { useWatch } from 'react-hook-form';
+import { Avatar } from '../Avatar';
+import { Card } from '../Card';
+import { ADDRESS_FIELD_PROPS, EMAIL_FIELD_PROPS, getNextKeyProps, PHONE_FIELD_PROPS } from '../fieldProps';
+import { FormFieldRow } from '../FormFieldRow';
+import { ListSection } from '../ListSection';
+import { Column } from '../Stack';
 import type { ClientForm } from './useClientForm';
 
+type ClientFieldsProps = Pick<ClientForm, 'form'>;
+
 /** Autofill is off, because it would offer the user's own details in place of the client's. */
-export function ClientFormFields({ form: { control, setFocus } }: Pick<ClientForm, 'form'>) {
+export function ClientFormFields({ form }: ClientFieldsProps) {
+  const { control, setFocus } = form;
   return (
-    <>
-      <FormTextField
-        {...getNextKeyProps(() => setFocus('phone'))}
-        control={control}
-        name="name"
-        label="Name"
-        placeholder="Person, family or business"
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-      />
-      <FormTextField
-        {...PHONE_FIELD_PROPS}
-        {...getNextKeyProps(() => setFocus('email'))}
-        control={control}
-        name="phone"
-        autoComplete="off"
-      />
-      <FormTextField
-        {...EMAIL_FIELD_PROPS}
-        {...getNextKeyProps(() => setFocus('siteAddress'))}
-        control={control}
-        name="email"
-        autoComplete="off"
-      />
-      <FormTextField
-        {...getNextKeyProps(() => setFocus('notes'))}
-        control={control}
-        name="siteAddress"
-        label="Site address"
-        placeholder="Street, city, state and ZIP"
-        autoCapitalize="words"
-        autoComplete="off"
-      />
-      <FormTextField control={control} name="notes" label="Notes" hint="Only your team sees these." multiline />
-    </>
+    <Column gap="medium">
+      <Card>
+        <FormFieldRow
+          {...getNextKeyProps(() => setFocus('phone'))}
+          control={control}
+          name="name"
+          label="Name"
+          leading={<NameAvatar form={form} />}
+          placeholder="Person or business"
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+          multiline
+        />
+      </Card>
+      <ListSection title="Contact">
+        <FormFieldRow
+          {...PHONE_FIELD_PROPS}
+          {...getNextKeyProps(() => setFocus('email'))}
+          control={control}
+          name="phone"
+          autoComplete="off"
+        />
+        <FormFieldRow
+          {...EMAIL_FIELD_PROPS}
+          {...getNextKeyProps(() => setFocus('siteAddress'))}
+          control={control}
+          name="email"
+          placeholder="Add an email address"
+          autoComplete="off"
+        />
+      </ListSection>
+      <ListSection title="The job">
+        <FormFieldRow
+          {...ADDRESS_FIELD_PROPS}
+          {...getNextKeyProps(() => setFocus('notes'))}
+          control={control}
+          name="siteAddress"
+          label="Site address"
+          autoComplete="off"
+        />
+        <FormFieldRow
+          control={control}
+          name="notes"
+          label="Notes"
+          icon="note-text-outline"
+          placeholder="Only your team sees these"
+          multiline
+        />
+      </ListSection>
+    </Column>
   );
+}
+
+function NameAvatar({ form: { control } }: ClientFieldsProps) {
+  const name = useWatch({ control, name: 'name' }).trim();
+  return <Avatar name={name || 'New client'} size="large" tone={name ? 'primary' : 'neutral'} />;
 }

@@ -11,7 +11,7 @@ export function NewClientSheet({ initialName, onCreated, onClose }: NewClientShe
   return (
     <FormSheet
       title="New client"
-      subtitle="Only the name is required."
+      subtitle="Only the name is required"
       hasChanges={form.formState.isDirty}
       footer={<FormFooter control={form.control} label="Save client" onPress={submitForm} />}
       onClose={onClose}

@@ -29,7 +29,7 @@ export function ClientFormScreen({ navigation, route }: ScreenProps<'ClientForm'
   );
   return (
     <Screen header={header} footer={<FormFooter control={form.control} label="Save client" onPress={submitForm} />}>
-      <ScrollBody gap="large">
+      <ScrollBody>
         <ClientFormFields form={form} />
       </ScrollBody>
       <UnsavedChangesGuard hasChanges={form.formState.isDirty && !savedClientId} />

@@ -2,12 +2,15 @@ import type { CompanyProfile } from '@patiowright/core';
 import type { ReactNode } from 'react';
 import { Banner } from '../../components/Banner';
 import { FormFooter } from '../../components/FormFooter';
+import { ListGroup } from '../../components/ListGroup';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
 import { useMe } from '../../hooks/useMe';
 import { ContactFields } from './ContactFields';
-import { LogoCard } from './LogoCard';
+import { IdentityFields } from './IdentityFields';
+import { LetterheadPreview } from './LetterheadPreview';
+import { LogoRow } from './LogoRow';
 import { QuoteDefaultFields } from './QuoteDefaultFields';
 import { useCompanyForm } from './useCompanyForm';
 
@@ -22,9 +25,13 @@ export function CompanyProfileForm({ header, profile }: CompanyProfileFormProps)
       header={header}
       footer={!isReadOnly && <FormFooter control={form.control} label="Save profile" onPress={submitForm} />}
     >
-      <ScrollBody gap="large">
+      <ScrollBody>
         {isReadOnly && <Banner tone="neutral" icon="lock-outline" message="Only a team admin can change these." />}
-        <LogoCard logoUrl={profile.logoUrl} isReadOnly={isReadOnly} />
+        <ListGroup>
+          <LetterheadPreview form={form} logoUrl={profile.logoUrl} />
+          {!isReadOnly && <LogoRow hasLogo={profile.logoUrl !== null} />}
+        </ListGroup>
+        <IdentityFields form={form} isReadOnly={isReadOnly} />
         <ContactFields form={form} isReadOnly={isReadOnly} />
         <QuoteDefaultFields form={form} isReadOnly={isReadOnly} />
       </ScrollBody>

@@ -1,5 +1,6 @@
-import { getNextKeyProps, PHONE_FIELD_PROPS } from '../../components/fieldProps';
-import { FormTextField } from '../../components/FormTextField';
+import { ADDRESS_FIELD_PROPS, getNextKeyProps, PHONE_FIELD_PROPS } from '../../components/fieldProps';
+import { FormFieldRow } from '../../components/FormFieldRow';
+import { ListGroup } from '../../components/ListGroup';
 import { SectionHeading } from '../../components/SectionHeading';
 import { useIsContractor } from '../../hooks/useIsContractor';
 import type { OrderFormState } from './useOrderForm';
@@ -10,39 +11,41 @@ export function ShippingFields({ form: { control, setFocus } }: Pick<OrderFormSt
   return (
     <>
       <SectionHeading title="Ship to" />
-      <FormTextField
-        {...getNextKeyProps(() => setFocus('shippingAddress.address'))}
-        control={control}
-        name="shippingAddress.name"
-        label="Name"
-        autoCapitalize="words"
-        autoComplete={isOwnAddress ? 'name' : 'off'}
-        autoCorrect={false}
-      />
-      <FormTextField
-        {...getNextKeyProps(() => setFocus('shippingAddress.phone'))}
-        control={control}
-        name="shippingAddress.address"
-        label="Address"
-        placeholder="Street, city, state and ZIP"
-        autoCapitalize="words"
-        autoComplete={isOwnAddress ? 'street-address' : 'off'}
-      />
-      <FormTextField
-        {...PHONE_FIELD_PROPS}
-        {...getNextKeyProps(() => setFocus('note'))}
-        control={control}
-        name="shippingAddress.phone"
-        hint="For scheduling the delivery."
-        autoComplete={isOwnAddress ? 'tel' : 'off'}
-      />
-      <FormTextField
-        control={control}
-        name="note"
-        label="Note for the manufacturer"
-        placeholder="Optional: gate width, access, timing"
-        multiline
-      />
+      <ListGroup>
+        <FormFieldRow
+          {...getNextKeyProps(() => setFocus('shippingAddress.address'))}
+          control={control}
+          name="shippingAddress.name"
+          label="Name"
+          icon="account-outline"
+          autoCapitalize="words"
+          autoComplete={isOwnAddress ? 'name' : 'off'}
+          autoCorrect={false}
+        />
+        <FormFieldRow
+          {...ADDRESS_FIELD_PROPS}
+          {...getNextKeyProps(() => setFocus('shippingAddress.phone'))}
+          control={control}
+          name="shippingAddress.address"
+          autoComplete={isOwnAddress ? 'street-address' : 'off'}
+        />
+        <FormFieldRow
+          {...PHONE_FIELD_PROPS}
+          {...getNextKeyProps(() => setFocus('note'))}
+          control={control}
+          name="shippingAddress.phone"
+          hint="For scheduling the delivery."
+          autoComplete={isOwnAddress ? 'tel' : 'off'}
+        />
+        <FormFieldRow
+          control={control}
+          name="note"
+          label="Note for the manufacturer"
+          icon="note-text-outline"
+          placeholder="Optional: gate width, timing"
+          multiline
+        />
+      </ListGroup>
     </>
   );
 }

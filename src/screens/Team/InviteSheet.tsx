@@ -46,7 +46,6 @@ export function InviteSheet({ onClose }: { onClose: () => void }) {
         {...EMAIL_FIELD_PROPS}
         control={control}
         name="email"
-        icon="email-outline"
         hint="They’ll sign in with this address to join."
         autoFocus
         autoComplete="off"
