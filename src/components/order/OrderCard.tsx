@@ -15,7 +15,7 @@ import { OrderedDesign } from './OrderedDesign';
 import { OrderProgress } from './OrderProgress';
 import { OrderStatusBadge } from './OrderStatusBadge';
 
-type OrderCardProps = { order: OrderSummary; onPress: () => void };
+type OrderCardProps = { order: OrderSummary; isStacked?: boolean; onPress: () => void };
 
 /** Says what the order is waiting for, if anything. */
 function describeNextStep({ status, depositState, estimatedShipDate }: OrderSummary): string | undefined {
@@ -25,7 +25,7 @@ function describeNextStep({ status, depositState, estimatedShipDate }: OrderSumm
   return estimatedShipDate && isAwaitingShipment(status) ? `Ships ${formatShipDate(estimatedShipDate)}` : undefined;
 }
 
-export function OrderCard({ order, onPress }: OrderCardProps) {
+export function OrderCard({ order, isStacked, onPress }: OrderCardProps) {
   const { status, designName, clientName } = order;
   const title = `Order ${order.number}`;
   const total = formatWholeDollars(order.totalCents);
@@ -36,7 +36,7 @@ export function OrderCard({ order, onPress }: OrderCardProps) {
 
   return (
     <Card aria-label={label} onPress={onPress} style={styles.card}>
-      <OrderedDesign design={order} caption={`${title} · ${total}`} />
+      <OrderedDesign design={order} caption={`${title} · ${total}`} isStacked={isStacked} />
       {status !== 'cancelled' && <OrderProgress status={status} />}
       <Row>
         <OrderStatusBadge status={status} />
@@ -48,4 +48,4 @@ export function OrderCard({ order, onPress }: OrderCardProps) {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: SPACING.medium, padding: SPACING.medium } });
+const styles = StyleSheet.create({ card: { flexGrow: 1, gap: SPACING.medium, padding: SPACING.medium } });

@@ -8,13 +8,21 @@ import { Text } from '../Text';
 type OrderedDesignProps = {
   design: Pick<OrderSummary, 'designName' | 'clientName' | 'spec' | 'thumbnailUrl'>;
   caption: string;
+  /** Puts a full-width picture above the text. */
+  isStacked?: boolean;
 };
 
-export function OrderedDesign({ design, caption }: OrderedDesignProps) {
+export function OrderedDesign({ design, caption, isStacked }: OrderedDesignProps) {
+  const Stack = isStacked ? Column : Row;
   return (
-    <Row gap="medium">
-      <DesignPreview spec={design.spec} thumbnailUrl={design.thumbnailUrl} isCompact style={styles.preview} />
-      <Column gap="xxsmall" isFlexible>
+    <Stack gap="medium" style={styles.stack}>
+      <DesignPreview
+        spec={design.spec}
+        thumbnailUrl={design.thumbnailUrl}
+        isCompact
+        style={[styles.preview, !isStacked && styles.smallPreview]}
+      />
+      <Column gap="xxsmall" isFlexible={!isStacked}>
         <Text variant="heading" numberOfLines={2}>
           {design.designName}
         </Text>
@@ -27,10 +35,12 @@ export function OrderedDesign({ design, caption }: OrderedDesignProps) {
           {caption}
         </Text>
       </Column>
-    </Row>
+    </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  preview: { width: '34%', maxWidth: 160, aspectRatio: 3 / 2, borderRadius: RADII.small },
+  stack: { flexGrow: 1 },
+  preview: { aspectRatio: 3 / 2, borderRadius: RADII.small },
+  smallPreview: { width: '34%', maxWidth: 160 },
 });

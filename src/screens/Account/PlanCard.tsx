@@ -46,6 +46,6 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },
   text: { padding: SPACING.large, paddingRight: 0 },
   action: { marginTop: SPACING.small },
-  imageFrame: { width: '46%', maxWidth: 180, aspectRatio: 4 / 3, marginRight: SPACING.small },
+  imageFrame: { width: '42%', maxWidth: 180, aspectRatio: 4 / 3, marginRight: SPACING.small },
   image: { width: '100%', height: '100%' },
 });

@@ -2,12 +2,10 @@ import { getCheckoutOutcome, type CheckoutOutcome } from '@patiowright/core';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ErrorState } from '../../components/ErrorState';
-import { OrderSkeleton } from '../../components/order/OrderSkeleton';
 import { Column } from '../../components/Stack';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useServices } from '../../services/ServicesContext';
-
-const SKELETON_CARD_HEIGHTS = [120, 260, 52];
+import { CheckoutSkeleton } from './CheckoutSkeleton';
 
 type CheckoutPageProps = { url: string | undefined; onFinish: (outcome: CheckoutOutcome) => void };
 
@@ -44,8 +42,8 @@ export function CheckoutPage({ url, onFinish }: CheckoutPageProps) {
         />
       ) : null}
       {loadState === 'loading' && (
-        <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>
-          <OrderSkeleton label="Opening checkout" cardHeights={SKELETON_CARD_HEIGHTS} />
+        <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.surface }]}>
+          <CheckoutSkeleton />
         </View>
       )}
     </Column>

@@ -40,7 +40,7 @@ export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>) {
     );
   }
   return (
-    <Screen header={header}>
+    <Screen header={header} background="surface">
       {query.error ? (
         <RequestErrorState query={query} />
       ) : (

@@ -1,6 +1,7 @@
 import type { Client } from '@patiowright/core';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { CardGrid } from '../../components/CardGrid';
 import { DesignCard } from '../../components/design/DesignCard';
 import { EmptyState } from '../../components/EmptyState';
 import { ListSkeleton } from '../../components/ListSkeleton';
@@ -41,13 +42,15 @@ function DesignCards({ clientId }: { clientId: string }) {
   }
   return (
     <>
-      {designs.map(design => (
-        <DesignCard
-          key={design.id}
-          design={design}
-          onPress={() => navigation.navigate('Designer', { designId: design.id })}
-        />
-      ))}
+      <CardGrid>
+        {designs.map(design => (
+          <DesignCard
+            key={design.id}
+            design={design}
+            onPress={() => navigation.navigate('Designer', { designId: design.id })}
+          />
+        ))}
+      </CardGrid>
       {query.hasNextPage && <NextPageButton label="Show more designs" query={query} />}
     </>
   );

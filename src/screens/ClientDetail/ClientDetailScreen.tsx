@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
+import { ListRow } from '../../components/ListRow';
 import { RequestErrorState } from '../../components/RequestErrorState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -35,12 +36,15 @@ export function ClientDetailScreen({ navigation, route }: ScreenProps<'ClientDet
         <ClientProfile client={client} />
         <ClientOrders clientId={client.id} />
         <ClientDesigns client={client} />
-        <Button
-          label="Delete client"
-          icon="trash-can-outline"
-          variant="destructive"
-          onPress={() => setIsDeleting(true)}
-        />
+        <Card>
+          <ListRow
+            title="Delete client"
+            icon="trash-can-outline"
+            color="error"
+            trailingIcon={null}
+            onPress={() => setIsDeleting(true)}
+          />
+        </Card>
       </ScrollBody>
       {isDeleting && (
         <DeleteClientDialog client={client} onDeleted={navigation.goBack} onCancel={() => setIsDeleting(false)} />

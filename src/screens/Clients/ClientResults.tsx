@@ -1,13 +1,12 @@
 import type { ClientList } from '../../components/client/useClientList';
 import { EmptyState } from '../../components/EmptyState';
-import { ListSkeleton } from '../../components/ListSkeleton';
 import { PagedList } from '../../components/PagedList';
 import { RequestErrorState } from '../../components/RequestErrorState';
-import { ScrollBody } from '../../components/ScrollBody';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { getPaginationProps } from '../../store/api/pagination';
 import { ClientCard } from './ClientCard';
+import { ClientListSkeleton } from './ClientListSkeleton';
 
 type ClientResultsProps = { list: ClientList; onClearSearch: () => void };
 
@@ -19,11 +18,7 @@ export function ClientResults({ list: { clients, query }, onClearSearch }: Clien
     return <RequestErrorState query={query} />;
   }
   if (!clients) {
-    return (
-      <ScrollBody>
-        <ListSkeleton label="Loading clients" />
-      </ScrollBody>
-    );
+    return <ClientListSkeleton />;
   }
   if (clients.length === 0) {
     return (

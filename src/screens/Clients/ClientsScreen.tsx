@@ -5,6 +5,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { TabHeader } from '../../components/TabHeader';
+import { getTemplateImage } from '../../constants/images';
 import type { TabScreenProps } from '../../navigation/routes';
 import { ClientResults } from './ClientResults';
 
@@ -21,7 +22,7 @@ export function ClientsScreen({ navigation }: TabScreenProps<'Clients'>) {
     return (
       <Screen header={<TabHeader title="Clients" />}>
         <EmptyState
-          icon="account-multiple-outline"
+          image={getTemplateImage('entertainer')}
           title="No clients yet"
           message="Keep each client’s contact details, designs and orders in one place."
           action={newClientAction}

@@ -1,4 +1,4 @@
-import type { Order } from '@patiowright/core';
+import { formatMoney, type Order } from '@patiowright/core';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
@@ -41,7 +41,10 @@ export function OrderSuccess({ order }: { order: Order }) {
           <Text role="heading" aria-live="polite" variant="display" align="center">
             {title}
           </Text>
-          <Text align="center">Production starts once the deposit is paid. We’ll keep you posted at every step.</Text>
+          <Text align="center">
+            Production starts once the {formatMoney(order.amounts.depositCents)} deposit is paid. We’ll keep you posted
+            at every step.
+          </Text>
           <Text variant="caption" color="textSecondary" align="center">
             {`A confirmation is on its way to\n${email}`}
           </Text>

@@ -1,5 +1,6 @@
 import { EmptyState } from '../../components/EmptyState';
 import { OrdersLockedState } from '../../components/order/OrdersLockedState';
+import { getTemplateImage } from '../../constants/images';
 import { useFeatureGate } from '../../hooks/useFeatureGate';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
@@ -14,7 +15,7 @@ export function NoOrdersState() {
   }
   return (
     <EmptyState
-      icon="truck-outline"
+      image={getTemplateImage('courtyard')}
       title="No orders yet"
       message="Submit an order from a design’s quote, then follow it here from deposit to installation."
       action={{ label: 'Go to your designs', onPress: openDesigns }}

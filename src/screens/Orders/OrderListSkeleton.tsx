@@ -1,4 +1,5 @@
 import { Card } from '../../components/Card';
+import { CardGrid } from '../../components/CardGrid';
 import { ScrollBody } from '../../components/ScrollBody';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { Column, Row } from '../../components/Stack';
@@ -8,9 +9,11 @@ export function OrderListSkeleton() {
   return (
     <ScrollBody>
       <SkeletonGroup label="Loading orders">
-        <CardSkeleton />
-        <CardSkeleton />
-        <CardSkeleton />
+        <CardGrid>
+          <CardSkeleton />
+          <CardSkeleton />
+          <CardSkeleton />
+        </CardGrid>
       </SkeletonGroup>
     </ScrollBody>
   );

@@ -2,6 +2,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { OrderCard } from '../../components/order/OrderCard';
 import { PagedList } from '../../components/PagedList';
 import { RequestErrorState } from '../../components/RequestErrorState';
+import { useColumnCount } from '../../hooks/useColumnCount';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { getPaginationProps } from '../../store/api/pagination';
 import { OrderListSkeleton } from './OrderListSkeleton';
@@ -11,6 +12,7 @@ type OrderResultsProps = { list: OrderList; onClearFilter: () => void };
 
 export function OrderResults({ list: { orders, query }, onClearFilter }: OrderResultsProps) {
   const navigation = useAppNavigation();
+  const columnCount = useColumnCount();
 
   if (!orders && query.error) {
     return <RequestErrorState query={query} />;
@@ -33,9 +35,14 @@ export function OrderResults({ list: { orders, query }, onClearFilter }: OrderRe
     <PagedList
       {...getPaginationProps(query)}
       items={orders}
+      numColumns={columnCount}
       keyExtractor={order => order.id}
       renderItem={order => (
-        <OrderCard order={order} onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })} />
+        <OrderCard
+          order={order}
+          isStacked={columnCount > 1}
+          onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
+        />
       )}
       onRefresh={query.refetch}
     />

@@ -25,7 +25,7 @@ export function QuoteParties({ design }: { design: LocalDesign }) {
           aria-label="Company profile"
           title="Company profile"
           subtitle="Your logo, license and terms on the PDF"
-          leading={<IconTile icon="domain" />}
+          leading={<IconTile icon="storefront-outline" />}
           onPress={() => navigation.navigate('CompanyProfile')}
         />
       </ListGroup>

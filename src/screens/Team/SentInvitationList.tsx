@@ -2,8 +2,8 @@ import type { SentInvitation } from '@patiowright/core';
 import { format } from 'date-fns/format';
 import { useState } from 'react';
 import { ActionSheet, type MenuAction } from '../../components/ActionSheet';
+import { Avatar } from '../../components/Avatar';
 import { IconButton } from '../../components/IconButton';
-import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
 import { TEAM_ROLE_TEXTS } from '../../constants/accounts';
@@ -26,8 +26,9 @@ export function SentInvitationList({ invitations, isEditable }: SentInvitationLi
           <ListRow
             key={invitation.id}
             title={invitation.email}
+            maxTitleLineCount={1}
             subtitle={describeInvitation(invitation)}
-            leading={<IconTile icon="email-outline" />}
+            leading={<Avatar name={invitation.email} tone="warning" />}
             control={
               isEditable && (
                 <IconButton

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ListSkeleton } from '../../components/ListSkeleton';
 import { RequestErrorState } from '../../components/RequestErrorState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollBody } from '../../components/ScrollBody';
+import { getTemplateImage } from '../../constants/images';
 import { useMe } from '../../hooks/useMe';
 import { useRefresh } from '../../hooks/useRefresh';
 import type { ScreenProps } from '../../navigation/routes';
@@ -40,12 +42,14 @@ export function TeamScreen({ navigation }: ScreenProps<'Team'>) {
         <MemberList members={members} isEditable={isAdmin} />
         {invitations.length > 0 && <SentInvitationList invitations={invitations} isEditable={isAdmin} />}
         {!hasTeammates && invitations.length === 0 && (
-          <EmptyState
-            isInline
-            icon="account-group-outline"
-            title="Bring your crew"
-            message="Teammates share your clients, designs, orders and plan."
-          />
+          <Card>
+            <EmptyState
+              isInline
+              image={getTemplateImage('social-island')}
+              title="Bring your crew"
+              message="Teammates share your clients, designs, orders and plan."
+            />
+          </Card>
         )}
         {hasTeammates && <LeaveTeamButton team={query.data} />}
       </ScrollBody>

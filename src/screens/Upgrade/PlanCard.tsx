@@ -1,5 +1,5 @@
 import { PLAN_LABELS, type PaidPlan } from '@patiowright/core';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { SelectableCard } from '../../components/SelectableCard';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
@@ -14,9 +14,15 @@ import type { PlanOffer } from './usePlanOffer';
 
 const PRICE_SKELETON_WIDTH = 104;
 
-type PlanCardProps = { plan: PaidPlan; offer: PlanOffer; isSelected: boolean; onPress: () => void };
+type PlanCardProps = {
+  plan: PaidPlan;
+  offer: PlanOffer;
+  isSelected: boolean;
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+};
 
-export function PlanCard({ plan, offer, isSelected, onPress }: PlanCardProps) {
+export function PlanCard({ plan, offer, ...cardProps }: PlanCardProps) {
   const isCurrent = useMe().team.plan === plan;
   const subscription = offer.account?.subscription;
   const renewal = subscription?.plan === plan ? describeRenewal(subscription) : null;
@@ -28,7 +34,7 @@ export function PlanCard({ plan, offer, isSelected, onPress }: PlanCardProps) {
     .join(', ');
 
   return (
-    <SelectableCard label={label} isSelected={isSelected} onPress={onPress}>
+    <SelectableCard {...cardProps} label={label}>
       <Column gap="small" style={styles.content}>
         <Row justify="space-between" style={styles.titleRow}>
           <Row>
@@ -64,7 +70,7 @@ function BenefitList({ plan }: { plan: PaidPlan }) {
   return (
     <Column gap="xsmall">
       {PLAN_BENEFITS[plan].map(benefit => (
-        <Row key={benefit}>
+        <Row key={benefit} align="flex-start">
           <Icon name="check" size="small" color="success" />
           <Text variant="label" weight="regular" isFlexible>
             {benefit}

@@ -9,6 +9,7 @@ import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { RADII, SCREEN_PADDING, SHADOWS, SPACING } from '../../constants/layout';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { useIsWideWindow } from '../../hooks/useIsWideWindow';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useMe } from '../../hooks/useMe';
 import type { ScreenProps } from '../../navigation/routes';
@@ -30,6 +31,7 @@ function getSuggestedPlan(teamPlan: SubscriptionPlan, lockedFeature: Feature | n
 export function UpgradeScreen({ navigation, route }: ScreenProps<'Upgrade'>) {
   const { colors } = useAppTheme();
   const isShortWindow = useIsShortWindow();
+  const isSideBySide = useIsWideWindow();
   const teamPlan = useMe().team.plan;
   const lockedFeature = useLockedFeature(route.params?.feature);
   const offer = usePlanOffer();
@@ -67,7 +69,7 @@ export function UpgradeScreen({ navigation, route }: ScreenProps<'Upgrade'>) {
             </Text>
             <Text color="textSecondary">{subtitle}</Text>
           </Column>
-          <Column role="radiogroup" aria-label="Plan" gap="small">
+          <Column role="radiogroup" aria-label="Plan" gap="small" style={isSideBySide && styles.planRow}>
             {plans.map(plan => (
               <PlanCard
                 key={plan}
@@ -75,6 +77,7 @@ export function UpgradeScreen({ navigation, route }: ScreenProps<'Upgrade'>) {
                 offer={offer}
                 isSelected={plan === selectedPlan}
                 onPress={() => setSelectedPlan(plan)}
+                style={isSideBySide && styles.planInRow}
               />
             ))}
           </Column>
@@ -88,6 +91,8 @@ export function UpgradeScreen({ navigation, route }: ScreenProps<'Upgrade'>) {
 
 const styles = StyleSheet.create({
   restoreButton: { marginRight: -SCREEN_PADDING },
+  planRow: { flexDirection: 'row' },
+  planInRow: { flex: 1 },
   growing: { flexGrow: 1 },
   panel: {
     paddingHorizontal: SCREEN_PADDING,

@@ -1,24 +1,20 @@
 import { Banner } from '../../../components/Banner';
+import { DetailList } from '../../../components/DetailList';
 import { Sheet } from '../../../components/Sheet';
-import { Column } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
 import type { OrderSheetProps } from './types';
 
 export function ShippingSheet({ order, ...sheetProps }: OrderSheetProps) {
   const { shippingAddress, note, manufacturer } = order;
   return (
-    <Sheet {...sheetProps} title="Shipping" gap="large">
-      <Column gap="xxsmall">
-        <Text weight="semibold">{shippingAddress.name}</Text>
-        <Text selectable>{shippingAddress.address}</Text>
-        <Text selectable>{shippingAddress.phone}</Text>
-      </Column>
-      {note ? (
-        <Column gap="xxsmall">
-          <Text weight="semibold">Your note</Text>
-          <Text>{note}</Text>
-        </Column>
-      ) : null}
+    <Sheet {...sheetProps} title="Shipping" gap="medium">
+      <DetailList
+        details={[
+          { icon: 'account-outline', label: 'Name', text: shippingAddress.name },
+          { icon: 'map-marker-outline', label: 'Address', text: shippingAddress.address },
+          { icon: 'phone-outline', label: 'Phone', text: shippingAddress.phone },
+          { icon: 'note-text-outline', label: 'Your note', text: note },
+        ]}
+      />
       {!order.isDeliveryIncluded && (
         <Banner
           tone="neutral"
