@@ -1,6 +1,6 @@
 import { formatDate, isDeliveryIncluded, type Quote } from '@patiowright/core';
 import type { Column, Content } from 'pdfmake/interfaces';
-import { buildPricePanel } from './pricePanel';
+import { buildTotalsPanel } from './pricePanel';
 import { buildPageHeading, RULE_WIDTH, SPACING } from './layout';
 import { buildUserText } from './userText';
 
@@ -11,12 +11,12 @@ const SIGNATURE_FIELDS = [
   { label: 'Date', width: 96 },
 ];
 
-/** The page repeats the price, so that it is complete when it is signed and returned on its own. */
+/** The page has the totals, so that it is complete when it is signed and returned on its own. */
 export function buildAcceptancePage(quote: Quote): Content[] {
   const terms = quote.snapshot.company?.terms;
   return [
-    buildPageHeading('Terms and acceptance'),
-    buildPricePanel(quote),
+    buildPageHeading('Total and acceptance'),
+    buildTotalsPanel(quote),
     { text: 'About this quote', style: 'subheading' },
     { ul: listConditions(quote) },
     terms ? [{ text: 'Terms', style: 'subheading' }, buildUserText(terms)] : [],

@@ -1,4 +1,4 @@
-import { formatMoney, type QuoteTotals } from '@patiowright/core';
+import { formatMoney, formatPercent, type Quote, type QuoteTotals } from '@patiowright/core';
 import type { Content, CustomTableLayout } from 'pdfmake/interfaces';
 import { BRAND_COLORS } from '../../brand';
 import { SPACING } from './layout';
@@ -8,9 +8,14 @@ const PANEL_LAYOUT: CustomTableLayout = {
   vLineWidth: () => 0,
   fillColor: () => BRAND_COLORS.background,
   paddingLeft: () => SPACING.large,
+  paddingRight: () => SPACING.large,
   paddingTop: () => SPACING.medium,
   paddingBottom: () => SPACING.small,
 };
+
+function buildPanel(content: Content): Content {
+  return { layout: PANEL_LAYOUT, table: { widths: ['*'], dontBreakRows: true, body: [[content]] } };
+}
 
 export function buildPricePanel({ totalCents, depositCents }: QuoteTotals): Content {
   const amounts = [
@@ -22,5 +27,23 @@ export function buildPricePanel({ totalCents, depositCents }: QuoteTotals): Cont
     { text: label, style: 'label' },
     { text: formatMoney(cents), style: 'amount', color },
   ]);
-  return { layout: PANEL_LAYOUT, table: { widths: ['*'], dontBreakRows: true, body: [[{ columns }]] } };
+  return buildPanel({ columns });
+}
+
+export function buildTotalsPanel({ subtotalCents, taxCents, totalCents, depositCents, snapshot }: Quote): Content {
+  const { fixedDepositCents, depositPct, taxPct } = snapshot.settings;
+  const rows = [
+    { label: 'Subtotal', cents: subtotalCents },
+    { label: `Tax (${formatPercent(taxPct)})`, cents: taxCents },
+    { label: 'Total', cents: totalCents, style: 'amount', color: BRAND_COLORS.primary },
+    { label: fixedDepositCents ? 'Deposit' : `Deposit (${formatPercent(depositPct)})`, cents: depositCents },
+    { label: 'Balance', cents: totalCents - depositCents },
+  ];
+  return buildPanel(
+    rows.map(({ label, cents, style, color }) => ({
+      columns: [label, { text: formatMoney(cents), style: 'figure', width: 'auto', color }],
+      style,
+      marginBottom: SPACING.small,
+    })),
+  );
 }
