@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { describeClient } from '../../components/client/describeClient';
+import { Icon } from '../../components/Icon';
 import { memoizeButton } from '../../components/memoizeButton';
-import { Column } from '../../components/Stack';
-import { StatusBadge } from '../../components/StatusBadge';
+import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../constants/layout';
 
@@ -16,8 +16,9 @@ export const ClientCard = memoizeButton(PlainClientCard);
 function PlainClientCard({ client, onPress }: ClientCardProps) {
   const { name, designCount } = client;
   const description = describeClient(client);
+  const designCountLabel = formatCount(designCount, 'design');
   return (
-    <Card aria-label={`${name}, ${formatCount(designCount, 'design')}`} onPress={onPress} style={styles.card}>
+    <Card aria-label={`${name}, ${designCountLabel}`} onPress={onPress} style={styles.card}>
       <Avatar name={name} />
       <Column isFlexible>
         <Text variant="control" numberOfLines={2}>
@@ -28,12 +29,20 @@ function PlainClientCard({ client, onPress }: ClientCardProps) {
             {description}
           </Text>
         ) : null}
+        {designCount > 0 && (
+          <Row gap="xsmall" style={styles.designCount}>
+            <Icon name="cube-outline" size="xsmall" color="primary" />
+            <Text variant="caption" weight="medium" color="primary">
+              {designCountLabel}
+            </Text>
+          </Row>
+        )}
       </Column>
-      {designCount > 0 && <StatusBadge label={String(designCount)} icon="cube-outline" />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.medium, padding: SPACING.medium },
+  designCount: { marginTop: SPACING.xxsmall },
 });
