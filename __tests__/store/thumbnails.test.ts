@@ -2,6 +2,7 @@ import { getDesign } from '../../dev/apiClient';
 import type { LocalFile } from '../../src/services/files';
 import { designsReceived } from '../../src/store/designs/designCacheSlice';
 import { selectLoadedDesign } from '../../src/store/designs/designSelectors';
+import { waitForSave } from '../../src/store/saveQueue/waitForSave';
 import { attachThumbnail } from '../../src/store/thumbnails/attachThumbnail';
 import { setAirplaneMode } from '../support/phone';
 import { listVersionWidths } from '../support/saving';
@@ -24,6 +25,19 @@ test('uploads the thumbnail of an offline save once its version is stored', asyn
   await waitForState(store, state => selectLoadedDesign(state, designId).thumbnailUrl);
 
   expect(await getDesign(user, designId)).toMatchObject({ currentVersion: 2, thumbnailUrl: expect.any(String) });
+});
+
+test('waiting for a save includes the upload of its thumbnail', async () => {
+  const { store, designId } = await startStoreWithDesign();
+  saveWidth(store, designId, 120);
+  await store.dispatch(attachThumbnail(designId, captureThumbnail));
+
+  await waitForSave(store, designId);
+
+  expect(selectLoadedDesign(store.getState(), designId)).toMatchObject({
+    version: 2,
+    thumbnailUrl: expect.any(String),
+  });
 });
 
 test('stores a version whose capture never finishes', async () => {

@@ -1,37 +1,21 @@
-import { DELIVERY_SKU, formatWholeDollars, isDeliveryIncluded, listActiveParts, type Quote } from '@patiowright/core';
+import { formatWholeDollars } from '@patiowright/core';
 import { Banner } from '../../components/Banner';
-import { useCatalog } from '../../hooks/useCatalog';
-import { useToast } from '../../hooks/useToast';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useAppDispatch } from '../../store/hooks';
-import { editQuoteSettings } from '../../store/quoteSettings/settingsThunks';
+import type { DeliveryOffer } from './useDeliveryOffer';
 
 const BANNER_PROPS = { tone: 'neutral', icon: 'truck-outline', title: 'Delivery isn’t included.' } as const;
 
-export function DeliveryNotice({ quote: { designId, snapshot } }: { quote: Quote }) {
-  const navigation = useAppNavigation();
-  const dispatch = useAppDispatch();
-  const { showToast } = useToast();
-  const delivery = listActiveParts(useCatalog(), 'addOn').find(addOn => addOn.sku === DELIVERY_SKU);
-
-  // A stored quote is immutable, so the add-on goes into the design's next one.
-  function addDelivery(): void {
-    dispatch(editQuoteSettings(designId, { addOns: { [DELIVERY_SKU]: 1 } }));
-    navigation.popTo('Quote', { designId });
-    showToast({ message: 'Delivery added. Check the new total.', tone: 'success' });
-  }
-
-  if (isDeliveryIncluded(snapshot)) {
-    return null;
-  }
-  if (!delivery) {
+export function DeliveryNotice({ offer }: { offer: DeliveryOffer | null }) {
+  if (!offer) {
     return <Banner {...BANNER_PROPS} message="Arrange pickup with the manufacturer." />;
+  }
+  if (offer.isAdding) {
+    return <Banner {...BANNER_PROPS} message="Adding it…" />;
   }
   return (
     <Banner
       {...BANNER_PROPS}
-      message={`Add it for ${formatWholeDollars(delivery.priceCents)}, or arrange pickup.`}
-      action={{ label: 'Add', onPress: addDelivery }}
+      message={`Add it for ${formatWholeDollars(offer.priceCents)}, or arrange pickup.`}
+      action={{ label: 'Add', onPress: offer.addDelivery }}
     />
   );
 }

@@ -29,8 +29,15 @@ export function OrderReviewScreen({ navigation, route }: ScreenProps<'OrderRevie
       </Screen>
     );
   }
-  if (!query.currentData) {
+  if (!query.data) {
     return <OrderPlaceholder title={TITLE} cardHeights={SKELETON_CARD_HEIGHTS} query={query} />;
   }
-  return <OrderForm header={header} quote={query.currentData} onSubmitted={setSubmittedOrder} />;
+  return (
+    <OrderForm
+      header={header}
+      quote={query.data}
+      onQuoteReplaced={quoteId => navigation.setParams({ quoteId })}
+      onSubmitted={setSubmittedOrder}
+    />
+  );
 }

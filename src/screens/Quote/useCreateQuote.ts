@@ -1,9 +1,7 @@
 import { Keyboard } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useStoreQuote } from '../../hooks/useStoreQuote';
 import { useToast } from '../../hooks/useToast';
-import { useServices } from '../../services/ServicesContext';
-import { useCreateQuoteMutation } from '../../store/api/quotesApi';
-import { getErrorMessage } from '../../store/http/getErrorMessage';
 import type { WorkingQuote } from './useWorkingQuote';
 
 type CreateQuoteOptions = {
@@ -18,10 +16,9 @@ export function useCreateQuote({
   fieldError,
   requestSavedVersion,
 }: CreateQuoteOptions): () => Promise<string | null> {
-  const { createUuid } = useServices();
   const isOnline = useIsOnline();
   const { showToast } = useToast();
-  const [createQuote] = useCreateQuoteMutation();
+  const { storeQuote } = useStoreQuote();
   const { design, settings, price, settingsError } = quote;
 
   function findBlockingReason(): string | undefined {
@@ -42,18 +39,6 @@ export function useCreateQuote({
     if (version === null) {
       return null;
     }
-
-    const { data, error } = await createQuote({
-      ...settings,
-      id: createUuid(),
-      designId: design.id,
-      version,
-      expectedTotalCents: price.totals.totalCents,
-      timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
-    });
-    if (error) {
-      showToast({ message: getErrorMessage(error), tone: 'error' });
-    }
-    return data?.id ?? null;
+    return storeQuote({ ...settings, designId: design.id, version, expectedTotalCents: price.totals.totalCents });
   };
 }
