@@ -1,4 +1,4 @@
-import { formatLength, formatWholeDollars, getOverallSize, getSeatCount, type DesignSpec } from '@patiowright/core';
+import { formatOverallSize, formatWholeDollars, getSeatCount, type DesignSpec } from '@patiowright/core';
 import { Image, StyleSheet, View, type ImageSourcePropType } from 'react-native';
 import { SelectableCard } from '../../components/SelectableCard';
 import { Column } from '../../components/Stack';
@@ -20,8 +20,7 @@ type StartingPointCardProps = {
 };
 
 function describeCapacity(spec: DesignSpec): string {
-  const { widthIn, depthIn } = getOverallSize(spec);
-  const size = `${formatLength(widthIn)} × ${formatLength(depthIn)}`;
+  const size = formatOverallSize(spec);
   const seatCount = spec.sections.reduce((count, section) => count + getSeatCount(spec, section), 0);
   return seatCount > 0 ? `${size} · Seats ${seatCount}` : size;
 }

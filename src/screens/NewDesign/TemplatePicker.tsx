@@ -1,4 +1,10 @@
-import { createDesignSpec, DESIGN_TEMPLATES, type DesignTemplate, type Layout } from '@patiowright/core';
+import {
+  createDesignSpec,
+  DESIGN_TEMPLATES,
+  getOverallSize,
+  type DesignTemplate,
+  type Layout,
+} from '@patiowright/core';
 import { StyleSheet } from 'react-native';
 import { HorizontalScroll } from '../../components/HorizontalScroll';
 import { getLayoutImage, getTemplateImage } from '../../constants/images';
@@ -11,6 +17,12 @@ type TemplatePickerProps = {
   onChange: (template: DesignTemplate | null) => void;
 };
 
+function listTemplatesByWidth(layout: Layout): DesignTemplate[] {
+  return DESIGN_TEMPLATES.filter(template => template.spec.layout === layout).sort(
+    (first, second) => getOverallSize(first.spec).widthIn - getOverallSize(second.spec).widthIn,
+  );
+}
+
 export function TemplatePicker({ layout, value, onChange }: TemplatePickerProps) {
   return (
     <HorizontalScroll key={layout} role="radiogroup" aria-label="Start from" contentContainerStyle={styles.cards}>
@@ -21,7 +33,7 @@ export function TemplatePicker({ layout, value, onChange }: TemplatePickerProps)
         isSelected={value === null}
         onPress={() => onChange(null)}
       />
-      {DESIGN_TEMPLATES.filter(template => template.spec.layout === layout).map(template => (
+      {listTemplatesByWidth(layout).map(template => (
         <StartingPointCard
           key={template.id}
           name={template.name}

@@ -1,4 +1,4 @@
-import { formatLength, formatWholeDollars, getOverallSize } from '@patiowright/core';
+import { formatOverallSize, formatWholeDollars } from '@patiowright/core';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { formatTimeAndAuthor } from '../../components/design/formatDay';
@@ -19,7 +19,6 @@ export function VersionPanel({ design, version }: VersionPanelProps) {
   const { colors } = useAppTheme();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SCREEN_PADDING);
   const priceCents = useDesignPrice(version.spec, design.markupPct);
-  const { widthIn, depthIn } = getOverallSize(version.spec);
 
   return (
     <View style={[styles.panel, { backgroundColor: colors.surface, paddingBottom }]}>
@@ -38,7 +37,7 @@ export function VersionPanel({ design, version }: VersionPanelProps) {
               {formatWholeDollars(priceCents)}
             </Text>
             <Text variant="caption" weight="medium" color="dimension" isTabular>
-              {formatLength(widthIn)} × {formatLength(depthIn)}
+              {formatOverallSize(version.spec)}
             </Text>
           </Column>
         </Row>

@@ -1,18 +1,17 @@
 import { getColor, getPart, type Catalog } from '../catalog';
 import { FUEL_TYPE_LABELS, LAYOUT_LABELS } from '../design/labels';
 import type { DesignSpec, Section } from '../design/schema';
-import { getCornerHeightIn, getCornerNeighbors, getOverallSize } from '../geometry';
-import { formatInches, formatLength } from '../units';
+import { formatOverallSize, getCornerHeightIn, getCornerNeighbors } from '../geometry';
+import { formatInches } from '../units';
 
 /** A fact that is printed beside the drawings. */
 export type Specification = { label: string; value: string };
 
 export function listDesignSpecifications(spec: DesignSpec, catalog: Catalog): Specification[] {
   const { countertopId, sidingId, colorId, trimId } = spec.finishes;
-  const { widthIn, depthIn } = getOverallSize(spec);
   return [
     { label: 'Layout', value: LAYOUT_LABELS[spec.layout] },
-    { label: 'Overall size', value: `${formatLength(widthIn)} × ${formatLength(depthIn)}` },
+    { label: 'Overall size', value: formatOverallSize(spec) },
     { label: 'Fuel', value: FUEL_TYPE_LABELS[spec.fuelType] },
     { label: 'Countertop', value: getPart(catalog, countertopId).name },
     { label: 'Siding', value: `${getPart(catalog, sidingId).name}, ${getColor(catalog, colorId).name.toLowerCase()}` },

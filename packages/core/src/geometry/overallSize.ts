@@ -1,4 +1,5 @@
 import type { DesignSpec, Section } from '../design/schema';
+import { formatLength } from '../units';
 import { getCornerNeighbors } from './cornerUnits';
 import { getPlanBounds } from './planOutlines';
 import { getOverallDepthIn } from './sectionGeometry';
@@ -9,6 +10,11 @@ export type OverallSize = { widthIn: number; depthIn: number };
 export function getOverallSize(spec: DesignSpec): OverallSize {
   const { minX, maxX, minZ, maxZ } = getPlanBounds(spec);
   return { widthIn: maxX - minX, depthIn: maxZ - minZ };
+}
+
+export function formatOverallSize(spec: DesignSpec): string {
+  const { widthIn, depthIn } = getOverallSize(spec);
+  return `${formatLength(widthIn)} × ${formatLength(depthIn)}`;
 }
 
 /** The length of the side of the kitchen on which `section` lies. */

@@ -1,4 +1,4 @@
-import { formatLength, formatWholeDollars, getOverallSize } from '@patiowright/core';
+import { formatOverallSize, formatWholeDollars } from '@patiowright/core';
 import { StyleSheet } from 'react-native';
 import { AnimatedPrice } from '../../../components/AnimatedPrice';
 import { FloatingPill } from '../../../components/FloatingPill';
@@ -16,8 +16,7 @@ export const SUMMARY_HEIGHT = 56;
 export function DesignSummary({ workspace: { editor, sheet, proposedSpec, openSheet } }: WorkspaceProps) {
   const spec = proposedSpec ?? editor.spec;
   const priceCents = useDesignPrice(spec, editor.markupPct);
-  const { widthIn, depthIn } = getOverallSize(spec);
-  const size = `${formatLength(widthIn)} × ${formatLength(depthIn)}`;
+  const size = formatOverallSize(spec);
   const hasChecksChip = sheet?.kind !== 'checks' && sheet?.kind !== 'ask';
 
   return (

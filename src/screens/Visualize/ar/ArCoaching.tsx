@@ -1,4 +1,4 @@
-import { formatLength, getOverallSize, type DesignSpec } from '@patiowright/core';
+import { formatOverallSize, type DesignSpec } from '@patiowright/core';
 import { StyleSheet } from 'react-native';
 import type { IconName } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
@@ -13,7 +13,6 @@ import type { ArPhase } from './useArSession';
 type Coaching = { icon: IconName; tone: Tone; title: string; message: string };
 
 function getCoaching(phase: ArPhase, spec: DesignSpec): Coaching {
-  const { widthIn, depthIn } = getOverallSize(spec);
   switch (phase) {
     case 'findingGround':
       return {
@@ -33,7 +32,7 @@ function getCoaching(phase: ArPhase, spec: DesignSpec): Coaching {
       return {
         icon: 'ruler',
         tone: 'dimension',
-        title: `Full size · ${formatLength(widthIn)} × ${formatLength(depthIn)}`,
+        title: `Full size · ${formatOverallSize(spec)}`,
         message: 'Drag to move it. Twist to turn it.',
       };
     case 'trackingLost':
