@@ -8,6 +8,7 @@ import { DockedSheet } from '../DockedSheet';
 import { createAddStep } from '../drag/steps';
 import type { DockedSheetProps } from '../sheetTypes';
 import type { WorkspaceProps } from '../useWorkspace';
+import { createReplacement } from './createReplacement';
 import { DraggedProduct } from './DraggedProduct';
 import { DRAG_HEADING, getAddHeading, getReplaceHeading } from './headings';
 import { ProductBrowser } from './ProductBrowser';
@@ -28,7 +29,8 @@ const TABLET_HEIGHT = 760;
 
 export function CatalogSheet({ workspace, maxHeight, replacedItem, onHeightChange, onClose }: CatalogSheetProps) {
   const { editor, selection, drag } = workspace;
-  const products = listActivePlaceableProducts(useCatalog());
+  const catalog = useCatalog();
+  const products = listActivePlaceableProducts(catalog);
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const [contentHeight, setContentHeight] = useState(0);
@@ -37,9 +39,9 @@ export function CatalogSheet({ workspace, maxHeight, replacedItem, onHeightChang
 
   const placeProduct = (product: PlaceableProduct) => {
     if (replacedItem) {
-      editor.applyEdit([{ type: 'replaceItem', itemId: replacedItem.item.id, productSku: product.sku }], {
-        onApplied: onClose,
-      });
+      const change = { itemId: replacedItem.item.id, productSku: product.sku };
+      const { commands, undoMessage } = createReplacement(editor.spec, change, catalog);
+      editor.applyEdit(commands, { undoMessage, onApplied: onClose });
       return;
     }
     workspace.commitStep(
