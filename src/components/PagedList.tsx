@@ -4,12 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_PADDING, SPACING } from '../constants/layout';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { FadeOnChange } from './FadeOnChange';
 import { Spinner } from './Spinner';
 
 /** Half of the gap between two items. */
 const CELL_PADDING = SPACING.medium / 2;
 /** By default FlashList keeps the first visible item still, which would hide an item inserted above it. */
 const CONTENT_POSITION = { disabled: true };
+/** A change among this many first items fades the list. It is below the page size, so a further page does not. */
+const LEADING_ITEM_COUNT = 12;
 
 type PagedListProps<Item> = Pick<
   FlashListProps<Item>,
@@ -38,26 +41,30 @@ export function PagedList<Item>({
 }: PagedListProps<Item>) {
   const insets = useSafeAreaInsets();
   const { isRefreshing, startRefresh } = usePullToRefresh(onRefresh);
+  const leadingKeys = items.slice(0, LEADING_ITEM_COUNT).map((item, index) => listProps.keyExtractor?.(item, index));
   return (
-    <FlashList
-      {...listProps}
-      data={items}
-      renderItem={({ item, index }) => <View style={isPadded && styles.cell}>{renderItem(item, index)}</View>}
-      refreshing={isRefreshing}
-      onRefresh={onRefresh && startRefresh}
-      onEndReached={hasNextPage && !isLoadingNextPage ? onLoadNextPage : undefined}
-      maintainVisibleContentPosition={CONTENT_POSITION}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={isPadded ? styles.content : undefined}
-      ListFooterComponent={
-        <View style={[styles.footer, { marginBottom: insets.bottom }]}>{isLoadingNextPage && <Spinner />}</View>
-      }
-    />
+    <FadeOnChange contentKey={leadingKeys.join()} style={styles.list}>
+      <FlashList
+        {...listProps}
+        data={items}
+        renderItem={({ item, index }) => <View style={isPadded && styles.cell}>{renderItem(item, index)}</View>}
+        refreshing={isRefreshing}
+        onRefresh={onRefresh && startRefresh}
+        onEndReached={hasNextPage && !isLoadingNextPage ? onLoadNextPage : undefined}
+        maintainVisibleContentPosition={CONTENT_POSITION}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={isPadded ? styles.content : undefined}
+        ListFooterComponent={
+          <View style={[styles.footer, { marginBottom: insets.bottom }]}>{isLoadingNextPage && <Spinner />}</View>
+        }
+      />
+    </FadeOnChange>
   );
 }
 
 const styles = StyleSheet.create({
+  list: { flex: 1 },
   content: { paddingHorizontal: SCREEN_PADDING - CELL_PADDING },
   cell: { flexGrow: 1, padding: CELL_PADDING },
   footer: { padding: SPACING.small },
