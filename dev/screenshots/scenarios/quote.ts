@@ -82,6 +82,10 @@ test("a homeowner's quote on Free", async ({ page, serverUrl, openApp }) => {
   await getButton(page, 'Quote').tap();
   await getButton(page, /^Island and finishes/).tap();
   await captureScreen(page, 'quote-unsaved');
+  await getButton(page, 'Generate PDF').tap();
+  await getButton(page, 'Upgrade to Pro').tap();
+  await expect(getButton(page, 'Save and continue')).toBeVisible();
+  await captureScreenVariants(page, 'quote-save-first');
 });
 
 test('a seven-figure quote with long names', async ({ page, serverUrl, openApp }) => {

@@ -1,9 +1,9 @@
 import { createDesignSpec } from '@patiowright/core';
 import { createDesign, saveVersion, signUpTeammate, signUpUser, type ApiUser } from '../../apiClient';
 import { getTemplateSpec, uploadTemplateThumbnail } from '../../apiClient/templates';
-import { getButton, waitForScene } from '../../browser/designer';
-import { expect, test } from '../../browser/fixtures';
-import { stallRequests } from '../../browser/network';
+import { addProduct, getButton, test, waitForScene } from '../../browser/designer';
+import { expect } from '../../browser/fixtures';
+import { setAirplaneMode, stallRequests } from '../../browser/network';
 import { captureScreen, captureScreenVariants } from '../capture';
 
 /** A teammate holds the design's lock. */
@@ -49,4 +49,16 @@ test('versions', async ({ page, serverUrl, openApp }) => {
   await getButton(page, 'View').tap();
   await expect(page.getByText('Your save syncs when they finish.')).toBeVisible();
   await captureScreen(page, 'save-queue-locked');
+});
+
+test('versions that have not synced', async ({ page, launchDesigner }) => {
+  await launchDesigner({ name: 'Lakeview patio', spec: createDesignSpec('L') });
+  await setAirplaneMode(page, true);
+  for (const productName of ['15 in drop-in sink with faucet', '21 in refrigerator']) {
+    await addProduct(page, productName);
+    await getButton(page, 'Save').tap();
+  }
+  await getButton(page, 'Versions').tap();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'versions-offline');
 });

@@ -1,6 +1,6 @@
 import { DEFAULT_QUOTE_SETTINGS, DESIGN_TEMPLATES, formatMoney, priceDesign } from '@patiowright/core';
-import type { Page } from '@playwright/test';
-import { createUniqueEmail, getDesign, readSignInCode, signUpUser } from '../../dev/apiClient';
+import { getDesign, signUpUser } from '../../dev/apiClient';
+import { signUpHomeowner } from '../../dev/browser/account';
 import { addProduct, getButton, getSlider, openDesigner, test } from '../../dev/browser/designer';
 import { expect } from '../../dev/browser/fixtures';
 import { dragByTouch, getCenter } from '../../dev/browser/touch';
@@ -9,25 +9,13 @@ import { SINK_PRODUCT_NAME } from '../support/designerSpecs';
 
 const MAX_TAP_COUNT = 6;
 
-async function signUp(page: Page, serverUrl: string): Promise<void> {
-  const email = createUniqueEmail();
-  await page.getByRole('textbox', { name: 'Email' }).fill(email);
-  await getButton(page, 'Send code').tap();
-  const codeField = page.getByRole('textbox', { name: 'Sign-in code' });
-  await codeField.waitFor();
-  await codeField.fill(await readSignInCode(serverUrl, email));
-  await page.getByRole('textbox', { name: 'Your name' }).fill('Test user');
-  await page.getByRole('radio', { name: 'Homeowner' }).tap();
-  await getButton(page, 'Continue').tap();
-}
-
 test('a new user builds an L, saves it, restarts, resumes and reads a correct quote', async ({
   page,
   serverUrl,
   openApp,
 }) => {
   await openApp();
-  await signUp(page, serverUrl);
+  await signUpHomeowner(page, serverUrl);
   await getButton(page, 'New design').tap();
   await page.getByRole('radio', { name: 'L-shaped' }).tap();
   await getButton(page, 'Start designing').tap();
