@@ -225,6 +225,36 @@ a {
   background: var(--surface);
 }
 
+.icon {
+  flex: none;
+  width: 20px;
+  height: 20px;
+  fill: none;
+  stroke: currentColor;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+  stroke-width: 1.8;
+}
+
+.empty-state {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  justify-items: center;
+  gap: 12px;
+  padding: 64px 24px;
+  overflow-wrap: anywhere;
+  text-align: center;
+}
+
+.empty-state > .icon {
+  width: 64px;
+  height: 64px;
+  padding: 18px;
+  border-radius: var(--radius-card);
+  background: var(--primary-container);
+  color: var(--on-primary-container);
+}
+
 /* Notices */
 
 .notice {
@@ -280,6 +310,11 @@ a {
 
 .input:focus-visible {
   outline-offset: -1px;
+}
+
+/* The accent color would be mistaken for an error. */
+.input:not([aria-invalid='true']) {
+  outline-color: var(--text);
 }
 
 .input[aria-invalid='true'] {

@@ -1,23 +1,23 @@
 import { buildOrderDeepLink, LINK_PAGE_PATH, orderLinkSchema, type OrderLink } from '@patiowright/core';
 import type { Router } from 'express';
 import { handleUnknownRoute } from '../http/errorHandler';
+import { MessagePage } from '../web/MessagePage';
 import { handlePageError } from '../web/pageErrors';
-import { PageLayout } from '../web/PageLayout';
 import { sendPage } from '../web/sendPage';
 
 /** The page is public, so it shows nothing of the order and does not reveal whether it exists. */
 function OrderLinkPage({ link }: { link: OrderLink }) {
   return (
-    <PageLayout title="Your order">
-      <h1>Continue in the app</h1>
-      <div className="card stack">
-        <p>Your order’s status, deposit and documents are in the Patiowright app.</p>
-        <a href={buildOrderDeepLink(link)} className="button button-primary">
-          Open Patiowright
-        </a>
-      </div>
+    <MessagePage
+      icon="box"
+      title="Track your order"
+      message="Its status, deposit and documents are in the Patiowright app."
+    >
+      <a href={buildOrderDeepLink(link)} className="button button-primary">
+        Open Patiowright
+      </a>
       <p className="caption">Open this page on the phone or tablet where the app is installed.</p>
-    </PageLayout>
+    </MessagePage>
   );
 }
 

@@ -1,4 +1,5 @@
 import type { PropsWithChildren } from 'react';
+import { MessagePage } from '../web/MessagePage';
 import { Notice } from '../web/Notice';
 import { PageLayout } from '../web/PageLayout';
 
@@ -28,24 +29,23 @@ export function DeletionFormPage({ children }: PropsWithChildren) {
 }
 
 export function AccountDeletedPage({ email }: { email: string }) {
+  const message = (
+    <>
+      We deleted the account for <strong>{email}</strong>. To remove what the app saved on your phone, uninstall it.
+    </>
+  );
   return (
-    <PageLayout title="Account deleted">
-      <h1>Account deleted</h1>
-      <p>
-        We deleted the account for <strong>{email}</strong>. To remove what the app saved on your phone, uninstall it.
-      </p>
+    <MessagePage icon="check" title="Account deleted" message={message}>
       <SubscriptionNotice />
-    </PageLayout>
+    </MessagePage>
   );
 }
 
 export function AccountNotFoundPage({ email }: { email: string }) {
-  return (
-    <PageLayout title="No account found">
-      <h1>No account found</h1>
-      <p>
-        There’s no Patiowright account for <strong>{email}</strong>, so there was nothing to delete.
-      </p>
-    </PageLayout>
+  const message = (
+    <>
+      There’s no Patiowright account for <strong>{email}</strong>, so there was nothing to delete.
+    </>
   );
+  return <MessagePage icon="search" title="No account found" message={message} />;
 }

@@ -3,7 +3,7 @@ import type { NextFunction, Request, Response } from 'express';
 import type { ApiError } from '../http/ApiError';
 import { prepareErrorResponse } from '../http/errorHandler';
 import { CsrfError } from './csrf';
-import { PageLayout } from './PageLayout';
+import { MessagePage } from './MessagePage';
 import { sendPage } from './sendPage';
 
 const MESSAGE_BY_CODE: Partial<Record<ApiErrorCode, string>> = {
@@ -27,12 +27,13 @@ export function getPageErrorMessage(error: ApiError): string {
 /** Mount it after the routes of pages, so that their errors are pages and not JSON. */
 export function handlePageError(error: unknown, _request: Request, response: Response, _next: NextFunction): void {
   const apiError = prepareErrorResponse(error, response);
-  const title = apiError.details.code === 'notFound' ? 'Page not found' : 'That didn’t work';
+  const isNotFound = apiError.details.code === 'notFound';
   sendPage(
     response,
-    <PageLayout title={title}>
-      <h1>{title}</h1>
-      <p className="secondary">{getPageErrorMessage(apiError)}</p>
-    </PageLayout>,
+    <MessagePage
+      icon={isNotFound ? 'search' : 'alert'}
+      title={isNotFound ? 'Page not found' : 'That didn’t work'}
+      message={getPageErrorMessage(apiError)}
+    />,
   );
 }

@@ -1,14 +1,3 @@
-.icon {
-  flex: none;
-  width: 20px;
-  height: 20px;
-  fill: none;
-  stroke: currentColor;
-  stroke-linecap: round;
-  stroke-linejoin: round;
-  stroke-width: 1.8;
-}
-
 .button {
   gap: 6px;
   white-space: nowrap;
@@ -95,11 +84,6 @@
 .input::placeholder {
   color: var(--text-secondary);
   font-size: 15px;
-}
-
-/* The accent color would be mistaken for an error. */
-.input:not([aria-invalid='true']) {
-  outline-color: var(--text);
 }
 
 select.input {

@@ -117,24 +117,7 @@
 }
 
 .report-grid {
-  grid-template-columns: repeat(auto-fill, minmax(min(100%, 400px), 1fr));
-}
-
-.empty-state {
-  display: grid;
-  justify-items: center;
-  gap: 12px;
-  padding: 64px 24px;
-  text-align: center;
-}
-
-.empty-state > .icon {
-  width: 64px;
-  height: 64px;
-  padding: 18px;
-  border-radius: var(--radius-card);
-  background: var(--primary-container);
-  color: var(--on-primary-container);
+  grid-template-columns: repeat(auto-fill, minmax(min(100%, 380px), 1fr));
 }
 
 @media (width < 720px) {
@@ -149,6 +132,17 @@
 
   .actions .button {
     flex: auto;
+  }
+}
+
+@media (720px <= width < 900px) {
+  .detail-aside {
+    display: grid;
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+  }
+
+  .form-column {
+    max-width: none;
   }
 }
 

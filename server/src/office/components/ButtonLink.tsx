@@ -1,5 +1,5 @@
 import type { SubmitButtonProps } from '../../web/SubmitButton';
-import { Icon, type IconName } from './Icon';
+import { Icon, type IconName } from '../../web/Icon';
 
 type ButtonLinkProps = SubmitButtonProps & { href: string; icon?: IconName };
 

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { Icon, type IconName } from './Icon';
+import { Icon, type IconName } from '../../web/Icon';
 
 type EmptyStateProps = PropsWithChildren<{ icon: IconName; title: string; message: string }>;
 

@@ -2,7 +2,7 @@ import { Form } from '../../web/Form';
 import { SubmitButton } from '../../web/SubmitButton';
 import { useOfficePage } from '../pageContext';
 import { OFFICE_PATHS } from '../paths';
-import { Icon } from './Icon';
+import { Icon } from '../../web/Icon';
 
 const SECTIONS = [
   { id: 'orders', label: 'Orders', icon: 'box' },

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { Notice } from '../../web/Notice';
 import { PageLayout } from '../../web/PageLayout';
 import { useOfficePage } from '../pageContext';
-import { Icon } from './Icon';
+import { Icon } from '../../web/Icon';
 import { OfficeNavigation, type SectionId } from './OfficeNavigation';
 
 type OfficePageProps = PropsWithChildren<{

@@ -1,5 +1,5 @@
 import { MAX_NAME_LENGTH } from '@patiowright/core';
-import { Icon } from './Icon';
+import { Icon } from '../../web/Icon';
 
 type SearchFormProps = { action: string; label: string; placeholder: string; search: string | undefined };
 

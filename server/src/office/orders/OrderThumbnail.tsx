@@ -1,4 +1,4 @@
-import { Icon } from '../components/Icon';
+import { Icon } from '../../web/Icon';
 import { useOfficePage } from '../pageContext';
 
 export function OrderThumbnail({ mediaId }: { mediaId: string | null }) {

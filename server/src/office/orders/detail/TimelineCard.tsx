@@ -3,7 +3,7 @@ import type { OrderRecord } from '../../../orders/orderRecords';
 import type { OrderEventRow } from '../../../orders/schema';
 import { Card } from '../../components/Card';
 import { DateText } from '../../components/DateText';
-import { Icon } from '../../components/Icon';
+import { Icon } from '../../../web/Icon';
 
 function TimelineEvent({ event, isCurrent }: { event: OrderEventRow; isCurrent: boolean }) {
   return (
