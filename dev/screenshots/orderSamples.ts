@@ -1,6 +1,15 @@
 import { DELIVERY_SKU, type Design, type Order, type QuoteSettings } from '@patiowright/core';
-import { createClient, createDesign, createQuote, submitOrder, updateQuoteSettings, type ApiUser } from '../apiClient';
+import {
+  createClient,
+  createDesign,
+  createQuote,
+  getOrder,
+  submitOrder,
+  updateQuoteSettings,
+  type ApiUser,
+} from '../apiClient';
 import { getTemplateSpec, uploadTemplateThumbnail } from '../apiClient/templates';
+import { expect } from '../browser/fixtures';
 
 const SETTINGS: Partial<QuoteSettings> = { markupPct: 15, taxPct: 8.25, addOns: [{ sku: DELIVERY_SKU, qty: 1 }] };
 export const POOLSIDE_BAR = { name: 'Poolside bar', clientName: 'Cedar Court HOA', templateId: 'grand-pavilion' };
@@ -25,4 +34,10 @@ export async function createClientOrder(
   const design = await createClientDesign(user, sample);
   const quote = await createQuote(user, design.id, settings);
   return submitOrder(user, quote.id, { note: 'Access is through the side gate, which is 42 inches wide.' });
+}
+
+/** The order must have a debit that is processing. */
+export async function failDeposit(user: ApiUser, orderId: string): Promise<void> {
+  await user.requestJson('PUT', `/dev/orders/${orderId}/payment-failure`);
+  await expect.poll(() => getOrder(user, orderId)).toMatchObject({ depositState: 'failed' });
 }

@@ -7,9 +7,10 @@ import { getButton } from '../../browser/designer';
 import { test } from '../../browser/fixtures';
 import { getLink, signInAsStaff } from '../../browser/office';
 import { ALL_FIELDS_SPEC } from '../../sampleDesigns';
+import { startServerProcess } from '../../server/startServerProcess';
 import { captureOfficePage, captureOfficePageVariants } from '../captureOfficePage';
 import { LONG_NAME } from '../longName';
-import { createClientOrder, POOLSIDE_BAR } from '../orderSamples';
+import { createClientOrder, failDeposit, POOLSIDE_BAR } from '../orderSamples';
 
 test.use({ deviceScaleFactor: 1 });
 
@@ -61,6 +62,29 @@ test('a canceled order in the back office', async ({ page, serverUrl }) => {
   await captureOfficePage(page, 'order-canceled');
   await page.goto(`${serverUrl}/office/orders/${order.id}/cancel`);
   await captureOfficePage(page, 'order-stale');
+});
+
+test('a bank debit in the back office', async ({ page, serverUrl }) => {
+  const user = await signUpTeamAdmin(serverUrl);
+  const order = await createClientOrder(user, { ...POOLSIDE_BAR, templateId: 'grill-station' });
+  await payDeposit(user, order.id, 'returnedDebit');
+  await signInAsStaff(page, serverUrl);
+  await page.goto(`${serverUrl}/office/orders/${order.id}`);
+  await captureOfficePage(page, 'order-deposit-processing');
+
+  await failDeposit(user, order.id);
+  await page.reload();
+  await captureOfficePage(page, 'order-deposit-failed');
+});
+
+test('the back office before the first order', async ({ page }) => {
+  const server = await startServerProcess();
+  try {
+    await signInAsStaff(page, server.baseUrl);
+    await captureOfficePage(page, 'orders-empty');
+  } finally {
+    await server.stop();
+  }
 });
 
 test('a disputed order with long names in the back office', async ({ page, serverUrl }) => {

@@ -44,6 +44,9 @@ test('order review with notices', async ({ page, serverUrl, openApp }) => {
   await openApp(user);
   await openReview(page, LONG_NAME);
   await captureScreen(page, 'order-review-notices');
+  await getButton(page, 'Review').tap();
+  await captureScreen(page, 'order-review-warnings');
+  await getButton(page, 'Close').tap();
   await getButton(page, 'Submit order').tap();
   await captureScreen(page, 'order-review-invalid');
 });

@@ -5,7 +5,7 @@ import { setAirplaneMode, stallRequests } from '../../browser/network';
 import { openOrder } from '../../browser/orders';
 import { captureScreen, captureScreenVariants } from '../capture';
 import { LONG_NAME } from '../longName';
-import { createClientOrder, POOLSIDE_BAR } from '../orderSamples';
+import { createClientOrder, failDeposit, POOLSIDE_BAR } from '../orderSamples';
 
 test('orders in several statuses', async ({ page, serverUrl, openApp }) => {
   const user = await signUpUser(serverUrl, { plan: 'pro' });
@@ -31,6 +31,9 @@ test('orders in several statuses', async ({ page, serverUrl, openApp }) => {
   await openOrder(page, submitted.number);
   await captureScreen(page, 'order-deposit-due');
   await getButton(page, 'Back').tap();
+  await openOrder(page, installed.number);
+  await captureScreen(page, 'order-installed');
+  await getButton(page, 'Back').tap();
   await captureScreenVariants(page, 'orders-content');
 
   await openOrder(page, inProduction.number);
@@ -51,6 +54,11 @@ test('orders in several statuses', async ({ page, serverUrl, openApp }) => {
   await page.getByRole('radio', { name: 'Deposit paid' }).tap();
   await expect(page.getByText('No matching orders')).toBeVisible();
   await captureScreen(page, 'orders-no-matches');
+
+  await page.getByRole('tab', { name: 'Clients' }).tap();
+  await getButton(page, /^Cedar Court HOA,/).tap();
+  await expect(page.getByRole('heading', { name: 'Orders' })).toBeVisible();
+  await captureScreenVariants(page, 'client-orders');
 });
 
 test('orders with an unsettled deposit', async ({ page, serverUrl, openApp }) => {
@@ -64,11 +72,14 @@ test('orders with an unsettled deposit', async ({ page, serverUrl, openApp }) =>
   const cancelled = await createOrder(user);
   await payDeposit(user, cancelled.id);
   await setOrderStatus(user, cancelled.id, { status: 'cancelled', note: 'Canceled at your request.' });
-  await payDeposit(user, processing.id, 'debit');
+  await payDeposit(user, processing.id, 'returnedDebit');
   await openApp(user);
 
   await openOrder(page, processing.number);
   await captureScreen(page, 'order-processing-long-names');
+  await failDeposit(user, processing.id);
+  await expect(getButton(page, 'Pay deposit')).toBeVisible();
+  await captureScreen(page, 'order-deposit-failed');
   await getButton(page, 'Back').tap();
   await openOrder(page, cancelled.number);
   await captureScreen(page, 'order-cancelled');
@@ -97,6 +108,20 @@ test('orders that do not load', async ({ page, serverUrl, openApp }) => {
     await page.unroute(urlPattern);
     await getButton(page, 'Retry').tap();
   }
+});
+
+test('checkout for a deposit that was paid elsewhere', async ({ page, serverUrl, openApp }) => {
+  const user = await signUpUser(serverUrl, { plan: 'pro' });
+  const order = await createOrder(user);
+  await page.route('**/checkout', async route => {
+    await payDeposit(user, order.id);
+    await route.continue();
+  });
+  await openApp(user);
+  await openOrder(page, order.number);
+  await getButton(page, 'Pay deposit').tap();
+  await expect(page.getByText('Nothing to pay')).toBeVisible();
+  await captureScreen(page, 'checkout-not-due');
 });
 
 test('no orders', async ({ page, serverUrl, openApp }) => {

@@ -3,7 +3,9 @@ import { renderToStaticMarkup } from 'react-dom/server';
 import { z } from 'zod';
 import type { ServerContext } from '../../../server/src/context';
 import type { PaymentState } from '../../../server/src/integrations/payments/types';
+import { orderParamsSchema } from '../../../server/src/orders/params';
 import { receivePaymentEvent } from '../../../server/src/payments/paymentJobs';
+import { listPayments } from '../../../server/src/payments/paymentQueries';
 import type { FakePaymentProvider } from '../fakes/fakePaymentProvider';
 import { CheckoutPage } from './CheckoutPage';
 import { DEBIT_DURATION_MS, TEST_METHOD_IDS, TEST_METHODS } from './testMethods';
@@ -49,5 +51,13 @@ export function registerCheckoutRoutes(router: Router, context: ServerContext, p
       scheduleSettlement(sessionId, settledState);
     }
     response.redirect(303, provider.getRequest(sessionId).successUrl);
+  });
+
+  // Fails the order's newest payment without the wait for DEBIT_DURATION_MS.
+  router.put('/orders/:orderId/payment-failure', async (request, response) => {
+    const { orderId } = orderParamsSchema.parse(request.params);
+    const [payment] = await listPayments(context, [orderId]);
+    await changeSessionState(payment.sessionId, 'failed');
+    response.sendStatus(204);
   });
 }
