@@ -18,6 +18,6 @@ export function buildSignInCodeEmail(code: string, purpose: SignInPurpose): Emai
     heading: `Your ${codeName}`,
     paragraphs: [`${instruction} It works once and expires in ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`],
     code,
-    footer: "If you didn't ask for this code, you can ignore this email. Never share the code with anyone.",
+    footer: 'If you didn’t ask for this code, you can ignore this email. Never share the code with anyone.',
   };
 }

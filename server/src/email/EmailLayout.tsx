@@ -1,8 +1,9 @@
 import type { CSSProperties } from 'react';
 import { BRAND_COLORS } from '../brand';
+import { EmailAmounts, EmailDetails } from './EmailDetails';
 import type { EmailContent } from './types';
 
-export function EmailLayout({ subject, heading, paragraphs, code, action, footer }: EmailContent) {
+export function EmailLayout({ subject, heading, paragraphs, amounts, details, code, action, footer }: EmailContent) {
   return (
     <html lang="en">
       <head>
@@ -20,6 +21,8 @@ export function EmailLayout({ subject, heading, paragraphs, code, action, footer
                 {paragraph}
               </p>
             ))}
+            {amounts && <EmailAmounts amounts={amounts} />}
+            {details && <EmailDetails details={details} />}
             {code && <p style={styles.code}>{code}</p>}
             {action && (
               <a href={action.url} style={styles.button}>
@@ -45,11 +48,20 @@ const styles = {
     overflowWrap: 'break-word',
   },
   column: { maxWidth: 480, margin: '0 auto' },
-  wordmark: { margin: '0 4px 16px', color: BRAND_COLORS.primary, fontSize: 22, fontWeight: 700 },
+  wordmark: {
+    margin: 0,
+    padding: '18px 24px',
+    borderRadius: '18px 18px 0 0',
+    backgroundColor: BRAND_COLORS.primary,
+    color: BRAND_COLORS.onPrimary,
+    fontSize: 19,
+    fontWeight: 700,
+  },
   card: {
-    padding: 28,
+    padding: 24,
     border: `1px solid ${BRAND_COLORS.border}`,
-    borderRadius: 18,
+    borderTop: 0,
+    borderRadius: '0 0 18px 18px',
     backgroundColor: BRAND_COLORS.surface,
   },
   heading: { margin: 0, fontSize: 22, lineHeight: '27px' },
@@ -66,7 +78,7 @@ const styles = {
     textAlign: 'center',
   },
   button: {
-    display: 'inline-block',
+    display: 'block',
     marginTop: 24,
     padding: '16px 24px',
     borderRadius: 14,
@@ -74,6 +86,7 @@ const styles = {
     color: BRAND_COLORS.onPrimary,
     fontSize: 15,
     fontWeight: 600,
+    textAlign: 'center',
     textDecoration: 'none',
   },
   footer: { margin: '16px 4px 0', color: BRAND_COLORS.textSecondary, fontSize: 13, lineHeight: '18px' },

@@ -1,8 +1,12 @@
+export type EmailDetail = { label: string; text: string };
+
 /** The plain text of an email, from which both its HTML part and its text part are rendered. */
 export type EmailContent = {
   subject: string;
   heading: string;
   paragraphs: string[];
+  amounts?: EmailDetail[];
+  details?: EmailDetail[];
   /** A one-time code, set large for copying. */
   code?: string;
   action?: { label: string; url: string };

@@ -10,7 +10,11 @@ export function buildInvitationEmail(options: InvitationEmailOptions): EmailCont
     heading: `Join ${teamName}`,
     paragraphs: [
       `${inviterName} invited you to design outdoor kitchens together on Patiowright. You’ll share the team’s clients, designs, quotes and orders.`,
-      `To accept, open the Patiowright app and sign in as ${email}. The app is free on the App Store and Google Play.`,
+    ],
+    details: [
+      { label: '1. Get the app', text: 'Patiowright is free on the App Store and Google Play.' },
+      { label: '2. Sign in with this address', text: email },
+      { label: '3. Tap Join team', text: 'The invitation is waiting in the app.' },
     ],
     footer: `${inviterEmail} sent this invitation, which expires in ${INVITATION_LIFETIME_DAYS} days. If you weren’t expecting it, you can ignore this email.`,
   };

@@ -8,20 +8,25 @@ import {
 import type { Caller } from '../auth/caller';
 import type { ServerContext } from '../context';
 import { enqueueEmail } from '../email/enqueueEmail';
+import type { EmailContent } from '../email/types';
 import { buildOrderPath } from '../office/paths';
 import { getManufacturer } from './manufacturer';
 import type { OrderRow } from './schema';
 
-function describeOrder({ snapshot, shippingAddress, note }: OrderRow): string[] {
+function describeOrder({ snapshot, shippingAddress, note }: OrderRow): Pick<EmailContent, 'amounts' | 'details'> {
   const { manufacturerTotalCents, depositCents } = calculateOrderCharges(snapshot.price);
   const warnings = listQuoteWarnings(snapshot).map(warning => `• ${warning}`);
-  return [
-    `Manufacturer total: ${formatMoney(manufacturerTotalCents)}\nDeposit: ${formatMoney(depositCents)}`,
-    ['Ship to:', shippingAddress.name, shippingAddress.address, shippingAddress.phone].join('\n'),
-    ...(isDeliveryIncluded(snapshot) ? [] : ['Delivery is not included in this order.']),
-    ...(note ? [`Note: ${note}`] : []),
-    ...(warnings.length > 0 ? [['Open design warnings:', ...warnings].join('\n')] : []),
+  const amounts = [
+    { label: 'Manufacturer total', text: formatMoney(manufacturerTotalCents) },
+    { label: 'Deposit', text: formatMoney(depositCents) },
   ];
+  const details = [
+    { label: 'Ship to', text: [shippingAddress.name, shippingAddress.address, shippingAddress.phone].join('\n') },
+    { label: 'Delivery', text: isDeliveryIncluded(snapshot) ? '' : 'Not included in this order.' },
+    { label: 'Note', text: note ?? '' },
+    { label: 'Open design warnings', text: warnings.join('\n') },
+  ];
+  return { amounts, details: details.filter(detail => detail.text) };
 }
 
 function formatContactFooter({ config }: ServerContext): string {
@@ -36,19 +41,21 @@ export async function enqueueSubmissionEmails(
 ): Promise<void> {
   const { id: orderId, number, buyer, snapshot, version } = order;
   const designTitle = `“${snapshot.designName}”, version ${version}`;
-  const details = describeOrder(order);
+  const orderDescription = describeOrder(order);
 
   await enqueueEmail(transaction, transaction.config.MANUFACTURER_EMAIL, {
     subject: `New order ${number}: ${snapshot.designName}`,
     heading: `New order ${number}`,
-    paragraphs: [`${buyer.teamName} (${buyer.email}) ordered ${designTitle}.`, ...details],
+    paragraphs: [`${buyer.teamName} (${buyer.email}) ordered ${designTitle}.`],
+    ...orderDescription,
     action: { label: 'Open the order and its plans', url: `${origin}${buildOrderPath(orderId)}` },
     footer: 'This address receives every new Patiowright order. Production waits for the deposit.',
   });
   await enqueueEmail(transaction, buyer.email, {
     subject: `We received order ${number}: ${snapshot.designName}`,
     heading: `We received order ${number}`,
-    paragraphs: [`Thank you for ordering ${designTitle}. Pay the deposit in the app to start production.`, ...details],
+    paragraphs: [`Thank you for ordering ${designTitle}. Pay the deposit in the app to start production.`],
+    ...orderDescription,
     action: { label: 'View your order', url: buildOrderPageUrl(origin, { teamId, orderId }) },
     footer: formatContactFooter(transaction),
   });
@@ -64,9 +71,9 @@ export function enqueueCancellationEmail(
     heading: `Order ${order.number} was canceled`,
     paragraphs: [
       `Your order for “${order.snapshot.designName}” was canceled.`,
-      ...(note ? [note] : []),
       'If you paid the deposit, it goes back to the card or account that you used. That can take up to 10 business days.',
     ],
+    details: note ? [{ label: 'Note from the manufacturer', text: note }] : [],
     footer: formatContactFooter(transaction),
   });
 }
