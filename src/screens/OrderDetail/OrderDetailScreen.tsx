@@ -8,17 +8,16 @@ import type { ScreenProps } from '../../navigation/routes';
 import { DepositNotice } from './DepositNotice';
 import { ManufacturerContact } from './ManufacturerContact';
 import { NotificationPrompt } from './NotificationPrompt';
+import { OrderDetailSkeleton } from './OrderDetailSkeleton';
 import { OrderInformation } from './OrderInformation';
 import { StatusCard } from './StatusCard';
 import { Timeline } from './timeline/Timeline';
 import { useLiveOrder } from './useLiveOrder';
 
-const SKELETON_CARD_HEIGHTS = [276, 300, 104];
-
 export function OrderDetailScreen({ navigation, route }: ScreenProps<'OrderDetail'>) {
   const { order, query } = useLiveOrder({ navigation, route });
   if (!order) {
-    return <OrderPlaceholder title="Order" cardHeights={SKELETON_CARD_HEIGHTS} query={query} />;
+    return <OrderPlaceholder title="Order" skeleton={<OrderDetailSkeleton />} query={query} />;
   }
 
   const subtitle = `${order.designName} · Version ${order.version}`;

@@ -1,5 +1,6 @@
 import { hasEntitlement, type Order } from '@patiowright/core';
 import { useState } from 'react';
+import { ListSkeleton } from '../../components/ListSkeleton';
 import { OrderPlaceholder } from '../../components/order/OrderPlaceholder';
 import { OrdersLockedState } from '../../components/order/OrdersLockedState';
 import { Screen } from '../../components/Screen';
@@ -11,7 +12,6 @@ import { OrderForm } from './OrderForm';
 import { OrderSuccess } from './OrderSuccess';
 
 const TITLE = 'Review order';
-const SKELETON_CARD_HEIGHTS = [100, 164, 280];
 
 export function OrderReviewScreen({ navigation, route }: ScreenProps<'OrderReview'>) {
   const { plan } = useMe().team;
@@ -30,7 +30,7 @@ export function OrderReviewScreen({ navigation, route }: ScreenProps<'OrderRevie
     );
   }
   if (!query.data) {
-    return <OrderPlaceholder title={TITLE} cardHeights={SKELETON_CARD_HEIGHTS} query={query} />;
+    return <OrderPlaceholder title={TITLE} skeleton={<ListSkeleton label="Loading the order" />} query={query} />;
   }
   return (
     <OrderForm

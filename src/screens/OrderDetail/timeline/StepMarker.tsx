@@ -4,7 +4,7 @@ import { RADII } from '../../../constants/layout';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import type { StepPhase } from './buildTimeline';
 
-const MARKER_SIZE = 26;
+export const MARKER_SIZE = 26;
 
 export function StepMarker({ phase }: { phase: StepPhase }) {
   const { colors } = useAppTheme();
