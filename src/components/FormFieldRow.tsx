@@ -2,10 +2,9 @@ import { useState } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../constants/layout';
-import { FieldError } from './FieldError';
+import { FieldMessage } from './FieldMessage';
 import { LabeledRow, type LabeledRowProps } from './LabeledRow';
 import { Row } from './Stack';
-import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
 
 type FormFieldRowProps<Values extends FieldValues, Output> = LabeledRowProps &
@@ -51,12 +50,7 @@ export function FormFieldRow<Values extends FieldValues, Output>({
           style={styles.input}
         />
       </Row>
-      <FieldError message={error} />
-      {hint && !error ? (
-        <Text variant="caption" color="textSecondary">
-          {hint}
-        </Text>
-      ) : null}
+      <FieldMessage error={error} hint={hint} />
     </LabeledRow>
   );
 }

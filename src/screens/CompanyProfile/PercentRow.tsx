@@ -1,7 +1,7 @@
 import type { QuoteDefaults } from '@patiowright/core';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { FieldError } from '../../components/FieldError';
+import { FieldMessage } from '../../components/FieldMessage';
 import { Icon, type IconName } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -30,12 +30,7 @@ export function PercentRow({ form: { control }, isReadOnly, name, label, descrip
       <Icon name={icon} color={error ? 'error' : 'textSecondary'} />
       <Column isFlexible>
         <Text weight="semibold">{label}</Text>
-        <FieldError message={error} />
-        {!error && (
-          <Text variant="caption" color="textSecondary">
-            {description}
-          </Text>
-        )}
+        <FieldMessage error={error} hint={description} />
       </Column>
       <Row
         gap="xsmall"
