@@ -2,6 +2,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { ColorPair } from '../constants/colors';
 import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, RADII, SPACING } from '../constants/layout';
 import { useAppTheme } from '../hooks/useAppTheme';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { LOCKED_HINT, type Action } from './action';
 import { Icon, type IconName } from './Icon';
 import { memoizeButton } from './memoizeButton';
@@ -18,6 +19,9 @@ const VARIANT_COLORS = {
   text: { container: 'transparent', content: 'primary' },
   plain: { container: 'transparent', content: 'text' },
 } satisfies Record<string, ColorPair>;
+
+/** A faded accent color would still read as the main action. */
+const DISABLED_PRIMARY_COLORS: ColorPair = { container: 'borderStrong', content: 'text' };
 
 export type ButtonProps = Action & {
   variant?: keyof typeof VARIANT_COLORS;
@@ -50,7 +54,9 @@ function PlainButton({
   style,
 }: ButtonProps) {
   const { colors } = useAppTheme();
-  const { container, content } = VARIANT_COLORS[variant];
+  const { container, content } =
+    isDisabled && variant === 'primary' ? DISABLED_PRIMARY_COLORS : VARIANT_COLORS[variant];
+  const isNarrow = useIsNarrowWindow();
   const visibleIcon = isLocked ? 'lock-outline' : icon;
   const pressUnlessBusy = () => {
     if (!isBusy) {
@@ -73,10 +79,10 @@ function PlainButton({
         style,
       ]}
     >
-      <Row justify="center" style={isBusy && styles.invisible}>
+      <Row gap={isNarrow ? 'xsmall' : 'small'} justify="center" style={isBusy && styles.invisible}>
         {visibleIcon && <Icon name={visibleIcon} size="small" color={content} />}
         <Text
-          variant={isCompact ? 'label' : 'control'}
+          variant={isCompact || isNarrow ? 'label' : 'control'}
           weight="semibold"
           color={content}
           align="center"

@@ -33,10 +33,10 @@ test('a contractor saves two alternatives of a U offline, reconnects and shares 
 
   await test.step('compare the alternatives, then reconnect', async () => {
     await getButton(page, 'Versions').tap();
-    await expect(getButton(page, /^Version 2 Not synced/)).toContainText('$23,101');
-    await expect(getButton(page, /^Version 3 Not synced/)).toContainText('$20,821');
+    await expect(getButton(page, /^Version 2 .* Not synced/)).toContainText('$23,101');
+    await expect(getButton(page, /^Version 3 .* Not synced/)).toContainText('$20,821');
     await setAirplaneMode(page, false);
-    await expect(getButton(page, /^Version 3 Latest/)).toBeVisible();
+    await expect(getButton(page, /^Version 3 .* Latest/)).toBeVisible();
     await getButton(page, 'Back').tap();
   });
 

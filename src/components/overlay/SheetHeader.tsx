@@ -33,7 +33,7 @@ export function SheetHeader() {
     <View onLayout={onLayout} style={styles.header}>
       <DragIndicator />
       <Row>
-        <Column isFlexible style={styles.titles}>
+        <Column isFlexible style={subtitle ? styles.titles : null}>
           <Row>
             <Text role="heading" variant={titleVariant} numberOfLines={2} style={styles.title}>
               {title}

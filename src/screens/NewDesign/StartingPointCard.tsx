@@ -5,6 +5,7 @@ import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../constants/layout';
 import { useDesignPrice } from '../../hooks/useDesignPrice';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useMe } from '../../hooks/useMe';
 
 /** On a phone, part of the third card stays in view to show that the row scrolls. */
@@ -28,8 +29,9 @@ function describeCapacity(spec: DesignSpec): string {
 export function StartingPointCard({ name, spec, image, ...cardProps }: StartingPointCardProps) {
   const price = formatWholeDollars(useDesignPrice(spec, useMe().team.quoteDefaults.markupPct));
   const capacity = describeCapacity(spec);
+  const width = MIN_CARD_WIDTH * useFontScale();
   return (
-    <SelectableCard {...cardProps} label={`${name}, ${capacity}, ${price}`} style={styles.card}>
+    <SelectableCard {...cardProps} label={`${name}, ${capacity}, ${price}`} hasMark style={[styles.card, { width }]}>
       <View aria-hidden style={styles.imageFrame}>
         <Image source={image} style={styles.image} />
       </View>
@@ -47,7 +49,7 @@ export function StartingPointCard({ name, spec, image, ...cardProps }: StartingP
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, width: MIN_CARD_WIDTH },
+  card: { flexGrow: 1 },
   imageFrame: { aspectRatio: IMAGE_ASPECT_RATIO },
   image: { width: '100%', height: '100%' },
   caption: { paddingHorizontal: SPACING.medium, paddingVertical: SPACING.small },

@@ -26,18 +26,12 @@ export function VersionCard({ version, markupPct, isLatest, onPress }: VersionCa
   return (
     <Card onPress={onPress} style={styles.card}>
       <Summary gap="medium">
-        <View style={!isWideWindow && styles.compactPreview}>
-          <DesignPreview
-            spec={version.spec}
-            thumbnailUrl={version.thumbnailUrl}
-            isCompact={!isWideWindow}
-            style={styles.preview}
-          />
-          <View style={styles.badge}>
-            {version.isWaiting && <StatusBadge label="Not synced" tone="warning" />}
-            {isLatest && !version.isWaiting && <StatusBadge label="Latest" tone="success" />}
-          </View>
-        </View>
+        <DesignPreview
+          spec={version.spec}
+          thumbnailUrl={version.thumbnailUrl}
+          isCompact={!isWideWindow}
+          style={[styles.preview, !isWideWindow && styles.compactPreview]}
+        />
         <Column gap="xxsmall" isFlexible={!isWideWindow}>
           <Row justify="space-between" style={styles.titleRow}>
             <Text variant="heading">Version {version.version}</Text>
@@ -53,6 +47,10 @@ export function VersionCard({ version, markupPct, isLatest, onPress }: VersionCa
           </Text>
         </Column>
       </Summary>
+      <View style={styles.badge}>
+        {version.isWaiting && <StatusBadge label="Not synced" tone="warning" />}
+        {isLatest && !version.isWaiting && <StatusBadge label="Latest" tone="success" />}
+      </View>
       <Divider />
       <VersionChanges version={version} maxLineCount={MAX_CHANGE_LINE_COUNT} />
     </Card>
@@ -63,6 +61,6 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: SPACING.medium, padding: SPACING.medium },
   compactPreview: { width: VERSION_PREVIEW_WIDTH },
   preview: { borderRadius: RADII.small },
-  badge: { position: 'absolute', top: -SPACING.xsmall, left: -SPACING.xsmall },
+  badge: { position: 'absolute', top: SPACING.small, left: SPACING.small },
   titleRow: { flexWrap: 'wrap', rowGap: 0 },
 });

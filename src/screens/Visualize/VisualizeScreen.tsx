@@ -70,7 +70,11 @@ export function VisualizeScreen({ navigation, route }: ScreenProps<'Visualize'>)
   }
 
   return (
-    <Screen isFullWidth header={header} footer={design && mode === 'photo' && <NewRenderActions designId={designId} />}>
+    <Screen
+      isFullWidth={mode === 'ar'}
+      header={header}
+      footer={design && mode === 'photo' && <NewRenderActions designId={designId} />}
+    >
       {renderContent()}
     </Screen>
   );

@@ -1,10 +1,12 @@
 import { getRequiredPlan, listItems, PLAN_LABELS } from '@patiowright/core';
 import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { AiConsentSheet } from '../../../components/ai/AiConsentSheet';
 import { DiscardChangesDialog } from '../../../components/DiscardChangesDialog';
 import { IconButton } from '../../../components/IconButton';
-import { Row } from '../../../components/Stack';
+import { Column, Row } from '../../../components/Stack';
 import { StatusBadge } from '../../../components/StatusBadge';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { DockedSheet } from '../DockedSheet';
 import type { DockedSheetProps } from '../sheetTypes';
 import type { WorkspaceProps } from '../useWorkspace';
@@ -26,6 +28,7 @@ export function AskSheet({
   onClose,
 }: WorkspaceProps & DockedSheetProps) {
   const ask = useAsk(editor.spec);
+  const isShortWindow = useIsShortWindow();
   const [overlay, setOverlay] = useState<'report' | 'confirmClose' | null>(null);
   const closeOverlay = () => setOverlay(null);
   const proposal = ask.state.status === 'proposed' ? ask.state.proposal : undefined;
@@ -60,12 +63,14 @@ export function AskSheet({
         onHeightChange={onHeightChange}
         onClose={() => (ask.getUnsentText() ? setOverlay('confirmClose') : onClose())}
       >
-        <AskField
-          ask={ask}
-          placeholder={isDesignEmpty ? 'Describe the kitchen you’d like' : 'What would you like to change?'}
-        />
-        {ask.dictation.failure && <DictationNotice failure={ask.dictation.failure} />}
-        <AskBody ask={ask} editor={editor} />
+        <Column gap="medium" style={isShortWindow && proposal && styles.changesFirst}>
+          <AskField
+            ask={ask}
+            placeholder={isDesignEmpty ? 'Describe the kitchen you’d like' : 'What would you like to change?'}
+          />
+          {ask.dictation.failure && <DictationNotice failure={ask.dictation.failure} />}
+          <AskBody ask={ask} editor={editor} />
+        </Column>
       </DockedSheet>
       <AiConsentSheet {...ask.consentSheetProps} />
       {overlay === 'report' && (
@@ -83,3 +88,8 @@ function formatReply(state: AskState): string {
   }
   return state.status === 'answered' ? state.message : '';
 }
+
+const styles = StyleSheet.create({
+  // On a small phone, the field would push the proposed changes out of view.
+  changesFirst: { flexDirection: 'column-reverse' },
+});
