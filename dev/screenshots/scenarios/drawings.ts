@@ -1,5 +1,4 @@
 import { createDesignSpec, type CreateDesignRequest } from '@patiowright/core';
-import type { Page } from '@playwright/test';
 import { createDesign, setPlan, signUpUser, type ApiUser } from '../../apiClient';
 import { getButton } from '../../browser/designer';
 import { test as appTest, expect } from '../../browser/fixtures';

@@ -23,8 +23,8 @@ test('saves that wait, fail and recover', async ({ page, serverUrl, openApp }) =
   await captureScreen(page, 'home-offline');
 
   await chooseAction(page, 'Poolside bar copy copy', 'Versions');
-  await captureScreen(page, 'versions-empty');
-  await getButton(page, 'View waiting saves').tap();
+  await captureScreen(page, 'versions-offline');
+  await getButton(page, 'View').tap();
   await captureScreenVariants(page, 'save-queue-offline');
 
   await createDesign(user);
@@ -37,7 +37,9 @@ test('saves that wait, fail and recover', async ({ page, serverUrl, openApp }) =
   await page.reload();
   await expect(page.getByText('Not saved')).toBeVisible();
   await captureScreen(page, 'home-not-saved');
-  await getButton(page, 'View').tap();
+  await chooseAction(page, 'Poolside bar copy copy', 'Versions');
+  await captureScreen(page, 'versions-empty');
+  await getButton(page, 'View waiting saves').tap();
   await getButton(page, 'Save again').tap();
   await expect(page.getByText('Everything is saved')).toBeVisible();
   await captureScreen(page, 'save-queue-empty');
