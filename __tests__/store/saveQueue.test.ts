@@ -188,6 +188,27 @@ test('refreshes the catalog when the saved design comes back with a newer produc
   expect(findProduct(selectCatalog(store.getState()), DELIVERY_SKU)).toBeDefined();
 });
 
+test('deletes a design after its creation, when that is in flight', async () => {
+  const { user, phone, store } = await startStoreWithDesign();
+  const creationStarted = new Promise<() => void>(resolve =>
+    phone.network.interceptor.setValue(async (request, forwardRequest) => {
+      if (request.method === 'POST') {
+        await new Promise<void>(releaseRequest => resolve(releaseRequest));
+      }
+      return forwardRequest();
+    }),
+  );
+  const designId = String(store.dispatch(queueNewDesign(NEW_DESIGN)));
+  const releaseCreation = await creationStarted;
+
+  const deletion = store.dispatch(deleteDesign(designId));
+  const designsBeforeCreation = await listDesigns(user);
+  releaseCreation();
+  await deletion;
+
+  expect(await listDesigns(user)).toEqual(designsBeforeCreation);
+});
+
 test('leaves nothing unsynced after a design with quote edits is deleted offline', async () => {
   const { user, phone, store } = await startStoreWithDesign();
   await setAirplaneMode(phone, true);

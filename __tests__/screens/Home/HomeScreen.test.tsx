@@ -3,7 +3,7 @@ import { createClient, createDesign, updateQuoteSettings } from '../../../dev/ap
 import { FURNISHED_L_SPEC } from '../../../dev/sampleDesigns';
 import { fillField, pressButton, pressControl } from '../../support/interactions';
 import { failRequests, restoreNetwork, transformNextCatalog } from '../../support/network';
-import { createPhone, launchApp, renderApp, setAirplaneMode } from '../../support/phone';
+import { createPhone, launchApp, renderApp, returnFromBackground, setAirplaneMode } from '../../support/phone';
 import { chooseDesignAction, deleteDesignOnServer, findDesignCard, renderHome } from '../../support/saving';
 import { createUser } from '../../support/server';
 
@@ -120,6 +120,18 @@ test('filters by client', async () => {
   await pressControl('radio', /^Lakeview residence/);
 
   await expectListedNames(['Lakeview patio']);
+});
+
+test('the client filter ends when its client is deleted', async () => {
+  const { user } = await renderHome(['Poolside bar']);
+  const client = await createClient(user, { name: 'Lakeview residence' });
+  await pressButton('All clients');
+  await pressControl('radio', /^Lakeview residence/);
+
+  await user.requestJson('DELETE', `/v1/clients/${client.id}`);
+  await returnFromBackground();
+
+  expect(await screen.findByRole('button', { name: 'All clients' })).toBeOnTheScreen();
 });
 
 test('shows how many designs of the Free plan are used', async () => {

@@ -1,5 +1,5 @@
 import { ActionSheet, type MenuAction } from '../../components/ActionSheet';
-import { ClientPickerSheet } from '../../components/client/ClientPickerSheet';
+import { ChangeClientSheet } from '../../components/design/ChangeClientSheet';
 import { RenameDesignSheet } from '../../components/design/RenameDesignSheet';
 import { formatSaveStatus } from '../../components/design/saveStatus';
 import { useDuplicateDesign } from '../../hooks/useDuplicateDesign';
@@ -7,10 +7,7 @@ import { useIsContractor } from '../../hooks/useIsContractor';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useToast } from '../../hooks/useToast';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import type { DesignClient } from '../../store/designs/designSnapshot';
-import { updateDesignDetails } from '../../store/designs/designThunks';
 import type { LocalDesign } from '../../store/designs/localDesign';
-import { useAppDispatch } from '../../store/hooks';
 import { DeleteDesignDialog } from './DeleteDesignDialog';
 
 export type DesignOverlay = 'menu' | 'rename' | 'client' | 'delete';
@@ -25,7 +22,6 @@ type DesignActionsProps = {
 /** The menu of a design card, and the sheets and dialogs that it leads to. */
 export function DesignActions({ design, overlay, onOpen, onClose }: DesignActionsProps) {
   const navigation = useAppNavigation();
-  const dispatch = useAppDispatch();
   const isContractor = useIsContractor();
   const isOnline = useIsOnline();
   const { showToast } = useToast();
@@ -35,17 +31,6 @@ export function DesignActions({ design, overlay, onOpen, onClose }: DesignAction
       action: { label: 'Open', onPress: () => navigation.navigate('Designer', { designId }) },
     }),
   );
-
-  async function changeClient(client: DesignClient | null): Promise<void> {
-    const errorMessage = await dispatch(updateDesignDetails(design.id, { client }));
-    if (errorMessage) {
-      showToast({
-        message: errorMessage,
-        tone: 'error',
-        action: { label: 'Retry', onPress: () => changeClient(client) },
-      });
-    }
-  }
 
   const needsConnection = !isOnline && design.version !== null;
   const availability = needsConnection ? { isDisabled: true, description: 'Needs a connection' } : {};
@@ -75,13 +60,7 @@ export function DesignActions({ design, overlay, onOpen, onClose }: DesignAction
         onClose={onClose}
       />
       <RenameDesignSheet isOpen={overlay === 'rename'} designId={design.id} onClose={onClose} />
-      <ClientPickerSheet
-        isOpen={overlay === 'client'}
-        title="Change client"
-        selectedClientId={design.client?.id ?? null}
-        onChange={changeClient}
-        onClose={onClose}
-      />
+      <ChangeClientSheet isOpen={overlay === 'client'} design={design} onClose={onClose} />
       {overlay === 'delete' && <DeleteDesignDialog design={design} onClose={onClose} />}
     </>
   );

@@ -7,14 +7,14 @@ import { TabHeader } from '../../components/TabHeader';
 import { useDesignList } from '../../hooks/useDesignList';
 import { useIsContractor } from '../../hooks/useIsContractor';
 import { useNewDesignAction } from '../../hooks/useNewDesignAction';
-import type { DesignClient } from '../../store/designs/designSnapshot';
 import { ClientFilter } from './ClientFilter';
 import { HomeContent } from './HomeContent';
+import { useClientFilter } from './useClientFilter';
 
 export function HomeScreen() {
   const isContractor = useIsContractor();
   const [search, setSearch] = useState('');
-  const [client, setClient] = useState<DesignClient | null>(null);
+  const { client, setClient } = useClientFilter();
   const list = useDesignList({ search, clientId: client?.id });
   const newDesignAction = useNewDesignAction();
 

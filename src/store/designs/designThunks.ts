@@ -30,12 +30,24 @@ export function updateDesignDetails(
   };
 }
 
+/** Resolves once no creation is in flight, to whether the server has just created this design. */
+function waitForCreation(designId: string): AppThunk<Promise<boolean>> {
+  return async dispatch => {
+    const { getRunningMutationsThunk, getRunningMutationThunk } = designsApi.util;
+    const request = dispatch(getRunningMutationsThunk()).find(({ arg }) => arg.endpointName === 'createDesign');
+    const creation = request && dispatch(getRunningMutationThunk('createDesign', request.requestId));
+    return (await creation)?.data?.id === designId;
+  };
+}
+
 /** Deletes the design with its unsynced work. Resolves to the user's error message if the server keeps it. */
 export function deleteDesign(designId: string): AppThunk<Promise<string | undefined>> {
   return async (dispatch, getState) => {
+    // A deletion that overtook the design's creation would delete nothing.
+    const wasJustCreated = await dispatch(waitForCreation(designId));
     // Also sent for a design that seems to be on this phone only, because the reply to its creation can have been lost.
     const request = dispatch(designsApi.endpoints.deleteDesign.initiate(designId, { track: false }));
-    if (selectCachedDesign(getState(), designId)) {
+    if (wasJustCreated || selectCachedDesign(getState(), designId)) {
       const { error } = await request;
       if (error && !hasErrorCode(error, 'notFound')) {
         return getErrorMessage(error);
