@@ -1,5 +1,7 @@
+import { LARGE_U_SPEC } from '../../../../dev/sampleDesigns';
 import { STARTER_CATALOG } from '../../../../dev/starterCatalog';
 import {
+  countDesignWarnings,
   createDesignSpec,
   DEFAULT_STEP_UP,
   findItem,
@@ -239,4 +241,11 @@ describe('a discontinued product', () => {
 
     expect(warning?.suggestedFix?.commands).toEqual([expectedCommand]);
   });
+});
+
+test('countDesignWarnings counts the warnings that getDesignWarnings lists', () => {
+  const warnings = getDesignWarnings(LARGE_U_SPEC, STARTER_CATALOG);
+
+  expect(warnings).not.toHaveLength(0);
+  expect(countDesignWarnings(LARGE_U_SPEC, STARTER_CATALOG)).toBe(warnings.length);
 });

@@ -1,13 +1,16 @@
-import type { DesignSpec } from '@patiowright/core';
+import { countDesignWarnings, type DesignSpec } from '@patiowright/core';
+import { useDeferredValue, useMemo } from 'react';
 import { Chip } from '../../../components/Chip';
+import { useCatalog } from '../../../hooks/useCatalog';
 import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
-import { useDesignWarnings } from './useDesignWarnings';
 
 type ChecksChipProps = { spec: DesignSpec; onPress: () => void };
 
 export function ChecksChip({ spec, onPress }: ChecksChipProps) {
   const isNarrow = useIsNarrowWindow();
-  const warningCount = useDesignWarnings(spec).length;
+  const catalog = useCatalog();
+  const deferredSpec = useDeferredValue(spec);
+  const warningCount = useMemo(() => countDesignWarnings(deferredSpec, catalog), [deferredSpec, catalog]);
   if (warningCount === 0) {
     return null;
   }

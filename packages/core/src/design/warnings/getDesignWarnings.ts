@@ -43,6 +43,11 @@ export function getDesignWarnings(spec: DesignSpec, catalog: Catalog): DesignIss
   });
 }
 
+/** Skips the search for fixes, which takes most of the time of `getDesignWarnings`. */
+export function countDesignWarnings(spec: DesignSpec, catalog: Catalog): number {
+  return runChecks(spec, catalog).length;
+}
+
 function runChecks(spec: DesignSpec, catalog: Catalog): Finding[] {
   const design = createCheckedDesign(spec, catalog);
   return CHECKS.flatMap(runCheck => runCheck(design));
