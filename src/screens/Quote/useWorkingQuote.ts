@@ -1,6 +1,6 @@
 import {
   priceDesign,
-  validateQuoteSettings,
+  validateDesignPrice,
   type DesignPrice,
   type QuoteSettings,
   type QuoteSettingsPatch,
@@ -36,13 +36,8 @@ export function useWorkingQuote(design: LocalDesign): WorkingQuote {
   const showStorageError = useStorageErrorToast();
   const { spec, quoteSettings: settings } = design;
   const draftPreview = useAppSelector(state => selectDraftPreview(state, spec));
-  const pricing = useMemo(
-    () => ({
-      price: priceDesign(spec, catalog, settings),
-      settingsError: validateQuoteSettings(spec, catalog, settings).at(0)?.message,
-    }),
-    [spec, catalog, settings],
-  );
+  const price = useMemo(() => priceDesign(spec, catalog, settings), [spec, catalog, settings]);
+  const settingsError = validateDesignPrice(price, settings).at(0)?.message;
 
   function editSettings(patch: QuoteSettingsPatch): void {
     const isStored = dispatch(editQuoteSettings(design.id, patch));
@@ -51,5 +46,5 @@ export function useWorkingQuote(design: LocalDesign): WorkingQuote {
     }
   }
 
-  return { ...pricing, design, draftPreview, settings, editSettings };
+  return { price, settingsError, design, draftPreview, settings, editSettings };
 }

@@ -3,7 +3,7 @@ import { findProduct, type Catalog } from '../catalog';
 import type { DesignSpec } from '../design/schema';
 import { formatMoney } from '../units';
 import type { QuoteLine } from './lines';
-import { priceDesign } from './priceDesign';
+import { priceDesign, type DesignPrice } from './priceDesign';
 import { MAX_AMOUNT_CENTS, type QuoteSettings } from './settings';
 
 /** Checks the rules that `quoteSettingsSchema` cannot, because they depend on the catalog and the design's price. */
@@ -11,8 +11,14 @@ export function validateQuoteSettings(spec: DesignSpec, catalog: Catalog, settin
   if (settings.addOns.some(addOn => findProduct(catalog, addOn.sku)?.category !== 'addOn')) {
     return [{ path: 'addOns', message: "One of these add-ons isn't in the catalog." }];
   }
+  return validateDesignPrice(priceDesign(spec, catalog, settings), settings);
+}
 
-  const { totals, manufacturerTotalCents } = priceDesign(spec, catalog, settings);
+/** The price rules of `validateQuoteSettings`, for a caller that has already priced the design with `settings`. */
+export function validateDesignPrice(
+  { totals, manufacturerTotalCents }: DesignPrice,
+  settings: QuoteSettings,
+): FieldError[] {
   if (totals.subtotalCents < manufacturerTotalCents) {
     // The client may be reading the screen, so the message states neither the cost nor the markup.
     return [{ path: 'customLines', message: 'That discount is more than this quote allows. Try a smaller one.' }];
