@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { EmptyState } from '../../../components/EmptyState';
 import { PagedList } from '../../../components/PagedList';
 import { useIsWideWindow } from '../../../hooks/useIsWideWindow';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import { CategoryChips } from './CategoryChips';
 import { ProductCard, type ProductCardOptions } from './ProductCard';
 import { createFilter, filterProducts, listActiveCategories, listBrands } from './productFilter';
@@ -12,7 +13,8 @@ type ProductBrowserProps = ProductCardOptions & { products: PlaceableProduct[] }
 
 const COLUMN_COUNTS = { phone: 2, tablet: 4 };
 
-export function ProductBrowser({ products, ...cardOptions }: ProductBrowserProps) {
+export function ProductBrowser({ products, onSelect, ...cardOptions }: ProductBrowserProps) {
+  const selectProduct = useStableCallback(onSelect);
   const isWideWindow = useIsWideWindow();
   const [filter, setFilter] = useState(createFilter(cardOptions.isReplacing ? null : 'cooking'));
   const categories = listActiveCategories(filter);
@@ -26,7 +28,7 @@ export function ProductBrowser({ products, ...cardOptions }: ProductBrowserProps
         items={filterProducts(products, filter)}
         numColumns={isWideWindow ? COLUMN_COUNTS.tablet : COLUMN_COUNTS.phone}
         keyExtractor={product => product.sku}
-        renderItem={product => <ProductCard {...cardOptions} product={product} />}
+        renderItem={product => <ProductCard {...cardOptions} product={product} onSelect={selectProduct} />}
         ListHeaderComponent={
           categories.length > 1 ? (
             <CategoryChips

@@ -7,6 +7,7 @@ import {
   isTopMounted,
   type PlaceableProduct,
 } from '@patiowright/core';
+import { memo } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Icon } from '../../../components/Icon';
@@ -34,7 +35,10 @@ const DRAG_DELAY_MS = 300;
 /** A finger that has moved less than this is still on the card, so releasing it drops nothing. */
 const MIN_DRAG_DISTANCE = 12;
 
-export function ProductCard({ product, markupPct, isReplacing, dragHandlers, onSelect }: ProductCardProps) {
+/** The sheet renders several times while it opens and measures itself. */
+export const ProductCard = memo(PlainProductCard);
+
+function PlainProductCard({ product, markupPct, isReplacing, dragHandlers, onSelect }: ProductCardProps) {
   const { colors } = useAppTheme();
   const isNarrowWindow = useIsNarrowWindow();
   const isShortWindow = useIsShortWindow();
