@@ -14,9 +14,9 @@ afterAll(() => server.stop());
 test('a client is stored with trimmed text, a lowercase email address and null for blank fields', async () => {
   const user = await signUpUser(server.baseUrl);
 
-  const client = await createClient(user, { name: ' Nguyễn Thị Ánh ', email: 'Anh@Example.com', phone: ' ' });
+  const client = await createClient(user, { name: ' Nguyễn Thị Ánh ', email: 'Client@Example.com', phone: ' ' });
 
-  expect(client).toMatchObject({ name: 'Nguyễn Thị Ánh', email: 'anh@example.com', phone: null, notes: null });
+  expect(client).toMatchObject({ name: 'Nguyễn Thị Ánh', email: 'client@example.com', phone: null, notes: null });
 });
 
 test('each invalid field gets its own message', async () => {

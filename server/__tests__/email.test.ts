@@ -6,7 +6,7 @@ function buildContent(overrides: Partial<EmailContent> = {}): EmailContent {
 }
 
 test('markup in a name is plain text in the HTML part', () => {
-  const { html } = renderEmail('pat@example.com', buildContent({ paragraphs: ['<b>Deck & bar</b>'] }));
+  const { html } = renderEmail('recipient@example.com', buildContent({ paragraphs: ['<b>Deck & bar</b>'] }));
 
   expect(html).toContain('&lt;b&gt;Deck &amp; bar&lt;/b&gt;');
 });
@@ -14,7 +14,7 @@ test('markup in a name is plain text in the HTML part', () => {
 test('the text part has all of the content', () => {
   const content = buildContent({ code: '123456', action: { label: 'Open', url: 'https://example.com/order' } });
 
-  const { text } = renderEmail('pat@example.com', content);
+  const { text } = renderEmail('recipient@example.com', content);
 
   expect(text.split('\n\n')).toEqual(['Heading', 'Paragraph', '123456', 'Open: https://example.com/order', 'Footer']);
 });

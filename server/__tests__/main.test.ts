@@ -13,7 +13,7 @@ import {
   type BuiltServer,
 } from './support/builtServer';
 import { createDatabaseContext, insertEntitledUser } from './support/databaseUsers';
-import { buildUploadForm, createImage } from './support/images';
+import { uploadImage } from './support/images';
 import { downloadPdf } from './support/pdf';
 import { startProviderMocks, type ProviderMocks } from './support/providerMocks';
 
@@ -56,8 +56,7 @@ describe('the configured built server', () => {
   test('renders a proposal with its thumbnail in the PDF thread', async () => {
     const user = await insertEntitledUser(context, server.baseUrl);
     const design = await createDesign(user);
-    const thumbnailForm = buildUploadForm(await createImage().toBuffer());
-    await user.requestJson('PUT', `/v1/designs/${design.id}/versions/1/thumbnail`, thumbnailForm);
+    await uploadImage(user, `/v1/designs/${design.id}/versions/1/thumbnail`);
     const quote = await createQuote(user, design.id);
 
     const { pdfUrl } = await user.requestJson<PdfLink>('POST', `/v1/quotes/${quote.id}/pdf`);

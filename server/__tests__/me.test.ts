@@ -20,24 +20,24 @@ test('the first sign-in creates a personal team on Free, with the sign-up step s
 test('the sign-up step stores the name and the account type', async () => {
   const user = await signInUser(server.baseUrl, createUniqueEmail());
 
-  const me = await user.requestJson('PATCH', '/v1/me', { displayName: ' Pat Lee ', accountType: 'homeowner' });
+  const me = await user.requestJson('PATCH', '/v1/me', { displayName: ' Pro tester ', accountType: 'homeowner' });
 
-  expect(me).toMatchObject({ user: { displayName: 'Pat Lee' }, team: { accountType: 'homeowner' } });
+  expect(me).toMatchObject({ user: { displayName: 'Pro tester' }, team: { accountType: 'homeowner' } });
 });
 
 test("a personal team's name follows its owner's name", async () => {
-  const user = await signUpUser(server.baseUrl, { displayName: 'Pat' });
+  const user = await signUpUser(server.baseUrl, { displayName: 'Free tester' });
 
-  const { team } = await user.requestJson<Me>('PATCH', '/v1/me', { displayName: 'Pat Lee' });
+  const { team } = await user.requestJson<Me>('PATCH', '/v1/me', { displayName: 'Pro tester' });
 
-  expect(team.name).toBe("Pat Lee's team");
+  expect(team.name).toBe("Pro tester's team");
 });
 
 test("a team that has a company name keeps it when its admin's name changes", async () => {
   const user = await signUpUser(server.baseUrl);
   await user.requestJson('PUT', '/v1/team/company-profile', { name: 'Stone & Ember' });
 
-  const { team } = await user.requestJson<Me>('PATCH', '/v1/me', { displayName: 'Pat Lee' });
+  const { team } = await user.requestJson<Me>('PATCH', '/v1/me', { displayName: 'Pro tester' });
 
   expect(team.name).toBe('Stone & Ember');
 });
@@ -45,7 +45,7 @@ test("a team that has a company name keeps it when its admin's name changes", as
 test("a member can submit the profile form with the team's account type unchanged", async () => {
   const member = await signUpTeammate(await signUpUser(server.baseUrl, { accountType: 'contractor' }));
 
-  const response = await member.request('PATCH', '/v1/me', { displayName: 'Sam', accountType: 'contractor' });
+  const response = await member.request('PATCH', '/v1/me', { displayName: 'Crew tester', accountType: 'contractor' });
 
   expect(response.status).toBe(200);
 });

@@ -4,7 +4,7 @@ import { signUpUser } from '../../dev/apiClient';
 import { getMedia, storeMedia } from '../src/media/media';
 import { createDocumentUrl, createImageUrl } from '../src/media/mediaUrls';
 import { deleteOrphanedMedia, MEDIA_REFERENCES } from '../src/media/orphanedMedia';
-import { buildUploadForm, createImage } from './support/images';
+import { uploadImage } from './support/images';
 import { sendConcurrently } from './support/responses';
 import { startTestServer, type TestServer } from './support/testServer';
 
@@ -75,9 +75,8 @@ test('an image URL is still valid after six days', async () => {
 describe('the cleanup of orphaned media', () => {
   test('deletes a replaced logo and keeps the current one', async () => {
     const user = await signUpUser(server.baseUrl);
-    const form = buildUploadForm(await createImage().toBuffer());
-    const replaced = await user.requestJson<CompanyProfile>('PUT', '/v1/team/company-profile/logo', form);
-    const current = await user.requestJson<CompanyProfile>('PUT', '/v1/team/company-profile/logo', form);
+    const replaced = await uploadImage<CompanyProfile>(user, '/v1/team/company-profile/logo');
+    const current = await uploadImage<CompanyProfile>(user, '/v1/team/company-profile/logo');
     server.clock.advanceTime({ hours: 2 });
 
     await deleteOrphanedMedia(server.context);

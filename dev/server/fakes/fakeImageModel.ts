@@ -1,11 +1,10 @@
 import sharp from 'sharp';
-import { ModelError, type ImageEditRequest, type ImageModel } from '../../../server/src/integrations/ai/types';
+import { ModelError, type ImageModel } from '../../../server/src/integrations/ai/types';
 
 const WARM_CHANNEL_GAINS = [1.12, 1.03, 0.9];
 const WARM_CHANNEL_OFFSETS = [-8, -8, -4];
 
 export type FakeImageModel = ImageModel & {
-  getLastRequest: () => ImageEditRequest | undefined;
   failNextRequest: () => void;
 };
 
@@ -31,18 +30,15 @@ async function applyEveningLight(content: Buffer): Promise<Buffer> {
 
 /** Returns the input image, at its own size, in evening light. */
 export function createFakeImageModel(): FakeImageModel {
-  let lastRequest: ImageEditRequest | undefined;
   let shouldFail = false;
   return {
     async editImage(request) {
-      lastRequest = request;
       if (shouldFail) {
         shouldFail = false;
         throw new ModelError('unavailable');
       }
       return applyEveningLight(request.image.content);
     },
-    getLastRequest: () => lastRequest,
     failNextRequest() {
       shouldFail = true;
     },

@@ -1,6 +1,13 @@
 import type { ApiErrorBody } from '@patiowright/core';
 import { eq } from 'drizzle-orm';
-import { createUniqueEmail, readSignInCode, signInUser, signUpUser, type ApiResponse } from '../../../dev/apiClient';
+import {
+  createUniqueEmail,
+  getIncorrectCode,
+  readSignInCode,
+  signInUser,
+  signUpUser,
+  type ApiResponse,
+} from '../../../dev/apiClient';
 import { signInCodes } from '../../src/auth/schema';
 import { deleteExpiredSignInCodes, sendSignInCode } from '../../src/auth/signInCodes';
 import { countByStatus, expectApiError, sendConcurrently } from '../support/responses';
@@ -20,10 +27,6 @@ async function requestCode(email = createUniqueEmail()): Promise<{ email: string
 
 function submitCode(email: string, code: string): Promise<ApiResponse<ApiErrorBody>> {
   return server.request('POST', '/v1/auth/sessions', { email, code });
-}
-
-function getWrongCode(code: string): string {
-  return code === '000000' ? '000001' : '000000';
 }
 
 test('the emailed code is exchanged for an access token and a refresh token', async () => {
@@ -53,7 +56,7 @@ test('a malformed address is rejected with a message for the field', async () =>
 test('a wrong code is rejected as incorrect', async () => {
   const { email, code } = await requestCode();
 
-  const response = await submitCode(email, getWrongCode(code));
+  const response = await submitCode(email, getIncorrectCode(code));
 
   expectApiError(response, 422, { code: 'codeIncorrect' });
 });
@@ -80,7 +83,7 @@ test.each([
   { wrongAttemptCount: 5, status: 422 },
 ])('the correct code gets $status after $wrongAttemptCount wrong attempts', async ({ wrongAttemptCount, status }) => {
   const { email, code } = await requestCode();
-  await sendConcurrently(wrongAttemptCount, () => submitCode(email, getWrongCode(code)));
+  await sendConcurrently(wrongAttemptCount, () => submitCode(email, getIncorrectCode(code)));
 
   const response = await submitCode(email, code);
 
@@ -90,14 +93,14 @@ test.each([
 test('only five of forty concurrent attempts are compared', async () => {
   const { email, code } = await requestCode();
 
-  const responses = await sendConcurrently(40, () => submitCode(email, getWrongCode(code)));
+  const responses = await sendConcurrently(40, () => submitCode(email, getIncorrectCode(code)));
 
   expect(responses.filter(({ body }) => body.error.code === 'codeIncorrect')).toHaveLength(5);
 });
 
 test('a new code works after the previous one ran out of attempts', async () => {
   const { email, code } = await requestCode();
-  await sendConcurrently(5, () => submitCode(email, getWrongCode(code)));
+  await sendConcurrently(5, () => submitCode(email, getIncorrectCode(code)));
 
   const resent = await requestCode(email);
 

@@ -23,7 +23,7 @@ type LockedDesign = { holder: ApiUser; teammate: ApiUser; design: Design; lockPa
 
 async function createLockedDesign(): Promise<LockedDesign> {
   const teammate = await signUpUser(server.baseUrl);
-  const holder = await signUpTeammate(teammate, { displayName: 'Sam' });
+  const holder = await signUpTeammate(teammate, { displayName: 'Crew tester' });
   const design = await createDesign(holder);
   const lockPath = `/v1/designs/${design.id}/lock`;
   await holder.requestJson('PUT', lockPath);
@@ -35,7 +35,7 @@ test("a second member is told the holder's name", async () => {
 
   const response = await teammate.request('PUT', lockPath);
 
-  expectApiError(response, 423, { code: 'designLocked', holderName: 'Sam' });
+  expectApiError(response, 423, { code: 'designLocked', holderName: 'Crew tester' });
 });
 
 test('the holder saves, and a renewal reports the new version', async () => {

@@ -110,15 +110,15 @@ test('a save of a design that a teammate deleted is not found', async () => {
 });
 
 test('versions are paged newest first, with their authors and notes', async () => {
-  const user = await signUpUser(server.baseUrl, { displayName: 'Pat' });
-  const teammate = await signUpTeammate(user, { displayName: 'Sam' });
+  const user = await signUpUser(server.baseUrl, { displayName: 'Admin tester' });
+  const teammate = await signUpTeammate(user, { displayName: 'Crew tester' });
   const design = await createDesign(user);
   await saveVersion(teammate, design.id, { note: 'Wider bar' });
 
   const pages = await fetchPages(user, `/v1/designs/${design.id}/versions`, { limit: '1' });
 
   expect(pages).toMatchObject([
-    [{ version: 2, authorName: 'Sam', note: 'Wider bar', spec: design.spec }],
-    [{ version: 1, authorName: 'Pat', note: null, spec: design.spec }],
+    [{ version: 2, authorName: 'Crew tester', note: 'Wider bar', spec: design.spec }],
+    [{ version: 1, authorName: 'Admin tester', note: null, spec: design.spec }],
   ]);
 });

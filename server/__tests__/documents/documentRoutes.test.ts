@@ -2,7 +2,7 @@ import { getPart, type PdfLink, type Quote } from '@patiowright/core';
 import { createDesign, createQuote, signUpUser, type ApiUser, type SignUpOptions } from '../../../dev/apiClient';
 import { STARTER_CATALOG } from '../../../dev/starterCatalog';
 import { saveProduct } from '../../src/catalog/catalog';
-import { buildUploadForm, createImage } from '../support/images';
+import { uploadImage } from '../support/images';
 import { downloadPdf } from '../support/pdf';
 import { expectApiError } from '../support/responses';
 import { startTestServer, type TestServer } from '../support/testServer';
@@ -15,7 +15,7 @@ beforeAll(async () => {
 
 afterAll(() => server.stop());
 
-async function arrangeQuote(options: SignUpOptions = { plan: 'pro' }): Promise<{ user: ApiUser; quote: Quote }> {
+async function createUserWithQuote(options: SignUpOptions = { plan: 'pro' }): Promise<{ user: ApiUser; quote: Quote }> {
   const user = await signUpUser(server.baseUrl, options);
   const design = await createDesign(user, { name: 'Deck / bar' });
   return { user, quote: await createQuote(user, design.id) };
@@ -23,10 +23,6 @@ async function arrangeQuote(options: SignUpOptions = { plan: 'pro' }): Promise<{
 
 function requestQuotePdf(user: ApiUser, quote: Quote): Promise<PdfLink> {
   return user.requestJson('POST', `/v1/quotes/${quote.id}/pdf`);
-}
-
-async function uploadImage(user: ApiUser, path: string): Promise<void> {
-  await user.requestJson('PUT', path, buildUploadForm(await createImage().toBuffer()));
 }
 
 describe.each([
@@ -43,7 +39,7 @@ describe.each([
   },
 ])('$name', ({ getPath, title }) => {
   test('downloads from the returned URL without a token', async () => {
-    const { user, quote } = await arrangeQuote();
+    const { user, quote } = await createUserWithQuote();
 
     const { pdfUrl } = await user.requestJson<PdfLink>('POST', getPath(quote));
 
@@ -51,13 +47,13 @@ describe.each([
   });
 
   test('requires Pro', async () => {
-    const { user, quote } = await arrangeQuote({ plan: 'free' });
+    const { user, quote } = await createUserWithQuote({ plan: 'free' });
 
     expectApiError(await user.request('POST', getPath(quote)), 402, { code: 'planRequired', requiredPlan: 'pro' });
   });
 
   test('is not found by another team', async () => {
-    const { quote } = await arrangeQuote();
+    const { quote } = await createUserWithQuote();
     const otherUser = await signUpUser(server.baseUrl, { plan: 'pro' });
 
     expectApiError(await otherUser.request('POST', getPath(quote)), 404, { code: 'notFound' });
@@ -65,13 +61,13 @@ describe.each([
 });
 
 test('names the file after the design, without characters that a path reserves', async () => {
-  const { user, quote } = await arrangeQuote();
+  const { user, quote } = await createUserWithQuote();
 
   expect((await requestQuotePdf(user, quote)).fileName).toBe(`Deck-bar-Quote-${quote.number}.pdf`);
 });
 
 test("stores a quote's PDF once", async () => {
-  const { user, quote } = await arrangeQuote();
+  const { user, quote } = await createUserWithQuote();
 
   const firstLink = await requestQuotePdf(user, quote);
   const secondLink = await requestQuotePdf(user, quote);
@@ -80,7 +76,7 @@ test("stores a quote's PDF once", async () => {
 });
 
 test('expires the URL after 15 minutes', async () => {
-  const { user, quote } = await arrangeQuote();
+  const { user, quote } = await createUserWithQuote();
   const { pdfUrl } = await requestQuotePdf(user, quote);
 
   server.clock.advanceTime({ minutes: 15 });
@@ -89,7 +85,7 @@ test('expires the URL after 15 minutes', async () => {
 });
 
 test('adds a thumbnail that was uploaded after the first PDF', async () => {
-  const { user, quote } = await arrangeQuote();
+  const { user, quote } = await createUserWithQuote();
   await requestQuotePdf(user, quote);
   await uploadImage(user, `/v1/designs/${quote.designId}/versions/1/thumbnail`);
 
@@ -99,7 +95,7 @@ test('adds a thumbnail that was uploaded after the first PDF', async () => {
 });
 
 test("prints the company's logo", async () => {
-  const { user, quote } = await arrangeQuote();
+  const { user, quote } = await createUserWithQuote();
   await uploadImage(user, '/v1/team/company-profile/logo');
 
   const { pdfUrl } = await requestQuotePdf(user, await createQuote(user, quote.designId));
@@ -108,7 +104,7 @@ test("prints the company's logo", async () => {
 });
 
 test('keeps the quoted price of a product that has since risen and been discontinued', async () => {
-  const { user, quote } = await arrangeQuote();
+  const { user, quote } = await createUserWithQuote();
   const quoteWithCover = await createQuote(user, quote.designId, { addOns: [{ sku: 'ADD-COVER', qty: 1 }] });
   await saveProduct(server.context, { ...getPart(STARTER_CATALOG, 'ADD-COVER'), priceCents: 99_900, active: false });
 

@@ -1,10 +1,10 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { signUpUser } from '../../../dev/apiClient';
 import { runInTransaction } from '../../src/db/transaction';
 import { teams } from '../../src/teams/schema';
+import { waitForBlockedQuery } from '../support/databaseLocks';
 import { expectApiError } from '../support/responses';
 import { startTestServer, type TestServer } from '../support/testServer';
-import { waitUntil } from '../support/waitUntil';
 
 let server: TestServer;
 
@@ -15,11 +15,6 @@ afterAll(() => server.stop());
 
 function failNextQuery(): void {
   jest.spyOn(server.context.pool, 'query').mockImplementationOnce(() => Promise.reject(new Error('Connection lost')));
-}
-
-async function isQueryBlocked(): Promise<boolean> {
-  const isBlocked = sql`datname = current_database() and wait_event_type = 'Lock'`;
-  return (await server.context.database.$count(sql`pg_stat_activity`, isBlocked)) > 0;
 }
 
 test('the health check succeeds while the database answers', async () => {
@@ -69,7 +64,7 @@ test('a write whose team is deleted during the request is not found', async () =
   const { creation } = await runInTransaction(server.context, async ({ database }) => {
     await database.delete(teams).where(eq(teams.id, user.team.id));
     const pendingResponse = user.request('POST', '/v1/clients', { name: 'Lakeview' });
-    await waitUntil('the request waits for the deletion', isQueryBlocked);
+    await waitForBlockedQuery(server);
     return { creation: pendingResponse };
   });
 

@@ -3,7 +3,12 @@ import { createSmtpMailer, smtpConfigSchema } from '../../src/integrations/maile
 import type { EmailMessage, Mailer } from '../../src/integrations/mailer/types';
 import { startSmtpServer, UNKNOWN_MAILBOX, type TestSmtpServer } from '../support/smtpServer';
 
-const MESSAGE: EmailMessage = { to: 'pat@example.com', subject: 'Ánh’s patio', text: 'Text', html: '<p>Text</p>' };
+const MESSAGE: EmailMessage = {
+  to: 'recipient@example.com',
+  subject: 'The café’s patio',
+  text: 'Text',
+  html: '<p>Text</p>',
+};
 
 let smtpServer: TestSmtpServer;
 

@@ -1,4 +1,5 @@
 import { formatMoney, getPlaceableProduct, listItems, listQuoteWarnings, type Order } from '@patiowright/core';
+import { eq } from 'drizzle-orm';
 import {
   createDesign,
   createOrder,
@@ -118,7 +119,10 @@ test.each(['', '/:orderId', '/:orderId/cancel'])(
 
 test("dates are in the staff's time zone", async () => {
   const order = await createOrder(user);
-  await server.context.database.update(orderEvents).set({ createdAt: new Date('2026-03-02T18:30:00-08:00') });
+  await server.context.database
+    .update(orderEvents)
+    .set({ createdAt: new Date('2026-03-02T18:30:00-08:00') })
+    .where(eq(orderEvents.orderId, order.id));
 
   expect(await readOrderPage(order)).toContain('Submitted Mar 2, 2026');
 });

@@ -20,7 +20,7 @@ beforeEach(async () => {
   order = await createOrder(user);
 });
 
-const advanceTo = (status: OrderStatus) => advanceOrder(server.context, order.id, { ...STAFF_CHANGE, status });
+const advanceOrderTo = (status: OrderStatus) => advanceOrder(server.context, order.id, { ...STAFF_CHANGE, status });
 
 function recordBalance(): Promise<void> {
   const { manufacturerTotalCents, depositCents } = order.amounts;
@@ -51,14 +51,14 @@ test.each([
 ] as const)('staff cannot move an order from %s to %s', async (status, targetStatus) => {
   await progressOrder(user, order.id, { status });
 
-  await expect(advanceTo(targetStatus)).rejects.toMatchObject(CONFLICT_ERROR);
+  await expect(advanceOrderTo(targetStatus)).rejects.toMatchObject(CONFLICT_ERROR);
 });
 
 test('of a concurrent advance and cancellation, exactly one succeeds', async () => {
   await payDeposit(user, order.id);
 
   const results = await Promise.allSettled([
-    advanceTo('inProduction'),
+    advanceOrderTo('inProduction'),
     cancelOrder(server.context, order.id, STAFF_CHANGE),
   ]);
 

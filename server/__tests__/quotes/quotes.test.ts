@@ -8,7 +8,7 @@ import {
   signUpUser,
   type ApiUser,
 } from '../../../dev/apiClient';
-import { buildUploadForm, createImage } from '../support/images';
+import { uploadImage } from '../support/images';
 import { fetchPages, sendConcurrently } from '../support/responses';
 import { startTestServer, type TestServer } from '../support/testServer';
 
@@ -77,7 +77,7 @@ describe('reuse', () => {
 
   test('a new logo gives a new quote', async () => {
     const quote = await createQuote(user, design.id);
-    await user.requestJson('PUT', '/v1/team/company-profile/logo', buildUploadForm(await createImage().toBuffer()));
+    await uploadImage(user, '/v1/team/company-profile/logo');
 
     expect((await createQuote(user, design.id)).id).not.toBe(quote.id);
   });

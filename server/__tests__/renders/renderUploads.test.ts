@@ -5,6 +5,7 @@ import { setAiConsent, setPlan } from '../../../dev/apiClient';
 import { media } from '../../src/media/schema';
 import { createImage, downloadImage } from '../support/images';
 import {
+  buildSampleRenderForm,
   createRenderFixture,
   fetchRemainingCount,
   fetchRenders,
@@ -12,6 +13,7 @@ import {
   type RenderFixture,
 } from '../support/renders';
 import { expectApiError, fetchPages, sendConcurrently } from '../support/responses';
+import { MALFORMED_FORM_VALUES } from '../support/routeWalk/malformedFormValues';
 import { startTestServer, type TestServer } from '../support/testServer';
 
 const EXIF_ROTATE_CLOCKWISE = 6;
@@ -104,6 +106,18 @@ test('a 200 MB upload is refused before its body is sent', async () => {
   request.destroy();
 
   expect(response.statusCode).toBe(413);
+});
+
+describe.each(['id', 'designId', 'version'])('the field %s', fieldName => {
+  test.each(Object.entries(MALFORMED_FORM_VALUES))('with a %s is an invalid request', async (_valueName, values) => {
+    const form = await buildSampleRenderForm(fixture.designId);
+    form.delete(fieldName);
+    values.forEach(value => form.append(fieldName, value));
+
+    const response = await fixture.user.request('POST', '/v1/renders', form);
+
+    expectApiError(response, 400, { code: 'invalidRequest' });
+  });
 });
 
 test('a repeated id starts one render', async () => {

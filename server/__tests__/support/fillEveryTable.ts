@@ -3,7 +3,7 @@ import { ALL_FIELDS_SPEC } from '../../../dev/sampleDesigns';
 import { STAFF_TEST_EMAIL } from '../../../dev/server/seed/testLogins';
 import { createStaffSession } from '../../src/office/auth/staffSessions';
 import { registerDevice } from './devices';
-import { buildUploadForm, createImage } from './images';
+import { uploadImage } from './images';
 import { createTeamFixture, type TeamFixture } from './routeWalk/teamFixture';
 import type { TestServer } from './testServer';
 
@@ -11,8 +11,7 @@ import type { TestServer } from './testServer';
 export async function fillEveryTable(server: TestServer): Promise<TeamFixture> {
   const fixture = await createTeamFixture(server);
   const { admin, parameters } = fixture;
-  const thumbnailForm = buildUploadForm(await createImage().toBuffer());
-  await admin.requestJson('PUT', `/v1/designs/${parameters.designId}/versions/1/thumbnail`, thumbnailForm);
+  await uploadImage(admin, `/v1/designs/${parameters.designId}/versions/1/thumbnail`);
   await admin.requestJson('POST', `/v1/quotes/${parameters.quoteId}/pdf`);
   await saveVersion(admin, parameters.designId, { spec: ALL_FIELDS_SPEC, note: 'Added a bar' });
   await payDeposit(admin, parameters.orderId);

@@ -1,4 +1,5 @@
 import sharp, { type Sharp } from 'sharp';
+import type { ApiClient } from '../../../dev/apiClient';
 
 const JPEG_FRAME_HEADER = { marker: Buffer.from([0xff, 0xc0]), heightOffset: 5, widthOffset: 7 };
 
@@ -24,4 +25,9 @@ export function buildUploadForm(content: Buffer, fieldName = 'image'): FormData 
 export async function downloadImage(url: string | null): Promise<Sharp> {
   const response = await fetch(String(url));
   return sharp(Buffer.from(await response.arrayBuffer()));
+}
+
+/** Uploads a sample image to a thumbnail or logo route. */
+export async function uploadImage<Body = unknown>(client: ApiClient, path: string): Promise<Body> {
+  return client.requestJson('PUT', path, buildUploadForm(await createImage().toBuffer()));
 }

@@ -15,7 +15,7 @@ import {
   type BuiltServer,
 } from '../support/builtServer';
 import { createDatabaseContext, insertEntitledUser } from '../support/databaseUsers';
-import { buildUploadForm, createImage } from '../support/images';
+import { uploadImage } from '../support/images';
 import { downloadPdf } from '../support/pdf';
 import { startProviderMocks, type ProviderMocks } from '../support/providerMocks';
 
@@ -95,8 +95,7 @@ test('a user signs in with a code sent over SMTP, saves a design and prices it',
 test('a proposal with a thumbnail is rendered with the main and the fallback fonts', async () => {
   const user = await insertEntitledUser(context, servers[0].baseUrl);
   const design = await createDesign(user, { name: 'Lakeview 庭院' });
-  const thumbnailForm = buildUploadForm(await createImage().toBuffer());
-  await user.requestJson('PUT', `/v1/designs/${design.id}/versions/1/thumbnail`, thumbnailForm);
+  await uploadImage(user, `/v1/designs/${design.id}/versions/1/thumbnail`);
   const quote = await createQuote(user, design.id);
 
   const { pdfUrl } = await user.requestJson<{ pdfUrl: string }>('POST', `/v1/quotes/${quote.id}/pdf`);

@@ -15,9 +15,9 @@ import { runInTransaction } from '../../src/db/transaction';
 import { deleteExpiredInvitations } from '../../src/invitations/invitations';
 import { invitations } from '../../src/invitations/schema';
 import { lockTeamRow } from '../../src/teams/teams';
+import { waitForBlockedQuery } from '../support/databaseLocks';
 import { countByStatus, expectApiError, fetchPages, sendConcurrently } from '../support/responses';
 import { startTestServer, type TestServer } from '../support/testServer';
-import { waitUntil } from '../support/waitUntil';
 
 let server: TestServer;
 let admin: ApiUser;
@@ -44,13 +44,6 @@ function requestAcceptance(user: ApiUser, invitation: SentInvitation): Promise<A
   return user.request('POST', `/v1/me/invitations/${invitation.id}/accept`);
 }
 
-async function hasBlockedQuery(): Promise<boolean> {
-  const { rows } = await server.context.pool.query(
-    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
-  );
-  return rows.length > 0;
-}
-
 async function advanceDays(days: number): Promise<void> {
   server.clock.advanceTime({ days });
   admin = await signInUser(server.baseUrl, admin.email);
@@ -69,10 +62,10 @@ test('an invitation is emailed with the names of the inviter and the team', asyn
 
 test('an invitation to SAM@example.com is accepted by sam@example.com', async () => {
   await sendInvitation(admin, 'SAM@example.com');
-  const sam = await signUpUser(server.baseUrl, { email: 'sam@example.com' });
+  const invitee = await signUpUser(server.baseUrl, { email: 'sam@example.com' });
 
-  const [invitation] = await listReceivedInvitations(sam);
-  await acceptInvitation(sam, invitation.id);
+  const [invitation] = await listReceivedInvitations(invitee);
+  await acceptInvitation(invitee, invitation.id);
 
   expect(await getTeam(admin)).toMatchObject({ members: [{}, { email: 'sam@example.com' }], invitations: [] });
 });
@@ -119,7 +112,7 @@ test('an acceptance that overlaps a change of the role grants the new role', asy
     await lockTeamRow(transaction, admin.team.id);
     await transaction.database.update(invitations).set({ role: 'member' }).where(eq(invitations.id, invitation.id));
     const blockedRequest = requestAcceptance(recipient, invitation);
-    await waitUntil('the acceptance waits for the team lock', hasBlockedQuery);
+    await waitForBlockedQuery(server);
     return { acceptance: blockedRequest };
   });
   await acceptance;

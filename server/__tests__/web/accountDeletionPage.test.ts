@@ -1,4 +1,4 @@
-import { createUniqueEmail, readSignInCode, signUpUser, type ApiUser } from '../../../dev/apiClient';
+import { createUniqueEmail, getIncorrectCode, readSignInCode, signUpUser, type ApiUser } from '../../../dev/apiClient';
 import { createPageClient, type PageClient, type PageResponse } from '../support/pageClient';
 import { startTestServer, type TestServer } from '../support/testServer';
 
@@ -41,7 +41,7 @@ test('the emailed code deletes the account', async () => {
 test('an incorrect code keeps the account and says so', async () => {
   const code = await requestCode(user.email);
 
-  const page = await submitCode({ code: code === '000000' ? '111111' : '000000' });
+  const page = await submitCode({ code: getIncorrectCode(code) });
 
   expect(page).toMatchObject({ status: 422, html: expect.stringContaining('That code isn’t right') });
   expect(await hasAccount()).toBe(true);

@@ -45,9 +45,14 @@ test('every font of the stylesheet is served', async () => {
   expect(responses.map(({ headers }) => headers.get('Content-Type'))).toEqual(['font/ttf', 'font/ttf', 'font/ttf']);
 });
 
-test("the stylesheet has the app's light and dark colors", async () => {
-  const [lightCss, darkCss] = (await fetchText('/static/pages.css')).split('prefers-color-scheme: dark');
+test.each([
+  { scheme: 'light', partIndex: 0, expectedColors: LIGHT_COLORS },
+  { scheme: 'dark', partIndex: 1, expectedColors: DARK_COLORS },
+])("the stylesheet has the app's $scheme colors", async ({ partIndex, expectedColors }) => {
+  const cssParts = (await fetchText('/static/pages.css')).split('prefers-color-scheme: dark');
 
-  expect(LIGHT_COLORS).toMatchObject(parseColorVariables(lightCss));
-  expect(DARK_COLORS).toMatchObject(parseColorVariables(darkCss));
+  const colors = parseColorVariables(cssParts[partIndex]);
+
+  expect(colors).toHaveProperty('primary');
+  expect(expectedColors).toMatchObject(colors);
 });

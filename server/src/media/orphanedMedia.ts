@@ -26,9 +26,9 @@ export const MEDIA_REFERENCES: PgColumn[] = [
 ];
 
 export async function deleteOrphanedMedia({ database, clock }: ServerContext): Promise<void> {
-  const isOldEnough = lt(media.createdAt, subHours(clock.getCurrentTime(), MIN_ORPHAN_AGE_HOURS));
+  const hasMinimumAge = lt(media.createdAt, subHours(clock.getCurrentTime(), MIN_ORPHAN_AGE_HOURS));
   const isUnreferenced = and(
     ...MEDIA_REFERENCES.map(column => notExists(database.select().from(column.table).where(eq(column, media.id)))),
   );
-  await database.delete(media).where(and(isOldEnough, isUnreferenced));
+  await database.delete(media).where(and(hasMinimumAge, isUnreferenced));
 }

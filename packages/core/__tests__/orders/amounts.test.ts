@@ -10,6 +10,7 @@ import {
   type DesignPrice,
   type QuoteSettings,
 } from '../../src';
+import { assertProperty } from '../support/assertProperty';
 
 function buildPrice(settings: Partial<QuoteSettings> = {}): DesignPrice {
   return priceDesign(createDesignSpec('straight'), STARTER_CATALOG, { ...DEFAULT_QUOTE_SETTINGS, ...settings });
@@ -40,13 +41,12 @@ test('paying the deposit never makes the balance negative', () => {
     depositPct: fc.integer({ min: 1, max: 100 }),
   });
 
-  fc.assert(
+  assertProperty(
     fc.property(ratesArbitrary, rates => {
       const price = buildPrice(rates);
       const { balanceCents } = calculateOrderAmounts(price, 'depositPaid', calculateOrderCharges(price).depositCents);
       expect(balanceCents).toBeGreaterThanOrEqual(0);
     }),
-    { seed: 1 },
   );
 });
 

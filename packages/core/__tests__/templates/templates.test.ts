@@ -1,8 +1,10 @@
 import { ALL_FIELDS_SPEC, FURNISHED_L_SPEC, LARGE_U_SPEC } from '../../../../dev/sampleDesigns';
 import { STARTER_CATALOG } from '../../../../dev/starterCatalog';
 import {
+  applyCommand,
   DEFAULT_QUOTE_SETTINGS,
   DESIGN_TEMPLATES,
+  FUEL_TYPES,
   getDesignWarnings,
   getOverallSize,
   LAYOUTS,
@@ -20,6 +22,14 @@ test.each(DESIGN_TEMPLATES)('$name is valid', ({ spec }) => {
 
 test.each(DESIGN_TEMPLATES)('$name has no warnings', ({ spec }) => {
   expect(getDesignWarnings(spec, STARTER_CATALOG)).toEqual([]);
+});
+
+test.each(FUEL_TYPES)('every template accepts the fuel %s', fuelType => {
+  const results = DESIGN_TEMPLATES.map(({ spec }) =>
+    applyCommand(spec, { type: 'setFuelType', fuelType }, STARTER_CATALOG),
+  );
+
+  expect(results.filter(result => !result.ok)).toEqual([]);
 });
 
 test('an L fits a 12 x 10 ft corner for under $12,000', () => {

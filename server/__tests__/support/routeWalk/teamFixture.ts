@@ -11,7 +11,7 @@ import {
   submitOrder,
   type ApiUser,
 } from '../../../../dev/apiClient';
-import { buildUploadForm, createImage } from '../images';
+import { createImage, uploadImage } from '../images';
 import type { TestServer } from '../testServer';
 
 export type TeamFixture = {
@@ -23,9 +23,8 @@ export type TeamFixture = {
 };
 
 async function createCompanyLogo(admin: ApiUser, companyName: string): Promise<string> {
-  const form = buildUploadForm(await createImage().toBuffer());
   await admin.requestJson('PUT', '/v1/team/company-profile', { name: companyName });
-  const { logoUrl } = await admin.requestJson<CompanyProfile>('PUT', '/v1/team/company-profile/logo', form);
+  const { logoUrl } = await uploadImage<CompanyProfile>(admin, '/v1/team/company-profile/logo');
   return basename(new URL(String(logoUrl)).pathname);
 }
 
