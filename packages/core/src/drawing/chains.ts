@@ -12,32 +12,36 @@ function roundSpan(span: Span): Span {
 }
 
 /** Measures between consecutive `positionsIn`, skipping a repeated position. */
-export function measureSegments(positionsIn: number[], project: AxisProjection): ChainSegment[] {
+export function measureSegments(positionsIn: number[], projectPosition: AxisProjection): ChainSegment[] {
   const distinctPositionsIn = [...new Set(positionsIn)];
   return distinctPositionsIn.slice(1).map((endIn, index) => {
     const startIn = distinctPositionsIn[index];
-    return { start: project(startIn), end: project(endIn), text: formatInches(Math.abs(endIn - startIn)) };
+    return {
+      start: projectPosition(startIn),
+      end: projectPosition(endIn),
+      text: formatInches(Math.abs(endIn - startIn)),
+    };
   });
 }
 
 /** Measures one length in both notations: `96″ (8′)`. */
-export function measureOverall(startIn: number, endIn: number, project: AxisProjection): ChainSegment[] {
-  return measureSegments([startIn, endIn], project).map(segment => ({
+export function measureOverall(startIn: number, endIn: number, projectPosition: AxisProjection): ChainSegment[] {
+  return measureSegments([startIn, endIn], projectPosition).map(segment => ({
     ...segment,
     text: `${segment.text} (${formatLength(endIn - startIn)})`,
   }));
 }
 
 /** Locates `openings` with as few bottom chains as keep them apart. Each chain adds up to `widthIn`. */
-export function measureOpenings(openings: Span[], widthIn: number, project: AxisProjection): DimensionChain[] {
+export function measureOpenings(openings: Span[], widthIn: number, projectPosition: AxisProjection): DimensionChain[] {
   return groupDisjointSpans(openings.map(roundSpan)).map(spans => {
     const segments = spans.flatMap((span, index) => [
-      ...measureSegments([index === 0 ? 0 : spans[index - 1].maxX, span.minX], project),
-      ...measureSegments([span.minX, span.maxX], project).map(segment => ({ ...segment, isOpening: true })),
+      ...measureSegments([index === 0 ? 0 : spans[index - 1].maxX, span.minX], projectPosition),
+      ...measureSegments([span.minX, span.maxX], projectPosition).map(segment => ({ ...segment, isOpening: true })),
     ]);
     return {
       edge: 'bottom',
-      segments: [...segments, ...measureSegments([spans[spans.length - 1].maxX, widthIn], project)],
+      segments: [...segments, ...measureSegments([spans[spans.length - 1].maxX, widthIn], projectPosition)],
     };
   });
 }

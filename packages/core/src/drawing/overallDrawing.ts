@@ -42,12 +42,12 @@ const PRODUCT_CORNER_RADIUS = 2;
 export function buildOverallDrawing(spec: DesignSpec, { catalog, size }: DrawingOptions): DrawingSheet {
   const { minX, maxX, minZ, maxZ } = getPlanBounds(spec);
   const scale = fitScale({ width: maxX - minX, height: maxZ - minZ }, size);
-  const project = (positionIn: number) => positionIn * scale;
+  const projectPosition = (positionIn: number) => positionIn * scale;
   const schedule = buildCutoutSchedule(spec, catalog);
   const primitives = addDimensionChains(drawPlan(spec, schedule, scale), [
     ...measureSides(spec, scale),
-    { edge: 'right', segments: measureOverall(minZ, maxZ, project) },
-    { edge: 'bottom', segments: measureOverall(minX, maxX, project) },
+    { edge: 'right', segments: measureOverall(minZ, maxZ, projectPosition) },
+    { edge: 'bottom', segments: measureOverall(minX, maxX, projectPosition) },
   ]);
   return {
     views: [{ title: 'Overall plan', drawing: createDrawing(primitives) }],
@@ -95,13 +95,15 @@ function measureSection(spec: DesignSpec, placement: SectionPlacement, scale: nu
   const { widthIn } = section;
   const { left, right } = getCornerNeighbors(spec, section);
   const planAxis = rotationYRad === 0 ? 'x' : 'z';
-  const project = (x: number) => toPlanPoint(placement, { x, y: 0, z: 0 })[planAxis] * scale;
+  const projectPosition = (x: number) => toPlanPoint(placement, { x, y: 0, z: 0 })[planAxis] * scale;
   return [
-    ...(left ? measureSegments([-getOverallDepthIn(left), -left.depthIn, 0], project) : []),
-    ...measureSegments([0, widthIn], project).map(segment => ({
+    ...(left ? measureSegments([-getOverallDepthIn(left), -left.depthIn, 0], projectPosition) : []),
+    ...measureSegments([0, widthIn], projectPosition).map(segment => ({
       ...segment,
       text: `${getSectionLabel(spec, section)} ${segment.text}`,
     })),
-    ...(right ? measureSegments([widthIn, widthIn + right.depthIn, widthIn + getOverallDepthIn(right)], project) : []),
+    ...(right
+      ? measureSegments([widthIn, widthIn + right.depthIn, widthIn + getOverallDepthIn(right)], projectPosition)
+      : []),
   ];
 }

@@ -58,15 +58,15 @@ function listPlanParts(spec: DesignSpec, section: Section): PlanPart[] {
 }
 
 function measureTopView({ section, entries, scale }: SectionViewInput): DimensionChain[] {
-  const project = (positionIn: number) => positionIn * scale;
+  const projectPosition = (positionIn: number) => positionIn * scale;
   const depthPositionsIn = [0, -section.depthIn, getRearFaceZ(section), -getOverallDepthIn(section)];
   const cutouts = entries.filter(cutsCountertop).flatMap(entry => entry.cutoutBox ?? []);
   const plungeBox = getPlungeBox(section);
   return [
-    { edge: 'left', segments: measureSegments(depthPositionsIn, project) },
-    { edge: 'top', segments: measureOverall(0, section.widthIn, project) },
-    ...measureOpenings(cutouts, section.widthIn, project),
-    ...measureOpenings(plungeBox ? [plungeBox] : [], section.widthIn, project).map(labelPlungeChain),
+    { edge: 'left', segments: measureSegments(depthPositionsIn, projectPosition) },
+    { edge: 'top', segments: measureOverall(0, section.widthIn, projectPosition) },
+    ...measureOpenings(cutouts, section.widthIn, projectPosition),
+    ...measureOpenings(plungeBox ? [plungeBox] : [], section.widthIn, projectPosition).map(labelPlungeChain),
   ];
 }
 
