@@ -4,6 +4,9 @@ import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
 
+/** The non-breaking space keeps AM or PM on the line of its time. */
+const TIME_PATTERN = 'h:mm\u00A0a';
+
 /** Returns "Today", "Yesterday", "Jan 4", or for an earlier year "Dec 14, 2026". */
 export function formatDay(isoTime: string): string {
   if (isToday(isoTime)) {
@@ -16,7 +19,7 @@ export function formatDay(isoTime: string): string {
 }
 
 export function formatDayAndTime(isoTime: string): string {
-  return `${formatDay(isoTime)}, ${format(isoTime, 'p')}`;
+  return `${formatDay(isoTime)}, ${format(isoTime, TIME_PATTERN)}`;
 }
 
 export function formatTimeAndAuthor({ createdAt, authorName }: DesignVersion): string {
