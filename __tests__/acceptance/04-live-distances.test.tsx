@@ -7,12 +7,14 @@ function getEndDistances() {
   return screen.getAllByLabelText(/from the (left|right) end/).map(label => label.props['aria-label']);
 }
 
-test('Live distances: dragging a sink 1 in to the right updates both end distances by 1 in', async () => {
-  await renderDesigner({ spec: SINK_SPEC });
-  const moveSink = await holdPart(SINK);
-  expect(getEndDistances()).toEqual(['10″ from the left end', '71″ from the right end']);
+describe('Live distances', () => {
+  test('dragging a sink 1 in to the right updates both end distances by 1 in', async () => {
+    await renderDesigner({ spec: SINK_SPEC });
+    const moveSink = await holdPart(SINK);
+    expect(getEndDistances()).toEqual(['10″ from the left end', '71″ from the right end']);
 
-  moveSink(1);
+    moveSink(1);
 
-  expect(getEndDistances()).toEqual(['11″ from the left end', '70″ from the right end']);
+    expect(getEndDistances()).toEqual(['11″ from the left end', '70″ from the right end']);
+  });
 });

@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { z } from 'zod';
 import { PromptSheet } from '../../src/components/PromptSheet';
+import { fillField, pressButton } from '../support/interactions';
 import { renderComponent } from '../support/renderComponent';
 
 const nameSchema = z.string().trim().min(1, 'Enter a name.');
@@ -11,12 +12,9 @@ function renderPrompt(): { onSubmit: jest.Mock; onClose: jest.Mock } {
   return callbacks;
 }
 
-const pressButton = (name: string) => userEvent.press(screen.getByRole('button', { name }));
-const enterName = (name: string) => userEvent.paste(screen.getByLabelText('Name'), name);
-
 test('submits the parsed text and closes', async () => {
   const { onSubmit, onClose } = renderPrompt();
-  await enterName(' Lakeview patio ');
+  await fillField('Name', ' Lakeview patio ');
 
   await pressButton('Save');
 
@@ -36,7 +34,7 @@ test('shows the schema’s message instead of submitting invalid text', async ()
 test('stays open with the message that onSubmit returns', async () => {
   const { onSubmit, onClose } = renderPrompt();
   onSubmit.mockResolvedValue('You’re offline.');
-  await enterName('Lakeview patio');
+  await fillField('Name', 'Lakeview patio');
 
   await pressButton('Save');
 
@@ -46,7 +44,7 @@ test('stays open with the message that onSubmit returns', async () => {
 
 test('keeps the text when the user declines to discard it', async () => {
   renderPrompt();
-  await enterName('Lakeview patio');
+  await fillField('Name', 'Lakeview patio');
 
   await pressButton('Close');
   await pressButton('Keep editing');
@@ -56,7 +54,7 @@ test('keeps the text when the user declines to discard it', async () => {
 
 test('closes once the user agrees to discard the text', async () => {
   const { onClose } = renderPrompt();
-  await enterName('Lakeview patio');
+  await fillField('Name', 'Lakeview patio');
 
   await pressButton('Close');
   await pressButton('Discard');

@@ -1,11 +1,12 @@
 import { useNavigation, type NavigationProp, type ParamListBase } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState, type ComponentProps } from 'react';
 import { BackHandler, Dimensions, Platform } from 'react-native';
 import { Button } from '../../src/components/Button';
 import { Sheet } from '../../src/components/Sheet';
 import { Text } from '../../src/components/Text';
+import { pressButton } from '../support/interactions';
 import { renderComponent } from '../support/renderComponent';
 
 function SheetOwner({ children = <Text>Width</Text>, ...overrides }: Partial<ComponentProps<typeof Sheet>>) {
@@ -19,8 +20,6 @@ function SheetOwner({ children = <Text>Width</Text>, ...overrides }: Partial<Com
     </>
   );
 }
-
-const pressButton = (name: string) => userEvent.press(screen.getByRole('button', { name }));
 
 test('shows its title and content once opened', async () => {
   renderComponent(<SheetOwner />);

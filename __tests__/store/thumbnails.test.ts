@@ -4,15 +4,13 @@ import { designsReceived } from '../../src/store/designs/designCacheSlice';
 import { selectLoadedDesign } from '../../src/store/designs/designSelectors';
 import { waitForSave } from '../../src/store/saveQueue/waitForSave';
 import { attachThumbnail } from '../../src/store/thumbnails/attachThumbnail';
+import { PIXEL_IMAGE } from '../support/images';
 import { setAirplaneMode } from '../support/phone';
 import { listVersionWidths } from '../support/saving';
 import { editWidth, saveWidth, startStoreWithDesign, waitForEmptyQueue, waitForState } from '../support/store';
 
-const ONE_PIXEL_PNG =
-  'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
-
 async function captureThumbnail(): Promise<LocalFile> {
-  return { uri: ONE_PIXEL_PNG, name: 'thumbnail.png', mimeType: 'image/png' };
+  return PIXEL_IMAGE;
 }
 
 test('uploads the thumbnail of an offline save once its version is stored', async () => {

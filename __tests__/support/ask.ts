@@ -1,7 +1,5 @@
 import { screen } from '@testing-library/react-native';
 import { createDesign, signUpAiUser, updateQuoteSettings } from '../../dev/apiClient';
-import type { FakeServices } from '../../dev/fakes/createFakeServices';
-import type { RequestInterceptor } from '../../dev/fakes/network';
 import { openDesigner } from './designer';
 import { buildStraightSpec } from './designerSpecs';
 import { fillField, pressButton } from './interactions';
@@ -29,15 +27,4 @@ export async function sendAskRequest(text: string) {
 
 export function findSectionTab(width: string) {
   return screen.findByRole('tab', { name: `Main section, ${width}` });
-}
-
-/** Intercepts the next request to `path`, and forwards all others. */
-export function interceptNextRequest(phone: FakeServices, path: string, interceptor: RequestInterceptor) {
-  phone.network.interceptor.setValue((request, forwardRequest) => {
-    if (!request.url.endsWith(path)) {
-      return forwardRequest();
-    }
-    phone.network.interceptor.setValue(null);
-    return interceptor(request, forwardRequest);
-  });
 }

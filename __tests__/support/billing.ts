@@ -1,9 +1,9 @@
 import type { SubscriptionPlan } from '@patiowright/core';
 import { screen } from '@testing-library/react-native';
-import { getBillingAccount, type ApiUser } from '../../dev/apiClient';
+import { getBillingAccount, setPlan, type ApiUser } from '../../dev/apiClient';
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
 import { pressButton, pressControl } from './interactions';
-import { renderApp } from './phone';
+import { changeAppState, renderApp } from './phone';
 
 /** From any tab. */
 export async function openUpgrade() {
@@ -30,4 +30,11 @@ export async function buyInStore(phone: FakeServices, user: ApiUser) {
 
 export async function getServerPlan(user: ApiUser): Promise<SubscriptionPlan> {
   return (await getBillingAccount(user)).subscription?.plan ?? 'free';
+}
+
+/** Ends the user's subscription while the app is in the background. */
+export async function expireSubscription(user: ApiUser) {
+  await changeAppState('background');
+  await setPlan(user, 'free');
+  await changeAppState('active');
 }

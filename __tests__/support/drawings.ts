@@ -1,10 +1,8 @@
 import type { DesignSpec } from '@patiowright/core';
 import { screen } from '@testing-library/react-native';
-import { setPlan, type ApiUser } from '../../dev/apiClient';
 import { FURNISHED_L_SPEC } from '../../dev/sampleDesigns';
 import { renderDesigner } from './designer';
 import { pressButton } from './interactions';
-import { changeAppState } from './phone';
 
 export async function openDrawings() {
   await pressButton('Plans');
@@ -16,11 +14,4 @@ export async function renderDrawings(spec: DesignSpec = FURNISHED_L_SPEC) {
   const rendered = await renderDesigner({ spec }, { plan: 'pro' });
   await openDrawings();
   return rendered;
-}
-
-/** Ends the user's subscription while the app is in the background. */
-export async function expireSubscription(user: ApiUser) {
-  await changeAppState('background');
-  await setPlan(user, 'free');
-  await changeAppState('active');
 }

@@ -1,5 +1,6 @@
 import type { Catalog, Product } from '@patiowright/core';
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
+import type { RequestInterceptor } from '../../dev/fakes/network';
 
 /** Lets the server process the phone's next POST request, and loses the reply. */
 export function dropNextPostReply(phone: FakeServices): void {
@@ -56,4 +57,15 @@ export function transformNextCatalog(phone: FakeServices, transformProducts: (pr
 
 export function restoreNetwork(phone: FakeServices): void {
   phone.network.interceptor.setValue(null);
+}
+
+/** Intercepts the next request to `path`, and forwards all others. */
+export function interceptNextRequest(phone: FakeServices, path: string, interceptor: RequestInterceptor): void {
+  phone.network.interceptor.setValue((request, forwardRequest) => {
+    if (!request.url.endsWith(path)) {
+      return forwardRequest();
+    }
+    restoreNetwork(phone);
+    return interceptor(request, forwardRequest);
+  });
 }

@@ -6,23 +6,15 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { createDesign, createRender, signUpAiUser, type ApiUser } from '../../dev/apiClient';
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
 import type { SceneContentProps } from '../../src/scene/view/SceneContent';
-import type { LocalImage } from '../../src/services/files';
 import type { GraphicsCanvasProps } from '../../src/services/graphics';
 import { openDesigner } from './designer';
+import { PIXEL_IMAGE, PIXEL_PNG_BASE64 } from './images';
 import { pressButton, pressControl } from './interactions';
 import { createPhone, launchApp } from './phone';
 import { SERVER_URL } from './server';
 
-const PIXEL_BASE64 = 'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
 const DESIGN_NAME = 'Lakeview patio';
 
-export const PIXEL_IMAGE: LocalImage = {
-  uri: `data:image/png;base64,${PIXEL_BASE64}`,
-  name: 'pixel.png',
-  mimeType: 'image/png',
-  widthPx: 1,
-  heightPx: 1,
-};
 export const RENDER_CARD_NAME = /^AI illustration, Version/;
 
 export type VisualizeFixture = { user: ApiUser; designId: string; phone: FakeServices };
@@ -59,7 +51,7 @@ export async function createVisualizeFixture(): Promise<VisualizeFixture> {
 }
 
 export function createServerRender({ user, designId }: VisualizeFixture) {
-  const image = Buffer.from(PIXEL_BASE64, 'base64');
+  const image = Buffer.from(PIXEL_PNG_BASE64, 'base64');
   return createRender(user, { designId, photo: image, overlay: image });
 }
 

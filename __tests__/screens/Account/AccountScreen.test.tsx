@@ -1,6 +1,6 @@
 import { formatDate, type Me } from '@patiowright/core';
 import { screen } from '@testing-library/react-native';
-import { signUpTeammate, submitFakePurchase } from '../../../dev/apiClient';
+import { setAiConsent, signUpTeammate, submitFakePurchase } from '../../../dev/apiClient';
 import { version } from '../../../package.json';
 import { openAccountTab, renderAccount } from '../../support/account';
 import { fillField, pressButton, pressControl } from '../../support/interactions';
@@ -77,11 +77,11 @@ test('shows when the plan renews', async () => {
 
 test('shows when a canceled plan ends', async () => {
   const user = await createUser();
-  await submitFakePurchase(user, 'pro', { renewalProductId: null, expiresAt: '2099-03-15T12:00:00Z' });
+  await submitFakePurchase(user, 'pro', { renewalProductId: null, expiresAt: new Date(2099, 2, 15).toISOString() });
 
   await renderAccount(user);
 
-  expect(screen.getByText(/^Ends Mar 1\d, 2099$/)).toBeOnTheScreen();
+  expect(screen.getByText('Ends Mar 15, 2099')).toBeOnTheScreen();
 });
 
 test('the plan leads to the Upgrade screen', async () => {
@@ -94,7 +94,7 @@ test('the plan leads to the Upgrade screen', async () => {
 
 test('withdraws the consent to AI features on the server', async () => {
   const user = await createUser();
-  await user.requestJson('PATCH', '/v1/me', { hasAiConsent: true });
+  await setAiConsent(user, true);
   await renderAccount(user);
 
   await pressControl('switch', 'AI features');

@@ -2,18 +2,12 @@ import type { CompanyProfile, Me } from '@patiowright/core';
 import { screen, waitFor } from '@testing-library/react-native';
 import { signUpTeammate } from '../../../dev/apiClient';
 import type { LocalImage } from '../../../src/services/files';
+import { PIXEL_IMAGE } from '../../support/images';
 import { fillField, pressButton } from '../../support/interactions';
 import { changeAppState, setAirplaneMode } from '../../support/phone';
 import { createPricedDesign, launchQuote, renderQuote } from '../../support/quote';
 
 const PROFILE_PATH = '/v1/team/company-profile';
-const LOGO: LocalImage = {
-  uri: 'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==',
-  name: 'logo.png',
-  mimeType: 'image/png',
-  widthPx: 1,
-  heightPx: 1,
-};
 
 async function openCompanyProfile() {
   await pressButton('Company profile');
@@ -130,13 +124,13 @@ describe('logo', () => {
   }
 
   test('shows once it is uploaded', async () => {
-    await renderPickedLogo(LOGO);
+    await renderPickedLogo(PIXEL_IMAGE);
 
     expect(await screen.findByLabelText('Company logo')).toBeOnTheScreen();
   });
 
   test('is removed after a confirmation', async () => {
-    await renderPickedLogo(LOGO);
+    await renderPickedLogo(PIXEL_IMAGE);
 
     await pressButton('Remove logo');
     await pressButton('Remove');
@@ -145,7 +139,7 @@ describe('logo', () => {
   });
 
   test('is refused when the file is not a picture', async () => {
-    await renderPickedLogo({ ...LOGO, uri: 'data:image/png;base64,AAAA' });
+    await renderPickedLogo({ ...PIXEL_IMAGE, uri: 'data:image/png;base64,AAAA' });
 
     expect(await screen.findByText(/We couldn’t read that picture/)).toBeOnTheScreen();
   });

@@ -4,7 +4,7 @@ import { LOCK_RENEWAL_INTERVAL_MS } from '../../../src/constants/saving';
 import { openDesigner, setSectionWidth } from '../../support/designer';
 import { buildStraightSpec } from '../../support/designerSpecs';
 import { pressButton } from '../../support/interactions';
-import { changeAppState, setAirplaneMode } from '../../support/phone';
+import { returnFromBackground, setAirplaneMode } from '../../support/phone';
 import {
   findDesignCard,
   leaveDesigner,
@@ -21,11 +21,6 @@ async function openLockedDesign() {
   await openDesigner('Lakeview patio');
   await screen.findByText('Being edited by Test teammate');
   return { teammate, designId: designs[0].id, phone };
-}
-
-async function returnToForeground() {
-  await changeAppState('background');
-  await changeAppState('active');
 }
 
 test('releases the lock on leaving', async () => {
@@ -74,7 +69,7 @@ test('becomes editable, with the teammate’s version, once the lock is free', a
   await saveVersion(teammate, designId, { spec: buildStraightSpec({ widthIn: 120 }) });
   await releaseLock(teammate, designId);
 
-  await returnToForeground();
+  await returnFromBackground();
 
   expect(await screen.findByText('Version 2 · Saved')).toBeOnTheScreen();
   expect(screen.getByRole('tab', { name: 'Main section, 10′' })).toBeOnTheScreen();
@@ -94,7 +89,7 @@ test('keeps the work of a member who loses the lock', async () => {
   await releaseLock(user, design.id);
   await takeLock(await signUpTeammate(user), design.id);
 
-  await returnToForeground();
+  await returnFromBackground();
 
   await screen.findByText('Being edited by Test teammate');
   expect(screen.getByRole('tab', { name: 'Main section, 10′' })).toBeOnTheScreen();

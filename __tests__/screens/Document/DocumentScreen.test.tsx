@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setPlan } from '../../../dev/apiClient';
-import { expireSubscription, renderDrawings } from '../../support/drawings';
+import { expireSubscription } from '../../support/billing';
+import { renderDrawings } from '../../support/drawings';
 import { pressButton } from '../../support/interactions';
 import { failRequests, restoreNetwork } from '../../support/network';
 import { setAirplaneMode } from '../../support/phone';

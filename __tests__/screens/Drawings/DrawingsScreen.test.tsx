@@ -2,8 +2,9 @@ import { createDesignSpec, CUTOUT_NOTE } from '@patiowright/core';
 import { act, screen } from '@testing-library/react-native';
 import type { PinchGesture } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { expireSubscription } from '../../support/billing';
 import { renderDesigner, setSectionWidth } from '../../support/designer';
-import { expireSubscription, openDrawings, renderDrawings } from '../../support/drawings';
+import { openDrawings, renderDrawings } from '../../support/drawings';
 import { pressButton, pressControl } from '../../support/interactions';
 import { setAirplaneMode } from '../../support/phone';
 

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { listRenders, setAiConsent } from '../../../dev/apiClient';
 import { KitchenView } from '../../../src/scene/view/KitchenView';
 import { setSectionWidth } from '../../support/designer';
+import { PIXEL_IMAGE } from '../../support/images';
 import { pressButton, pressControl } from '../../support/interactions';
 import { dropNextPostReply } from '../../support/network';
 import { setAirplaneMode } from '../../support/phone';
@@ -10,7 +11,6 @@ import {
   fireGesture,
   getCameraPose,
   launchDesigner,
-  PIXEL_IMAGE,
   RENDER_CARD_NAME,
   type VisualizeFixture,
 } from '../../support/visualize';

@@ -17,7 +17,7 @@ test('opens the existing account whatever the letter case of the email', async (
 
 test('rejects a malformed email at the field', async () => {
   await renderApp();
-  await fillField('Email', 'pat.lee@');
+  await fillField('Email', 'tester@');
 
   await pressButton('Send code');
 

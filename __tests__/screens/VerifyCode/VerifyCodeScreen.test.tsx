@@ -1,6 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { secondsToMilliseconds } from 'date-fns/secondsToMilliseconds';
-import { createUniqueEmail, readSignInCode, signInUser } from '../../../dev/apiClient';
+import { createUniqueEmail, getIncorrectCode, readSignInCode, signInUser } from '../../../dev/apiClient';
 import type { FakeServices } from '../../../dev/fakes/createFakeServices';
 import { REQUEST_TIMEOUT_MS, RESEND_CODE_DELAY_SECONDS } from '../../../src/constants/timeouts';
 import { fillField, pressButton } from '../../support/interactions';
@@ -22,7 +22,6 @@ async function openCodeScreen(): Promise<{ phone: FakeServices; email: string; c
   return { phone, email, code: await readSignInCode(SERVER_URL, email) };
 }
 
-const getWrongCode = (code: string): string => (code === '000000' ? '111111' : '000000');
 const advanceClock = (durationMs: number) => act(async () => jest.advanceTimersByTime(durationMs));
 const findOnboardingScreen = () => screen.findByLabelText('Your name');
 
@@ -37,15 +36,15 @@ test('signs in as soon as a code is pasted, ignoring the text around its digits'
 test('says that a wrong code is wrong, and keeps it', async () => {
   const { code } = await openCodeScreen();
 
-  await fillField('Sign-in code', getWrongCode(code));
+  await fillField('Sign-in code', getIncorrectCode(code));
 
   expect(await screen.findByRole('alert', { name: /isn’t right/ })).toBeOnTheScreen();
-  expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue(getWrongCode(code));
+  expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue(getIncorrectCode(code));
 });
 
 test('starts a new code when the user keeps typing after a wrong one', async () => {
   const { code } = await openCodeScreen();
-  await fillField('Sign-in code', getWrongCode(code));
+  await fillField('Sign-in code', getIncorrectCode(code));
   await screen.findByRole('alert');
 
   await userEvent.type(screen.getByLabelText('Sign-in code'), code);

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import type { FakeAr } from '../../../dev/fakes/ar';
-import { expireSubscription } from '../../support/drawings';
+import { expireSubscription } from '../../support/billing';
 import { pressButton } from '../../support/interactions';
 import { changeAppState, setAirplaneMode } from '../../support/phone';
 import {

@@ -1,8 +1,8 @@
 import type { Render } from '@patiowright/core';
 import { screen, waitFor } from '@testing-library/react-native';
-import { expireSubscription } from '../../support/drawings';
+import { expireSubscription } from '../../support/billing';
 import { pressButton, pressControl } from '../../support/interactions';
-import { buildErrorResponse } from '../../support/network';
+import { failRequests, restoreNetwork } from '../../support/network';
 import { changeAppState, setAirplaneMode } from '../../support/phone';
 import {
   createServerRender,
@@ -48,10 +48,10 @@ test('a skeleton shows while the gallery loads', async () => {
 
 test('a gallery that failed to load loads on Retry', async () => {
   await launchVisualize(fixture);
-  fixture.phone.network.interceptor.setValue(async () => buildErrorResponse(500, { code: 'internalError' }));
+  failRequests(fixture.phone);
   await pressControl('tab', 'From a photo');
   await screen.findByRole('button', { name: 'Retry' });
-  fixture.phone.network.interceptor.setValue(null);
+  restoreNetwork(fixture.phone);
 
   await pressButton('Retry');
 
@@ -62,7 +62,7 @@ test('a running render turns into its result without a refresh', async () => {
   await launchWithUnfinishedRender({ state: 'running' });
   await screen.findByText('Creating your render');
 
-  fixture.phone.network.interceptor.setValue(null);
+  restoreNetwork(fixture.phone);
 
   expect(await screen.findByRole('button', { name: RENDER_CARD_NAME })).toBeOnTheScreen();
 });

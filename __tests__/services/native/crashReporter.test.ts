@@ -26,7 +26,7 @@ test('reports the name, message and stack of an error', () => {
 });
 
 test.each([
-  ['Invite failed: email=Pat.Lee+1@example.com', 'Invite failed: email=[email]'],
+  ['Invite failed: email=Pro.Tester+1@example.com', 'Invite failed: email=[email]'],
   ['GET /v1/clients?search=Lakeview&limit=20 failed', 'GET /v1/clients?[query] failed'],
 ])('reports "%s" as "%s"', (message, expectedMessage) => {
   createNativeCrashReporter().recordError(new Error(message));
@@ -42,7 +42,7 @@ test('redacts an uncaught error before the Crashlytics handler receives it', () 
   ErrorUtils.setGlobalHandler(crashlyticsHandler);
   createNativeCrashReporter();
 
-  ErrorUtils.getGlobalHandler()(new Error('Unknown member sam@example.com'), true);
+  ErrorUtils.getGlobalHandler()(new Error('Unknown member member@example.com'), true);
 
   expect(crashlyticsHandler).toHaveBeenCalledWith(new Error('Unknown member [email]'), true);
 });

@@ -23,6 +23,16 @@ test.each([
   });
 });
 
+test('requests the conversion of an iPhone’s HEIC photo, which the server cannot decode', async () => {
+  jest.mocked(launchImageLibrary).mockResolvedValueOnce({ assets: [buildAsset()] });
+
+  await pickImage('library');
+
+  const [[options]] = jest.mocked(launchImageLibrary).mock.calls;
+  expect(options.assetRepresentationMode).toBe('compatible');
+  expect(options.quality).toBeLessThan(1);
+});
+
 test('corrects the media type image/jpg', async () => {
   jest.mocked(launchImageLibrary).mockResolvedValueOnce({ assets: [buildAsset({ type: 'image/jpg' })] });
 

@@ -15,7 +15,7 @@ type GlCall = { method: string; args: unknown[] };
 
 const FLOAT_FORMATS = ['RGBA16F', 'RGBA32F'];
 const SUPPORTED_PIXEL_STORE_PARAMETERS = ['UNPACK_FLIP_Y_WEBGL', 'UNPACK_ALIGNMENT'];
-const getUnhiddenExtension: (name: 'WEBGL_lose_context') => WEBGL_lose_context | null =
+const getOriginalExtension: (name: 'WEBGL_lose_context') => WEBGL_lose_context | null =
   WebGL2RenderingContext.prototype.getExtension;
 
 function findConstantName(names: string[], value: unknown): string | undefined {
@@ -71,6 +71,6 @@ export function loseContext(): Promise<unknown> {
   const canvas = document.querySelector('canvas');
   return new Promise(resolve => {
     canvas?.addEventListener('webglcontextlost', resolve);
-    getUnhiddenExtension.call(canvas?.getContext('webgl2'), 'WEBGL_lose_context')?.loseContext();
+    getOriginalExtension.call(canvas?.getContext('webgl2'), 'WEBGL_lose_context')?.loseContext();
   });
 }

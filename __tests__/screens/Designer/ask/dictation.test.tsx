@@ -1,13 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import {
-  interceptNextRequest,
-  LENGTHEN_CHANGE,
-  LENGTHEN_REQUEST,
-  renderAsk,
-  sendAskRequest,
-} from '../../../support/ask';
+import { LENGTHEN_CHANGE, LENGTHEN_REQUEST, renderAsk, sendAskRequest } from '../../../support/ask';
 import { fillField, pressButton } from '../../../support/interactions';
-import { buildErrorResponse } from '../../../support/network';
+import { buildErrorResponse, interceptNextRequest } from '../../../support/network';
 import { changeAppState } from '../../../support/phone';
 
 const DENIED_MESSAGE = /Allow the microphone/;

@@ -1,14 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import {
-  findSectionTab,
-  interceptNextRequest,
-  LENGTHEN_CHANGE,
-  LENGTHEN_REQUEST,
-  renderAsk,
-  sendAskRequest,
-} from '../../../support/ask';
+import { findSectionTab, LENGTHEN_CHANGE, LENGTHEN_REQUEST, renderAsk, sendAskRequest } from '../../../support/ask';
 import { pressButton } from '../../../support/interactions';
-import { buildErrorResponse } from '../../../support/network';
+import { buildErrorResponse, interceptNextRequest } from '../../../support/network';
 import { setAirplaneMode } from '../../../support/phone';
 
 test('"Make it 30 feet" is rejected with the limit, and the design is unchanged', async () => {

@@ -1,15 +1,9 @@
 import { ASK_SUGGESTIONS } from '@patiowright/core';
 import { screen } from '@testing-library/react-native';
 import { getDesign } from '../../../../dev/apiClient';
-import {
-  findSectionTab,
-  interceptNextRequest,
-  LENGTHEN_CHANGE,
-  LENGTHEN_REQUEST,
-  renderAsk,
-  sendAskRequest,
-} from '../../../support/ask';
+import { findSectionTab, LENGTHEN_CHANGE, LENGTHEN_REQUEST, renderAsk, sendAskRequest } from '../../../support/ask';
 import { fillField, pressButton, pressControl } from '../../../support/interactions';
+import { interceptNextRequest } from '../../../support/network';
 
 test('prices include the markup', async () => {
   await renderAsk({ markupPct: 20 });
