@@ -18,3 +18,14 @@ test('the text part has all of the content', () => {
 
   expect(text.split('\n\n')).toEqual(['Heading', 'Paragraph', '123456', 'Open: https://example.com/order', 'Footer']);
 });
+
+test('the text part labels each amount and detail', () => {
+  const content = buildContent({
+    amounts: [{ label: 'Deposit', text: '$2,540.00' }],
+    details: [{ label: 'Ship to', text: '18 Cedar Court' }],
+  });
+
+  const { text } = renderEmail('recipient@example.com', content);
+
+  expect(text).toContain('Deposit: $2,540.00\n\nShip to:\n18 Cedar Court');
+});
