@@ -7,3 +7,5 @@ export const STORAGE_KEY_PREFIXES = {
   queueEntry: 'queue/',
   quoteSettingsEdit: 'quote-settings/',
 } as const;
+
+export const CLIENT_VIEW_STORAGE_KEY = 'client-view';

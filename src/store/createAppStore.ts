@@ -4,6 +4,7 @@ import { loadApiState } from './api/queryPersistence';
 import type { StoreDependencies } from './dependencies';
 import { loadDesignCacheState } from './designs/designCachePersistence';
 import { loadDraftsState } from './drafts/draftsSlice';
+import { loadClientViewState } from './quoteSettings/clientViewSlice';
 import { loadQuoteSettingsState } from './quoteSettings/quoteSettingsSlice';
 import { rootReducer, type RootState } from './rootReducer';
 import { loadSaveQueueState } from './saveQueue/saveQueueSlice';
@@ -14,6 +15,7 @@ export function createAppStore(dependencies: StoreDependencies) {
     reducer: rootReducer,
     preloadedState: {
       api: loadApiState(dependencies.storage),
+      clientView: loadClientViewState(dependencies.storage),
       designCache: loadDesignCacheState(dependencies.storage),
       drafts: loadDraftsState(dependencies.storage),
       quoteSettings: loadQuoteSettingsState(dependencies.storage),

@@ -32,6 +32,17 @@ test('a homeowner has neither markup nor Client view', async () => {
   expect(screen.queryByRole('switch', { name: 'Client view' })).not.toBeOnTheScreen();
 });
 
+test('Client view stays on after a restart', async () => {
+  const { design, phone } = await renderQuote();
+  await pressControl('switch', 'Client view');
+
+  await restartApp(phone);
+  await openDesigner(design.name);
+  await openQuote();
+
+  expect(screen.queryByLabelText(/Markup/)).not.toBeOnTheScreen();
+});
+
 describe('power warning', () => {
   test('does not block the PDF', async () => {
     await renderQuote({ design: { spec: UNPOWERED_SPEC } });

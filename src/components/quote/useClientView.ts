@@ -1,6 +1,6 @@
 import { useIsContractor } from '../../hooks/useIsContractor';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { clientViewToggled, selectIsClientView } from '../../store/quoteSettings/clientViewSlice';
+import { selectIsClientView, toggleClientView } from '../../store/quoteSettings/clientViewSlice';
 
 type ClientView = {
   /** The client is looking, so the screen shows neither markup nor cost. */
@@ -12,5 +12,5 @@ export function useClientView(): ClientView {
   const dispatch = useAppDispatch();
   const isContractor = useIsContractor();
   const isClientView = useAppSelector(selectIsClientView) && isContractor;
-  return { isClientView, toggleClientView: () => dispatch(clientViewToggled()) };
+  return { isClientView, toggleClientView: () => dispatch(toggleClientView()) };
 }

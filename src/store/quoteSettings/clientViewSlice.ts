@@ -1,6 +1,9 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { CLIENT_VIEW_STORAGE_KEY } from '../../constants/storageKeys';
+import type { KeyValueStorage } from '../../services/storage';
+import type { AppThunk } from '../createAppStore';
 
-/** Kept in the store, so that a visit to the Designer does not reveal the markup when the quote opens again. */
+/** Outlasts the quote's screen and the app's process, so that reopening either does not reveal the markup. */
 export const clientViewSlice = createSlice({
   name: 'clientView',
   initialState: { isOn: false },
@@ -8,5 +11,19 @@ export const clientViewSlice = createSlice({
   selectors: { selectIsClientView: state => state.isOn },
 });
 
-export const { clientViewToggled } = clientViewSlice.actions;
 export const { selectIsClientView } = clientViewSlice.selectors;
+
+export function loadClientViewState(storage: KeyValueStorage): { isOn: boolean } {
+  return { isOn: storage.getString(CLIENT_VIEW_STORAGE_KEY) === 'true' };
+}
+
+export function toggleClientView(): AppThunk {
+  return (dispatch, getState, { storage }) => {
+    dispatch(clientViewSlice.actions.clientViewToggled());
+    try {
+      storage.set(CLIENT_VIEW_STORAGE_KEY, String(selectIsClientView(getState())));
+    } catch {
+      // On a full device the setting still applies until the next launch.
+    }
+  };
+}
