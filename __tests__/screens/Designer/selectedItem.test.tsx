@@ -1,7 +1,14 @@
-import { screen } from '@testing-library/react-native';
-import { findAdjustable, renderDesigner, saveAndGetSpec, selectPart, typeLength } from '../../support/designer';
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  addProduct,
+  findAdjustable,
+  renderDesigner,
+  saveAndGetSpec,
+  selectPart,
+  typeLength,
+} from '../../support/designer';
 import { buildStraightSpec, SINK, SINK_ITEM, SINK_SPEC } from '../../support/designerSpecs';
-import { pressButton } from '../../support/interactions';
+import { pressButton, pressControl } from '../../support/interactions';
 
 async function renderSelectedSink(spec = SINK_SPEC) {
   const designer = await renderDesigner({ spec });
@@ -69,6 +76,16 @@ test('the elevation follows an item that moves to another section', async () => 
   expect(await findAdjustable(SINK.name)).toBeOnTheScreen();
 });
 
+test('removing an item while its position is being typed still offers Undo', async () => {
+  await renderSelectedSink();
+  await pressControl('adjustable', 'Position');
+  fireEvent.changeText(screen.getByLabelText('Position'), '30');
+
+  await pressButton('Remove');
+
+  expect(await screen.findByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+});
+
 test('a replacement takes the position of the item', async () => {
   const designer = await renderSelectedSink();
   await chooseOption('Replace');
@@ -78,6 +95,17 @@ test('a replacement takes the position of the item', async () => {
   expect((await saveAndGetSpec(designer)).sections[0].items).toMatchObject([
     { productSku: 'SNK-COYOTE-16', offsetIn: 10 },
   ]);
+});
+
+test('a wider grill widens its plunge area in the same step', async () => {
+  const designer = await renderDesigner();
+  await addProduct('Sizzler Pro 32 in gas grill');
+  await pressButton('Add one');
+  await chooseOption('Replace', 'Grill');
+
+  await pressButton(/^Replace with Lynx Professional 36 in/);
+
+  expect((await saveAndGetSpec(designer)).sections[0].plunge).toMatchObject({ widthIn: 36 });
 });
 
 test('Replace offers only the other products of the same category', async () => {
