@@ -3,7 +3,7 @@ import { hasErrorCode } from '../http/requestError';
 import { api } from './api';
 import { CURSOR_PAGINATION, type Cursor } from './pagination';
 
-export const quotesApi = api.injectEndpoints({
+const quotesApi = api.injectEndpoints({
   endpoints: build => ({
     listQuotes: build.infiniteQuery<Page<QuoteSummary>, string, Cursor>({
       infiniteQueryOptions: CURSOR_PAGINATION,
