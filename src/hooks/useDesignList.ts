@@ -48,9 +48,16 @@ export function useDesignList({ search = '', clientId }: DesignFilter): DesignLi
       searchText === debouncedSearchText &&
       listedDesigns?.every(({ id }) => selectCachedDesign(state, id)),
   );
+  // Until then the list is still at its end, and would request a second page at once.
+  const isLastPageCached = useAppSelector(state =>
+    Boolean(query.currentData?.pages.at(-1)?.items.some(({ id }) => selectCachedDesign(state, id))),
+  );
   const hasOfflineResult = !isOnline && (localDesigns.length > 0 || team.designCount === 0);
   const hasResult = designs.length > 0 || hasServerResult || hasOfflineResult;
-  return { designs: hasResult ? designs : undefined, query: { ...query, hasNextPage } };
+  return {
+    designs: hasResult ? designs : undefined,
+    query: { ...query, hasNextPage: hasNextPage && isLastPageCached },
+  };
 }
 
 /** A list stays mounted under the Designer, where it would otherwise be sorted and redrawn for every edit. */
