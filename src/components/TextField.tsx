@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { BORDER_WIDTH, CONTROL_HEIGHT, RADII, SPACING } from '../constants/layout';
 import { useAppTheme } from '../hooks/useAppTheme';
-import { FieldError } from './FieldError';
+import { FieldMessage } from './FieldMessage';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -70,12 +70,7 @@ export function TextField({
         {suffix ? <Text color="textSecondary">{suffix}</Text> : null}
         {trailing}
       </Row>
-      <FieldError message={error} />
-      {hint && !error ? (
-        <Text variant="caption" color="textSecondary">
-          {hint}
-        </Text>
-      ) : null}
+      <FieldMessage error={error} hint={hint} />
     </Column>
   );
 }
