@@ -114,6 +114,16 @@ describe('shape', () => {
     expect((await saveAndGetSpec(designer)).sections[0]).toMatchObject(expectedSection);
   });
 
+  test('a plunge area that is switched off while its width is typed stays off', async () => {
+    await renderSectionSheet(buildStraightSpec({ plunge: { startIn: 10, widthIn: 33, dropIn: 9 } }));
+    await pressControl('adjustable', 'Plunge width');
+    fireEvent.changeText(screen.getByLabelText('Plunge width'), '40');
+
+    await pressControl('switch', 'Plunge area');
+
+    expect(screen.getByRole('switch', { name: 'Plunge area' })).not.toBeChecked();
+  });
+
   test('an overhang shows how many it seats', async () => {
     await renderSectionSheet(buildStraightSpec({ overhangIn: 15 }));
 

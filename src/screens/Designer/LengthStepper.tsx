@@ -1,5 +1,7 @@
 import { formatInches, parseLength, type DesignCommand } from '@patiowright/core';
 import { Stepper } from '../../components/Stepper';
+import { selectWorkingSpec } from '../../store/designs/designSelectors';
+import { useAppStore } from '../../store/hooks';
 import type { DesignEditor } from './useDesignEditor';
 
 export type LengthStepperProps = {
@@ -25,13 +27,23 @@ export function LengthStepper({
   maxBareFeet,
   ...stepperProps
 }: LengthStepperProps) {
+  const store = useAppStore();
+
+  function changeLength(nextLengthIn: number): void {
+    // Removing a part closes its field, which then submits its text with a command for the design before the removal.
+    const isOutdated = selectWorkingSpec(store.getState(), editor.designId) !== editor.spec;
+    if (!isOutdated) {
+      editor.applyEdit([createCommand(nextLengthIn)]);
+    }
+  }
+
   return (
     <Stepper
       {...stepperProps}
       value={lengthIn}
       formatValue={formatValue}
       textEntry={{ parseText: text => parseLength(text, { maxBareFeet }), errorMessage: INVALID_LENGTH_MESSAGE }}
-      onChange={nextLengthIn => editor.applyEdit([createCommand(nextLengthIn)])}
+      onChange={changeLength}
       onHoldStart={editor.startHold}
       onHoldEnd={editor.endHold}
     />

@@ -47,11 +47,7 @@ export function useDesignEditor(designId: string, isReadOnly: boolean): DesignEd
     showToast({ message, action });
   }
 
-  function reportError({ code, message, suggestedFix }: DesignIssue, options: EditOptions): void {
-    // Removing an item closes its position field, which then submits its text for an item that no longer exists.
-    if (code === 'unknownItem') {
-      return;
-    }
+  function reportError({ message, suggestedFix }: DesignIssue, options: EditOptions): void {
     reportLimit(
       message,
       suggestedFix && { label: suggestedFix.label, onPress: () => applyEdit(suggestedFix.commands, options) },
