@@ -26,7 +26,7 @@ test('each invalid field gets its own message', async () => {
 
   expectApiError(response, 400, {
     fieldErrors: [
-      { path: 'name', message: "Enter the client's name." },
+      { path: 'name', message: 'Enter the client’s name.' },
       { path: 'phone', message: 'Enter a phone number like (555) 123-4567.' },
       { path: 'notes', message: 'Use 5,000 characters or fewer.' },
     ],

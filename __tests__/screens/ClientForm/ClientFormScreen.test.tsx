@@ -29,7 +29,7 @@ test('shows each error at its field', async () => {
 
   await pressButton('Save client');
 
-  expect(await screen.findByText("Enter the client's name.")).toBeOnTheScreen();
+  expect(await screen.findByText('Enter the client’s name.')).toBeOnTheScreen();
   expect(screen.getByText('Enter a phone number like (555) 123-4567.')).toBeOnTheScreen();
   expect(screen.getByText('Enter an email address like name@example.com.')).toBeOnTheScreen();
 });

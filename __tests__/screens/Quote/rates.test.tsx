@@ -59,7 +59,7 @@ test('a fixed deposit above the total is refused at the field', async () => {
 
   await setFixedDeposit('5,080.01');
 
-  expect(await screen.findByText("The deposit can't be more than the total.")).toBeOnTheScreen();
+  expect(await screen.findByText('The deposit can’t be more than the total.')).toBeOnTheScreen();
 });
 
 test('the deposit sheet says why a fixed amount is offered', async () => {

@@ -135,7 +135,7 @@ describe('after an edit that breaks a rule', () => {
 
     const response = await sendAskRequest();
 
-    expectApiError(response, 422, { code: 'editRejected', reason: "That product isn't in the catalog." });
+    expectApiError(response, 422, { code: 'editRejected', reason: 'That product isn’t in the catalog.' });
   });
 });
 

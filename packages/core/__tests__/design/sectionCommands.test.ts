@@ -103,7 +103,7 @@ describe('raised bar and backsplash', () => {
 
     const error = getCommandError(spec, { type: 'setBacksplash', sectionId, backsplashIn: 4 });
 
-    expect(error).toMatchObject({ code: 'sideBlocked', message: "The side burner can't face the backsplash." });
+    expect(error).toMatchObject({ code: 'sideBlocked', message: 'The side burner can’t face the backsplash.' });
   });
 });
 

@@ -3,7 +3,7 @@ import { MAX_ADDRESS_LENGTH, MAX_NOTES_LENGTH } from './limits';
 import { createNameSchema, createOptionalSchema, createTextSchema, emailSchema, phoneSchema } from './text';
 
 export const clientFieldsSchema = z.object({
-  name: createNameSchema("Enter the client's name."),
+  name: createNameSchema('Enter the client’s name.'),
   phone: createOptionalSchema(phoneSchema),
   email: createOptionalSchema(emailSchema),
   siteAddress: createOptionalSchema(createTextSchema(MAX_ADDRESS_LENGTH)),

@@ -16,7 +16,7 @@ export function createTextSchema(maxLength: number): z.ZodString {
     .string()
     .trim()
     .max(maxLength, `Use ${maxLength.toLocaleString('en-US')} characters or fewer.`)
-    .refine(isStorableText, "This text has a character we can't save. Try typing it again.");
+    .refine(isStorableText, 'This text has a character we can’t save. Try typing it again.');
 }
 
 /** A required name. `emptyMessage` is the field error for a blank value. */

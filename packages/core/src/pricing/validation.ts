@@ -9,7 +9,7 @@ import { MAX_AMOUNT_CENTS, type QuoteSettings } from './settings';
 /** Checks the rules that `quoteSettingsSchema` cannot, because they depend on the catalog and the design's price. */
 export function validateQuoteSettings(spec: DesignSpec, catalog: Catalog, settings: QuoteSettings): FieldError[] {
   if (settings.addOns.some(addOn => findProduct(catalog, addOn.sku)?.category !== 'addOn')) {
-    return [{ path: 'addOns', message: "One of these add-ons isn't in the catalog." }];
+    return [{ path: 'addOns', message: 'One of these add-ons isn’t in the catalog.' }];
   }
   return validateDesignPrice(priceDesign(spec, catalog, settings), settings);
 }
@@ -27,7 +27,7 @@ export function validateDesignPrice(
     return [{ path: 'customLines', message: `A quote can total up to ${formatMoney(MAX_AMOUNT_CENTS)}.` }];
   }
   if (settings.fixedDepositCents !== undefined && settings.fixedDepositCents > totals.totalCents) {
-    return [{ path: 'fixedDepositCents', message: "The deposit can't be more than the total." }];
+    return [{ path: 'fixedDepositCents', message: 'The deposit can’t be more than the total.' }];
   }
   return [];
 }

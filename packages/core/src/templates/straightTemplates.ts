@@ -27,7 +27,7 @@ export const GRILL_STATION_TEMPLATE: DesignTemplate = {
 
 export const CHEFS_WALL_TEMPLATE: DesignTemplate = {
   id: 'chefs-wall',
-  name: "The chef's wall",
+  name: 'The chef’s wall',
   description: 'Refrigerator, sink, grill and burner in one line',
   spec: defineDesignSpec({
     layout: 'straight',

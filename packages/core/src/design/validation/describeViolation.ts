@@ -42,7 +42,7 @@ function describeItemViolation(violation: ItemViolation, command?: DesignCommand
     case 'insufficientSpace':
       return 'No room on this section';
     case 'sideBlocked':
-      return `The ${noun} can't face the ${getRaisedBackNoun(violation.section)}.`;
+      return `The ${noun} can’t face the ${getRaisedBackNoun(violation.section)}.`;
     case 'plungeRequired':
       return `This ${noun} needs a plunge area at least ${formatInches(getFootprintWidthIn(product))} wide.`;
     case 'itemOutOfBounds':

@@ -34,7 +34,7 @@ function findLayoutError({ layout, sections }: DesignSpec): DesignIssue | undefi
     sections.every(
       (section, index) => section.index === index && section.angleDeg === getSectionAngleDeg(layout, index),
     );
-  return matchesLayout ? undefined : { code: 'invalidLayout', message: "These sections don't match the layout." };
+  return matchesLayout ? undefined : { code: 'invalidLayout', message: 'These sections don’t match the layout.' };
 }
 
 function findDuplicateIdError(spec: DesignSpec): DesignIssue | undefined {
@@ -51,7 +51,7 @@ function findRaisedBackError(section: Section): DesignIssue | undefined {
   }
   return {
     code: 'invalidSpec',
-    message: "A section can't have both a raised bar and a backsplash.",
+    message: 'A section can’t have both a raised bar and a backsplash.',
     sectionId: section.id,
   };
 }

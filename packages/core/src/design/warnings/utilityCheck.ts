@@ -49,7 +49,7 @@ const UTILITY_REQUIREMENTS: UtilityRequirement[] = [
     productFlag: 'needsGas',
     modelType: 'vent',
     count: 2,
-    description: "two vents, so gas can't build up inside",
+    description: 'two vents, so gas can’t build up inside',
     sides: ['back', 'front'],
   },
 ];
