@@ -1,5 +1,5 @@
+import { clamp } from '@patiowright/core';
 import { Color } from 'three';
-import { clamp } from '../../src/scene/mesh/scalar';
 import type { Vector3 } from '../../src/scene/mesh/vector';
 
 export type LinearColor = Vector3;

@@ -1,9 +1,9 @@
+import { clamp } from '@patiowright/core';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII } from '../constants/layout';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { useStableCallback } from '../hooks/useStableCallback';
-import { clamp } from '../scene/mesh/scalar';
 import { StepButton } from './stepperParts/StepButton';
 import { StepperInput, type StepperTextEntry } from './stepperParts/StepperInput';
 import { StepperValue } from './stepperParts/StepperValue';

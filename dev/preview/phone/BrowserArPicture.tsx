@@ -1,11 +1,10 @@
-import { METERS_PER_INCH } from '@patiowright/core';
+import { METERS_PER_INCH, toDegrees } from '@patiowright/core';
 import { useEffect, useRef, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { StatusBadge } from '../../../src/components/StatusBadge';
 import type { OrbitCamera } from '../../../src/scene/camera/OrbitCamera';
 import { getCameraPosition, projectPoint } from '../../../src/scene/camera/projection';
 import type { CameraPose, Size } from '../../../src/scene/camera/types';
-import { toDegrees } from '../../../src/scene/mesh/scalar';
 import { KitchenView } from '../../../src/scene/view/KitchenView';
 import type { KitchenViewHandle } from '../../../src/scene/view/types';
 import { useViewLayout } from '../../../src/scene/view/useViewLayout';

@@ -1,5 +1,5 @@
+import { lerp } from '@patiowright/core';
 import { MathUtils } from 'three';
-import { lerp } from '../../../src/scene/mesh/scalar';
 import { lerpVectors, scaleVector, type Vector3 } from '../../../src/scene/mesh/vector';
 import type { LinearColor } from '../color';
 import { applyRamp } from '../ramp';

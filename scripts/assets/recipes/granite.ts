@@ -1,4 +1,4 @@
-import { lerp } from '../../../src/scene/mesh/scalar';
+import { lerp } from '@patiowright/core';
 import { lerpVectors } from '../../../src/scene/mesh/vector';
 import { parseLinearColor } from '../color';
 import type { Uv } from '../pixels';

@@ -1,4 +1,4 @@
-import { lerp } from '../../../src/scene/mesh/scalar';
+import { lerp } from '@patiowright/core';
 import { FINISH_TILE_IN } from '../../../src/scene/mesh/textureScale';
 import { lerpVectors, scaleVector } from '../../../src/scene/mesh/vector';
 import type { LinearColor } from '../color';

@@ -1,4 +1,4 @@
-import { lerp } from '../../../src/scene/mesh/scalar';
+import { lerp } from '@patiowright/core';
 import { PAVER_TILE_IN } from '../../../src/scene/mesh/textureScale';
 import { scaleVector } from '../../../src/scene/mesh/vector';
 import { parseLinearColor } from '../color';

@@ -1,6 +1,6 @@
+import { clamp } from '@patiowright/core';
 import sharp from 'sharp';
 import { MathUtils } from 'three';
-import { clamp } from '../../../src/scene/mesh/scalar';
 import { SIDING_MEAN_ALBEDO } from '../../../src/scene/mesh/textureScale';
 import { movePoint, normalizeVector, scaleVector, type Vector3 } from '../../../src/scene/mesh/vector';
 import { createGray, encodeByte, encodeSrgbBytes, type LinearColor } from '../color';

@@ -1,5 +1,5 @@
+import { clamp } from '@patiowright/core';
 import sharp from 'sharp';
-import { clamp } from '../../../src/scene/mesh/scalar';
 import { ATLAS_COLUMN_COUNT, ATLAS_REPEAT_IN, SWATCHES, type Swatch } from '../../../src/scene/mesh/swatches';
 import { scaleVector } from '../../../src/scene/mesh/vector';
 import { createGray, encodeByte, encodeSrgbBytes, MAX_BYTE, parseLinearColor } from '../color';

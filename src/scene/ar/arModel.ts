@@ -1,6 +1,5 @@
-import { getPlanBounds, METERS_PER_INCH, type Catalog, type DesignSpec } from '@patiowright/core';
+import { getPlanBounds, METERS_PER_INCH, toDegrees, type Catalog, type DesignSpec } from '@patiowright/core';
 import { describeKitchen } from '../kitchen/describeKitchen';
-import { toDegrees } from '../mesh/scalar';
 import type { MaterialId, MeshPart } from '../mesh/types';
 
 type Pair = [number, number];

@@ -1,7 +1,6 @@
-import { getPlanBounds, METERS_PER_INCH, type DesignSpec, type Point3 } from '@patiowright/core';
+import { getPlanBounds, METERS_PER_INCH, toDegrees, type DesignSpec, type Point3 } from '@patiowright/core';
 import type { ArFrame, ArPlacement } from '../../services/ar';
 import type { ScreenPoint } from '../camera/types';
-import { toDegrees } from '../mesh/scalar';
 
 /** That of a typical phone's camera, in points of the screen. */
 const FOCAL_LENGTH = 520;

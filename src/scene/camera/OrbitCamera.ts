@@ -1,7 +1,6 @@
-import type { Box, Point3 } from '@patiowright/core';
+import { clamp, type Box, type Point3 } from '@patiowright/core';
 import isEqual from 'fast-deep-equal';
 import { getBoundingBox } from '../kitchen/boxes';
-import { clamp } from '../mesh/scalar';
 import { frameBoxes } from './framing';
 import { createInertia, createTransition, easeOut, type CameraMotion } from './motions';
 import { clampPan, findPivot, orbitPose, panPose, zoomPose } from './poseChanges';

@@ -1,6 +1,5 @@
-import type { Box, Point3 } from '@patiowright/core';
+import { clamp, lerp, type Box, type Point3 } from '@patiowright/core';
 import { getBoxRadiusIn } from '../kitchen/boxes';
-import { clamp, lerp } from '../mesh/scalar';
 import { castRay, getRayPoint, lerpPoints, projectPoint } from './projection';
 import type { CameraPose, ScreenPoint, ViewAngles, Viewport } from './types';
 import { FRONT_ANGLES, getShortestTurnDeg, TOP_ANGLES } from './viewAngles';

@@ -1,5 +1,4 @@
-import type { Point3 } from '@patiowright/core';
-import { toRadians } from '../mesh/scalar';
+import { toRadians, type Point3 } from '@patiowright/core';
 import {
   computeCrossProduct,
   computeDotProduct,

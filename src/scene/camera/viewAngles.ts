@@ -1,5 +1,4 @@
-import type { DesignSpec, Layout, SectionPlacement, SectionSide } from '@patiowright/core';
-import { toDegrees } from '../mesh/scalar';
+import { toDegrees, type DesignSpec, type Layout, type SectionPlacement, type SectionSide } from '@patiowright/core';
 import type { ViewAngles } from './types';
 
 const FULL_TURN_DEG = 360;

@@ -1,4 +1,5 @@
 import {
+  clamp,
   getItemGeometry,
   getItemOffsetLimits,
   getSpanWidthIn,
@@ -16,7 +17,6 @@ import {
 import { getScreenDistance, projectPoint } from '../camera/projection';
 import type { CameraPose, ScreenPoint } from '../camera/types';
 import { getBoxCenter } from '../kitchen/boxes';
-import { clamp } from '../mesh/scalar';
 import { castSectionRay, getNearestX } from './rays';
 import type { DragPosition } from './types';
 

@@ -1,9 +1,9 @@
+import { lerp } from '@patiowright/core';
 import { spanDepth, spanWidth } from '../mesh/bounds';
 import { addBox } from '../mesh/box';
 import { buildMesh, type MeshBuilder } from '../mesh/builder';
 import { addContactShadow } from '../mesh/contactShadow';
 import { addExtrusion } from '../mesh/extrusion';
-import { lerp } from '../mesh/scalar';
 import { addSlab } from '../mesh/slab';
 import type { SwatchId } from '../mesh/swatches';
 import type { Bounds, MeshDescription } from '../mesh/types';

@@ -1,7 +1,7 @@
+import { lerp } from '@patiowright/core';
 import { selectSwatch, type MeshBuilder } from './builder';
 import type { PartWriter } from './PartWriter';
 import { computeProfileVertices } from './profile';
-import { lerp } from './scalar';
 import type { SwatchId } from './swatches';
 import type { Vector2, Vector3 } from './vector';
 

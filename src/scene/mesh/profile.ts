@@ -1,4 +1,4 @@
-import { lerp, toRadians } from './scalar';
+import { lerp, toRadians } from '@patiowright/core';
 import type { Vector2 } from './vector';
 
 const CREASE_ANGLE_DEG = 50;

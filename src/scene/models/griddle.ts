@@ -1,8 +1,7 @@
-import { hasHood, type PlaceableProduct } from '@patiowright/core';
+import { clamp, hasHood, type PlaceableProduct } from '@patiowright/core';
 import { addBox } from '../mesh/box';
 import type { MeshBuilder } from '../mesh/builder';
 import { addExtrusion } from '../mesh/extrusion';
-import { clamp } from '../mesh/scalar';
 import type { Bounds } from '../mesh/types';
 import type { Vector2 } from '../mesh/vector';
 import { addBarHandle } from './parts/barHandle';

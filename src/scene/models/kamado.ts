@@ -1,10 +1,9 @@
-import { getCutoutSize, type PlaceableProduct } from '@patiowright/core';
+import { getCutoutSize, toRadians, type PlaceableProduct } from '@patiowright/core';
 import { spanDepth, spanHeight, spanWidth } from '../mesh/bounds';
 import { addBox } from '../mesh/box';
 import type { MeshBuilder } from '../mesh/builder';
 import { addCylinder, addLathe, toProfile } from '../mesh/lathe';
 import { getEllipsePoint, sampleArc, type Ellipse } from '../mesh/profile';
-import { toRadians } from '../mesh/scalar';
 import type { SwatchId } from '../mesh/swatches';
 import { addTube } from '../mesh/tube';
 import { getBrandStyle } from './brandStyles';

@@ -1,8 +1,7 @@
-import { getCutoutSize, type PlaceableProduct } from '@patiowright/core';
+import { clamp, getCutoutSize, type PlaceableProduct } from '@patiowright/core';
 import { spanDepth, spanWidth } from '../mesh/bounds';
 import { addBox } from '../mesh/box';
 import type { MeshBuilder } from '../mesh/builder';
-import { clamp } from '../mesh/scalar';
 import type { Bounds } from '../mesh/types';
 import { addBasin, RIM_HEIGHT_IN } from './parts/basin';
 import { FRONT_PANEL_SHADING } from './parts/chassis';

@@ -1,5 +1,4 @@
-import type { DrawingSize, Point2, Rectangle } from '@patiowright/core';
-import { clamp } from '../../scene/mesh/scalar';
+import { clamp, type DrawingSize, type Point2, type Rectangle } from '@patiowright/core';
 
 /** `offset` is how far the drawing's center is from the frame's center, in points. */
 export type Zoom = { scale: number; offset: Point2 };

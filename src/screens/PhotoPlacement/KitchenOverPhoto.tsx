@@ -1,10 +1,9 @@
-import { getRenderSize } from '@patiowright/core';
+import { getRenderSize, toDegrees } from '@patiowright/core';
 import { Image, StyleSheet } from 'react-native';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { PhotoFrame } from '../../components/render/PhotoFrame';
 import { useCatalog } from '../../hooks/useCatalog';
 import type { Insets, Size } from '../../scene/camera/types';
-import { toDegrees } from '../../scene/mesh/scalar';
 import { KitchenView } from '../../scene/view/KitchenView';
 import type { KitchenViewProps } from '../../scene/view/types';
 import type { LocalImage } from '../../services/files';

@@ -1,3 +1,4 @@
+import { clamp } from '@patiowright/core';
 import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -9,7 +10,6 @@ import { StatusBadge } from '../../components/StatusBadge';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/layout';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import type { Size } from '../../scene/camera/types';
-import { clamp } from '../../scene/mesh/scalar';
 
 const INITIAL_FRACTION = 0.3;
 const FRACTION_STEP = 0.1;

@@ -7,5 +7,6 @@ export * from './itemGeometry';
 export * from './overallSize';
 export * from './placement';
 export * from './planOutlines';
+export * from './scalar';
 export * from './seating';
 export * from './sectionGeometry';

@@ -1,8 +1,7 @@
-import { getCutoutSize, type PlaceableProduct } from '@patiowright/core';
+import { clamp, getCutoutSize, lerp, type PlaceableProduct } from '@patiowright/core';
 import { spanHeight, spanWidth } from '../../mesh/bounds';
 import { addBox } from '../../mesh/box';
 import type { MeshBuilder } from '../../mesh/builder';
-import { clamp, lerp } from '../../mesh/scalar';
 import type { Bounds } from '../../mesh/types';
 import { getBrandStyle } from '../brandStyles';
 import { addFrontInlay } from './inlay';

@@ -1,4 +1,4 @@
-import { lerp } from '../../mesh/scalar';
+import { lerp } from '@patiowright/core';
 import type { Bounds } from '../../mesh/types';
 
 /** A vertical rectangle, as seen from the front. */

@@ -1,6 +1,6 @@
+import { toRadians } from '@patiowright/core';
 import type { MeshBuilder } from '../../mesh/builder';
 import { addLathe } from '../../mesh/lathe';
-import { toRadians } from '../../mesh/scalar';
 import { addTube } from '../../mesh/tube';
 import { computeBasis, computeRadialDirection, movePoint, type Vector3 } from '../../mesh/vector';
 

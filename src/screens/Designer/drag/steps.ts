@@ -1,4 +1,5 @@
 import {
+  clamp,
   createItemId,
   getSpanWidthIn,
   getUsableSpan,
@@ -10,7 +11,6 @@ import {
   type Span,
 } from '@patiowright/core';
 import type { DragPosition } from '../../../scene/interaction/types';
-import { clamp } from '../../../scene/mesh/scalar';
 import type { MovablePart, PlungePart } from '../parts';
 import type { DragStep } from './DragController';
 

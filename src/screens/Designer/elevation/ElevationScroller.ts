@@ -1,7 +1,6 @@
-import type { Span } from '@patiowright/core';
+import { clamp, type Span } from '@patiowright/core';
 import { createRef } from 'react';
 import type { ScrollView } from 'react-native';
-import { clamp } from '../../../scene/mesh/scalar';
 
 /** `touchX` is the finger's position in the visible part of the elevation. */
 type Pan = { touchX: number; startScrollX: number; onShift: (shiftX: number) => void };

@@ -1,4 +1,5 @@
 import {
+  clamp,
   formatInches,
   formatLength,
   getSpanCenterX,
@@ -11,7 +12,6 @@ import {
   type Point2,
   type Span,
 } from '@patiowright/core';
-import { clamp } from '../../../scene/mesh/scalar';
 import { findPart, type MovablePart } from '../parts';
 import { DIMENSION_LINE_Y, type ElevationLayout } from './layout';
 

@@ -1,5 +1,5 @@
+import { toDegrees } from '@patiowright/core';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
-import { toDegrees } from '../../../scene/mesh/scalar';
 import type { ArSession } from './useArSession';
 
 /** There is no pinch, so the kitchen stays at full size. */

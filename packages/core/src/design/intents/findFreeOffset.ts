@@ -1,5 +1,5 @@
 import { findPlaceableProduct, type Catalog } from '../../catalog';
-import { getFootprintWidthIn, getItemOffsetLimits } from '../../geometry';
+import { clamp, getFootprintWidthIn, getItemOffsetLimits } from '../../geometry';
 import { replaceSection } from '../commands/edit';
 import { tryCommands } from '../commands/evaluateCommand';
 import type { CommandOfType, DesignCommand } from '../commandSchema';
@@ -73,7 +73,7 @@ function centerCommand(
   }
   const { minIn, maxIn } = getItemOffsetLimits(section, product);
   const centeredOffsetIn = centerX - getFootprintWidthIn(product) / 2;
-  return { ...command, offsetIn: Math.min(Math.max(centeredOffsetIn, minIn), maxIn) };
+  return { ...command, offsetIn: clamp(centeredOffsetIn, minIn, maxIn) };
 }
 
 function isItemSpaced(editedSpec: DesignSpec, { command, catalog }: Placement): boolean {
