@@ -1,5 +1,5 @@
+import { servePreview } from '../server/servePreview';
 import { startServerProcess } from '../server/startServerProcess';
-import { servePreview } from './servePreview';
 
 /** Serves a build of the preview in front of a seeded dev server, and returns the teardown. */
 export default async function startPreview(): Promise<() => Promise<void>> {
