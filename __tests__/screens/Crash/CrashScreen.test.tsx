@@ -16,7 +16,7 @@ afterEach(() => jest.mocked(console.error).mockRestore());
 async function causeRenderError(phone: FakeServices) {
   await setAirplaneMode(phone, true);
   phone.network.interceptor.setValue(async (request, forwardRequest) =>
-    request.url.endsWith('/v1/me') ? new Response('{}') : forwardRequest(),
+    request.url.endsWith('/v1/me') ? Response.json({ team: {} }) : forwardRequest(),
   );
   await setAirplaneMode(phone, false);
   await screen.findByRole('button', { name: 'Restart' });

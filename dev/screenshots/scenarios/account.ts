@@ -60,7 +60,7 @@ test('a removed member', async ({ page, serverUrl, openApp }) => {
 });
 
 test('a crash', async ({ page, serverUrl, openApp }) => {
-  await page.route('**/v1/me', route => route.fulfill({ json: {} }));
+  await page.route('**/v1/me', route => route.fulfill({ json: { team: {} } }));
   await openApp(await signUpUser(serverUrl));
   await expect(getButton(page, 'Restart')).toBeVisible();
   await captureScreenVariants(page, 'crash');
