@@ -48,6 +48,8 @@ export function PagedList<Item>({
   return (
     <FadeOnChange contentKey={leadingKeys.join()} style={styles.list}>
       <FlashList
+        // FlashList keeps a grid's row heights when numColumns drops to 1. A new key discards them.
+        key={listProps.numColumns}
         {...listProps}
         ref={listRef}
         data={rowLimit === null ? items : items.slice(0, rowLimit)}
