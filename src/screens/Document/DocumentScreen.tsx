@@ -27,7 +27,7 @@ export function DocumentScreen({ navigation, route }: ScreenProps<'Document'>) {
   // A team that has left Pro keeps the documents of its orders.
   const isLocked = !hasEntitlement(plan, feature) && !('orderId' in source);
   const { linkQuery, pageCount, hasViewerFailed, retryViewer, viewerCallbacks } = useDocument(source, { isLocked });
-  const subtitle = pageCount ? formatCount(pageCount, 'page') : undefined;
+  const subtitle = pageCount && !isLocked ? formatCount(pageCount, 'page') : undefined;
   const header = <ScreenHeader title={title} subtitle={subtitle} onBack={navigation.goBack} />;
 
   if (isLocked) {
