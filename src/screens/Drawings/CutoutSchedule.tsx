@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
     aspectRatio: 1,
     borderRadius: RADII.pill,
   },
-  size: { maxWidth: '45%' },
+  size: { maxWidth: '50%' },
 });
