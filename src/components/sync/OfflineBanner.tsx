@@ -26,4 +26,4 @@ export function OfflineBanner() {
   );
 }
 
-const styles = StyleSheet.create({ banner: { marginTop: SPACING.xsmall } });
+const styles = StyleSheet.create({ banner: { marginVertical: SPACING.xsmall } });
