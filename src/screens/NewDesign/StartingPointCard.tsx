@@ -23,7 +23,7 @@ type StartingPointCardProps = {
 function describeCapacity(spec: DesignSpec): string {
   const size = formatOverallSize(spec);
   const seatCount = spec.sections.reduce((count, section) => count + getSeatCount(spec, section), 0);
-  return seatCount > 0 ? `${size} · Seats ${seatCount}` : size;
+  return seatCount > 0 ? `${size} · Seats\u00A0${seatCount}` : size;
 }
 
 export function StartingPointCard({ name, spec, image, ...cardProps }: StartingPointCardProps) {

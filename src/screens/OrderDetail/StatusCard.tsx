@@ -48,7 +48,7 @@ export function StatusCard({ order }: { order: Order }) {
           )}
         </Row>
         <Text variant="caption" color="textSecondary" isTabular>
-          {[clientName, `Order total ${formatMoney(order.totalCents)}`].filter(Boolean).join(' · ')}
+          {[clientName, `Order\u00A0total\u00A0${formatMoney(order.totalCents)}`].filter(Boolean).join(' · ')}
         </Text>
       </Column>
     </Card>

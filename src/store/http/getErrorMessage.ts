@@ -16,7 +16,7 @@ export function getErrorMessage(error: unknown): string {
     case 'serviceUnavailable':
       return 'Patiowright is unavailable right now. Try again in a moment.';
     case 'internalError':
-      return 'We ran into a problem on our side. Please try again.';
+      return 'We ran into a problem on our side. Please\u00A0try\u00A0again.';
     case 'rateLimited':
       return `Too many tries. Try again in ${formatWaitTime(error.retryAfterSeconds)}.`;
     case 'invalidRequest':
