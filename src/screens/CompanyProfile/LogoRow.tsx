@@ -38,7 +38,7 @@ export function LogoRow({ hasLogo }: { hasLogo: boolean }) {
         isOpen={isConfirming}
         isDestructive
         title="Remove your logo?"
-        message="Quotes that you already made keep it."
+        message="It stays on the quotes you’ve already made, but won’t appear on new ones."
         confirmLabel="Remove"
         onConfirm={confirmRemoval}
         onCancel={() => setIsConfirming(false)}

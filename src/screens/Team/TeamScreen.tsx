@@ -47,7 +47,7 @@ export function TeamScreen({ navigation }: ScreenProps<'Team'>) {
               isInline
               image={getTemplateImage('social-island')}
               title="Bring your crew"
-              message="Teammates share your clients, designs, orders and plan."
+              message="Teammates share your clients, designs, orders and subscription."
             />
           </Card>
         )}

@@ -6,7 +6,7 @@ const EXPLANATIONS = {
   camera: {
     icon: 'camera-off-outline',
     title: 'Turn on the camera to take a photo',
-    message: 'Patiowright uses the camera for the one photo of your yard that you take.',
+    message: 'Patiowright uses the camera only to take a photo of your yard.',
     otherSource: 'library',
     otherLabel: 'Choose a photo instead',
   },
