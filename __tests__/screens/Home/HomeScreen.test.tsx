@@ -7,7 +7,7 @@ import { createPhone, launchApp, renderApp, returnFromBackground, setAirplaneMod
 import { chooseDesignAction, deleteDesignOnServer, findDesignCard, renderHome } from '../../support/saving';
 import { createUser } from '../../support/server';
 
-const PAGE_SIZE = 30;
+const PAGE_SIZE = 20;
 
 async function expectListedNames(expectedNames: string[]) {
   const getListedNames = () =>
