@@ -1,4 +1,4 @@
-import { like, or, sql, type Column, type SQL } from 'drizzle-orm';
+import { or, sql, type Column, type SQL } from 'drizzle-orm';
 import { text } from 'drizzle-orm/pg-core';
 
 /**
@@ -15,6 +15,5 @@ export function buildSearchCondition(searchColumns: Column[], search: string | u
   if (!search) {
     return undefined;
   }
-  const pattern = `%${search.replace(/[\\%_]/g, '\\$&')}%`;
-  return or(...searchColumns.map(column => like(column, sql`lower(${pattern})`)));
+  return or(...searchColumns.map(column => sql`strpos(${column}, lower(${search})) > 0`));
 }
