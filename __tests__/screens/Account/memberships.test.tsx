@@ -71,7 +71,7 @@ describe('an invitation', () => {
     await pressButton('View');
     await pressButton('Decline');
 
-    await waitFor(() => expect(screen.queryAllByText(/You’re invited/)).toEqual([]));
+    await waitFor(() => expect(screen.queryByText(/You’re invited/)).not.toBeOnTheScreen());
     expect(await getTeam(admin)).toMatchObject({ members: [{ email: admin.email }], invitations: [] });
   });
 
