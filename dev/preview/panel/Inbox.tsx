@@ -18,16 +18,18 @@ export function Inbox() {
   return (
     <>
       <h2>Inbox</h2>
-      {messages.length === 0 && <small>Sign-in codes and other mail appear here.</small>}
-      {messages.map((message, index) => (
-        <details key={messages.length - index}>
-          <summary>
-            {message.subject}
-            <small>{message.to}</small>
-          </summary>
-          <p>{message.text}</p>
-        </details>
-      ))}
+      <section className="inbox">
+        {messages.length === 0 && <small>Sign-in codes and other mail appear here.</small>}
+        {messages.map((message, index) => (
+          <details key={messages.length - index}>
+            <summary>
+              {message.subject}
+              <small>{message.to}</small>
+            </summary>
+            <p>{message.text}</p>
+          </details>
+        ))}
+      </section>
     </>
   );
 }

@@ -21,11 +21,11 @@ export function Preview() {
         onLoad={event => setServices(event.currentTarget.contentWindow?.services)}
       />
       <aside>
+        <Inbox />
         <h2>Phone</h2>
         <Checkbox label="Dark mode" value={isDarkMode} />
         {services && <DeviceControls services={services} />}
         {services && <NotificationList notifications={services.notifications} />}
-        <Inbox />
       </aside>
     </main>
   );

@@ -53,6 +53,11 @@ input {
   accent-color: #c8401a;
 }
 
+.inbox {
+  height: 132px;
+  overflow-y: auto;
+}
+
 details {
   padding: 6px 0;
   border-top: 1px solid #e2dfd8;
