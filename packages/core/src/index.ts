@@ -1,5 +1,6 @@
 export * from './api';
 export * from './ask';
+export * from './brandColors';
 export * from './catalog';
 export * from './catalogRules';
 export * from './design';

@@ -1,0 +1,22 @@
+/** The light palette, for the app and for the emails, pages and documents that the server renders. */
+export const BRAND_COLORS = {
+  background: '#F7F6F3',
+  surface: '#FFFFFF',
+  surfaceMuted: '#EEECE7',
+  border: '#E2DFD8',
+  text: '#1C1B19',
+  textSecondary: '#66625B',
+  primary: '#C8401A',
+  onPrimary: '#FFFFFF',
+  primaryContainer: '#FCEBE4',
+  onPrimaryContainer: '#A8320F',
+  dimension: '#1D5FD1',
+  dimensionContainer: '#E8F0FD',
+  success: '#1F7A4D',
+  successContainer: '#E4F3EA',
+  warning: '#8A5A00',
+  warningContainer: '#FDF1D6',
+  error: '#B3261E',
+  errorContainer: '#FCE9E7',
+  scene: '#EFE9E0',
+};
