@@ -3,16 +3,12 @@ import { createApiClient, signUpUser, type ApiClient } from '../../dev/apiClient
 import { STARTER_CATALOG } from '../../dev/starterCatalog';
 import { getCatalog, saveProduct } from '../src/catalog/catalog';
 import { migrateDatabase } from '../src/db/migrate';
-import { startTestServer, type TestServer } from './support/testServer';
+import { setUpTestServer } from './support/setUpServer';
 
 const FRAME = getPart(STARTER_CATALOG, 'STR-FRAME');
 
-let server: TestServer;
+const server = setUpTestServer();
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
 afterEach(() => saveProduct(server.context, FRAME));
 
 async function createRevalidatingClient(): Promise<ApiClient> {

@@ -4,7 +4,7 @@ import type { PgTable } from 'drizzle-orm/pg-core';
 import * as schema from '../src/db/schema';
 import { SCHEDULED_JOBS } from '../src/jobs/registry';
 import { fillEveryTable } from './support/fillEveryTable';
-import { startTestServer, type TestServer } from './support/testServer';
+import { setUpTestServer } from './support/setUpServer';
 
 const RETENTIONS: [PgTable, Duration][] = [
   [schema.signInCodes, { hours: 1 }],
@@ -19,17 +19,13 @@ const RETENTIONS: [PgTable, Duration][] = [
 ];
 const CASES = RETENTIONS.map(([table, retention]) => ({ tableName: getTableName(table), table, retention }));
 
-let server: TestServer;
+const renderDocument = async () => ({ contentType: 'application/pdf', content: Buffer.alloc(0) });
+const server = setUpTestServer({ integrations: { pdfRenderer: { renderDocument } } });
 
-beforeAll(async () => {
-  const renderDocument = async () => ({ contentType: 'application/pdf', content: Buffer.alloc(0) });
-  server = await startTestServer({ integrations: { pdfRenderer: { renderDocument } } });
-});
 beforeEach(async () => {
   server.clock.resetTime();
   await fillEveryTable(server);
 });
-afterAll(() => server.stop());
 
 async function runCleanupJobs(): Promise<void> {
   for (const job of SCHEDULED_JOBS.filter(({ name }) => name.startsWith('delete'))) {

@@ -2,14 +2,9 @@ import type { Client } from '@patiowright/core';
 import { randomUUID } from 'node:crypto';
 import { createClient, createDesign, getDesign, signUpUser } from '../../dev/apiClient';
 import { expectApiError, fetchNames, sendConcurrently } from './support/responses';
-import { startTestServer, type TestServer } from './support/testServer';
+import { setUpTestServer } from './support/setUpServer';
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 test('a client is stored with trimmed text, a lowercase email address and null for blank fields', async () => {
   const user = await signUpUser(server.baseUrl);
@@ -40,6 +35,24 @@ test('a repeated request with the same id creates one client', async () => {
   await sendConcurrently(2, () => createClient(user, { id }));
 
   expect(await fetchNames(user, '/v1/clients')).toHaveLength(1);
+});
+
+test('the server chooses the id of a request that has none', async () => {
+  const user = await signUpUser(server.baseUrl);
+
+  const { id } = await user.requestJson<Client>('POST', '/v1/clients', { name: 'Oak Hollow' });
+
+  expect(await user.requestJson('GET', `/v1/clients/${id}`)).toMatchObject({ name: 'Oak Hollow' });
+});
+
+test("a request with the id of another team's client neither returns nor changes that client", async () => {
+  const [owner, otherUser] = await Promise.all([signUpUser(server.baseUrl), signUpUser(server.baseUrl)]);
+  const client = await createClient(owner);
+
+  const response = await otherUser.request('POST', '/v1/clients', { id: client.id, name: 'Oak Hollow' });
+
+  expectApiError(response, 404, { code: 'notFound' });
+  expect(await owner.requestJson('GET', `/v1/clients/${client.id}`)).toEqual(client);
 });
 
 test('clients are paged by name, ignoring case and keeping equal names', async () => {

@@ -1,17 +1,12 @@
 import type { CompanyProfile } from '@patiowright/core';
 import { signUpTeammate, signUpUser, type ApiUser } from '../../dev/apiClient';
 import { buildUploadForm, createImage, downloadImage } from './support/images';
-import { startTestServer, type TestServer } from './support/testServer';
+import { setUpTestServer } from './support/setUpServer';
 
 const PROFILE_PATH = '/v1/team/company-profile';
 const LOGO_PATH = `${PROFILE_PATH}/logo`;
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 async function uploadLogo(user: ApiUser): Promise<CompanyProfile> {
   const logo = await createImage({ width: 1200, height: 400, background: 'transparent' }).toBuffer();

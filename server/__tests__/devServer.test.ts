@@ -1,13 +1,9 @@
 import { readInbox, signInUser, signUpUser } from '../../dev/apiClient';
 import { TEST_LOGINS } from '../../dev/server/seed/testLogins';
-import { startServerProcess, type ServerProcess } from '../../dev/server/startServerProcess';
+import { startServerProcess } from '../../dev/server/startServerProcess';
+import { setUpServer } from './support/setUpServer';
 
-let server: ServerProcess;
-
-beforeAll(async () => {
-  server = await startServerProcess({ isSeeded: true });
-});
-afterAll(() => server.stop());
+const server = setUpServer(() => startServerProcess({ isSeeded: true }));
 
 test.each([
   { email: TEST_LOGINS.free.email, accountType: 'homeowner', plan: 'free', role: 'admin' },

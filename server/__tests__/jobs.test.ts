@@ -4,14 +4,9 @@ import { sendEmailJob } from '../src/email/jobs';
 import type { EmailMessage } from '../src/integrations/mailer/types';
 import { enqueueJob } from '../src/jobs/enqueueJob';
 import { SCHEDULED_JOBS } from '../src/jobs/registry';
-import { startTestServer, type TestServer } from './support/testServer';
+import { setUpTestServer } from './support/setUpServer';
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 function buildMessage(): EmailMessage {
   return { to: createUniqueEmail(), subject: 'Subject', text: 'Text', html: '<p>Text</p>' };

@@ -1,14 +1,9 @@
 import type { Me } from '@patiowright/core';
 import { createDesign, createUniqueEmail, signInUser, signUpTeammate, signUpUser } from '../../dev/apiClient';
 import { expectApiError } from './support/responses';
-import { startTestServer, type TestServer } from './support/testServer';
+import { setUpTestServer } from './support/setUpServer';
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 test('the first sign-in creates a personal team on Free, with the sign-up step still open', async () => {
   const { user, team } = await signInUser(server.baseUrl, createUniqueEmail());

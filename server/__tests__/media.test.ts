@@ -6,14 +6,9 @@ import { createDocumentUrl, createImageUrl } from '../src/media/mediaUrls';
 import { deleteOrphanedMedia, MEDIA_REFERENCES } from '../src/media/orphanedMedia';
 import { uploadImage } from './support/images';
 import { sendConcurrently } from './support/responses';
-import { startTestServer, type TestServer } from './support/testServer';
+import { setUpTestServer } from './support/setUpServer';
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 function storeFile(): Promise<string> {
   return storeMedia(server.context, { contentType: 'application/pdf', content: Buffer.from('content') });

@@ -7,15 +7,11 @@ import { startWorker } from '../src/jobs/startWorker';
 import { JOB_CONCURRENCY } from '../src/jobs/worker';
 import { createRenderFixture, requestRender } from './support/renders';
 import { sendConcurrently } from './support/responses';
-import { startTestServer, type TestServer } from './support/testServer';
+import { setUpTestServer } from './support/setUpServer';
 
-let server: TestServer;
+const server = setUpTestServer();
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
 afterEach(() => jest.restoreAllMocks());
-afterAll(() => server.stop());
 
 /** Returns the recipient. */
 async function enqueueEmail(): Promise<string> {

@@ -11,16 +11,14 @@ import {
 import { setAiConsent, setPlan, signUpAiUser, type ApiResponse, type ApiUser } from '../../../dev/apiClient';
 import { STARTER_CATALOG } from '../../../dev/starterCatalog';
 import { countByStatus, expectApiError, sendConcurrently } from '../support/responses';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
-let server: TestServer;
+const server = setUpTestServer();
 let user: ApiUser;
 
 beforeAll(async () => {
-  server = await startTestServer();
   user = await signUpAiUser(server.baseUrl);
 });
-afterAll(() => server.stop());
 
 function sendAskRequest(sender: ApiUser, overrides: Partial<AskRequest> = {}): Promise<ApiResponse<AskReply>> {
   return sender.request<AskReply>('POST', '/v1/ask', {
@@ -58,12 +56,7 @@ test('an invalid design is rejected', async () => {
 });
 
 describe('at the production rate limits', () => {
-  let limitedServer: TestServer;
-
-  beforeAll(async () => {
-    limitedServer = await startTestServer({ environment: { RATE_LIMIT_MULTIPLIER: '1' } });
-  });
-  afterAll(() => limitedServer.stop());
+  const limitedServer = setUpTestServer({ environment: { RATE_LIMIT_MULTIPLIER: '1' } });
 
   test('a user can send 20 requests a minute', async () => {
     const limitedUser = await signUpAiUser(limitedServer.baseUrl);

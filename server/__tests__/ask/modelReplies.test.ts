@@ -10,26 +10,25 @@ import {
   respondWithRefusal,
   respondWithText,
   startAiMock,
-  type AiMock,
   type Responder,
 } from '../support/aiMock';
 import { expectApiError } from '../support/responses';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpServer } from '../support/setUpServer';
+import { startTestServer } from '../support/testServer';
 
 const SPEC = createDesignSpec('straight');
 const TALL_FRIDGE_INTENT = buildAddIntent('section-1', 'FRG-BLAZE-24', { kind: 'area', area: 'left' });
 const UNKNOWN_SKU_INTENT = buildAddIntent('section-1', 'FRG-UNKNOWN', { kind: 'area', area: 'left' });
 
-let mock: AiMock;
-let server: TestServer;
+const mock = setUpServer(startAiMock);
+const server = setUpServer(() =>
+  startTestServer({ integrations: { languageModel: createOpenAiLanguageModel(mock.config) } }),
+);
 let user: ApiUser;
 
 beforeAll(async () => {
-  mock = await startAiMock();
-  server = await startTestServer({ integrations: { languageModel: createOpenAiLanguageModel(mock.config) } });
   user = await signUpAiUser(server.baseUrl);
 });
-afterAll(() => Promise.all([server.stop(), mock.stop()]));
 
 function respondWithReply(reply: ModelReply): Responder {
   return respondWithOutput({ reply });

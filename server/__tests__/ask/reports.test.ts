@@ -4,18 +4,14 @@ import { randomUUID } from 'node:crypto';
 import { signUpUser, type ApiUser } from '../../../dev/apiClient';
 import { contentReports } from '../../src/reports/schema';
 import { expectApiError, sendConcurrently } from '../support/responses';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
-let server: TestServer;
+const server = setUpTestServer();
 let user: ApiUser;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
 beforeEach(async () => {
   user = await signUpUser(server.baseUrl);
 });
-afterAll(() => server.stop());
 
 function buildReport(): AskReportRequest {
   return { id: randomUUID(), reason: 'incorrect', comment: 'Wrong side', requestText: 'Add a sink', replyText: 'Sink' };

@@ -1,24 +1,24 @@
 import { MAX_AUDIO_BYTES } from '@patiowright/core';
 import { signUpAiUser, signUpUser, type ApiResponse, type ApiUser } from '../../../dev/apiClient';
 import { createOpenAiSpeechModel } from '../../src/integrations/ai/openAiSpeechModel';
-import { respondWithError, respondWithJson, startAiMock, type AiMock } from '../support/aiMock';
+import { respondWithError, respondWithJson, startAiMock } from '../support/aiMock';
 import { buildUploadForm } from '../support/images';
 import { expectApiError } from '../support/responses';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpServer } from '../support/setUpServer';
+import { startTestServer } from '../support/testServer';
 
 const M4A_HEADER = Buffer.from('\0\0\0\x10ftypM4A \0\0\0\0');
 
-let mock: AiMock;
-let server: TestServer;
+const mock = setUpServer(startAiMock);
+const server = setUpServer(() =>
+  startTestServer({ integrations: { speechModel: createOpenAiSpeechModel(mock.config) } }),
+);
 let user: ApiUser;
 
 beforeAll(async () => {
-  mock = await startAiMock();
-  server = await startTestServer({ integrations: { speechModel: createOpenAiSpeechModel(mock.config) } });
   user = await signUpAiUser(server.baseUrl);
 });
 beforeEach(() => mock.setResponders(respondWithJson({ text: ' Add a sink ' })));
-afterAll(() => Promise.all([server.stop(), mock.stop()]));
 
 function uploadRecording(sender: ApiUser, content: Buffer): Promise<ApiResponse<unknown>> {
   return sender.request('POST', '/v1/ask/transcriptions', buildUploadForm(content, 'audio'));

@@ -9,14 +9,9 @@ import {
 } from '../../../dev/apiClient';
 import { deleteMembership } from '../support/memberships';
 import { expectApiError } from '../support/responses';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 async function signUpMemberOfTwoTeams(): Promise<{ member: ApiUser; personalTeamId: string }> {
   const member = await signUpTeammate(await signUpUser(server.baseUrl));

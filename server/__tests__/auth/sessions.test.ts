@@ -3,14 +3,9 @@ import { createSessionClient, signInUser, signUpUser, type ApiResponse } from '.
 import { sessions, sessionTokens } from '../../src/auth/schema';
 import { deleteExpiredSessions } from '../../src/auth/sessions';
 import { expectApiError } from '../support/responses';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 function refreshTokens({ refreshToken }: SessionTokens): Promise<ApiResponse<SessionTokens>> {
   return server.request('POST', '/v1/auth/sessions/refresh', { refreshToken });

@@ -11,14 +11,9 @@ import {
 import { signInCodes } from '../../src/auth/schema';
 import { deleteExpiredSignInCodes, sendSignInCode } from '../../src/auth/signInCodes';
 import { countByStatus, expectApiError, sendConcurrently } from '../support/responses';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 async function requestCode(email = createUniqueEmail()): Promise<{ email: string; code: string }> {
   await server.requestJson('POST', '/v1/auth/codes', { email });

@@ -3,14 +3,9 @@ import { eq } from 'drizzle-orm';
 import { createClient, createDesign, saveVersion, signUpUser } from '../../../dev/apiClient';
 import { designs } from '../../src/designs/schema';
 import { fetchNames, fetchPages, sendConcurrently } from '../support/responses';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 test('the most recently saved design comes first, with its current spec', async () => {
   const user = await signUpUser(server.baseUrl);

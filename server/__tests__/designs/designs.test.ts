@@ -10,14 +10,9 @@ import {
 } from '../../../dev/apiClient';
 import { STARTER_CATALOG } from '../../../dev/starterCatalog';
 import { countByStatus, expectApiError, fetchNames, sendConcurrently } from '../support/responses';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 describe('creating a design', () => {
   test('stores the spec as version 1', async () => {

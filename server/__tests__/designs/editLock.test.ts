@@ -10,14 +10,9 @@ import {
 } from '../../../dev/apiClient';
 import { deleteMembership } from '../support/memberships';
 import { countByStatus, expectApiError } from '../support/responses';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 type LockedDesign = { holder: ApiUser; teammate: ApiUser; design: Design; lockPath: string };
 

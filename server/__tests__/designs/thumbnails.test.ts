@@ -2,14 +2,9 @@ import { MAX_IMAGE_BYTES, type UploadThumbnailResponse } from '@patiowright/core
 import { createDesign, getDesign, saveVersion, signUpUser } from '../../../dev/apiClient';
 import { buildUploadForm, createImage, createJpegWithDeclaredSize, downloadImage } from '../support/images';
 import { expectApiError, fetchPages } from '../support/responses';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 /** Uploads the thumbnail of a new design's first version. */
 async function uploadThumbnail(body: unknown) {

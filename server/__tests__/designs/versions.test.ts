@@ -11,14 +11,9 @@ import {
   type ApiUser,
 } from '../../../dev/apiClient';
 import { countByStatus, expectApiError, fetchPages, sendConcurrently } from '../support/responses';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 function postVersion(user: ApiUser, design: Design, body = buildVersionRequest(design)): Promise<ApiResponse<unknown>> {
   return user.request('POST', `/v1/designs/${design.id}/versions`, body);

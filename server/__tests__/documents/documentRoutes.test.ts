@@ -5,15 +5,9 @@ import { saveProduct } from '../../src/catalog/catalog';
 import { uploadImage } from '../support/images';
 import { downloadPdf } from '../support/pdf';
 import { expectApiError } from '../support/responses';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 async function createUserWithQuote(options: SignUpOptions = { plan: 'pro' }): Promise<{ user: ApiUser; quote: Quote }> {
   const user = await signUpUser(server.baseUrl, options);

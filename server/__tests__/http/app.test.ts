@@ -4,14 +4,9 @@ import { runInTransaction } from '../../src/db/transaction';
 import { teams } from '../../src/teams/schema';
 import { waitForBlockedQuery } from '../support/databaseLocks';
 import { expectApiError } from '../support/responses';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 function failNextQuery(): void {
   jest.spyOn(server.context.pool, 'query').mockImplementationOnce(() => Promise.reject(new Error('Connection lost')));

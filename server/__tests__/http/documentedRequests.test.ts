@@ -1,24 +1,22 @@
 import { createDesignSpec, type Design } from '@patiowright/core';
 import { randomUUID } from 'node:crypto';
 import { createDesign, createOrder, createQuote, signUpAiUser, type ApiUser } from '../../../dev/apiClient';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
 // The bodies are literals with only the documented fields. The builders of other tests add optional ones.
 const SPEC = createDesignSpec('straight');
 const SETTINGS = { markupPct: 10, taxPct: 8, depositPct: 50, addOns: [], customLines: [] };
 
-let server: TestServer;
+const server = setUpTestServer();
 let user: ApiUser;
 let design: Design;
 
 beforeAll(async () => {
-  server = await startTestServer();
   user = await signUpAiUser(server.baseUrl);
 });
 beforeEach(async () => {
   design = await createDesign(user, { spec: SPEC });
 });
-afterAll(() => server.stop());
 
 test('a design needs no client', async () => {
   const body = { id: randomUUID(), name: 'Patio', spec: SPEC };

@@ -12,9 +12,9 @@ import {
 import { signInAsStaff } from '../support/office';
 import type { PageClient } from '../support/pageClient';
 import { createRenderFixture, requestRender, type RenderFixture } from '../support/renders';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
-let server: TestServer;
+const server = setUpTestServer();
 let staff: PageClient;
 let fixture: RenderFixture;
 
@@ -45,12 +45,10 @@ async function expectConstantQueryCount(sendRequest: () => Promise<unknown>): Pr
 }
 
 beforeAll(async () => {
-  server = await startTestServer();
   staff = await signInAsStaff(server);
   fixture = await createRenderFixture(server);
   await addRowToEveryList();
 });
-afterAll(() => server.stop());
 
 test.each([
   '/v1/clients',

@@ -1,13 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { createUniqueEmail, readSignInCode, signUpUser } from '../../../dev/apiClient';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 test('a request is logged with its path and status, without its headers, query or body', async () => {
   const user = await signUpUser(server.baseUrl);

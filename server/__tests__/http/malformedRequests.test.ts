@@ -5,7 +5,7 @@ import { listFieldPaths, replaceField } from '../support/routeWalk/fieldPaths';
 import { ALL_ROUTES, insertPathParameters, type Route } from '../support/routeWalk/routes';
 import { buildSampleRequest, hasJsonBody } from '../support/routeWalk/sampleRequests';
 import { createTeamFixture, type TeamFixture } from '../support/routeWalk/teamFixture';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
 const NESTING_DEPTH = 2000;
 const SEED = 20270108;
@@ -37,14 +37,12 @@ const QUERY_PARAMETER_NAMES = ['cursor', 'limit', 'search', 'status', 'clientId'
 
 type Outcome = { input: string; status: number; message?: string };
 
-let server: TestServer;
+const server = setUpTestServer();
 let fixture: TeamFixture;
 
 beforeAll(async () => {
-  server = await startTestServer();
   fixture = await createTeamFixture(server);
 });
-afterAll(() => server.stop());
 
 /** Sends the route's sample body with each value in place of each field, at any depth, and of the whole body. */
 async function sendAlteredBodies(route: Route, team: TeamFixture, valueByName: object): Promise<Outcome[]> {

@@ -11,27 +11,25 @@ import { expectApiError } from '../support/responses';
 import { PUBLIC_ROUTES, TEAM_ROUTES, type Route } from '../support/routeWalk/routes';
 import { buildSampleRequest, hasJsonBody, type SampleRequest } from '../support/routeWalk/sampleRequests';
 import { createTeamFixture, type TeamFixture } from '../support/routeWalk/teamFixture';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
 const READ_ROUTES = TEAM_ROUTES.filter(route => route.method === 'GET');
 const WRITE_ROUTES = TEAM_ROUTES.filter(route => route.method !== 'GET');
 const CREATE_ROUTES = TEAM_ROUTES.filter(route => route.method === 'POST' && hasJsonBody(route));
 const ROUTES_WITH_IDS = TEAM_ROUTES.filter(route => route.path.includes(':'));
 
-let server: TestServer;
+const server = setUpTestServer();
 let fixture: TeamFixture;
 let removedMember: ApiUser;
 let otherUser: ApiUser;
 
 beforeAll(async () => {
-  server = await startTestServer();
   fixture = await createTeamFixture(server);
   // No plan or consent check stops this user's requests.
   otherUser = await signUpAiUser(server.baseUrl);
   removedMember = await signUpTeammate(fixture.admin, { role: 'admin' });
   await removeMember(fixture.admin, removedMember.user.id);
 });
-afterAll(() => server.stop());
 
 async function sendSampleRequest(client: ApiClient, route: Route): Promise<ApiResponse<unknown>> {
   const { path, query, body } = await buildSampleRequest(route, fixture);

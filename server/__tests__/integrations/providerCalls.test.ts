@@ -3,19 +3,16 @@ import { createOrder, signUpUser, startCheckout } from '../../../dev/apiClient';
 import { listPayments } from '../../src/payments/paymentQueries';
 import { reconcilePayment } from '../../src/payments/reconcilePayment';
 import { syncSubscription } from '../../src/subscriptions/syncSubscription';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
 const POOL_SIZE = 3;
 
 const providerEvents = new EventEmitter();
 
-let server: TestServer;
+const server = setUpTestServer({ environment: { DATABASE_POOL_SIZE: String(POOL_SIZE) } });
 let providerTimeout: Promise<unknown>;
 let pendingCalls: Promise<unknown>;
 
-beforeAll(async () => {
-  server = await startTestServer({ environment: { DATABASE_POOL_SIZE: String(POOL_SIZE) } });
-});
 beforeEach(() => {
   providerTimeout = once(providerEvents, 'timeout');
 });
@@ -24,7 +21,6 @@ afterEach(async () => {
   await pendingCalls;
   jest.restoreAllMocks();
 });
-afterAll(() => server.stop());
 
 async function rejectOnTimeout(): Promise<never> {
   await providerTimeout;

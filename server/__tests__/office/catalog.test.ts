@@ -5,25 +5,23 @@ import { FURNISHED_L_SPEC } from '../../../dev/sampleDesigns';
 import { STARTER_CATALOG } from '../../../dev/starterCatalog';
 import { getPageText, signInAsStaff } from '../support/office';
 import type { PageClient, PageResponse } from '../support/pageClient';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
 const GRILL = getPlaceableProduct(STARTER_CATALOG, 'GRL-BLAZE-LBM-25');
 
-let server: TestServer;
+const server = setUpTestServer();
 let browser: PageClient;
 let user: ApiUser;
 /** Unused at the start of each test. */
 let sku: string;
 
 beforeAll(async () => {
-  server = await startTestServer();
   browser = await signInAsStaff(server);
   user = await signUpUser(server.baseUrl, { plan: 'pro' });
 });
 beforeEach(() => {
   sku = crypto.randomUUID().toUpperCase();
 });
-afterAll(() => server.stop());
 
 function submitNewProduct(overrides: Record<string, string> = {}): Promise<PageResponse> {
   return browser.submitForm('/office/catalog/new-product', { ...buildProductFields(GRILL), sku, ...overrides });

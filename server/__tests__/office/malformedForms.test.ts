@@ -5,7 +5,7 @@ import { STARTER_CATALOG } from '../../../dev/starterCatalog';
 import { signInAsStaff } from '../support/office';
 import type { PageClient } from '../support/pageClient';
 import { MALFORMED_FORM_VALUES } from '../support/routeWalk/malformedFormValues';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
 const GRILL = getPlaceableProduct(STARTER_CATALOG, 'GRL-BLAZE-LBM-25');
 
@@ -33,18 +33,16 @@ const PRODUCT_FIELD_NAMES = [
   'btuPerHour',
 ];
 
-let server: TestServer;
+const server = setUpTestServer();
 let browser: PageClient;
 let orderId: string;
 
 beforeAll(async () => {
-  server = await startTestServer();
   browser = await signInAsStaff(server);
   const buyer = await signUpUser(server.baseUrl, { plan: 'pro' });
   orderId = (await createOrder(buyer)).id;
   await payDeposit(buyer, orderId);
 });
-afterAll(() => server.stop());
 
 /** Submits each malformed value in place of one field, and returns the outcomes that are not a client error. */
 async function listUnexpectedOutcomes(path: string, fields: object, fieldName: string): Promise<string[]> {

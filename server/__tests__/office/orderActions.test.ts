@@ -2,25 +2,22 @@ import { formatMoney, MAX_NOTES_LENGTH } from '@patiowright/core';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { STAFF_TEST_EMAIL } from '../../../dev/server/seed/testLogins';
-import { startDeposit, startStripeServer, type Deposit, type StripeServer } from '../support/depositFixture';
+import { startDeposit, startStripeServer, type Deposit } from '../support/depositFixture';
 import { getPageText, signInAsStaff } from '../support/office';
 import type { PageClient, PageResponse } from '../support/pageClient';
+import { setUpServer } from '../support/setUpServer';
 
 const CHANGED_NOTICE = 'This order had already changed';
 const SHIP_DATE = format(addDays(new Date(), 30), 'yyyy-MM-dd');
 
-let stripeServer: StripeServer;
+const stripeServer = setUpServer(startStripeServer);
 let browser: PageClient;
 let deposit: Deposit;
 
-beforeAll(async () => {
-  stripeServer = await startStripeServer();
-});
 beforeEach(async () => {
   browser = await signInAsStaff(stripeServer.server);
   deposit = await startDeposit(stripeServer);
 });
-afterAll(() => stripeServer.stop());
 
 function submitAction(action: string, fields?: Record<string, string>): Promise<PageResponse> {
   return browser.submitForm(`/office/orders/${deposit.order.id}/${action}`, fields);

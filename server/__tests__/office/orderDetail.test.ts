@@ -16,20 +16,18 @@ import { orderEvents } from '../../src/orders/schema';
 import { createStaffCookie, getPageText, signInAsStaff } from '../support/office';
 import type { PageClient } from '../support/pageClient';
 import { readPdf } from '../support/pdf';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
-let server: TestServer;
+const server = setUpTestServer({ environment: { STAFF_TIME_ZONE: 'America/Los_Angeles' } });
 let browser: PageClient;
 let user: ApiUser;
 
 beforeAll(async () => {
-  server = await startTestServer({ environment: { STAFF_TIME_ZONE: 'America/Los_Angeles' } });
   browser = await signInAsStaff(server);
 });
 beforeEach(async () => {
   user = await signUpUser(server.baseUrl, { plan: 'pro' });
 });
-afterAll(() => server.stop());
 
 async function readOrderPage(order: Order): Promise<string> {
   return getPageText(await browser.openPage(`/office/orders/${order.id}`));

@@ -3,14 +3,13 @@ import { createOrder, progressOrder, signUpUser } from '../../../dev/apiClient';
 import { PAGE_SIZE } from '../../src/office/pageRange';
 import { getPageText, signInAsStaff } from '../support/office';
 import type { PageClient } from '../support/pageClient';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
-let server: TestServer;
+const server = setUpTestServer();
 let browser: PageClient;
 let oldestOrder: Order;
 
 beforeAll(async () => {
-  server = await startTestServer();
   browser = await signInAsStaff(server);
   const buyer = await signUpUser(server.baseUrl, {
     plan: 'pro',
@@ -22,7 +21,6 @@ beforeAll(async () => {
   const otherBuyer = await signUpUser(server.baseUrl, { plan: 'pro', email: 'other@example.com' });
   await Promise.all(Array.from({ length: PAGE_SIZE }, () => createOrder(otherBuyer)));
 });
-afterAll(() => server.stop());
 
 async function listOrderNumbers(query: Record<string, string> = {}): Promise<number[]> {
   const page = await browser.openPage(`/office/orders?${new URLSearchParams(query)}`);

@@ -3,19 +3,17 @@ import { contentReports } from '../../src/reports/schema';
 import { getPageText, signInAsStaff } from '../support/office';
 import type { PageClient } from '../support/pageClient';
 import { createRenderFixture, requestRender } from '../support/renders';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
-let server: TestServer;
+const server = setUpTestServer();
 let browser: PageClient;
 let user: ApiUser;
 
 beforeAll(async () => {
-  server = await startTestServer();
   browser = await signInAsStaff(server);
   user = await signUpAiUser(server.baseUrl);
 });
 afterEach(() => server.context.database.delete(contentReports).execute());
-afterAll(() => server.stop());
 
 test('a report of a reply shows its reason, comment and content', async () => {
   await reportAskReply(user, { reason: 'unsafe', comment: 'Too close', requestText: 'Add a grill', replyText: 'Done' });

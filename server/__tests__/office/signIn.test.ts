@@ -4,7 +4,7 @@ import { STAFF_TEST_EMAIL } from '../../../dev/server/seed/testLogins';
 import { createStaffCookie, submitStaffCode } from '../support/office';
 import { createPageClient, type PageClient } from '../support/pageClient';
 import { PUBLIC_ROUTES } from '../support/routeWalk/routes';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
 const SIGN_IN_PATH = '/office/sign-in';
 const SIGN_IN_REDIRECT = { status: 303, headers: { location: SIGN_IN_PATH } };
@@ -12,18 +12,14 @@ const OFFICE_ROUTES = PUBLIC_ROUTES.filter(route => route.path.startsWith('/offi
 const STAFF_ROUTES = OFFICE_ROUTES.filter(route => !route.path.startsWith('/office/sign-'));
 const FORM_ROUTES = OFFICE_ROUTES.filter(route => route.method === 'POST');
 
-let server: TestServer;
+const server = setUpTestServer({ environment: { STAFF_EMAILS: `${STAFF_TEST_EMAIL}, Factory@Example.com` } });
 let browser: PageClient;
 
-beforeAll(async () => {
-  server = await startTestServer({ environment: { STAFF_EMAILS: `${STAFF_TEST_EMAIL}, Factory@Example.com` } });
-});
 beforeEach(async () => {
   browser = createPageClient(server.baseUrl);
   await browser.openPage(SIGN_IN_PATH);
 });
 afterEach(() => jest.restoreAllMocks());
-afterAll(() => server.stop());
 
 /** Returns the answers to a code request and to a wrong code, without the address. */
 async function attemptSignIn(email: string): Promise<{ status: number; html: string }[]> {

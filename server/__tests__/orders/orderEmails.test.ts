@@ -2,18 +2,16 @@ import { buildOrderDeepLink, formatMoney, type Order } from '@patiowright/core';
 import { createOrder, setOrderStatus, signUpUser, submitOrder, type ApiUser } from '../../../dev/apiClient';
 import { ALL_FIELDS_SPEC } from '../../../dev/sampleDesigns';
 import type { InboxEmail } from '../../../dev/server/fakes/fakeMailer';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
 const MANUFACTURER_EMAIL = 'factory@example.com';
 
-let server: TestServer;
+const server = setUpTestServer({ environment: { MANUFACTURER_EMAIL } });
 let user: ApiUser;
 
 beforeAll(async () => {
-  server = await startTestServer({ environment: { MANUFACTURER_EMAIL } });
   user = await signUpUser(server.baseUrl, { plan: 'pro' });
 });
-afterAll(() => server.stop());
 
 /** Newest first. */
 async function receiveEmails(address: string, order: Order): Promise<InboxEmail[]> {

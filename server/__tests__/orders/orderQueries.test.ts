@@ -12,15 +12,10 @@ import {
   type ApiUser,
 } from '../../../dev/apiClient';
 import { expectApiError, fetchPages } from '../support/responses';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
-let server: TestServer;
+const server = setUpTestServer();
 let user: ApiUser;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
 
 beforeEach(async () => {
   user = await signUpUser(server.baseUrl, { plan: 'pro' });

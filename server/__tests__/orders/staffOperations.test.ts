@@ -1,20 +1,18 @@
 import { ORDER_STEPS, type Order, type OrderStatus } from '@patiowright/core';
 import { createOrder, getOrder, payDeposit, progressOrder, signUpUser, type ApiUser } from '../../../dev/apiClient';
 import { advanceOrder, cancelOrder, recordBalanceReceived, setShipDate } from '../../src/orders/staffOperations';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
 const STAFF_CHANGE = { note: null, staffEmail: 'staff@example.com' };
 const CONFLICT_ERROR = { details: { code: 'orderStatusConflict' } };
 
-let server: TestServer;
+const server = setUpTestServer();
 let user: ApiUser;
 let order: Order;
 
 beforeAll(async () => {
-  server = await startTestServer();
   user = await signUpUser(server.baseUrl, { plan: 'pro' });
 });
-afterAll(() => server.stop());
 
 beforeEach(async () => {
   order = await createOrder(user);

@@ -20,17 +20,12 @@ import { quotes } from '../../src/quotes/schema';
 import { teams } from '../../src/teams/schema';
 import { downloadPdf } from '../support/pdf';
 import { expectApiError, sendConcurrently } from '../support/responses';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
-let server: TestServer;
+const server = setUpTestServer();
 let user: ApiUser;
 let design: Design;
 let quote: Quote;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
 
 beforeEach(async () => {
   user = await signUpUser(server.baseUrl, { plan: 'pro' });

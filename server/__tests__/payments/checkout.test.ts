@@ -1,15 +1,11 @@
 import { createOrder, setOrderStatus, setPlan, signUpUser, startCheckout } from '../../../dev/apiClient';
-import { startDeposit, startStripeServer, type Deposit, type StripeServer } from '../support/depositFixture';
+import { startDeposit, startStripeServer, type Deposit } from '../support/depositFixture';
 import { expectApiError, sendConcurrently } from '../support/responses';
+import { setUpServer } from '../support/setUpServer';
 import { completeSession } from '../support/stripeMock';
 
-let stripeServer: StripeServer;
+const stripeServer = setUpServer(startStripeServer);
 let deposit: Deposit;
-
-beforeAll(async () => {
-  stripeServer = await startStripeServer();
-});
-afterAll(() => stripeServer.stop());
 
 beforeEach(async () => {
   deposit = await startDeposit(stripeServer);

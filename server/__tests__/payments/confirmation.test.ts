@@ -1,20 +1,16 @@
 import { getUnixTime } from 'date-fns/getUnixTime';
 import { randomUUID } from 'node:crypto';
 import { reconcileUnsettledPayments } from '../../src/payments/paymentJobs';
-import { startDeposit, startStripeServer, type Deposit, type StripeServer } from '../support/depositFixture';
+import { startDeposit, startStripeServer, type Deposit } from '../support/depositFixture';
 import { registerDevice } from '../support/devices';
 import { sendConcurrently } from '../support/responses';
+import { setUpServer } from '../support/setUpServer';
 import { completeSession } from '../support/stripeMock';
 
 const COMPLETED = 'checkout.session.completed';
 
-let stripeServer: StripeServer;
+const stripeServer = setUpServer(startStripeServer);
 let deposit: Deposit;
-
-beforeAll(async () => {
-  stripeServer = await startStripeServer();
-});
-afterAll(() => stripeServer.stop());
 
 beforeEach(async () => {
   deposit = await startDeposit(stripeServer);

@@ -1,17 +1,13 @@
 import { setOrderStatus } from '../../../dev/apiClient';
 import { getOrderRecord } from '../../src/orders/orderRecords';
-import { startDeposit, startStripeServer, type Deposit, type StripeServer } from '../support/depositFixture';
+import { startDeposit, startStripeServer, type Deposit } from '../support/depositFixture';
+import { setUpServer } from '../support/setUpServer';
 import { completeSession } from '../support/stripeMock';
 
 const REFUNDED_ORDER = { status: 'cancelled', depositState: 'refunded', amounts: { paidCents: 0, balanceCents: 0 } };
 
-let stripeServer: StripeServer;
+const stripeServer = setUpServer(startStripeServer);
 let deposit: Deposit;
-
-beforeAll(async () => {
-  stripeServer = await startStripeServer();
-});
-afterAll(() => stripeServer.stop());
 
 beforeEach(async () => {
   deposit = await startDeposit(stripeServer);

@@ -14,17 +14,12 @@ import { cancelOrder } from '../../src/orders/staffOperations';
 import { registerDeviceToken } from '../../src/push/deviceTokens';
 import { registerDevice } from '../support/devices';
 import { deleteMembership } from '../support/memberships';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
-let server: TestServer;
+const server = setUpTestServer();
 let user: ApiUser;
 let order: Order;
 let token: string;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
 
 beforeEach(async () => {
   user = await signUpUser(server.baseUrl, { plan: 'pro' });

@@ -11,7 +11,7 @@ import {
 import { STARTER_CATALOG } from '../../../dev/starterCatalog';
 import { saveProduct } from '../../src/catalog/catalog';
 import { expectApiError } from '../support/responses';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
 const SPEC = createDesignSpec('straight');
 const SPEC_COST_CENTS = priceDesign(SPEC, STARTER_CATALOG, DEFAULT_QUOTE_SETTINGS).totals.lineSumCents;
@@ -19,12 +19,7 @@ const COUNTERTOP = getPart(STARTER_CATALOG, SPEC.finishes.countertopId);
 
 let user: ApiUser;
 let design: Design;
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 beforeEach(async () => {
   user = await signUpUser(server.baseUrl, { plan: 'pro' });

@@ -20,16 +20,11 @@ import {
   type ApiUser,
 } from '../../../dev/apiClient';
 import { expectApiError } from '../support/responses';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
 const PERMIT_LINE = { description: 'Permit', qty: 1, unitCents: 25_000 };
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 function putSettings(user: ApiUser, design: Design, changes: Partial<QuoteSettings>): Promise<ApiResponse<unknown>> {
   return user.request('PUT', `/v1/designs/${design.id}/quote-settings`, { ...DEFAULT_QUOTE_SETTINGS, ...changes });

@@ -10,16 +10,11 @@ import {
 } from '../../../dev/apiClient';
 import { uploadImage } from '../support/images';
 import { fetchPages, sendConcurrently } from '../support/responses';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
 let user: ApiUser;
 let design: Design;
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 beforeEach(async () => {
   user = await signUpUser(server.baseUrl, { plan: 'pro' });

@@ -4,7 +4,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { signInUser, type ApiUser } from '../../../dev/apiClient';
 import { payments } from '../../src/payments/schema';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
+import { startTestServer } from '../support/testServer';
 import { FIXTURE_DIRECTORY, FIXTURE_ENVIRONMENT, type Recording } from './releaseFixture';
 
 const RELEASE_VERSIONS = readdirSync(FIXTURE_DIRECTORY)
@@ -14,15 +15,13 @@ const RELEASE_VERSIONS = readdirSync(FIXTURE_DIRECTORY)
 describe.each(RELEASE_VERSIONS)('the migrated database of release %s', releaseVersion => {
   const dump = readFileSync(join(FIXTURE_DIRECTORY, `${releaseVersion}.sql`), 'utf8');
   const recording: Recording = JSON.parse(readFileSync(join(FIXTURE_DIRECTORY, `${releaseVersion}.json`), 'utf8'));
-  let server: TestServer;
+  const server = setUpTestServer({ dump, environment: FIXTURE_ENVIRONMENT });
   let user: ApiUser;
 
   beforeAll(async () => {
-    server = await startTestServer({ dump, environment: FIXTURE_ENVIRONMENT });
     server.clock.advanceTime({ seconds: differenceInSeconds(recording.recordedAt, new Date()) });
     user = await signInUser(server.baseUrl, recording.email);
   });
-  afterAll(() => server.stop());
 
   test('had rows in every table', () => {
     const filledTables = new Set(dump.match(/(?<=^INSERT INTO public\.)\w+/gm));

@@ -12,16 +12,15 @@ import {
   requestRender,
   type RenderFixture,
 } from '../support/renders';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
 const editImage = jest.fn();
 
-let server: TestServer;
+const server = setUpTestServer({ integrations: { imageModel: { editImage } } });
 let fixture: RenderFixture;
 let whiteImage: Buffer;
 
 beforeAll(async () => {
-  server = await startTestServer({ integrations: { imageModel: { editImage } } });
   whiteImage = await createImage({ background: 'white' }).jpeg().toBuffer();
 });
 beforeEach(async () => {
@@ -29,7 +28,6 @@ beforeEach(async () => {
   fixture = await createRenderFixture(server);
 });
 afterEach(() => server.runJobs());
-afterAll(() => server.stop());
 
 /** Runs a render's job up to its call of the model and no further, as a worker that is killed there does. */
 async function startStalledJob(): Promise<{ renderId: string; resumeJob: () => Promise<void> }> {

@@ -14,20 +14,16 @@ import {
 } from '../support/renders';
 import { expectApiError, fetchPages, sendConcurrently } from '../support/responses';
 import { MALFORMED_FORM_VALUES } from '../support/routeWalk/malformedFormValues';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
 const EXIF_ROTATE_CLOCKWISE = 6;
 
-let server: TestServer;
+const server = setUpTestServer();
 let fixture: RenderFixture;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
 beforeEach(async () => {
   fixture = await createRenderFixture(server);
 });
-afterAll(() => server.stop());
 
 test('an upload queues a render of that version', async () => {
   const response = await requestRender(fixture);

@@ -9,25 +9,21 @@ import { randomUUID } from 'node:crypto';
 import { getBillingAccount, signUpUser, type ApiUser } from '../../../dev/apiClient';
 import { enqueueSubscriptionSyncs } from '../../src/subscriptions/scheduledSync';
 import { createAppleSigner } from '../support/appleSigner';
-import { startAppStoreMock, type AppleSubscription, type AppStoreMock } from '../support/appStoreMock';
+import { startAppStoreMock, type AppleSubscription } from '../support/appStoreMock';
 import { getPlan, getSubscription, PRO_PLUS_PRODUCT_ID, PRO_PRODUCT_ID } from '../support/billing';
 import { expectApiError } from '../support/responses';
+import { setUpServer } from '../support/setUpServer';
 import { APPLE_APP_ID, APPLICATION_ID } from '../support/storeEnvironments';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { startTestServer } from '../support/testServer';
 
 const YESTERDAY = addDays(new Date(), -1);
 const RENEWAL_DATE = addDays(new Date(), 30);
 const LATER_DATE = addDays(new Date(), 60);
 
-let mock: AppStoreMock;
-let server: TestServer;
+const mock = setUpServer(startAppStoreMock);
+const server = setUpServer(() => startTestServer({ integrations: { appStore: mock.appStore } }));
 let user: ApiUser;
 
-beforeAll(async () => {
-  mock = await startAppStoreMock();
-  server = await startTestServer({ integrations: { appStore: mock.appStore } });
-});
-afterAll(() => Promise.all([server.stop(), mock.stop()]));
 beforeEach(async () => {
   user = await signUpUser(server.baseUrl);
 });

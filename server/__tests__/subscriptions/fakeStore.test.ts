@@ -4,14 +4,9 @@ import { createFakeSubscriptionStore } from '../../../dev/server/fakes/fakeSubsc
 import { enqueueSubscriptionSyncs } from '../../src/subscriptions/scheduledSync';
 import { getTeamPlan } from '../../src/subscriptions/subscriptions';
 import { getPlan } from '../support/billing';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 test.each(['free', 'pro'] as const)('setPlan lowers Pro+ to %s', async plan => {
   const user = await signUpUser(server.baseUrl, { plan: 'proPlus' });

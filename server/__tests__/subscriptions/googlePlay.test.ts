@@ -2,22 +2,18 @@ import { addDays } from 'date-fns/addDays';
 import { randomUUID } from 'node:crypto';
 import { createApiClient, getBillingAccount, signUpUser, type ApiUser } from '../../../dev/apiClient';
 import { getPlan, getSubscription, PRO_PLUS_PRODUCT_ID, PRO_PRODUCT_ID } from '../support/billing';
-import { startGooglePlayMock, type GooglePlayMock, type PlayPurchase } from '../support/googlePlayMock';
+import { startGooglePlayMock, type PlayPurchase } from '../support/googlePlayMock';
 import { expectApiError } from '../support/responses';
+import { setUpServer } from '../support/setUpServer';
 import { APPLICATION_ID } from '../support/storeEnvironments';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { startTestServer } from '../support/testServer';
 
 const EXPIRY_TIME = addDays(new Date(), 30).toISOString();
 
-let mock: GooglePlayMock;
-let server: TestServer;
+const mock = setUpServer(startGooglePlayMock);
+const server = setUpServer(() => startTestServer({ integrations: { googlePlay: mock.googlePlay } }));
 let user: ApiUser;
 
-beforeAll(async () => {
-  mock = await startGooglePlayMock();
-  server = await startTestServer({ integrations: { googlePlay: mock.googlePlay } });
-});
-afterAll(() => Promise.all([server.stop(), mock.stop()]));
 beforeEach(async () => {
   user = await signUpUser(server.baseUrl);
 });

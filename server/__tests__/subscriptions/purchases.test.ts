@@ -2,15 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { encodeFakeReceipt, getBillingAccount, signUpTeammate, signUpUser, type ApiUser } from '../../../dev/apiClient';
 import { getPlan, PRO_PRODUCT_ID } from '../support/billing';
 import { countByStatus, expectApiError, sendConcurrently } from '../support/responses';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
-let server: TestServer;
+const server = setUpTestServer();
 let admin: ApiUser;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
 beforeEach(async () => {
   admin = await signUpUser(server.baseUrl);
 });

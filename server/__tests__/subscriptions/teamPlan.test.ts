@@ -4,14 +4,9 @@ import { randomUUID } from 'node:crypto';
 import { signUpUser } from '../../../dev/apiClient';
 import { subscriptions } from '../../src/subscriptions/schema';
 import { getTeamPlan, requireEntitlement } from '../../src/subscriptions/subscriptions';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 async function insertSubscription(teamId: string, plan: PaidPlan, durationDays: number): Promise<Date> {
   const expiresAt = addDays(server.clock.getCurrentTime(), durationDays);

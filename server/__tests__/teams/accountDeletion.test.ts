@@ -14,18 +14,14 @@ import { designs } from '../../src/designs/schema';
 import { getOrderRecord } from '../../src/orders/orderRecords';
 import { teams } from '../../src/teams/schema';
 import { expectApiError } from '../support/responses';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
-let server: TestServer;
+const server = setUpTestServer();
 let user: ApiUser;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
 beforeEach(async () => {
   user = await signUpUser(server.baseUrl, { plan: 'pro' });
 });
-afterAll(() => server.stop());
 
 const deleteAccount = (owner: ApiUser) => owner.requestJson('DELETE', '/v1/me');
 

@@ -17,20 +17,16 @@ import { invitations } from '../../src/invitations/schema';
 import { lockTeamRow } from '../../src/teams/teams';
 import { waitForBlockedQuery } from '../support/databaseLocks';
 import { countByStatus, expectApiError, fetchPages, sendConcurrently } from '../support/responses';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
-let server: TestServer;
+const server = setUpTestServer({ environment: { RATE_LIMIT_MULTIPLIER: '1' } });
 let admin: ApiUser;
 let recipient: ApiUser;
 
-beforeAll(async () => {
-  server = await startTestServer({ environment: { RATE_LIMIT_MULTIPLIER: '1' } });
-});
 beforeEach(async () => {
   admin = await signUpUser(server.baseUrl, { displayName: 'Admin tester' });
   recipient = await signUpUser(server.baseUrl);
 });
-afterAll(() => server.stop());
 
 async function listReceivedInvitations(user: ApiUser): Promise<ReceivedInvitation[]> {
   return (await fetchPages<ReceivedInvitation>(user, '/v1/me/invitations')).flat();

@@ -13,18 +13,14 @@ import {
   type HttpMethod,
 } from '../../../dev/apiClient';
 import { expectApiError } from '../support/responses';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
-let server: TestServer;
+const server = setUpTestServer();
 let admin: ApiUser;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
 beforeEach(async () => {
   admin = await signUpUser(server.baseUrl);
 });
-afterAll(() => server.stop());
 
 const getMemberPath = ({ user }: ApiUser) => `/v1/team/members/${user.id}`;
 

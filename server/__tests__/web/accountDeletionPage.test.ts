@@ -1,22 +1,18 @@
 import { createUniqueEmail, getIncorrectCode, readSignInCode, signUpUser, type ApiUser } from '../../../dev/apiClient';
 import { createPageClient, type PageClient, type PageResponse } from '../support/pageClient';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
 const PAGE_PATH = '/account/delete';
 
-let server: TestServer;
+const server = setUpTestServer();
 let browser: PageClient;
 let user: ApiUser;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
 beforeEach(async () => {
   user = await signUpUser(server.baseUrl);
   browser = createPageClient(server.baseUrl);
   await browser.openPage(PAGE_PATH);
 });
-afterAll(() => server.stop());
 
 async function requestCode(email: string): Promise<string> {
   await browser.submitForm(PAGE_PATH, { email });

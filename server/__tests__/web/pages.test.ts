@@ -1,15 +1,10 @@
 import { DARK_COLORS, LIGHT_COLORS } from '../../../src/constants/colors';
-import { startTestServer, type TestServer } from '../support/testServer';
+import { setUpTestServer } from '../support/setUpServer';
 
 const PAGE_PATHS = ['/legal/terms', '/legal/privacy', '/account/delete'];
 const COLOR_VARIABLE_PATTERN = /--([\w-]+): (#\w+);/g;
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer({ environment: { SUPPORT_EMAIL: 'help@example.com' } });
-});
-afterAll(() => server.stop());
+const server = setUpTestServer({ environment: { SUPPORT_EMAIL: 'help@example.com' } });
 
 const fetchText = (path: string) => server.requestJson<string>('GET', path);
 
