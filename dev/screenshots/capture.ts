@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import { join } from 'node:path';
 import { MAX_FONT_SCALE } from '../../src/constants/typography';
 import { auditAccessibility } from './auditAccessibility';
+import { auditLayout } from './auditLayout';
 import { SCREENSHOT_DIRECTORY } from './paths';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
@@ -18,7 +19,7 @@ function waitForFrames(page: Page): Promise<void> {
   });
 }
 
-/** Writes `<name>.png` once the screen has settled, and audits its accessibility. */
+/** Writes `<name>.png` once the screen has settled, and audits its accessibility and layout. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   await page.waitForFunction(() => [...document.images].every(image => image.complete));
   let previousImage: Buffer | undefined;
@@ -31,6 +32,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     previousImage = image;
   }
   expect.soft(await auditAccessibility(page), `accessibility of ${name}`).toEqual([]);
+  expect.soft(await auditLayout(page), `layout of ${name}`).toEqual([]);
 }
 
 /** Captures a page as it is, then dark, on a small phone and on a tablet. */
