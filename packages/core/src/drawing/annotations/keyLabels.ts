@@ -7,36 +7,34 @@ import {
   getRectangleCenter,
   LABEL_HEIGHT,
 } from '../bounds';
-import { createLine } from '../shapes';
 import type { Label, Point2, Primitive, Rectangle } from '../types';
-import { distributeExtents, LABEL_GAP } from './distribute';
-
-/** `area` is the item's outline in drawing coordinates. */
-export type KeyTarget = { key: string; area: Rectangle };
+import { LABEL_GAP } from './distribute';
+import { drawKeyCallouts } from './keyCallouts';
+import { createKeyLabel, type KeyTarget } from './keyTarget';
 
 /** Positions to try inside an item, as fractions of its width and height from its center. */
 const INNER_OFFSETS: Point2[] = [0, -0.28, 0.28].flatMap(y => [0, -0.25, 0.25].map(x => ({ x, y })));
-const CALLOUT_GAP = 6;
 
-/** Puts each key on or beside its item, clear of all lines and labels, or else in a row of callouts above the view. */
+/**
+ * Puts each key on or beside its item, clear of all lines and labels. If one key has no such position, all become
+ * callouts, so that no leader line crosses a key.
+ */
 export function addKeyLabels(primitives: Primitive[], targets: KeyTarget[]): Primitive[] {
   const obstacles = primitives.flatMap(listObstacles);
   const targetAreas = targets.map(({ area }) => area);
   const labeled = [...primitives];
-  const calloutTargets: KeyTarget[] = [];
 
   for (const target of targets) {
     const isClear = (label: Label) => !overlapsAny(label, obstacles);
     const outerLabels = listOuterLabels(target).filter(label => !overlapsAny(label, targetAreas));
     const label = listInnerLabels(target).find(isClear) ?? outerLabels.find(isClear);
-    if (label) {
-      labeled.push(label);
-      obstacles.push(getLabelBounds(label));
-    } else {
-      calloutTargets.push(target);
+    if (!label) {
+      return [...primitives, ...drawKeyCallouts(targets, getPrimitiveBounds(primitives))];
     }
+    labeled.push(label);
+    obstacles.push(getLabelBounds(label));
   }
-  return [...labeled, ...drawCallouts(calloutTargets, getPrimitiveBounds(labeled).minY - CALLOUT_GAP)];
+  return labeled;
 }
 
 /** Returns the bounds of a label, or of each edge of a shape. */
@@ -73,27 +71,4 @@ function listOuterLabels({ key, area }: KeyTarget): Label[] {
     createKeyLabel(key, { x: area.maxX + offsetX, y: center.y }),
     createKeyLabel(key, { x: area.minX - offsetX, y: center.y }),
   ];
-}
-
-function drawCallouts(targets: KeyTarget[], rowBottomY: number): Primitive[] {
-  const callouts = targets
-    .map(({ key, area }) => ({
-      key,
-      topY: area.minY,
-      center: getRectangleCenter(area).x,
-      size: estimateTextWidth(key),
-    }))
-    .sort((first, second) => first.center - second.center);
-  const centers = distributeExtents(callouts);
-  return callouts.flatMap(({ key, topY, center }, index) => [
-    createLine('detail', [
-      { x: center, y: topY },
-      { x: centers[index], y: rowBottomY },
-    ]),
-    createKeyLabel(key, { x: centers[index], y: rowBottomY - LABEL_HEIGHT / 2 }),
-  ]);
-}
-
-function createKeyLabel(text: string, center: Point2): Label {
-  return { kind: 'label', style: 'key', text, center, isVertical: false };
 }
