@@ -6,7 +6,8 @@ import { expireSubscription } from '../../support/billing';
 import { renderDesigner, setSectionWidth } from '../../support/designer';
 import { openDrawings, renderDrawings } from '../../support/drawings';
 import { pressButton, pressControl } from '../../support/interactions';
-import { setAirplaneMode } from '../../support/phone';
+import { returnFromBackground, setAirplaneMode } from '../../support/phone';
+import { deleteDesignOnServer } from '../../support/saving';
 
 test('opens on the overall plan, with the size that must fit on the patio', async () => {
   await renderDrawings();
@@ -36,7 +37,7 @@ test("a section's tab lists only its own cut-outs", async () => {
 test('says how to get cut-outs when the design has no products', async () => {
   await renderDrawings(createDesignSpec('island'));
 
-  expect(screen.getByText('None yet. Add a product in the Designer.')).toBeOnTheScreen();
+  expect(screen.getByText('Add a grill, sink or door, and its cut-out is measured here.')).toBeOnTheScreen();
 });
 
 test('a pinch zooms the drawing', async () => {
@@ -90,4 +91,14 @@ test('locks the drawings when the subscription ends', async () => {
 
   expect(await screen.findByRole('button', { name: 'Upgrade to Pro' })).toBeOnTheScreen();
   expect(screen.queryByRole('img', { name: 'Overall plan drawing' })).not.toBeOnTheScreen();
+});
+
+test('leads back to the designs when the design was deleted elsewhere', async () => {
+  const { user, design } = await renderDrawings();
+  await deleteDesignOnServer(user, design.id);
+  await returnFromBackground();
+
+  await pressButton('Back to designs');
+
+  expect(await screen.findByRole('heading', { name: 'Designs' })).toBeOnTheScreen();
 });

@@ -31,7 +31,7 @@ test('coaches the user, and offers no placement, until the ground is found', asy
   await launchVisualize(fixture);
 
   expect(await screen.findByText('Looking for the ground')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Place kitchen here' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Place kitchen here' })).not.toBeOnTheScreen();
 });
 
 test('a session that has never tracked is not reported as lost', async () => {
@@ -109,7 +109,7 @@ test('a device without AR shows only the photo mode', async () => {
   await launchVisualize(fixture);
 
   expect(await screen.findByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
-  expect(screen.queryByRole('tab', { name: 'In your space' })).toBeNull();
+  expect(screen.queryByRole('tab', { name: 'In your space' })).not.toBeOnTheScreen();
 });
 
 test('AR locks when the plan ends', async () => {

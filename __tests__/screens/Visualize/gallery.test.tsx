@@ -27,11 +27,16 @@ async function launchWithUnfinishedRender(overrides: Partial<Render>) {
   await launchGallery(fixture);
 }
 
-test('an empty gallery explains the feature and shows the renders left', async () => {
+test('an empty gallery explains the feature', async () => {
   await launchGallery(fixture);
 
   expect(await screen.findByText('Picture it in your yard')).toBeOnTheScreen();
-  expect(screen.getByText('30 of 30 renders left this month')).toBeOnTheScreen();
+});
+
+test('the gallery shows the renders left', async () => {
+  await launchGallery(fixture);
+
+  expect(await screen.findByText('30 of 30 renders left this month')).toBeOnTheScreen();
 });
 
 test('a skeleton shows while the gallery loads', async () => {
@@ -42,7 +47,7 @@ test('a skeleton shows while the gallery loads', async () => {
 
   await pressControl('tab', 'From a photo');
 
-  expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  expect(await screen.findByRole('progressbar', { name: 'Loading renders' })).toBeOnTheScreen();
   rejectRequests();
 });
 
@@ -83,7 +88,7 @@ test('a rejected photo offers no Retry', async () => {
   await launchWithUnfinishedRender({ state: 'failed', error: 'photoRejected' });
 
   expect(await screen.findByText(/wouldn’t accept this photo/)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
 });
 
 test('at the monthly limit, it says when there are more renders', async () => {

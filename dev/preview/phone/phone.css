@@ -31,3 +31,17 @@ input,
 textarea {
   min-width: 0;
 }
+
+/* On a phone, a field's selection takes its selectionColor. */
+::selection {
+  background: rgb(200 64 26 / 22%);
+}
+
+/*
+ * On a phone, a scroll view takes a drag that no gesture has claimed. Gesture Handler's web build blocks that scroll
+ * with an inline style, here on the product cards and on the drawings that are not zoomed.
+ */
+[style*='touch-action: none']:has(> [aria-label^='Add ']),
+:has(> * > [aria-label^='Zoom in']) [role='img'] {
+  touch-action: pan-y !important;
+}

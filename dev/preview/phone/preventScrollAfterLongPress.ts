@@ -1,4 +1,5 @@
 const LONG_PRESS_MS = 300;
+const PRODUCT_CARD_SELECTOR = '[style*="touch-action: none"] > [aria-label^="Add "]';
 
 /**
  * On a phone, a drag that starts with a long press takes the touch from its scroll view. A browser would scroll and
@@ -12,7 +13,7 @@ export function preventScrollAfterLongPress(): void {
   document.addEventListener(
     'touchmove',
     event => {
-      const isDraggable = event.target instanceof Element && event.target.closest('[style*="touch-action: pan-y"]');
+      const isDraggable = event.target instanceof Element && event.target.closest(PRODUCT_CARD_SELECTOR);
       if (isDraggable && event.cancelable && event.timeStamp - touchStartMs >= LONG_PRESS_MS) {
         event.preventDefault();
       }

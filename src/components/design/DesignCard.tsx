@@ -9,11 +9,11 @@ import { FloatingPill } from '../FloatingPill';
 import { IconButton } from '../IconButton';
 import { OrderStatusBadge } from '../order/OrderStatusBadge';
 import { Column, Row } from '../Stack';
+import { SyncBadge } from '../sync/SyncBadge';
 import { Text } from '../Text';
 import { DesignPreview } from './DesignPreview';
 import { formatDay } from './formatDay';
 import { formatSaveStatus } from './saveStatus';
-import { SaveStatusBadge } from './SaveStatusBadge';
 
 type DesignCardProps = { design: LocalDesign; onPress: () => void; onMenuPress?: () => void };
 
@@ -37,7 +37,7 @@ export function DesignCard({ design, onPress, onMenuPress }: DesignCardProps) {
           <DesignPreview spec={design.spec} thumbnailUrl={design.thumbnailUrl} />
           <Row gap="xsmall" style={styles.badges}>
             {orderStatus && <OrderStatusBadge status={orderStatus} />}
-            <SaveStatusBadge design={design} />
+            <SyncBadge saveStatus={design.saveStatus} />
           </Row>
           {isNarrow && (
             <FloatingPill isPadded style={styles.pricePill}>

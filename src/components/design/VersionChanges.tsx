@@ -5,8 +5,8 @@ import { useCatalog } from '../../hooks/useCatalog';
 import type { VersionHistoryItem } from '../../store/designs/versionHistory';
 import type { IconName } from '../Icon';
 import { IconTile } from '../IconTile';
+import { SeparatedText } from '../SeparatedText';
 import { Column, Row } from '../Stack';
-import { Text } from '../Text';
 import { CHANGE_ICONS, CHANGE_TONES } from './changeIcons';
 
 type ChangeLine = { icon: IconName; tone?: Tone; title: string; detail?: string };
@@ -46,10 +46,9 @@ export function VersionChanges({ version, maxLineCount = Infinity }: VersionChan
       {lines.map(({ icon, tone, title, detail }, index) => (
         <Row key={index}>
           <IconTile icon={icon} tone={tone} isCompact />
-          <Text variant="label" isFlexible>
+          <SeparatedText variant="label" note={detail} isFlexible>
             {title}
-            {detail ? <Text variant="label" weight="regular" color="textSecondary">{` · ${detail}`}</Text> : null}
-          </Text>
+          </SeparatedText>
         </Row>
       ))}
     </Column>

@@ -2,13 +2,13 @@ import { Button } from '../../components/Button';
 import { formatSaveStatus } from '../../components/design/saveStatus';
 import { IconButton } from '../../components/IconButton';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useSaveDesign } from '../../hooks/useSaveDesign';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useServices } from '../../services/ServicesContext';
 import { selectLoadedDesign } from '../../store/designs/designSelectors';
 import type { LocalDesign } from '../../store/designs/localDesign';
 import { useAppSelector } from '../../store/hooks';
-import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { WorkspaceProps } from './useWorkspace';
 
 export function DesignerHeader({ workspace: { editor, viewRef, proposedSpec } }: WorkspaceProps) {
@@ -36,7 +36,6 @@ export function DesignerHeader({ workspace: { editor, viewRef, proposedSpec } }:
           {!isReadOnly && !proposedSpec && (
             <Button
               label="Save"
-
               isCompact
               isBusy={design.saveStatus === 'saving'}
               isDisabled={!design.hasUnsavedChanges}

@@ -1,5 +1,6 @@
 import { CUTOUT_NOTE, formatCutoutSize, getProductNoun, type ScheduleEntry } from '@patiowright/core';
 import { StyleSheet, View } from 'react-native';
+import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Row } from '../../components/Stack';
@@ -10,6 +11,17 @@ import { useAppTheme } from '../../hooks/useAppTheme';
 const KEY_BADGE_SIZE = 28;
 
 export function CutoutSchedule({ entries }: { entries: ScheduleEntry[] }) {
+  if (entries.length === 0) {
+    return (
+      <ListGroup>
+        <ListRow
+          title="No cut-outs yet"
+          subtitle="Add a grill, sink or door, and its cut-out is measured here."
+          leading={<IconTile icon="ruler-square" tone="dimension" />}
+        />
+      </ListGroup>
+    );
+  }
   return (
     <>
       <ListGroup>
@@ -24,7 +36,6 @@ export function CutoutSchedule({ entries }: { entries: ScheduleEntry[] }) {
         {entries.map(entry => (
           <ScheduleRow key={entry.key} entry={entry} />
         ))}
-        {entries.length === 0 && <ListRow title="None yet. Add a product in the Designer." color="textSecondary" />}
       </ListGroup>
       <Text variant="caption" color="textSecondary" align="center">
         {CUTOUT_NOTE}

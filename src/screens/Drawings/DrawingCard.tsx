@@ -33,7 +33,7 @@ export function DrawingCard({ view: { title, drawing }, drawingWidth }: DrawingC
           onPress={toggleZoom}
         />
       </Row>
-      <GestureDetector gesture={gesture} touchAction={isZoomed ? 'none' : 'pan-y'}>
+      <GestureDetector gesture={gesture}>
         <View accessible role="img" aria-label={`${title} drawing`} collapsable={false} style={styles.frame}>
           <Svg {...frame} viewBox={getViewBox(bounds, zoom, frame)}>
             <DrawingLayer primitives={primitives} />

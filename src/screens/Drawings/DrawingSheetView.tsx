@@ -2,10 +2,12 @@ import { buildOverallDrawing, buildSectionDrawing, type DesignSpec, type Section
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Card } from '../../components/Card';
+import { ColumnPair } from '../../components/ColumnPair';
 import { KeyValueRow } from '../../components/KeyValueRow';
 import { ScrollBody } from '../../components/ScrollBody';
-import { BORDER_WIDTH, MAX_CONTENT_WIDTH, SCREEN_PADDING } from '../../constants/layout';
+import { BORDER_WIDTH, SCREEN_PADDING, SPACING } from '../../constants/layout';
 import { useCatalog } from '../../hooks/useCatalog';
+import { useIsLandscapeWindow } from '../../hooks/useIsLandscapeWindow';
 import { CutoutSchedule } from './CutoutSchedule';
 import { DRAWING_INSET, DrawingCard } from './DrawingCard';
 
@@ -20,28 +22,32 @@ type DrawingSheetViewProps = {
 
 export function DrawingSheetView({ spec, section }: DrawingSheetViewProps) {
   const catalog = useCatalog();
-  const screenWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
-  const width = screenWidth - 2 * (SCREEN_PADDING + BORDER_WIDTH + DRAWING_INSET);
+  const { width: windowWidth } = useWindowDimensions();
+  const isLandscape = useIsLandscapeWindow();
+  const contentWidth = windowWidth - 2 * SCREEN_PADDING;
+  const columnWidth = isLandscape ? (contentWidth - SPACING.xlarge) / 2 : contentWidth;
+  const width = columnWidth - 2 * (BORDER_WIDTH + DRAWING_INSET);
+  const height = section ? width / SECTION_VIEW_ASPECT_RATIO : width;
 
-  const { views, specifications, schedule } = useMemo(
-    () =>
-      section
-        ? buildSectionDrawing(spec, section, { catalog, size: { width, height: width / SECTION_VIEW_ASPECT_RATIO } })
-        : buildOverallDrawing(spec, { catalog, size: { width, height: width } }),
-    [spec, section, catalog, width],
-  );
+  const { views, specifications, schedule } = useMemo(() => {
+    const options = { catalog, size: { width, height } };
+    return section ? buildSectionDrawing(spec, section, options) : buildOverallDrawing(spec, options);
+  }, [spec, section, catalog, width, height]);
 
-  return (
-    <ScrollBody>
-      {views.map(view => (
-        <DrawingCard key={view.title} view={view} drawingWidth={width} />
-      ))}
+  const drawings = views.map(view => <DrawingCard key={view.title} view={view} drawingWidth={width} />);
+  const tables = (
+    <>
       <CutoutSchedule entries={schedule} />
       <Card isPadded>
         {specifications.map(({ label, value }) => (
           <KeyValueRow key={label} label={label} value={value} />
         ))}
       </Card>
+    </>
+  );
+  return (
+    <ScrollBody>
+      <ColumnPair first={drawings} second={tables} />
     </ScrollBody>
   );
 }

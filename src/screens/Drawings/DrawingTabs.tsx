@@ -1,6 +1,7 @@
 import { findSection, getSectionLabel, type DesignSpec } from '@patiowright/core';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { FadeOnChange } from '../../components/FadeOnChange';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SCREEN_PADDING, SPACING } from '../../constants/layout';
 import { DrawingSheetView } from './DrawingSheetView';
@@ -19,9 +20,14 @@ export function DrawingTabs({ spec }: { spec: DesignSpec }) {
         onChange={setSelectedTab}
         style={styles.tabs}
       />
-      <DrawingSheetView key={selectedTab} spec={spec} section={findSection(spec, selectedTab)} />
+      <FadeOnChange contentKey={selectedTab} style={styles.sheet}>
+        <DrawingSheetView key={selectedTab} spec={spec} section={findSection(spec, selectedTab)} />
+      </FadeOnChange>
     </>
   );
 }
 
-const styles = StyleSheet.create({ tabs: { marginHorizontal: SCREEN_PADDING, marginBottom: SPACING.small } });
+const styles = StyleSheet.create({
+  tabs: { marginHorizontal: SCREEN_PADDING, marginBottom: SPACING.small },
+  sheet: { flex: 1 },
+});

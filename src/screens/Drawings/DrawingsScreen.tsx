@@ -1,7 +1,7 @@
 import { hasEntitlement } from '@patiowright/core';
+import { DesignErrorState } from '../../components/design/DesignErrorState';
 import { formatSaveStatus } from '../../components/design/saveStatus';
 import { LockedFeatureState } from '../../components/LockedFeatureState';
-import { RequestErrorState } from '../../components/RequestErrorState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useLocalDesign } from '../../hooks/useLocalDesign';
@@ -19,7 +19,8 @@ export function DrawingsScreen({ navigation, route }: ScreenProps<'Drawings'>) {
   const header = (
     <ScreenHeader
       title="Plans"
-      subtitle={design && `${design.name} · ${formatSaveStatus(design)}`}
+      subtitle={design?.name}
+      subtitleDetail={design && formatSaveStatus(design)}
       onBack={navigation.goBack}
       actions={design && !isLocked && <ExportButton designId={designId} />}
     />
@@ -27,7 +28,7 @@ export function DrawingsScreen({ navigation, route }: ScreenProps<'Drawings'>) {
 
   if (isLocked) {
     return (
-      <Screen header={header}>
+      <Screen isFullWidth header={header}>
         <LockedFeatureState
           feature="drawings"
           title="Plans come with Pro"
@@ -38,10 +39,14 @@ export function DrawingsScreen({ navigation, route }: ScreenProps<'Drawings'>) {
     );
   }
   if (!design) {
-    return <Screen header={header}>{query.error ? <RequestErrorState query={query} /> : <DrawingsSkeleton />}</Screen>;
+    return (
+      <Screen isFullWidth header={header}>
+        {query.error ? <DesignErrorState query={query} /> : <DrawingsSkeleton />}
+      </Screen>
+    );
   }
   return (
-    <Screen header={header}>
+    <Screen isFullWidth header={header}>
       <DrawingTabs spec={design.spec} />
     </Screen>
   );

@@ -1,12 +1,12 @@
-import { getRenderSize, toDegrees } from '@patiowright/core';
+import { getRenderSize } from '@patiowright/core';
 import { Image, StyleSheet } from 'react-native';
-import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { PhotoFrame } from '../../components/render/PhotoFrame';
 import { useCatalog } from '../../hooks/useCatalog';
 import type { Insets, Size } from '../../scene/camera/types';
 import { KitchenView } from '../../scene/view/KitchenView';
 import type { KitchenViewProps } from '../../scene/view/types';
 import type { LocalImage } from '../../services/files';
+import { createPlacementGesture } from './createPlacementGesture';
 import type { KitchenControls } from './kitchenControls';
 
 /** The kitchen starts in the lower part of the photo, where the ground usually is. */
@@ -20,21 +20,6 @@ type KitchenOverPhotoProps = Pick<KitchenViewProps, 'ref' | 'spec' | 'onReady'> 
 function getInitialInsets({ width, height }: Size): Insets {
   const { top, side, bottom } = MARGIN_FRACTIONS;
   return { top: height * top, right: width * side, bottom: height * bottom, left: width * side };
-}
-
-function createPlacementGesture({ moveKitchen, scaleKitchen, turnKitchen }: KitchenControls): ComposedGesture {
-  const pan = Gesture.Pan()
-    .withTestId('placement-pan')
-    .runOnJS(true)
-    .averageTouches(true)
-    .onChange(event => moveKitchen({ x: event.changeX, y: event.changeY }));
-  const pinch = Gesture.Pinch()
-    .runOnJS(true)
-    .onChange(event => scaleKitchen(event.scaleChange));
-  const rotation = Gesture.Rotation()
-    .runOnJS(true)
-    .onChange(event => turnKitchen(toDegrees(event.rotationChange)));
-  return Gesture.Simultaneous(pan, pinch, rotation);
 }
 
 export function KitchenOverPhoto({ photo, controls, ...viewProps }: KitchenOverPhotoProps) {

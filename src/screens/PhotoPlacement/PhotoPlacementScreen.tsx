@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
+import { DesignErrorState } from '../../components/design/DesignErrorState';
 import { IconButton } from '../../components/IconButton';
-import { RequestErrorState } from '../../components/RequestErrorState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useLocalDesign } from '../../hooks/useLocalDesign';
@@ -32,12 +32,13 @@ export function PhotoPlacementScreen({ navigation, route }: ScreenProps<'PhotoPl
   if (!design) {
     return (
       <Screen header={header}>
-        <RequestErrorState query={query} />
+        <DesignErrorState query={query} />
       </Screen>
     );
   }
   return (
     <Screen
+      isFullWidth
       header={header}
       footer={<PlacementFooter design={design} controls={controls} upload={upload} isSceneReady={isSceneReady} />}
     >

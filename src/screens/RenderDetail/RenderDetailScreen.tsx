@@ -40,7 +40,7 @@ export function RenderDetailScreen({ navigation, route }: ScreenProps<'RenderDet
   );
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen isFullWidth header={header} footer={footer}>
       <PhotoFrame imageSize={render}>
         {frameSize => <ComparisonSlider beforeUrl={render.photoUrl} afterUrl={render.resultUrl} size={frameSize} />}
       </PhotoFrame>

@@ -1,30 +1,24 @@
 import { formatOverallSize, formatWholeDollars } from '@patiowright/core';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView, StyleSheet } from 'react-native';
+import { BottomBar } from '../../components/BottomBar';
 import { formatTimeAndAuthor } from '../../components/design/formatDay';
 import { VersionChanges } from '../../components/design/VersionChanges';
 import { Divider } from '../../components/Divider';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { MAX_PANEL_WIDTH, RADII, SCREEN_PADDING, SHADOWS, SPACING } from '../../constants/layout';
-import { useAppTheme } from '../../hooks/useAppTheme';
+import { SCREEN_PADDING, SPACING } from '../../constants/layout';
 import { useDesignPrice } from '../../hooks/useDesignPrice';
 import type { VersionHistoryItem } from '../../store/designs/versionHistory';
 import type { LocalDesign } from '../../store/designs/localDesign';
 import { RestoreButton } from './RestoreButton';
 
-const MAX_PANEL_HEIGHT = 400;
-
 type VersionPanelProps = { design: LocalDesign; version: VersionHistoryItem };
 
 export function VersionPanel({ design, version }: VersionPanelProps) {
-  const { colors } = useAppTheme();
-  const maxHeight = Math.min(useWindowDimensions().height / 2, MAX_PANEL_HEIGHT);
-  const paddingBottom = useSafeAreaInsets().bottom;
   const priceCents = useDesignPrice(version.spec, design.markupPct);
 
   return (
-    <View style={[styles.panel, { backgroundColor: colors.surface, maxHeight, paddingBottom }]}>
+    <>
       <Row gap="large" align="flex-start" style={styles.header}>
         <Column isFlexible>
           <Text role="heading" variant="title">
@@ -44,26 +38,17 @@ export function VersionPanel({ design, version }: VersionPanelProps) {
         </Column>
       </Row>
       <Divider />
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.section}>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.changes}>
         <VersionChanges version={version} />
       </ScrollView>
-      <Divider />
-      <View style={styles.section}>
+      <BottomBar>
         <RestoreButton design={design} version={version} />
-      </View>
-    </View>
+      </BottomBar>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAX_PANEL_WIDTH,
-    borderTopLeftRadius: RADII.sheet,
-    borderTopRightRadius: RADII.sheet,
-    boxShadow: SHADOWS.sheet,
-  },
   header: { padding: SCREEN_PADDING, paddingBottom: SPACING.medium },
-  section: { paddingHorizontal: SCREEN_PADDING, paddingVertical: SPACING.medium },
+  changes: { paddingHorizontal: SCREEN_PADDING, paddingVertical: SPACING.medium },
 });

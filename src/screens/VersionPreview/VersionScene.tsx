@@ -1,15 +1,10 @@
 import type { DesignSpec } from '@patiowright/core';
 import { useIsFocused } from '@react-navigation/native';
-import { Column } from '../../components/Stack';
 import { useCatalog } from '../../hooks/useCatalog';
 import { KitchenView } from '../../scene/view/KitchenView';
 
 export function VersionScene({ spec }: { spec: DesignSpec }) {
   const catalog = useCatalog();
   const isFocused = useIsFocused();
-  return (
-    <Column isFlexible>
-      <KitchenView spec={spec} catalog={catalog} isPaused={!isFocused} />
-    </Column>
-  );
+  return <KitchenView spec={spec} catalog={catalog} isPaused={!isFocused} />;
 }

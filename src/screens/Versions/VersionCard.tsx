@@ -1,5 +1,5 @@
 import { formatWholeDollars } from '@patiowright/core';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { DesignPreview } from '../../components/design/DesignPreview';
 import { formatDayAndTime } from '../../components/design/formatDay';
@@ -33,24 +33,26 @@ export function VersionCard({ version, markupPct, isLatest, onPress }: VersionCa
           style={[styles.preview, !isWideWindow && styles.compactPreview]}
         />
         <Column gap="xxsmall" isFlexible={!isWideWindow}>
-          <Row justify="space-between" style={styles.titleRow}>
+          <Row justify="space-between" style={styles.wrappingRow}>
             <Text variant="heading">Version {version.version}</Text>
             <Text weight="semibold" isTabular>
               {formatWholeDollars(priceCents)}
             </Text>
           </Row>
-          <Text variant="caption" color="textSecondary">
-            {formatDayAndTime(version.createdAt)}
-          </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
-            {version.authorName}
-          </Text>
+          <Row justify="space-between" style={styles.wrappingRow}>
+            <Column style={styles.byline}>
+              <Text variant="caption" color="textSecondary">
+                {formatDayAndTime(version.createdAt)}
+              </Text>
+              <Text variant="caption" color="textSecondary" numberOfLines={1}>
+                {version.authorName}
+              </Text>
+            </Column>
+            {version.isWaiting && <StatusBadge label="Not synced" tone="warning" />}
+            {isLatest && !version.isWaiting && <StatusBadge label="Latest" tone="success" />}
+          </Row>
         </Column>
       </Summary>
-      <View style={styles.badge}>
-        {version.isWaiting && <StatusBadge label="Not synced" tone="warning" />}
-        {isLatest && !version.isWaiting && <StatusBadge label="Latest" tone="success" />}
-      </View>
       <Divider />
       <VersionChanges version={version} maxLineCount={MAX_CHANGE_LINE_COUNT} />
     </Card>
@@ -61,6 +63,6 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: SPACING.medium, padding: SPACING.medium },
   compactPreview: { width: VERSION_PREVIEW_WIDTH },
   preview: { borderRadius: RADII.small },
-  badge: { position: 'absolute', top: SPACING.small, left: SPACING.small },
-  titleRow: { flexWrap: 'wrap', rowGap: 0 },
+  wrappingRow: { flexWrap: 'wrap', rowGap: SPACING.xxsmall },
+  byline: { maxWidth: '100%' },
 });

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
+import { DesignErrorState } from '../../components/design/DesignErrorState';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
-import { RequestErrorState } from '../../components/RequestErrorState';
 import { SPACING } from '../../constants/layout';
 import { useColumnCount } from '../../hooks/useColumnCount';
 import { useVersionHistory } from '../../hooks/useVersionHistory';
@@ -22,7 +22,7 @@ export function VersionList({ designId, design, designQuery }: VersionListProps)
 
   if (!design || (isIncomplete && versions.length === 0)) {
     const pendingQuery = design ? query : designQuery;
-    return pendingQuery.error ? <RequestErrorState query={pendingQuery} /> : <VersionListSkeleton />;
+    return pendingQuery.error ? <DesignErrorState query={pendingQuery} /> : <VersionListSkeleton />;
   }
   if (versions.length === 0) {
     return (

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { DesignErrorState } from '../../components/design/DesignErrorState';
 import { LockedFeatureState } from '../../components/LockedFeatureState';
 import type { Option } from '../../components/option';
-import { RequestErrorState } from '../../components/RequestErrorState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -48,7 +48,7 @@ export function VisualizeScreen({ navigation, route }: ScreenProps<'Visualize'>)
 
   function renderContent(): ReactNode {
     if (!design && query.error) {
-      return <RequestErrorState query={query} />;
+      return <DesignErrorState query={query} />;
     }
     if (!design || isArSupported === undefined) {
       return <GallerySkeleton />;
@@ -70,11 +70,7 @@ export function VisualizeScreen({ navigation, route }: ScreenProps<'Visualize'>)
   }
 
   return (
-    <Screen
-      isFullWidth={mode === 'ar'}
-      header={header}
-      footer={design && mode === 'photo' && <NewRenderActions designId={designId} />}
-    >
+    <Screen isFullWidth header={header} footer={design && mode === 'photo' && <NewRenderActions designId={designId} />}>
       {renderContent()}
     </Screen>
   );

@@ -4,7 +4,7 @@ import { fillField, pressButton } from '../../../support/interactions';
 import { buildErrorResponse, interceptNextRequest } from '../../../support/network';
 import { changeAppState } from '../../../support/phone';
 
-const DENIED_MESSAGE = /Allow the microphone/;
+const DENIED_MESSAGE = /Turn on the microphone/;
 
 async function dictateRequest() {
   await pressButton('Speak');

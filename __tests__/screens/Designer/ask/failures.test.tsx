@@ -4,13 +4,21 @@ import { pressButton } from '../../../support/interactions';
 import { buildErrorResponse, interceptNextRequest } from '../../../support/network';
 import { setAirplaneMode } from '../../../support/phone';
 
-test('"Make it 30 feet" is rejected with the limit, and the design is unchanged', async () => {
+test('"Make it 30 feet" is rejected with the limit', async () => {
   await renderAsk();
 
   await sendAskRequest('Make it 30 feet');
 
   expect(await screen.findByRole('alert', { name: /Sections can be up to 20 ft wide\./ })).toBeOnTheScreen();
+});
+
+test('a rejected request leaves the design unchanged', async () => {
+  await renderAsk();
+  await sendAskRequest('Make it 30 feet');
+  await screen.findByText(/Your design hasn’t changed/);
+
   await pressButton('Close');
+
   expect(await findSectionTab('8′')).toBeOnTheScreen();
 });
 

@@ -27,10 +27,10 @@ export function AskBody({ ask, editor }: { ask: Ask; editor: DesignEditor }) {
       return <ProposedChanges proposal={state.proposal} markupPct={editor.markupPct} />;
     case 'answered':
       return (
-        <>
+        <Column gap="medium">
           <Banner tone="neutral" icon="message-text-outline" message={state.message} />
           {suggestions}
-        </>
+        </Column>
       );
     case 'stale':
       return (

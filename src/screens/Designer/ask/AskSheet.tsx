@@ -3,9 +3,11 @@ import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AiConsentSheet } from '../../../components/ai/AiConsentSheet';
 import { DiscardChangesDialog } from '../../../components/DiscardChangesDialog';
+import { FadeOnChange } from '../../../components/FadeOnChange';
 import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Stack';
 import { StatusBadge } from '../../../components/StatusBadge';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { DockedSheet } from '../DockedSheet';
 import type { DockedSheetProps } from '../sheetTypes';
@@ -28,6 +30,7 @@ export function AskSheet({
   onClose,
 }: WorkspaceProps & DockedSheetProps) {
   const ask = useAsk(editor.spec);
+  const isNarrowWindow = useIsNarrowWindow();
   const isShortWindow = useIsShortWindow();
   const [overlay, setOverlay] = useState<'report' | 'confirmClose' | null>(null);
   const closeOverlay = () => setOverlay(null);
@@ -63,13 +66,15 @@ export function AskSheet({
         onHeightChange={onHeightChange}
         onClose={() => (ask.getUnsentText() ? setOverlay('confirmClose') : onClose())}
       >
-        <Column gap="medium" style={isShortWindow && proposal && styles.changesFirst}>
+        <Column gap="medium" style={(isShortWindow || isNarrowWindow) && proposal && styles.changesFirst}>
           <AskField
             ask={ask}
             placeholder={isDesignEmpty ? 'Describe the kitchen you’d like' : 'What would you like to change?'}
           />
           {ask.dictation.failure && <DictationNotice failure={ask.dictation.failure} />}
-          <AskBody ask={ask} editor={editor} />
+          <FadeOnChange contentKey={`${ask.state.status},${ask.dictation.status}`}>
+            <AskBody ask={ask} editor={editor} />
+          </FadeOnChange>
         </Column>
       </DockedSheet>
       <AiConsentSheet {...ask.consentSheetProps} />
@@ -90,6 +95,6 @@ function formatReply(state: AskState): string {
 }
 
 const styles = StyleSheet.create({
-  // On a small phone, the field would push the proposed changes out of view.
+  // On a small phone or with large text, the field would push the proposed changes out of view.
   changesFirst: { flexDirection: 'column-reverse' },
 });

@@ -10,7 +10,7 @@ export function DictationNotice({ failure }: { failure: DictationFailure }) {
       return (
         <Banner
           icon="microphone-off"
-          message="Allow the microphone to speak. Typing still works."
+          message="Turn on the microphone to ask by voice, or type."
           action={{ label: 'Open Settings', onPress: () => permissions.openSettings() }}
         />
       );

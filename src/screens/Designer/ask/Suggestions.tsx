@@ -1,8 +1,9 @@
 import { listAskSuggestions, type DesignSpec } from '@patiowright/core';
 import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Chip } from '../../../components/Chip';
-import { Column } from '../../../components/Stack';
+import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { useIsOnline } from '../../../hooks/useIsOnline';
@@ -28,11 +29,13 @@ export function Suggestions({ spec, onSelect }: SuggestionsProps) {
       <Text variant="label" color="textSecondary">
         Try one of these
       </Text>
-      <Column align="flex-start">
+      <Row style={styles.chips}>
         {suggestions.map(text => (
           <Chip key={text} label={text} icon="creation-outline" onPress={() => onSelect(text)} />
         ))}
-      </Column>
+      </Row>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ chips: { flexWrap: 'wrap', rowGap: 0 } });

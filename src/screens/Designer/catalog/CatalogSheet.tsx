@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '../../../components/Stack';
 import { useCatalog } from '../../../hooks/useCatalog';
+import { useIsLandscapeWindow } from '../../../hooks/useIsLandscapeWindow';
 import { DockedSheet } from '../DockedSheet';
 import { createAddStep } from '../drag/steps';
 import type { DockedSheetProps } from '../sheetTypes';
@@ -35,7 +36,8 @@ export function CatalogSheet({ workspace, maxHeight, replacedItem, onHeightChang
   const { height: windowHeight } = useWindowDimensions();
   const [contentHeight, setContentHeight] = useState(0);
   const { draggedProduct, touchPoint, dragHandlers } = useProductDrag(workspace);
-  const height = draggedProduct ? COLLAPSED_HEIGHT + insets.bottom : Math.min(maxHeight, TABLET_HEIGHT);
+  const expandedHeight = useIsLandscapeWindow() ? windowHeight : Math.min(maxHeight, TABLET_HEIGHT);
+  const height = draggedProduct ? COLLAPSED_HEIGHT + insets.bottom : expandedHeight;
 
   const placeProduct = (product: PlaceableProduct) => {
     if (replacedItem) {

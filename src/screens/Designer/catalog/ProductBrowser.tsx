@@ -2,6 +2,7 @@ import type { PlaceableProduct } from '@patiowright/core';
 import { useState } from 'react';
 import { EmptyState } from '../../../components/EmptyState';
 import { PagedList } from '../../../components/PagedList';
+import { useIsLandscapeWindow } from '../../../hooks/useIsLandscapeWindow';
 import { useIsWideWindow } from '../../../hooks/useIsWideWindow';
 import { useStableCallback } from '../../../hooks/useStableCallback';
 import { CategoryChips } from './CategoryChips';
@@ -11,11 +12,12 @@ import { ProductFilterBar } from './ProductFilterBar';
 
 type ProductBrowserProps = ProductCardOptions & { products: PlaceableProduct[] };
 
-const COLUMN_COUNTS = { phone: 2, tablet: 4 };
+const COLUMN_COUNTS = { narrowSheet: 2, wideSheet: 4 };
 
 export function ProductBrowser({ products, onSelect, ...cardOptions }: ProductBrowserProps) {
   const selectProduct = useStableCallback(onSelect);
   const isWideWindow = useIsWideWindow();
+  const isSideSheet = useIsLandscapeWindow();
   const [filter, setFilter] = useState(createFilter(cardOptions.isReplacing ? null : 'cooking'));
   const categories = listActiveCategories(filter);
 
@@ -26,7 +28,7 @@ export function ProductBrowser({ products, onSelect, ...cardOptions }: ProductBr
         // A new key returns the list to its top.
         key={[filter.brand, ...categories].join()}
         items={filterProducts(products, filter)}
-        numColumns={isWideWindow ? COLUMN_COUNTS.tablet : COLUMN_COUNTS.phone}
+        numColumns={isWideWindow && !isSideSheet ? COLUMN_COUNTS.wideSheet : COLUMN_COUNTS.narrowSheet}
         keyExtractor={product => product.sku}
         renderItem={product => <ProductCard {...cardOptions} product={product} onSelect={selectProduct} />}
         ListHeaderComponent={

@@ -19,6 +19,7 @@ import { BORDER_WIDTH, RADII, SPACING } from '../../../constants/layout';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
+import { createProductGesture, DRAG_DELAY_MS } from './createProductGesture';
 import type { ProductDragHandlers } from './useProductDrag';
 
 export type ProductCardOptions = {
@@ -31,9 +32,6 @@ export type ProductCardOptions = {
 type ProductCardProps = ProductCardOptions & { product: PlaceableProduct };
 
 const NON_BREAKING_TIMES = '\u00A0×\u00A0';
-const DRAG_DELAY_MS = 300;
-/** A finger that has moved less than this is still on the card, so releasing it drops nothing. */
-const MIN_DRAG_DISTANCE = 12;
 
 /** The sheet renders several times while it opens and measures itself. */
 export const ProductCard = memo(PlainProductCard);
@@ -44,22 +42,10 @@ function PlainProductCard({ product, markupPct, isReplacing, dragHandlers, onSel
   const isShortWindow = useIsShortWindow();
   const price = formatMoney(applyMarkup(product.priceCents, markupPct));
   const sizes = [`${formatInches(product.widthIn)} wide`, describeCutout(product)];
-
-  const dragGesture = Gesture.Pan()
-    .withTestId(`product-${product.sku}`)
-    .enabled(!isReplacing)
-    .runOnJS(true)
-    .activateAfterLongPress(DRAG_DELAY_MS)
-    .onStart(event => dragHandlers.onStart(product, { x: event.absoluteX, y: event.absoluteY }))
-    .onUpdate(event => {
-      if (Math.hypot(event.translationX, event.translationY) >= MIN_DRAG_DISTANCE) {
-        dragHandlers.onMove(product, { x: event.absoluteX, y: event.absoluteY });
-      }
-    })
-    .onEnd((_event, isReleased) => dragHandlers.onEnd(isReleased));
+  const dragGesture = createProductGesture(product, dragHandlers).enabled(!isReplacing);
 
   return (
-    <GestureDetector gesture={dragGesture} touchAction="pan-y">
+    <GestureDetector gesture={dragGesture}>
       <View collapsable={false} style={styles.fill}>
         <Touchable
           aria-label={`${isReplacing ? 'Replace with' : 'Add'} ${product.brand} ${product.name}, ${price}`}

@@ -6,20 +6,20 @@ import {
   getSectionTitle,
   type DesignIssue,
 } from '@patiowright/core';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
-import { getProductImage } from '../../../constants/images';
-import { MIN_TOUCH_SIZE, SPACING } from '../../../constants/layout';
+import { SPACING } from '../../../constants/layout';
 import { useCatalog } from '../../../hooks/useCatalog';
 import type { KitchenSelection } from '../../../scene/interaction/types';
+import { ProductThumbnail, THUMBNAIL_SIZE } from '../ProductThumbnail';
 import type { DesignEditor } from '../useDesignEditor';
 
 type CheckRowProps = { editor: DesignEditor; warning: DesignIssue; onShow: (selection: KitchenSelection) => void };
 
 /** Where ListRow's text starts, after its padding and the image. */
-const TEXT_INSET = SPACING.large + MIN_TOUCH_SIZE + SPACING.medium;
+const TEXT_INSET = SPACING.large + THUMBNAIL_SIZE + SPACING.medium;
 
 export function CheckRow({ editor, warning, onShow }: CheckRowProps) {
   const catalog = useCatalog();
@@ -41,11 +41,7 @@ export function CheckRow({ editor, warning, onShow }: CheckRowProps) {
         subtitle={message}
         leading={
           <View aria-hidden style={styles.leading}>
-            {product ? (
-              <Image source={getProductImage(product)} resizeMode="contain" style={styles.image} />
-            ) : (
-              <IconTile icon="alert-outline" tone="warning" />
-            )}
+            {product ? <ProductThumbnail product={product} /> : <IconTile icon="alert-outline" tone="warning" />}
           </View>
         }
         trailingIcon={section ? 'crosshairs-gps' : null}
@@ -69,8 +65,7 @@ export function CheckRow({ editor, warning, onShow }: CheckRowProps) {
 }
 
 const styles = StyleSheet.create({
-  leading: { alignItems: 'center', width: MIN_TOUCH_SIZE },
-  image: { width: MIN_TOUCH_SIZE + SPACING.medium, height: MIN_TOUCH_SIZE },
+  leading: { alignItems: 'center', width: THUMBNAIL_SIZE },
   fix: {
     alignItems: 'flex-start',
     marginTop: -SPACING.small,

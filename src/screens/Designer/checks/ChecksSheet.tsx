@@ -1,6 +1,7 @@
 import { listAdditiveFixes, listMissingItemCommands } from '@patiowright/core';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { FadeOnChange } from '../../../components/FadeOnChange';
 import { ListGroup } from '../../../components/ListGroup';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { DockedSheet } from '../DockedSheet';
@@ -23,26 +24,28 @@ export function ChecksSheet({ workspace, ...sheetProps }: WorkspaceProps & Docke
       subtitle="What an installer would look for"
       footer={canAddAll && <Button label="Add everything that’s missing" isCompact onPress={addMissingItems} />}
     >
-      {warnings.length === 0 ? (
-        <EmptyState
-          isInline
-          icon="check"
-          tone="success"
-          title="Everything checks out"
-          message="Power, gas, ventilation and clearances all look right."
-        />
-      ) : (
-        <ListGroup>
-          {warnings.map(warning => (
-            <CheckRow
-              key={[warning.sectionId, warning.itemId, warning.message].join()}
-              editor={editor}
-              warning={warning}
-              onShow={selection.revealTarget}
-            />
-          ))}
-        </ListGroup>
-      )}
+      <FadeOnChange contentKey={String(warnings.length)}>
+        {warnings.length === 0 ? (
+          <EmptyState
+            isInline
+            icon="check"
+            tone="success"
+            title="Everything checks out"
+            message="Power, gas, ventilation and clearances all look right."
+          />
+        ) : (
+          <ListGroup>
+            {warnings.map(warning => (
+              <CheckRow
+                key={[warning.sectionId, warning.itemId, warning.message].join()}
+                editor={editor}
+                warning={warning}
+                onShow={selection.revealTarget}
+              />
+            ))}
+          </ListGroup>
+        )}
+      </FadeOnChange>
     </DockedSheet>
   );
 }

@@ -1,7 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SIDE_CARD_OUTER_WIDTH } from '../../../components/design/SideCard';
 import { Column } from '../../../components/Stack';
 import { MIN_TOUCH_SIZE, SCREEN_PADDING, SPACING } from '../../../constants/layout';
+import { useIsLandscapeWindow } from '../../../hooks/useIsLandscapeWindow';
 import type { WorkspaceProps } from '../useWorkspace';
 import { DesignerScene } from './DesignerScene';
 import { DesignSummary, SUMMARY_HEIGHT } from './DesignSummary';
@@ -15,7 +17,7 @@ type SceneAreaProps = WorkspaceProps & {
 const FRAME_INSETS = { top: 28, bottom: 44 };
 const MIN_HEIGHT_FOR_CONTROLS = MIN_TOUCH_SIZE + SUMMARY_HEIGHT;
 
-/** The space between the header and the panel, in which the camera frames the kitchen. */
+/** The space that the header and the panel leave, in which the camera frames the kitchen. */
 export function SceneArea({ workspace, children }: SceneAreaProps) {
   const { height: windowHeight } = useWindowDimensions();
   const [areaHeight, setAreaHeight] = useState(windowHeight / 2);
@@ -23,6 +25,7 @@ export function SceneArea({ workspace, children }: SceneAreaProps) {
   // Behind a tall sheet the kitchen keeps its size, ready for a product that is dragged out of the catalog.
   const framedHeight = hasRoom ? areaHeight : windowHeight / 2;
   const topInset = workspace.sheet?.kind === 'ask' ? 0 : FRAME_INSETS.top;
+  const rightInset = useIsLandscapeWindow() ? SIDE_CARD_OUTER_WIDTH : 0;
 
   return (
     <>
@@ -30,7 +33,7 @@ export function SceneArea({ workspace, children }: SceneAreaProps) {
       <View style={[styles.canvas, { height: windowHeight }]}>
         <DesignerScene
           workspace={workspace}
-          insets={{ top: topInset, bottom: windowHeight - framedHeight + FRAME_INSETS.bottom }}
+          insets={{ top: topInset, right: rightInset, bottom: windowHeight - framedHeight + FRAME_INSETS.bottom }}
         />
       </View>
       <View onLayout={event => setAreaHeight(event.nativeEvent.layout.height)} style={styles.area}>

@@ -2,6 +2,7 @@ import { formatOverallSize, type DesignSpec } from '@patiowright/core';
 import { StyleSheet } from 'react-native';
 import type { IconName } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
+import { SeparatedText } from '../../../components/SeparatedText';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useVoiceOverAnnouncement } from '../../../components/useVoiceOverAnnouncement';
@@ -53,7 +54,7 @@ export function ArCoaching({ phase, spec }: { phase: ArPhase; spec: DesignSpec }
     <Row gap="medium" style={[styles.card, { backgroundColor: colors.surface }]}>
       <IconTile icon={icon} tone={tone} />
       <Column accessible role="alert" aria-live="polite" isFlexible>
-        <Text weight="semibold">{title}</Text>
+        <SeparatedText weight="semibold">{title}</SeparatedText>
         <Text variant="caption" color="textSecondary">
           {message}
         </Text>

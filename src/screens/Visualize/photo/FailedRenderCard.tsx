@@ -14,7 +14,7 @@ import { UnfinishedRenderCard } from './UnfinishedRenderCard';
 const ERROR_MESSAGES: Record<RenderError, string> = {
   photoRejected: 'The AI service wouldn’t accept this photo. Try another one.',
   modelUnavailable: 'The AI service didn’t answer.',
-  interrupted: 'Something went wrong on our side.',
+  interrupted: 'It was stopped partway.',
 };
 
 export function FailedRenderCard({ render, error }: { render: Render; error: RenderError }) {

@@ -7,7 +7,7 @@ const CARD_HEIGHT = 300;
 export function GallerySkeleton() {
   return (
     <ScrollBody>
-      <SkeletonGroup>
+      <SkeletonGroup label="Loading renders">
         <Skeleton height={CARD_HEIGHT} radius={RADII.card} />
         <Skeleton height={CARD_HEIGHT} radius={RADII.card} />
       </SkeletonGroup>

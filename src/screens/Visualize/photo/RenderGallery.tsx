@@ -2,7 +2,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { PagedList } from '../../../components/PagedList';
 import { RequestErrorState } from '../../../components/RequestErrorState';
 import { EMPTY_STATE_IMAGE } from '../../../constants/images';
-import { useColumnCount } from '../../../hooks/useColumnCount';
+import { useWindowColumnCount } from '../../../hooks/useWindowColumnCount';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { getPaginationProps } from '../../../store/api/pagination';
 import { GallerySkeleton } from './GallerySkeleton';
@@ -13,7 +13,7 @@ type RenderGalleryProps = { designId: string; designName: string };
 
 export function RenderGallery({ designId, designName }: RenderGalleryProps) {
   const navigation = useAppNavigation();
-  const columnCount = useColumnCount();
+  const columnCount = useWindowColumnCount();
   const { renders, query } = useLiveRenders(designId);
 
   if (!renders) {
@@ -31,7 +31,8 @@ export function RenderGallery({ designId, designName }: RenderGalleryProps) {
   return (
     <PagedList
       items={renders}
-      numColumns={Math.min(columnCount, renders.length)}
+      // Renders that do not fill a row get one column fewer, and so are larger.
+      numColumns={renders.length < columnCount ? columnCount - 1 : columnCount}
       keyExtractor={render => render.id}
       renderItem={render => (
         <RenderCard

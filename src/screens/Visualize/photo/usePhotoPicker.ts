@@ -18,11 +18,11 @@ export function usePhotoPicker(onPicked: (photo: LocalImage) => void): PhotoPick
   const { imagePicker } = useServices();
   const { showToast } = useToast();
   const permissions = { camera: usePermission('camera'), library: usePermission('photos') };
-  const [refusedSource, setRefusedSource] = useState<PhotoSource | null>(null);
+  const [lastDeniedSource, setLastDeniedSource] = useState<PhotoSource | null>(null);
 
   async function pickPhoto(source: PhotoSource): Promise<void> {
     const isGranted = await permissions[source].requestPermission();
-    setRefusedSource(isGranted ? null : source);
+    setLastDeniedSource(isGranted ? null : source);
     if (!isGranted) {
       return;
     }
@@ -38,8 +38,8 @@ export function usePhotoPicker(onPicked: (photo: LocalImage) => void): PhotoPick
 
   return {
     pickPhoto,
-    deniedSource: refusedSource && permissions[refusedSource].status === 'denied' ? refusedSource : null,
-    dismissDenial: () => setRefusedSource(null),
+    deniedSource: lastDeniedSource && permissions[lastDeniedSource].status === 'denied' ? lastDeniedSource : null,
+    dismissDenial: () => setLastDeniedSource(null),
     openSettings: permissions.camera.openSettings,
   };
 }
