@@ -17,7 +17,9 @@ function findOverlaps(boxes: TextBox[]): string[] {
     boxes
       .slice(index + 1)
       .filter(otherBox => otherBox.layerIndex === box.layerIndex)
-      .filter(otherBox => box.lines.some(line => otherBox.lines.some(otherLine => areIntersecting(line, otherLine))))
+      .filter(otherBox =>
+        box.fragments.some(first => otherBox.fragments.some(second => areIntersecting(first, second))),
+      )
       .map(otherBox => `overlap: "${box.text}" and "${otherBox.text}"`),
   );
 }

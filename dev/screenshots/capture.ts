@@ -35,8 +35,8 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   expect.soft(await auditLayout(page), `layout of ${name}`).toEqual([]);
 }
 
-/** Captures a page as it is, then dark, on a small phone and on a tablet. */
-export async function capturePageVariants(page: Page, name: string): Promise<void> {
+/** Captures a screen as it is, then dark, on a small phone, on a tablet and with large text. */
+export async function captureScreenVariants(page: Page, name: string): Promise<void> {
   await captureScreen(page, name);
 
   await page.emulateMedia({ colorScheme: 'dark' });
@@ -48,11 +48,7 @@ export async function capturePageVariants(page: Page, name: string): Promise<voi
   await page.setViewportSize(TABLET_VIEWPORT);
   await captureScreen(page, `${name}.tablet`);
   await page.setViewportSize(PHONE_VIEWPORT);
-}
 
-/** Captures a screen of the app in the variants of a page, and with large text. */
-export async function captureScreenVariants(page: Page, name: string): Promise<void> {
-  await capturePageVariants(page, name);
   await setFontScale(page, MAX_FONT_SCALE);
   await captureScreen(page, `${name}.large-text`);
   await setFontScale(page, 1);

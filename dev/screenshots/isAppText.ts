@@ -2,20 +2,19 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 const SOURCE_DIRECTORIES = ['src', 'packages/core/src', 'server/catalog'].map(path => join(__dirname, '../..', path));
+/** A run of words, up to the next number or punctuation mark. */
+const PHRASE_PATTERN = /\p{Letter}+( \p{Letter}+)*/gu;
 
-function splitWords(text: string): string[] {
-  return text.match(/\p{Letter}+/gu) ?? [];
-}
-
-function readSourceWords(directory: string): string[] {
+function readSourceFiles(directory: string): string[] {
   return readdirSync(directory, { recursive: true, encoding: 'utf8' })
     .filter(path => /\.(tsx?|json)$/.test(path))
-    .flatMap(path => splitWords(readFileSync(join(directory, path), 'utf8')));
+    .map(path => readFileSync(join(directory, path), 'utf8'));
 }
 
-const SOURCE_WORDS = new Set(SOURCE_DIRECTORIES.flatMap(readSourceWords));
+const SOURCE_TEXT = SOURCE_DIRECTORIES.flatMap(readSourceFiles).join('\n');
 
-/** A text contains something that a user typed if it has an email address, or a word that is not in the source. */
+/** A text contains something that a user typed if it has an email address, or a phrase that is not in the source. */
 export function isAppText(text: string): boolean {
-  return !text.includes('@') && splitWords(text).every(word => SOURCE_WORDS.has(word));
+  const phrases = text.match(PHRASE_PATTERN) ?? [];
+  return !text.includes('@') && phrases.every(phrase => SOURCE_TEXT.includes(phrase));
 }

@@ -2,7 +2,8 @@ export type Bounds = Pick<DOMRect, 'left' | 'top' | 'right' | 'bottom'>;
 
 export type TextBox = {
   text: string;
-  lines: Bounds[];
+  /** The bounds of each word, or of the whole element if the text is truncated. */
+  fragments: Bounds[];
   /** Text boxes with different indexes may cover each other. */
   layerIndex: number;
   /** Ends in an ellipsis. */
@@ -36,13 +37,13 @@ export function measureTextBoxes(): TextBox[] {
     return (textOverflow === 'ellipsis' && isTooWide) || (webkitLineClamp !== 'none' && hasHiddenLine);
   }
 
-  function isLineClipped(line: Bounds, ancestors: Element[]): boolean {
+  function isFragmentClipped(fragment: Bounds, ancestors: Element[]): boolean {
     return AXES.some(({ overflow, start, end }) => {
       const scrollerIndex = ancestors.findIndex(ancestor => /auto|scroll/.test(getComputedStyle(ancestor)[overflow]));
       return (scrollerIndex < 0 ? ancestors : ancestors.slice(0, scrollerIndex))
         .filter(ancestor => getComputedStyle(ancestor)[overflow] !== 'visible')
         .map(ancestor => ancestor.getBoundingClientRect())
-        .some(container => line[start] < container[start] || line[end] > container[end]);
+        .some(container => fragment[start] < container[start] || fragment[end] > container[end]);
     });
   }
 
@@ -50,19 +51,30 @@ export function measureTextBoxes(): TextBox[] {
     return element.matches(LAYER_SELECTOR) || /auto|scroll/.test(getComputedStyle(element).overflow);
   }
 
+  /** Leaves out the spaces, since one at the end of a line may hang outside its element. */
+  function measureWords(node: Node): DOMRect[] {
+    return [...(node.textContent ?? '').matchAll(/\S+/g)].flatMap(match => {
+      const range = document.createRange();
+      range.setStart(node, match.index);
+      range.setEnd(node, match.index + match[0].length);
+      return [...range.getClientRects()];
+    });
+  }
+
   function measureTextBox(node: Node): TextBox {
     const ancestors = listAncestors(node.parentElement);
     const truncatedElement = ancestors.find(hasEllipsis);
-    const range = document.createRange();
-    range.selectNode(node);
-    const lines = [...(truncatedElement ?? range).getClientRects()].map(getGlyphBounds);
+    const fragments = (truncatedElement ? [truncatedElement.getBoundingClientRect()] : measureWords(node)).map(
+      getGlyphBounds,
+    );
     return {
       text: (truncatedElement ?? node).textContent ?? '',
-      lines,
+      fragments,
       layerIndex: elements.indexOf(ancestors.find(isLayer) ?? document.body),
       isTruncated: Boolean(truncatedElement),
       // A zoomed drawing is panned by a gesture, not by a scroller.
-      isClipped: !node.parentElement?.closest('svg') && lines.some(line => isLineClipped(line, ancestors)),
+      isClipped:
+        !node.parentElement?.closest('svg') && fragments.some(fragment => isFragmentClipped(fragment, ancestors)),
     };
   }
 
