@@ -8,11 +8,13 @@ import {
   type DesignIssue,
   type IntentResult,
 } from '@patiowright/core';
+import type { Caller } from '../auth/caller';
 import { getCatalog } from '../catalog/catalog';
 import type { ServerContext } from '../context';
 import { requireValidSpec } from '../designs/specValidation';
 import { ApiError } from '../http/ApiError';
 import { ModelError, type LanguageModel, type ModelMessage } from '../integrations/ai/types';
+import { getConsentedModels } from '../users/aiConsent';
 import { convertModelError } from './modelErrors';
 import { modelOutputSchema, type ModelReply } from './modelReply';
 import { buildInstructions, buildRequestMessage, buildRetryMessages } from './prompt';
@@ -23,13 +25,14 @@ const ATTEMPT_TIMEOUT_MS = 28_000;
 const REFUSAL_MESSAGE = 'I can’t help with that. Try describing a kitchen, or a change to this one.';
 const NO_CHANGES_MESSAGE = 'The design already matches that, so there’s nothing to change.';
 
-type AskContext = AskRequest & { catalog: Catalog; languageModel: LanguageModel };
+type AskContext = AskRequest & { catalog: Catalog; getLanguageModel: () => Promise<LanguageModel> };
 
 /** Asks the model for an edit, and once more if the design rules reject it. */
-export async function answerRequest(context: ServerContext, request: AskRequest): Promise<AskReply> {
+export async function answerRequest(context: ServerContext, caller: Caller, request: AskRequest): Promise<AskReply> {
   await requireValidSpec(context, request.spec);
   const catalog = await getCatalog(context);
-  const askContext = { ...request, catalog, languageModel: context.integrations.languageModel };
+  const getLanguageModel = async () => (await getConsentedModels(context, caller.userId)).languageModel;
+  const askContext = { ...request, catalog, getLanguageModel };
 
   const reply = await generateReply(askContext, []);
   if (reply.kind !== 'edit') {
@@ -41,7 +44,8 @@ export async function answerRequest(context: ServerContext, request: AskRequest)
 }
 
 async function generateReply(askContext: AskContext, retryMessages: ModelMessage[]): Promise<ModelReply> {
-  const { languageModel, catalog } = askContext;
+  const { getLanguageModel, catalog } = askContext;
+  const languageModel = await getLanguageModel();
   try {
     const { reply } = await languageModel.generateObject({
       instructions: buildInstructions(catalog),

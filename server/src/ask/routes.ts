@@ -10,14 +10,16 @@ import { transcribeRecording } from './transcribeRecording';
 
 export function registerAskRoutes(router: Router, context: ServerContext): void {
   router.post('/ask', async (request, response) => {
-    await authorizeAskRequest(context, getCaller(request));
-    response.json(await answerRequest(context, askRequestSchema.parse(request.body)));
+    const caller = getCaller(request);
+    await authorizeAskRequest(context, caller);
+    response.json(await answerRequest(context, caller, askRequestSchema.parse(request.body)));
   });
 
   router.post('/ask/transcriptions', async (request, response) => {
-    await authorizeAskRequest(context, getCaller(request));
+    const caller = getCaller(request);
+    await authorizeAskRequest(context, caller);
     const [audio] = await receiveFiles(request, response, { fieldNames: ['audio'], maxFileBytes: MAX_AUDIO_BYTES });
-    response.json(await transcribeRecording(context, audio.buffer));
+    response.json(await transcribeRecording(context, caller, audio.buffer));
   });
 
   router.post('/ask/reports', async (request, response) => {

@@ -1,11 +1,11 @@
 import type { Design, DesignListQuery, Page } from '@patiowright/core';
-import { and, desc, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, or, type SQL } from 'drizzle-orm';
 import type { Caller } from '../auth/caller';
 import { clients } from '../clients/schema';
 import type { ServerContext } from '../context';
 import { buildSearchCondition } from '../db/search';
 import { NotFoundError } from '../http/ApiError';
-import { buildPage, decodeCursor, timeCursorSchema } from '../http/pagination';
+import { buildPage, matchAfterTimeCursor } from '../http/pagination';
 import { createImageUrl } from '../media/mediaUrls';
 import { selectDesignOrderStatus } from '../orders/designOrders';
 import { removeHomeownerMarkup } from '../quoteSettings/markup';
@@ -78,14 +78,13 @@ export async function listDesigns(
   caller: Caller,
   query: DesignListQuery,
 ): Promise<Page<Design>> {
-  const cursor = decodeCursor(timeCursorSchema, query.cursor);
   const rows = await selectDesignDetails(context)
     .where(
       and(
         eq(designs.teamId, caller.teamId),
         query.clientId ? eq(designs.clientId, query.clientId) : undefined,
         query.search ? matchSearch(context, caller, query.search) : undefined,
-        cursor && sql`(${designs.updatedAt}, ${designs.id}) < (${new Date(cursor.timeMs)}, ${cursor.id})`,
+        matchAfterTimeCursor(designs.updatedAt, designs.id, query.cursor),
       ),
     )
     .orderBy(desc(designs.updatedAt), desc(designs.id))

@@ -1,5 +1,5 @@
 import { versionNumberSchema, type DesignVersion, type Page, type PageQuery } from '@patiowright/core';
-import { and, desc, eq, getTableColumns, lt } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, lt, type SQL } from 'drizzle-orm';
 import type { Caller } from '../auth/caller';
 import type { ServerContext } from '../context';
 import { NotFoundError } from '../http/ApiError';
@@ -23,6 +23,16 @@ function serializeVersion(context: ServerContext, caller: Caller, row: VersionRo
   const { designId, version, spec, note, authorName, thumbnailMediaId, createdAt } = row;
   const thumbnailUrl = thumbnailMediaId && createImageUrl(context, caller.origin, thumbnailMediaId);
   return { designId, version, spec, note, authorName, thumbnailUrl, createdAt: createdAt.toISOString() };
+}
+
+export function matchVersion({ designId, version }: VersionKey): SQL | undefined {
+  return and(eq(designVersions.designId, designId), eq(designVersions.version, version));
+}
+
+/** Returns the version that a stored quote or render refers to, in whichever team. */
+export async function getReferencedVersionRow(context: ServerContext, key: VersionKey): Promise<VersionRow> {
+  const [row] = await selectVersions(context).where(matchVersion(key));
+  return row;
 }
 
 /** Newest first. */

@@ -1,11 +1,15 @@
 import type { Page } from '@patiowright/core';
+import { sql, type Column, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { InvalidRequestError } from './ApiError';
 
 const MAX_CURSOR_TIME_MS = Date.UTC(9999, 0);
 
 /** The cursor of a list that is sorted by a timestamp and then by id. */
-export const timeCursorSchema = z.object({ timeMs: z.int().min(0).max(MAX_CURSOR_TIME_MS), id: z.uuid() });
+const timeCursorSchema = z.object({ timeMs: z.int().min(0).max(MAX_CURSOR_TIME_MS), id: z.uuid() });
+
+/** The cursor of a list that is sorted by a serial number. */
+export const numberCursorSchema = z.int32().positive();
 
 /** Returns the sort key after which a page starts, or undefined for the first page. */
 export function decodeCursor<SortKey>(schema: z.ZodType<SortKey>, cursor: string | undefined): SortKey | undefined {
@@ -17,6 +21,16 @@ export function decodeCursor<SortKey>(schema: z.ZodType<SortKey>, cursor: string
   } catch {
     throw new InvalidRequestError('cursor must be a nextCursor of the same list');
   }
+}
+
+/** Matches the rows that follow `cursor` in descending order of `timeColumn` and `idColumn`. */
+export function matchAfterTimeCursor(
+  timeColumn: Column,
+  idColumn: Column,
+  cursor: string | undefined,
+): SQL | undefined {
+  const sortKey = decodeCursor(timeCursorSchema, cursor);
+  return sortKey && sql`(${timeColumn}, ${idColumn}) < (${new Date(sortKey.timeMs)}, ${sortKey.id})`;
 }
 
 type PageOptions<Row, Item> = {

@@ -1,6 +1,5 @@
-import { getRenderSize, type ImageSize } from '@patiowright/core';
+import { BRAND_COLORS, getRenderSize, type ImageSize } from '@patiowright/core';
 import sharp, { type Sharp } from 'sharp';
-import { BRAND_COLORS } from '../brand';
 import { FONTS } from '../documents/pdf/fonts';
 import type { MediaFile } from '../media/media';
 

@@ -1,13 +1,13 @@
-import type { DesignSpec, RenderError } from '@patiowright/core';
+import type { RenderError } from '@patiowright/core';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { and, eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { getCatalog } from '../catalog/catalog';
 import type { ServerContext } from '../context';
-import { designVersions } from '../designs/schema';
+import { getReferencedVersionRow } from '../designs/versionQueries';
 import { ModelError } from '../integrations/ai/types';
 import type { Job } from '../jobs/types';
 import { getMedia, storeMedia, type MediaFile } from '../media/media';
+import { getConsentedModels } from '../users/aiConsent';
 import { labelResult } from './renderImages';
 import { buildRenderPrompt } from './renderPrompt';
 import { changeRenderState, failRenders, matchRenderInState } from './renderStates';
@@ -15,19 +15,17 @@ import type { RenderRow } from './schema';
 
 const MODEL_TIMEOUT_MS = 3 * millisecondsInMinute;
 
-async function getRenderSpec({ database }: ServerContext, { designId, version }: RenderRow): Promise<DesignSpec> {
-  const [{ spec }] = await database
-    .select({ spec: designVersions.spec })
-    .from(designVersions)
-    .where(and(eq(designVersions.designId, designId), eq(designVersions.version, version)));
-  return spec;
-}
-
 async function generateResult(context: ServerContext, render: RenderRow): Promise<MediaFile> {
+  if (!render.requesterId) {
+    throw new Error(`Render has no requesterId to check consent for: renderId=${render.id}`);
+  }
   const { content, contentType } = await getMedia(context, render.compositeMediaId);
-  const result = await context.integrations.imageModel.editImage({
+  const { spec } = await getReferencedVersionRow(context, render);
+  const prompt = buildRenderPrompt(spec, await getCatalog(context));
+  const { imageModel } = await getConsentedModels(context, render.requesterId);
+  const result = await imageModel.editImage({
     image: { content, name: 'yard.jpg', mimeType: contentType },
-    prompt: buildRenderPrompt(await getRenderSpec(context, render), await getCatalog(context)),
+    prompt,
     timeoutMs: MODEL_TIMEOUT_MS,
   });
   return labelResult(result, render);

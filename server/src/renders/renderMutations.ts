@@ -56,6 +56,7 @@ async function insertRender(
       teamId: caller.teamId,
       designId,
       version,
+      requesterId: caller.userId,
       state: 'queued',
       photoMediaId: await storeMedia(transaction, photo),
       compositeMediaId: await storeMedia(transaction, composite),
@@ -88,7 +89,10 @@ export function retryRender(context: ServerContext, caller: Caller, renderId: st
   return runInTransaction(context, async transaction => {
     await lockTeamRow(transaction, caller.teamId);
     const row = await getRenderRow(transaction, caller, renderId);
-    const [queuedRow] = await changeRenderState(transaction, matchRenderInState(row.id, 'failed'), { state: 'queued' });
+    const [queuedRow] = await changeRenderState(transaction, matchRenderInState(row.id, 'failed'), {
+      state: 'queued',
+      requesterId: caller.userId,
+    });
     if (queuedRow) {
       await startRender(transaction, queuedRow);
     }

@@ -1,10 +1,10 @@
 import type { Render, RenderListQuery, RenderPage } from '@patiowright/core';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 import type { Caller } from '../auth/caller';
 import type { ServerContext } from '../context';
 import { getDesignRow } from '../designs/designQueries';
 import { NotFoundError } from '../http/ApiError';
-import { buildPage, decodeCursor, timeCursorSchema } from '../http/pagination';
+import { buildPage, matchAfterTimeCursor } from '../http/pagination';
 import { createImageUrl } from '../media/mediaUrls';
 import { getRenderQuota } from './quota';
 import { renders, type RenderRow } from './schema';
@@ -28,9 +28,7 @@ export function serializeRender(context: ServerContext, { origin }: Caller, row:
 /** The renders of one design, newest first. */
 export async function listRenders(context: ServerContext, caller: Caller, query: RenderListQuery): Promise<RenderPage> {
   const design = await getDesignRow(context, caller, query.designId);
-  const cursor = decodeCursor(timeCursorSchema, query.cursor);
-  const isAfterCursor =
-    cursor && sql`(${renders.createdAt}, ${renders.id}) < (${new Date(cursor.timeMs)}, ${cursor.id})`;
+  const isAfterCursor = matchAfterTimeCursor(renders.createdAt, renders.id, query.cursor);
   const rows = await context.database
     .select()
     .from(renders)

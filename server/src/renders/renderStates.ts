@@ -10,7 +10,7 @@ const MAX_RUNNING_MINUTES = 5;
 /** Allows for a backlog. A worker that dies just after it takes a job leaves the render queued. */
 const MAX_QUEUED_MINUTES = 30;
 
-type StateChange = Pick<RenderRow, 'state'> & Partial<Pick<RenderRow, 'error' | 'resultMediaId'>>;
+type StateChange = Pick<RenderRow, 'state'> & Partial<Pick<RenderRow, 'error' | 'resultMediaId' | 'requesterId'>>;
 
 export function matchRenderInState(renderId: string, state: RenderState): SQL | undefined {
   return and(eq(renders.id, renderId), eq(renders.state, state));

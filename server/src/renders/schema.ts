@@ -4,6 +4,7 @@ import { timestamptz } from '../db/columns';
 import { designVersions } from '../designs/schema';
 import { media } from '../media/schema';
 import { createTeamIdColumn } from '../teams/schema';
+import { users } from '../users/schema';
 
 const createMediaIdColumn = () => uuid().references(() => media.id);
 
@@ -14,6 +15,8 @@ export const renders = pgTable(
     teamId: createTeamIdColumn(),
     designId: uuid().notNull(),
     version: integer().notNull(),
+    /** The user who started the latest attempt, whose consent it needs. */
+    requesterId: uuid().references(() => users.id, { onDelete: 'set null' }),
     state: text().$type<RenderState>().notNull(),
     error: text().$type<RenderError>(),
     widthPx: integer().notNull(),
@@ -33,6 +36,7 @@ export const renders = pgTable(
     index().on(table.designId, table.createdAt),
     index().on(table.state, table.stateChangedAt),
     index().on(table.teamId),
+    index().on(table.requesterId),
     index().on(table.photoMediaId),
     index().on(table.compositeMediaId),
     index().on(table.resultMediaId),
