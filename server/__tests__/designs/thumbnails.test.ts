@@ -1,5 +1,17 @@
 import { MAX_IMAGE_BYTES, type UploadThumbnailResponse } from '@patiowright/core';
-import { createDesign, getDesign, saveVersion, signUpUser } from '../../../dev/apiClient';
+import {
+  createDesign,
+  createQuote,
+  getDesign,
+  getOrder,
+  saveVersion,
+  setPlan,
+  signUpUser,
+  submitOrder,
+} from '../../../dev/apiClient';
+import { runInTransaction } from '../../src/db/transaction';
+import { designVersions } from '../../src/designs/schema';
+import { waitForBlockedQuery } from '../support/databaseLocks';
 import { buildUploadForm, createImage, createJpegWithDeclaredSize, downloadImage } from '../support/images';
 import { expectApiError, fetchPages } from '../support/responses';
 import { setUpTestServer } from '../support/setUpServer';
@@ -44,6 +56,34 @@ test('a second upload keeps the first thumbnail', async () => {
   await user.requestJson('PUT', `/v1/designs/${design.id}/versions/1/thumbnail`, secondForm);
 
   expect((await getDesign(user, design.id)).thumbnailUrl).toBe(response.body.thumbnailUrl);
+});
+
+test('concurrent uploads agree on one thumbnail', async () => {
+  const user = await signUpUser(server.baseUrl);
+  const path = `/v1/designs/${(await createDesign(user)).id}/versions/1/thumbnail`;
+  const image = await createImage().toBuffer();
+  const uploadImage = () => user.requestJson<UploadThumbnailResponse>('PUT', path, buildUploadForm(image));
+
+  const uploads = await runInTransaction(server.context, async ({ database }) => {
+    await database.select().from(designVersions).for('update');
+    const pendingUploads = [uploadImage(), uploadImage()];
+    await waitForBlockedQuery(server, pendingUploads.length);
+    return pendingUploads;
+  });
+
+  const [firstUpload, secondUpload] = await Promise.all(uploads);
+  expect(secondUpload.thumbnailUrl).toBe(firstUpload.thumbnailUrl);
+});
+
+test('an order keeps its thumbnail after another upload', async () => {
+  const { user, design, response } = await uploadThumbnail(buildUploadForm(await createImage().toBuffer()));
+  await setPlan(user, 'pro');
+  const order = await submitOrder(user, (await createQuote(user, design.id)).id);
+  const secondForm = buildUploadForm(await createImage({ background: 'blue' }).toBuffer());
+
+  await user.requestJson('PUT', `/v1/designs/${design.id}/versions/1/thumbnail`, secondForm);
+
+  expect((await getOrder(user, order.id)).thumbnailUrl).toBe(response.body.thumbnailUrl);
 });
 
 test('a rotated photo is stored upright and without EXIF data', async () => {

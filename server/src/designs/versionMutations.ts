@@ -11,7 +11,7 @@ import { requireNoOtherEditor } from './editLock';
 import type { VersionKey } from './params';
 import { designs, designVersions, type DesignRow } from './schema';
 import { requireValidSpec } from './specValidation';
-import { getVersionRow } from './versionQueries';
+import { getVersionRow, matchVersion } from './versionQueries';
 
 type SaveInput = SaveVersionRequest & { designId: string };
 
@@ -64,16 +64,17 @@ export function saveVersion(context: ServerContext, caller: Caller, input: SaveI
 }
 
 /** Keeps an earlier thumbnail, so that the image of a quoted or ordered version cannot change. */
-export async function saveThumbnail(
+export function saveThumbnail(
   context: ServerContext,
   caller: Caller,
   input: VersionKey & { image: MediaFile },
 ): Promise<UploadThumbnailResponse> {
-  const { designId, version, thumbnailMediaId: earlierMediaId } = await getVersionRow(context, caller, input);
-  const thumbnailMediaId = earlierMediaId ?? (await storeMedia(context, input.image));
-  await context.database
-    .update(designVersions)
-    .set({ thumbnailMediaId })
-    .where(and(eq(designVersions.designId, designId), eq(designVersions.version, version)));
-  return { thumbnailUrl: createImageUrl(context, caller.origin, thumbnailMediaId) };
+  return runInTransaction(context, async transaction => {
+    // Without the lock, two concurrent uploads would both find no thumbnail.
+    await getDesignRowForUpdate(transaction, caller, input.designId);
+    const { thumbnailMediaId: earlierMediaId } = await getVersionRow(transaction, caller, input);
+    const thumbnailMediaId = earlierMediaId ?? (await storeMedia(transaction, input.image));
+    await transaction.database.update(designVersions).set({ thumbnailMediaId }).where(matchVersion(input));
+    return { thumbnailUrl: createImageUrl(transaction, caller.origin, thumbnailMediaId) };
+  });
 }

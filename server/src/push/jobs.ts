@@ -1,15 +1,29 @@
 import { z } from 'zod';
+import type { ServerContext } from '../context';
 import { pushMessageSchema } from '../integrations/push/types';
 import { enqueueJob } from '../jobs/enqueueJob';
 import type { Job } from '../jobs/types';
 import { deleteDeviceToken, listTeamDeviceTokens } from './deviceTokens';
 
 // FCM asks for at least a minute after a 429, which is longer than the queue's first backoff intervals.
-const RATE_LIMIT_DELAY_SECONDS = 60;
+const FIRST_DEFERRAL_SECONDS = 60;
+// Each deferral doubles the delay, so these span about two hours.
+const MAX_DEFERRAL_COUNT = 7;
 
-const payloadSchema = z.object({ teamId: z.uuid(), message: pushMessageSchema });
+const payloadSchema = z.object({ teamId: z.uuid(), message: pushMessageSchema, deferralCount: z.int().optional() });
 
-export const sendPushJob: Job<z.infer<typeof payloadSchema>> = {
+type PushPayload = z.infer<typeof payloadSchema>;
+
+async function deferPush(context: ServerContext, { deferralCount = 0, ...payload }: PushPayload): Promise<void> {
+  if (deferralCount >= MAX_DEFERRAL_COUNT) {
+    context.logger.warn({ teamId: payload.teamId, deferralCount }, 'Rate-limited push dropped');
+    return;
+  }
+  const delaySeconds = FIRST_DEFERRAL_SECONDS * 2 ** deferralCount;
+  await enqueueJob(context, { ...sendPushJob, delaySeconds }, { ...payload, deferralCount: deferralCount + 1 });
+}
+
+export const sendPushJob: Job<PushPayload> = {
   name: 'sendPush',
   payloadSchema,
   // These attempts span a few hours, after which a notification is outdated.
@@ -24,7 +38,7 @@ export const sendPushJob: Job<z.infer<typeof payloadSchema>> = {
     if (result === 'unregistered') {
       await deleteDeviceToken(context, message.token);
     } else if (result === 'rateLimited') {
-      await enqueueJob(context, { ...sendPushJob, delaySeconds: RATE_LIMIT_DELAY_SECONDS }, payload);
+      await deferPush(context, payload);
     }
   },
 };
