@@ -25,7 +25,7 @@ test("a personal team's name follows its owner's name", async () => {
 
   const { team } = await user.requestJson<Me>('PATCH', '/v1/me', { displayName: 'Pro tester' });
 
-  expect(team.name).toBe("Pro tester's team");
+  expect(team.name).toBe('Pro tester’s team');
 });
 
 test("a team that has a company name keeps it when its admin's name changes", async () => {

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 /** Holds `<version>.sql`, a dump of that release's database, and `<version>.json`, its `Recording`. */
@@ -11,3 +13,10 @@ export const FIXTURE_ENVIRONMENT = {
 
 /** What the API returned to the user with `email` when the dump was taken. */
 export type Recording = { recordedAt: string; email: string; responseByPath: Record<string, object> };
+
+export function readReleaseFixture(releaseVersion: string): { dump: string; recording: Recording } {
+  return {
+    dump: readFileSync(join(FIXTURE_DIRECTORY, `${releaseVersion}.sql`), 'utf8'),
+    recording: JSON.parse(readFileSync(join(FIXTURE_DIRECTORY, `${releaseVersion}.json`), 'utf8')),
+  };
+}

@@ -1,20 +1,19 @@
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { sql } from 'drizzle-orm';
-import { readdirSync, readFileSync } from 'node:fs';
-import { basename, join } from 'node:path';
+import { readdirSync } from 'node:fs';
+import { basename } from 'node:path';
 import { signInUser, type ApiUser } from '../../../dev/apiClient';
 import { payments } from '../../src/payments/schema';
 import { setUpTestServer } from '../support/setUpServer';
 import { startTestServer } from '../support/testServer';
-import { FIXTURE_DIRECTORY, FIXTURE_ENVIRONMENT, type Recording } from './releaseFixture';
+import { FIXTURE_DIRECTORY, FIXTURE_ENVIRONMENT, readReleaseFixture } from './releaseFixture';
 
 const RELEASE_VERSIONS = readdirSync(FIXTURE_DIRECTORY)
   .filter(fileName => fileName.endsWith('.sql'))
   .map(fileName => basename(fileName, '.sql'));
 
 describe.each(RELEASE_VERSIONS)('the migrated database of release %s', releaseVersion => {
-  const dump = readFileSync(join(FIXTURE_DIRECTORY, `${releaseVersion}.sql`), 'utf8');
-  const recording: Recording = JSON.parse(readFileSync(join(FIXTURE_DIRECTORY, `${releaseVersion}.json`), 'utf8'));
+  const { dump, recording } = readReleaseFixture(releaseVersion);
   const server = setUpTestServer({ dump, environment: FIXTURE_ENVIRONMENT });
   let user: ApiUser;
 

@@ -87,7 +87,7 @@ test("a team that was named after the deleted user takes its successor's name", 
 
   await deleteAccount(user);
 
-  expect((await getTeam(member)).name).toBe("Team tester's team");
+  expect((await getTeam(member)).name).toBe('Team tester’s team');
 });
 
 test('two admins who delete their accounts at once leave an admin', async () => {

@@ -9,7 +9,7 @@ type TeamRow = typeof teams.$inferSelect;
 export type TeamOwner = { id: string; displayName: string | null };
 
 export function getPersonalTeamName(displayName: string | null): string {
-  return displayName ? `${displayName}'s team` : 'My team';
+  return displayName ? `${displayName}’s team` : 'My team';
 }
 
 export async function getTeamRow({ database }: ServerContext, teamId: string): Promise<TeamRow> {
