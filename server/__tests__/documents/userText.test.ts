@@ -11,6 +11,18 @@ test.each([
   ['NotoSansThai', 'ใจดี'],
   ['NotoSansLao', 'ສົມສັກ'],
   ['NotoSansKhmer', 'ចាន់ថា'],
+  ['NotoSansBengali', 'রবীন্দ্রনাথ'],
+  ['NotoSansGujarati', 'પ્રિયા'],
+  ['NotoSansGurmukhi', 'ਗੁਰਪ੍ਰੀਤ'],
+  ['NotoSansKannada', 'ಕೃಷ್ಣ'],
+  ['NotoSansMalayalam', 'കൃഷ്ണൻ'],
+  ['NotoSansMyanmar', 'မြန်မာ'],
+  ['NotoSansOriya', 'କୃଷ୍ଣ'],
+  ['NotoSansSinhala', 'කොළඹ'],
+  ['NotoSansTamil', 'முருகன்'],
+  ['NotoSansTelugu', 'రెడ్డి'],
+  ['NotoEmoji', '👩🏽‍🍳'],
+  ['NotoEmoji', '1️⃣'],
 ])('uses %s for the whole of %s', (font, text) => {
   expect(buildUserText(text).text).toEqual([{ text, font }]);
 });
@@ -36,4 +48,12 @@ test('leaves the Latin text around a right-to-left phrase unchanged', () => {
     { font: 'NotoSansHebrew' },
     { text: ' Court 25', font: 'Inter' },
   ]);
+});
+
+test('keeps a script that no font has, in a font that draws boxes for it', () => {
+  expect(buildUserText('ᏣᎳᎩ').text).toEqual([{ text: 'ᏣᎳᎩ', font: 'NotoSans' }]);
+});
+
+test('drops the carriage return of a pasted line break', () => {
+  expect(buildUserText('Gate\r\ncode').text).toEqual([{ text: 'Gate\ncode', font: 'Inter' }]);
 });

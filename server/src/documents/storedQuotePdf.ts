@@ -1,22 +1,14 @@
 import { and, eq } from 'drizzle-orm';
 import type { ServerContext } from '../context';
-import { designVersions } from '../designs/schema';
+import { getReferencedVersionRow } from '../designs/versionQueries';
 import { getMedia, storeMedia } from '../media/media';
 import { serializeQuote } from '../quotes/quoteQueries';
 import type { QuoteRow } from '../quotes/schema';
 import { quotePdfs } from './schema';
 
-async function findThumbnailMediaId({ database }: ServerContext, quote: QuoteRow): Promise<string | null> {
-  const [{ thumbnailMediaId }] = await database
-    .select({ thumbnailMediaId: designVersions.thumbnailMediaId })
-    .from(designVersions)
-    .where(and(eq(designVersions.designId, quote.designId), eq(designVersions.version, quote.version)));
-  return thumbnailMediaId;
-}
-
 /** Returns the media id of the quote's PDF. It is rendered on first use, and once more if the thumbnail comes later. */
 export async function ensureQuotePdf(context: ServerContext, quote: QuoteRow): Promise<string> {
-  const thumbnailMediaId = await findThumbnailMediaId(context, quote);
+  const { thumbnailMediaId } = await getReferencedVersionRow(context, quote);
   const hasThumbnail = thumbnailMediaId !== null;
   const [storedPdf] = await context.database
     .select()

@@ -1,14 +1,11 @@
 import type { Page, Quote, QuoteListQuery, QuoteSummary } from '@patiowright/core';
 import { and, desc, eq, lt } from 'drizzle-orm';
-import { z } from 'zod';
 import type { Caller } from '../auth/caller';
 import type { ServerContext } from '../context';
 import { getDesignRow } from '../designs/designQueries';
 import { NotFoundError } from '../http/ApiError';
-import { buildPage, decodeCursor } from '../http/pagination';
+import { buildPage, decodeCursor, numberCursorSchema } from '../http/pagination';
 import { quotes, type QuoteRow } from './schema';
-
-const cursorSchema = z.int32().positive();
 
 function serializeQuoteSummary(row: QuoteRow): QuoteSummary {
   const { id, number, designId, version, timeZone, snapshot } = row;
@@ -27,7 +24,7 @@ export async function listQuotes(
   query: QuoteListQuery,
 ): Promise<Page<QuoteSummary>> {
   const design = await getDesignRow(context, caller, query.designId);
-  const cursor = decodeCursor(cursorSchema, query.cursor);
+  const cursor = decodeCursor(numberCursorSchema, query.cursor);
   const rows = await context.database
     .select()
     .from(quotes)

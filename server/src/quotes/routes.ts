@@ -1,12 +1,10 @@
 import { createQuoteRequestSchema, quoteListQuerySchema } from '@patiowright/core';
 import type { Router } from 'express';
-import { z } from 'zod';
 import { getCaller } from '../auth/caller';
 import type { ServerContext } from '../context';
 import { createQuote } from './createQuote';
+import { quoteParamsSchema } from './params';
 import { getQuote, listQuotes } from './quoteQueries';
-
-export const quoteParamsSchema = z.object({ quoteId: z.uuid() });
 
 export function registerQuoteRoutes(router: Router, context: ServerContext): void {
   router.get('/quotes', async (request, response) => {

@@ -14,7 +14,7 @@ const COVER_IMAGE_HEIGHT = 290;
 export function buildCoverPage(quote: Quote, { logo, thumbnail }: QuoteImages): Content[] {
   const { designName, company, spec, catalog } = quote.snapshot;
   const coverImage: Content = thumbnail
-    ? { image: toDataUrl(thumbnail), cover: { width: CONTENT_WIDTH, height: COVER_IMAGE_HEIGHT } }
+    ? { image: encodeDataUrl(thumbnail), cover: { width: CONTENT_WIDTH, height: COVER_IMAGE_HEIGHT } }
     : buildOverallPlan(quote.snapshot, COVER_IMAGE_HEIGHT);
   return [
     buildLetterhead(company, logo),
@@ -26,14 +26,14 @@ export function buildCoverPage(quote: Quote, { logo, thumbnail }: QuoteImages): 
   ];
 }
 
-function toDataUrl({ contentType, content }: MediaFile): string {
+function encodeDataUrl({ contentType, content }: MediaFile): string {
   // In the PDF thread `content` is a plain Uint8Array.
   return `data:${contentType};base64,${Buffer.from(content).toString('base64')}`;
 }
 
 function buildLetterhead(company: CompanyFields | null, logo: MediaFile | undefined): Content {
   const name = { ...buildUserTitle(company?.name ?? 'Patiowright'), style: 'companyName' };
-  const identity = logo ? [{ image: toDataUrl(logo), fit: LOGO_SIZE, marginBottom: SPACING.small }, name] : [name];
+  const identity = logo ? [{ image: encodeDataUrl(logo), fit: LOGO_SIZE, marginBottom: SPACING.small }, name] : [name];
   const width = CONTENT_WIDTH / 2;
   return {
     columns: [

@@ -1,6 +1,5 @@
-import type { Specification } from '@patiowright/core';
+import { BRAND_COLORS, type Specification } from '@patiowright/core';
 import type { Content, ContentTable, CustomTableLayout, StyleDictionary, TableCell } from 'pdfmake/interfaces';
-import { BRAND_COLORS } from '../../brand';
 import { buildUserText, buildUserTitle } from './userText';
 
 // Lengths are in points.

@@ -1,12 +1,6 @@
-import {
-  buildQuoteLines,
-  findProduct,
-  formatLineQuantity,
-  FUEL_TYPE_LABELS,
-  isPlaceableProduct,
-  type QuoteLine,
-} from '@patiowright/core';
+import { buildQuoteLines, formatLineQuantity, type QuoteLine } from '@patiowright/core';
 import type { Content } from 'pdfmake/interfaces';
+import { describeModel } from '../describeModel';
 import type { DocumentDesign } from './drawingPages';
 import { buildPageHeading, buildTable, type TableColumn } from './layout';
 import { buildUserText } from './userText';
@@ -29,13 +23,4 @@ export function buildPartsPage(design: DocumentDesign): Content[] {
 export function buildLineDescription({ description, isCustomerSupplied }: QuoteLine): Content {
   const text = buildUserText(description);
   return isCustomerSupplied ? [text, { text: 'Supplied by the customer, not shipped', style: 'label' }] : text;
-}
-
-/** A gas model exists in a version for each fuel, so its number is incomplete without the fuel. */
-export function describeModel({ sku = '' }: QuoteLine, { spec, catalog }: DocumentDesign): string {
-  const product = findProduct(catalog, sku);
-  if (!product || !isPlaceableProduct(product)) {
-    return '';
-  }
-  return [product.modelNumber, product.needsGas && FUEL_TYPE_LABELS[spec.fuelType]].filter(Boolean).join(' · ');
 }

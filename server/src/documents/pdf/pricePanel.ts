@@ -1,6 +1,5 @@
-import { formatMoney, formatPercent, type Quote, type QuoteTotals } from '@patiowright/core';
+import { BRAND_COLORS, formatMoney, formatPercent, type Quote, type QuoteTotals } from '@patiowright/core';
 import type { Content, CustomTableLayout } from 'pdfmake/interfaces';
-import { BRAND_COLORS } from '../../brand';
 import { SPACING } from './layout';
 
 const PANEL_LAYOUT: CustomTableLayout = {

@@ -1,6 +1,6 @@
+import { BRAND_COLORS } from '@patiowright/core';
 import pdfmake from 'pdfmake';
 import type { Content } from 'pdfmake/interfaces';
-import { BRAND_COLORS } from '../../brand';
 import type { MediaFile } from '../../media/media';
 import { FONTS } from './fonts';
 import { CONTENT_WIDTH, PAGE_MARGIN, SPACING, STYLES } from './layout';

@@ -1,9 +1,10 @@
 import type { ContentText } from 'pdfmake/interfaces';
-import { findTextFont, hasGlyph, type FontName } from './fonts';
+import { findGraphemeFont, hasGlyphs } from './fontFallback';
 
-type TextRun = { text: string; font: FontName | undefined };
+type TextRun = { text: string; font: string };
 
-const LETTER_PATTERN = /\p{Letter}/u;
+const GRAPHEME_SEGMENTER = new Intl.Segmenter('en-US', { granularity: 'grapheme' });
+const CONTROL_CHARACTER_PATTERN = /(?!\n)\p{Control}/gu;
 const NUMBER_PATTERN = /\p{Decimal_Number}+(?:[.,-]\p{Decimal_Number}+)*/gu;
 const NO_BREAK_SPACE = '\u00A0';
 const WORD_JOINER = '\u2060';
@@ -27,22 +28,18 @@ function buildRightToLeftRun(phrase: string): TextRun {
     .replace(NUMBER_PATTERN, digits => [...digits].reverse().join(''))
     .replaceAll(' ', NO_BREAK_SPACE)
     .replaceAll('-', `-${WORD_JOINER}`);
-  return { text, font: findTextFont(phrase[0]) };
+  return { text, font: findGraphemeFont(phrase[0]) };
 }
 
-/** Omits a symbol that no font has, such as an emoji. Such a letter prints as a box, which shows that it is missing. */
 function buildLeftToRightRuns(text: string): TextRun[] {
   const runs: TextRun[] = [];
-  for (const character of text) {
-    const font = findTextFont(character);
-    if (!font && !LETTER_PATTERN.test(character)) {
-      continue;
-    }
+  for (const { segment: grapheme } of GRAPHEME_SEGMENTER.segment(text)) {
+    const font = findGraphemeFont(grapheme);
     const lastRun = runs.at(-1);
     if (lastRun && lastRun.font === font) {
-      lastRun.text += character;
+      lastRun.text += grapheme;
     } else {
-      runs.push({ text: character, font });
+      runs.push({ text: grapheme, font });
     }
   }
   return runs;
@@ -50,7 +47,8 @@ function buildLeftToRightRuns(text: string): TextRun[] {
 
 /** Splits text that a person typed into runs, because pdfmake has neither font fallback nor text direction. */
 export function buildUserText(text: string): ContentText {
-  const segments = text.normalize().replaceAll('\t', ' ').split(RIGHT_TO_LEFT_PHRASE_PATTERN);
+  const printableText = text.normalize().replaceAll('\t', ' ').replace(CONTROL_CHARACTER_PATTERN, '');
+  const segments = printableText.split(RIGHT_TO_LEFT_PHRASE_PATTERN);
   return {
     text: segments.flatMap(segment =>
       RIGHT_TO_LEFT_PHRASE_PATTERN.test(segment) ? buildRightToLeftRun(segment) : buildLeftToRightRuns(segment),
@@ -60,6 +58,5 @@ export function buildUserText(text: string): ContentText {
 
 /** Uses the display font only when it has every character, so that a title never mixes two Latin typefaces. */
 export function buildUserTitle(text: string): ContentText {
-  const isDisplayable = [...text].every(character => hasGlyph('Bricolage', character));
-  return isDisplayable ? { text, font: 'Bricolage' } : { ...buildUserText(text), bold: true };
+  return hasGlyphs('Bricolage', text) ? { text, font: 'Bricolage' } : { ...buildUserText(text), bold: true };
 }

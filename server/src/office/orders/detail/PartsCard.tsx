@@ -1,5 +1,5 @@
 import { formatLineQuantity, formatMoney } from '@patiowright/core';
-import { describeModel } from '../../../documents/pdf/partsPage';
+import { describeModel } from '../../../documents/describeModel';
 import type { OrderRecord } from '../../../orders/orderRecords';
 import { Card } from '../../components/Card';
 import { Table } from '../../components/Table';
@@ -9,7 +9,7 @@ export function PartsCard({ order: { snapshot, amounts } }: { order: OrderRecord
   const lines = snapshot.price.lines.filter(line => !line.custom);
   return (
     <Card title="Parts">
-      <Table label="Parts" className="inset-table" columns={['Part']} figureColumns={['Qty', 'Amount']}>
+      <Table label="Parts" className="inset-table parts-table" columns={['Part']} figureColumns={['Qty', 'Amount']}>
         {lines.map(line => (
           <tr key={line.id}>
             <td>

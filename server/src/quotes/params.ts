@@ -1,0 +1,3 @@
+import { z } from 'zod';
+
+export const quoteParamsSchema = z.object({ quoteId: z.uuid() });
