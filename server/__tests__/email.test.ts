@@ -29,3 +29,11 @@ test('the text part labels each amount and detail', () => {
 
   expect(text).toContain('Deposit: $2,540.00\n\nShip to:\n18 Cedar Court');
 });
+
+test('the phone number of the contact is a link that does not wrap', () => {
+  const contact = { name: 'Patiowright', phone: '(800) 555-0126', email: 'orders@example.com' };
+
+  const { html } = renderEmail('recipient@example.com', buildContent({ contact }));
+
+  expect(html).toMatch(/<a href="tel:800555-0126" style="[^"]*white-space:nowrap/);
+});

@@ -1,4 +1,6 @@
+import { buildSignInCodeEmail } from '../../src/auth/signInCodeEmail';
 import { parseConfig } from '../../src/config';
+import { renderEmail } from '../../src/email/renderEmail';
 import { createSmtpMailer, smtpConfigSchema } from '../../src/integrations/mailer/smtpMailer';
 import type { EmailMessage, Mailer } from '../../src/integrations/mailer/types';
 import { startSmtpServer, UNKNOWN_MAILBOX, type TestSmtpServer } from '../support/smtpServer';
@@ -48,4 +50,10 @@ test('rejects when the mail server does not know the recipient', async () => {
   await expect(createMailer().sendEmail({ ...MESSAGE, to: UNKNOWN_MAILBOX })).rejects.toMatchObject({
     code: 'EENVELOPE',
   });
+});
+
+test('delivers the logo as an inline attachment', async () => {
+  await createMailer().sendEmail(renderEmail(MESSAGE.to, buildSignInCodeEmail('123456', 'app')));
+
+  expect(smtpServer.receivedEmails[0].attachments).toMatchObject([{ contentType: 'image/png', related: true }]);
 });

@@ -1,5 +1,5 @@
+import { BRAND_COLORS } from '@patiowright/core';
 import type { CSSProperties } from 'react';
-import { BRAND_COLORS } from '../brand';
 import type { EmailDetail } from './types';
 
 /** A table, because many mail clients have no flex layout. */

@@ -1,9 +1,12 @@
+import { BRAND_COLORS } from '@patiowright/core';
 import type { CSSProperties } from 'react';
-import { BRAND_COLORS } from '../brand';
 import { EmailAmounts, EmailDetails } from './EmailDetails';
+import { EmailFooter } from './EmailFooter';
+import { EmailHeader } from './EmailHeader';
 import type { EmailContent } from './types';
 
-export function EmailLayout({ subject, heading, paragraphs, amounts, details, code, action, footer }: EmailContent) {
+export function EmailLayout({ content }: { content: EmailContent }) {
+  const { subject, heading, paragraphs, amounts, details, code, action, contact, footer } = content;
   return (
     <html lang="en">
       <head>
@@ -13,7 +16,7 @@ export function EmailLayout({ subject, heading, paragraphs, amounts, details, co
       </head>
       <body style={styles.body}>
         <div style={styles.column}>
-          <p style={styles.wordmark}>Patiowright</p>
+          <EmailHeader />
           <div style={styles.card}>
             <h1 style={styles.heading}>{heading}</h1>
             {paragraphs.map((paragraph, index) => (
@@ -22,15 +25,15 @@ export function EmailLayout({ subject, heading, paragraphs, amounts, details, co
               </p>
             ))}
             {amounts && <EmailAmounts amounts={amounts} />}
-            {details && <EmailDetails details={details} />}
             {code && <p style={styles.code}>{code}</p>}
             {action && (
               <a href={action.url} style={styles.button}>
                 {action.label}
               </a>
             )}
+            {details && <EmailDetails details={details} />}
           </div>
-          <p style={styles.footer}>{footer}</p>
+          <EmailFooter contact={contact} footer={footer} />
         </div>
       </body>
     </html>
@@ -41,27 +44,17 @@ export function EmailLayout({ subject, heading, paragraphs, amounts, details, co
 const styles = {
   body: {
     margin: 0,
-    padding: '32px 16px',
+    padding: '24px 16px 32px',
     backgroundColor: BRAND_COLORS.background,
     color: BRAND_COLORS.text,
     fontFamily: 'Inter, -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
     overflowWrap: 'break-word',
   },
   column: { maxWidth: 480, margin: '0 auto' },
-  wordmark: {
-    margin: 0,
-    padding: '18px 24px',
-    borderRadius: '18px 18px 0 0',
-    backgroundColor: BRAND_COLORS.primary,
-    color: BRAND_COLORS.onPrimary,
-    fontSize: 19,
-    fontWeight: 700,
-  },
   card: {
     padding: 24,
     border: `1px solid ${BRAND_COLORS.border}`,
-    borderTop: 0,
-    borderRadius: '0 0 18px 18px',
+    borderRadius: 18,
     backgroundColor: BRAND_COLORS.surface,
   },
   heading: { margin: 0, fontSize: 22, lineHeight: '27px' },
@@ -79,8 +72,8 @@ const styles = {
   },
   button: {
     display: 'block',
-    marginTop: 24,
-    padding: '16px 24px',
+    margin: '16px 0 24px',
+    padding: 16,
     borderRadius: 14,
     backgroundColor: BRAND_COLORS.primary,
     color: BRAND_COLORS.onPrimary,
@@ -89,5 +82,4 @@ const styles = {
     textAlign: 'center',
     textDecoration: 'none',
   },
-  footer: { margin: '16px 4px 0', color: BRAND_COLORS.textSecondary, fontSize: 13, lineHeight: '18px' },
 } satisfies Record<string, CSSProperties>;

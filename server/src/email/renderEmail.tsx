@@ -1,16 +1,20 @@
 import { renderToStaticMarkup } from 'react-dom/server';
 import type { EmailMessage } from '../integrations/mailer/types';
+import { formatContactPrompt } from './EmailFooter';
 import { EmailLayout } from './EmailLayout';
 import type { EmailContent } from './types';
 
-function renderText({ heading, paragraphs, amounts = [], details = [], code, action, footer }: EmailContent): string {
+function renderText(content: EmailContent): string {
+  const { heading, paragraphs, amounts = [], details = [], code, action, contact, footer } = content;
   const amountsText = amounts.map(({ label, text }) => `${label}: ${text}`).join('\n');
   const detailTexts = details.map(({ label, text }) => `${label}:\n${text}`);
   const actionText = action && `${action.label}: ${action.url}`;
-  return [heading, ...paragraphs, amountsText, ...detailTexts, code, actionText, footer].filter(Boolean).join('\n\n');
+  const contactText = contact && `${formatContactPrompt(contact)}\n${contact.phone} · ${contact.email}`;
+  const blocks = [heading, ...paragraphs, amountsText, ...detailTexts, code, actionText, contactText, footer];
+  return blocks.filter(Boolean).join('\n\n');
 }
 
 export function renderEmail(to: string, content: EmailContent): EmailMessage {
-  const html = `<!doctype html>${renderToStaticMarkup(<EmailLayout {...content} />)}`;
+  const html = `<!doctype html>${renderToStaticMarkup(<EmailLayout content={content} />)}`;
   return { to, subject: content.subject, text: renderText(content), html };
 }

@@ -1,5 +1,7 @@
 export type EmailDetail = { label: string; text: string };
 
+export type EmailContact = { name: string; phone: string; email: string };
+
 /** The plain text of an email, from which both its HTML part and its text part are rendered. */
 export type EmailContent = {
   subject: string;
@@ -10,6 +12,8 @@ export type EmailContent = {
   /** A one-time code, set large for copying. */
   code?: string;
   action?: { label: string; url: string };
+  /** Whom the recipient can ask for help. */
+  contact?: EmailContact;
   /** Tells the recipient why the email arrived. */
   footer: string;
 };

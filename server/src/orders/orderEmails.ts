@@ -29,9 +29,8 @@ function describeOrder({ snapshot, shippingAddress, note }: OrderRow): Pick<Emai
   return { amounts, details: details.filter(detail => detail.text) };
 }
 
-function formatContactFooter({ config }: ServerContext): string {
-  const { name, email, phone } = getManufacturer(config);
-  return `For questions or changes, contact ${name} at ${phone} or ${email}.`;
+function buildBuyerFooter({ config }: ServerContext): Pick<EmailContent, 'contact' | 'footer'> {
+  return { contact: getManufacturer(config), footer: 'You’re getting this email because you submitted this order.' };
 }
 
 export async function enqueueSubmissionEmails(
@@ -48,7 +47,7 @@ export async function enqueueSubmissionEmails(
     heading: `New order ${number}`,
     paragraphs: [`${buyer.teamName} (${buyer.email}) ordered ${designTitle}.`],
     ...orderDescription,
-    action: { label: 'Open the order and its plans', url: `${origin}${buildOrderPath(orderId)}` },
+    action: { label: 'Open the order', url: `${origin}${buildOrderPath(orderId)}` },
     footer: 'This address receives every new Patiowright order. Production waits for the deposit.',
   });
   await enqueueEmail(transaction, buyer.email, {
@@ -57,7 +56,7 @@ export async function enqueueSubmissionEmails(
     paragraphs: [`Thank you for ordering ${designTitle}. Pay the deposit in the app to start production.`],
     ...orderDescription,
     action: { label: 'View your order', url: buildOrderPageUrl(origin, { teamId, orderId }) },
-    footer: formatContactFooter(transaction),
+    ...buildBuyerFooter(transaction),
   });
 }
 
@@ -74,6 +73,6 @@ export function enqueueCancellationEmail(
       'If you paid the deposit, it goes back to the card or account that you used. That can take up to 10 business days.',
     ],
     details: note ? [{ label: 'Note from the manufacturer', text: note }] : [],
-    footer: formatContactFooter(transaction),
+    ...buildBuyerFooter(transaction),
   });
 }

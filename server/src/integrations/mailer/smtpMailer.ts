@@ -27,6 +27,8 @@ export function createSmtpMailer(config: z.infer<typeof smtpConfigSchema>): Mail
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
+    // Gmail drops an image with a data URL, so each becomes an inline attachment.
+    attachDataUrls: true,
   });
 
   return {
