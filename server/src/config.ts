@@ -12,7 +12,9 @@ export const privateKeySchema = z
   .includes('PRIVATE KEY')
   .transform(key => key.replaceAll('\\n', '\n'));
 
-export const originSchema = z.url({ protocol: /^https?$/ }).transform(url => new URL(url).origin);
+export const httpUrlSchema = z.url({ protocol: /^https?$/ });
+
+export const originSchema = httpUrlSchema.transform(url => new URL(url).origin);
 
 const emailListSchema = z
   .string()

@@ -88,10 +88,18 @@ body {
     system-ui,
     sans-serif;
   overflow-wrap: break-word;
+  text-wrap: pretty;
 }
 
 h1 {
   font: 700 32px/36px var(--font-display);
+}
+
+@media (width < 720px) {
+  h1 {
+    font-size: 27px;
+    line-height: 32px;
+  }
 }
 
 h2 {
@@ -118,6 +126,10 @@ a {
 
 .secondary {
   color: var(--text-secondary);
+}
+
+main > h1 + .secondary {
+  margin-top: -8px;
 }
 
 .caption {
@@ -244,6 +256,7 @@ a {
   padding: 64px 24px;
   overflow-wrap: anywhere;
   text-align: center;
+  text-wrap: balance;
 }
 
 .empty-state > .icon {
@@ -260,6 +273,16 @@ a {
 .notice {
   padding: 14px 16px;
   border-radius: var(--radius-control);
+}
+
+.notice-with-icon {
+  display: grid;
+  grid-template-columns: auto minmax(0, 1fr);
+  gap: 10px;
+}
+
+.notice-with-icon .icon {
+  height: 22px;
 }
 
 .tone-neutral {
@@ -306,6 +329,12 @@ a {
   font: inherit;
   /* Below 16px, iOS zooms the page when the field takes focus. */
   font-size: 16px;
+}
+
+.input[autocomplete='one-time-code' i] {
+  font-weight: 600;
+  font-variant-numeric: tabular-nums;
+  letter-spacing: 6px;
 }
 
 .input:focus-visible {

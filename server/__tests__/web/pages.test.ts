@@ -32,6 +32,12 @@ test('an unknown page is answered with a page', async () => {
   expect(response).toMatchObject({ status: 404, body: expect.stringContaining('<h1>Page not found</h1>') });
 });
 
+test('a browser gets a page for a path outside the pages', async () => {
+  const response = await fetch(`${server.baseUrl}/unknown`, { headers: { Accept: 'text/html,*/*;q=0.8' } });
+
+  expect(await response.text()).toContain('<h1>Page not found</h1>');
+});
+
 test('every font of the stylesheet is served', async () => {
   const fontPaths = (await fetchText('/static/pages.css')).match(/fonts\/[\w.-]+/g) ?? [];
 

@@ -1,16 +1,13 @@
 import { isDeliveryIncluded, type Order, type OrderListQuery, type OrderSummary, type Page } from '@patiowright/core';
 import { and, eq, lt } from 'drizzle-orm';
-import { z } from 'zod';
 import type { Caller } from '../auth/caller';
 import type { ServerContext } from '../context';
 import { runInSnapshot } from '../db/snapshot';
-import { buildPage, decodeCursor } from '../http/pagination';
+import { buildPage, decodeCursor, numberCursorSchema } from '../http/pagination';
 import { createImageUrl } from '../media/mediaUrls';
 import { getManufacturer } from './manufacturer';
 import { getOrderRecord, listOrderEvents, listOrderRecords, type OrderRecord } from './orderRecords';
 import { orders } from './schema';
-
-const cursorSchema = z.int32().positive();
 
 function serializeOrderSummary(context: ServerContext, caller: Caller, order: OrderRecord): OrderSummary {
   const { snapshot, thumbnailMediaId } = order;
@@ -38,7 +35,7 @@ export async function listOrders(
   caller: Caller,
   query: OrderListQuery,
 ): Promise<Page<OrderSummary>> {
-  const cursor = decodeCursor(cursorSchema, query.cursor);
+  const cursor = decodeCursor(numberCursorSchema, query.cursor);
   const condition = and(
     eq(orders.teamId, caller.teamId),
     query.status ? eq(orders.status, query.status) : undefined,

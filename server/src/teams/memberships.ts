@@ -65,12 +65,3 @@ export function listUserTeams({ database }: ServerContext, userId: string): Prom
     .where(eq(memberships.userId, userId))
     .orderBy(desc(memberships.selectedAt));
 }
-
-export async function listMemberIds({ database }: ServerContext, teamId: string): Promise<string[]> {
-  const rows = await database
-    .select({ userId: memberships.userId })
-    .from(memberships)
-    .where(eq(memberships.teamId, teamId))
-    .orderBy(memberships.createdAt);
-  return rows.map(row => row.userId);
-}

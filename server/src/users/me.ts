@@ -6,7 +6,8 @@ import { runInTransaction } from '../db/transaction';
 import { countDesigns } from '../designs/designQueries';
 import { removeHomeownerMarkup } from '../quoteSettings/markup';
 import { getTeamPlan } from '../subscriptions/subscriptions';
-import { listMemberIds, listUserTeams, selectDefaultTeam } from '../teams/memberships';
+import { listMembers } from '../teams/members';
+import { listUserTeams, selectDefaultTeam } from '../teams/memberships';
 import { getTeamRow, renamePersonalTeam, updateTeam } from '../teams/teams';
 import { users } from './schema';
 import { getUserRow, getUserRowForUpdate } from './users';
@@ -30,6 +31,7 @@ async function getUser(context: ServerContext, { userId, role }: Caller): Promis
 async function getTeam(context: ServerContext, teamId: string): Promise<Team> {
   const { id, name, accountType, quoteDefaults } = await getTeamRow(context, teamId);
   const { plan, expiresAt, isRenewing } = await getTeamPlan(context, teamId);
+  const members = await listMembers(context, teamId);
   return {
     id,
     name,
@@ -37,7 +39,7 @@ async function getTeam(context: ServerContext, teamId: string): Promise<Team> {
     plan,
     planRenewsAt: expiresAt?.toISOString() ?? null,
     isPlanRenewing: isRenewing,
-    memberIds: await listMemberIds(context, teamId),
+    memberIds: members.map(member => member.userId),
     designCount: await countDesigns(context, teamId),
     quoteDefaults: removeHomeownerMarkup(quoteDefaults, accountType),
   };

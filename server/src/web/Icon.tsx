@@ -6,6 +6,7 @@ const ICON_PATHS = {
   close: 'M6 6l12 12M18 6L6 18',
   document: 'M6 3h8l5 5v13H6zM14 3v5h5M9.5 13h6M9.5 17h6',
   flag: 'M5 21V4h13l-3 4.5 3 4.5H5',
+  info: 'M3 12a9 9 0 1 0 18 0a9 9 0 1 0-18 0M12 11v5.5M12 7.5v.1',
   plus: 'M12 5v14M5 12h14',
   search: 'M4 11a7 7 0 1 0 14 0a7 7 0 1 0-14 0M16 16l4.5 4.5',
   tag: 'M4 4h8l9 9-8 8-9-9zM8.5 8.5h.1',

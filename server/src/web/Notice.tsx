@@ -1,11 +1,13 @@
 import type { PropsWithChildren } from 'react';
+import { Icon } from './Icon';
 
-type NoticeProps = PropsWithChildren<{ tone: 'neutral' | 'success' | 'warning' | 'error' }>;
+const ICON_BY_TONE = { neutral: 'info', success: 'check', warning: 'alert', error: 'alert' } as const;
 
-export function Notice({ tone, children }: NoticeProps) {
+export function Notice({ tone, children }: PropsWithChildren<{ tone: keyof typeof ICON_BY_TONE }>) {
   return (
-    <p className={`notice tone-${tone}`} role={tone === 'error' ? 'alert' : 'note'}>
-      {children}
+    <p className={`notice notice-with-icon tone-${tone}`} role={tone === 'error' ? 'alert' : 'note'}>
+      <Icon name={ICON_BY_TONE[tone]} />
+      <span>{children}</span>
     </p>
   );
 }

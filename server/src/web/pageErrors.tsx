@@ -37,3 +37,12 @@ export function handlePageError(error: unknown, _request: Request, response: Res
     />,
   );
 }
+
+/** Answers with a page where a browser opened the address, such as a mistyped path or an expired PDF link. */
+export function handleBrowserError(error: unknown, request: Request, response: Response, next: NextFunction): void {
+  if (request.accepts(['json', 'html']) === 'html') {
+    handlePageError(error, request, response, next);
+  } else {
+    next(error);
+  }
+}

@@ -66,8 +66,9 @@
   .chips {
     flex-wrap: nowrap;
     margin: -4px -16px;
-    padding: 4px 16px;
+    padding: 4px 40px 4px 16px;
     overflow-x: auto;
+    mask-image: linear-gradient(to left, transparent, black 48px);
   }
 
   .chip:is(:first-child, [aria-current='true']) {
@@ -131,7 +132,25 @@ textarea.input {
 }
 
 .checkbox input {
-  width: 18px;
-  height: 18px;
-  accent-color: var(--primary);
+  display: grid;
+  place-content: center;
+  width: 22px;
+  height: 22px;
+  border: 2px solid var(--text-secondary);
+  border-radius: 6px;
+  appearance: none;
+}
+
+.checkbox input:checked {
+  border-color: var(--primary);
+  background: var(--primary);
+}
+
+.checkbox input:checked::before {
+  content: '';
+  width: 9px;
+  height: 5px;
+  border: solid var(--on-primary);
+  border-width: 0 0 2px 2px;
+  transform: translateY(-1px) rotate(-45deg);
 }

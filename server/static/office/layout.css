@@ -85,11 +85,11 @@
 .title-block {
   display: grid;
   flex: 1 1 260px;
-  gap: 4px;
+  gap: 6px;
 }
 
 .title-block .row {
-  column-gap: 12px;
+  gap: 4px 12px;
 }
 
 .actions {

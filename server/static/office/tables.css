@@ -87,6 +87,10 @@
   padding: 9px 0 9px 16px;
 }
 
+.inset-table thead th {
+  padding-top: 0;
+}
+
 .inset-table :is(th, td):first-child {
   padding-left: 0;
 }
@@ -135,7 +139,50 @@
     grid-column: span 2;
   }
 
-  .table .cutout-size {
-    white-space: normal;
+  .product-table td:last-child {
+    padding-left: 0;
+  }
+}
+
+/* A name takes the whole first line of its row, and the figures follow below it. */
+@media (width < 480px) {
+  .cutout-table tr {
+    display: flex;
+    flex-wrap: wrap;
+    justify-content: space-between;
+  }
+
+  .cutout-table td:first-child {
+    width: 100%;
+    padding-bottom: 0;
+  }
+
+  .cutout-table .cutout-size {
+    padding: 0 0 9px 40px;
+  }
+}
+
+@media (width < 360px) {
+  :is(.product-table, .parts-table) tr {
+    display: flex;
+    flex-wrap: wrap;
+    justify-content: space-between;
+  }
+
+  :is(.product-table, .parts-table) td:first-child {
+    width: 100%;
+    padding-bottom: 0;
+  }
+
+  .product-table td:last-child {
+    padding: 4px 16px 12px;
+  }
+
+  .parts-table thead {
+    display: none;
+  }
+
+  .parts-table td + td {
+    padding: 2px 0 9px;
   }
 }

@@ -1,10 +1,11 @@
 import OpenAI, { BadRequestError, RateLimitError, toFile } from 'openai';
 import { z, ZodError } from 'zod';
+import { httpUrlSchema } from '../../config';
 import { ModelError, type ModelErrorReason, type ModelFile } from './types';
 
 /** `AI_BASE_URL` has no default: without one, the SDK would send users' content to its own public host. */
 export const aiConfigSchema = z.object({
-  AI_BASE_URL: z.url({ protocol: /^https?$/ }),
+  AI_BASE_URL: httpUrlSchema,
   AI_API_KEY: z.string(),
   AI_LANGUAGE_MODEL: z.string(),
   AI_SPEECH_MODEL: z.string(),

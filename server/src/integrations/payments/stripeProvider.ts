@@ -1,5 +1,6 @@
 import Stripe from 'stripe';
 import { z } from 'zod';
+import { httpUrlSchema } from '../../config';
 import { InvalidRequestError } from '../../http/ApiError';
 import { convertEvent, convertSession, SESSION_EXPANSIONS } from './stripeObjects';
 import { PAYMENT_CURRENCY, type CheckoutRequest, type PaymentProvider } from './types';
@@ -11,7 +12,7 @@ const STRIPE_RETRY_COUNT = 1;
 export const stripeConfigSchema = z.object({
   STRIPE_SECRET_KEY: z.string(),
   STRIPE_WEBHOOK_SECRET: z.string(),
-  STRIPE_API_URL: z.url({ protocol: /^https?$/ }).default('https://api.stripe.com'),
+  STRIPE_API_URL: httpUrlSchema.default('https://api.stripe.com'),
 });
 
 type StripeConfig = z.infer<typeof stripeConfigSchema>;

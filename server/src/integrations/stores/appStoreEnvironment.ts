@@ -1,10 +1,8 @@
 import { AppStoreServerAPIClient, Environment, SignedDataVerifier } from '@apple/app-store-server-library';
 import { z } from 'zod';
-import { privateKeySchema } from '../../config';
+import { httpUrlSchema, privateKeySchema } from '../../config';
 
 const APP_STORE_TIMEOUT_MS = 10_000;
-
-const apiUrlSchema = z.url({ protocol: /^https?$/ });
 
 export const appStoreConfigSchema = z.object({
   APP_STORE_BUNDLE_ID: z.string(),
@@ -16,8 +14,8 @@ export const appStoreConfigSchema = z.object({
     .string()
     .transform(list => list.split(','))
     .pipe(z.array(z.base64().transform(certificate => Buffer.from(certificate, 'base64')))),
-  APP_STORE_API_URL: apiUrlSchema.default('https://api.storekit.apple.com'),
-  APP_STORE_SANDBOX_API_URL: apiUrlSchema.default('https://api.storekit-sandbox.apple.com'),
+  APP_STORE_API_URL: httpUrlSchema.default('https://api.storekit.apple.com'),
+  APP_STORE_SANDBOX_API_URL: httpUrlSchema.default('https://api.storekit-sandbox.apple.com'),
 });
 
 export type AppStoreConfig = z.infer<typeof appStoreConfigSchema>;

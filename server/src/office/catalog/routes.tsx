@@ -11,7 +11,8 @@ import { sendOfficePage } from '../sendOfficePage';
 import { getProduct, insertProduct, setProductActive, setProductPrice } from './catalogChanges';
 import { CatalogPage } from './CatalogPage';
 import { catalogSearchSchema, searchProducts } from './catalogSearch';
-import { NewAddOnPage, NewProductPage } from './NewProductPages';
+import { NewAddOnPage } from './NewAddOnPage';
+import { NewProductPage } from './NewProductPage';
 import { ProductPage } from './ProductPage';
 
 const PRODUCT_ROUTE = buildProductPath(':sku');

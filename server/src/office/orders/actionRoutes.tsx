@@ -10,10 +10,12 @@ import { buildRejectedForm, getFieldErrors } from '../forms';
 import { redirectWithNotice, type NoticeId } from '../notices';
 import { buildOrderPath } from '../paths';
 import { sendOfficePage } from '../sendOfficePage';
-import { AdvanceOrderPage, CancelOrderPage, RecordBalancePage } from './ConfirmationPages';
+import { AdvanceOrderPage } from './confirmation/AdvanceOrderPage';
+import { CancelOrderPage } from './confirmation/CancelOrderPage';
+import { RecordBalancePage } from './confirmation/RecordBalancePage';
 import { OrderPage } from './detail/OrderPage';
 import { balanceFormSchema, createShipDateFormSchema, noteFormSchema, targetStatusSchema } from './orderForms';
-import { getRequestedOrder, ORDER_ROUTE } from './routes';
+import { getRequestedOrder, ORDER_ROUTE } from './orderRequest';
 
 function redirectToOrder(request: Request, response: Response, noticeId: NoticeId): void {
   const { orderId } = orderParamsSchema.parse(request.params);

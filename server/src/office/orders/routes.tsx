@@ -1,20 +1,14 @@
-import type { Request, Router } from 'express';
+import type { Router } from 'express';
 import type { ServerContext } from '../../context';
 import { formatFileName } from '../../documents/documentNames';
 import { buildQuoteDrawingsPdf } from '../../documents/documents';
-import { getOrderRecord, listOrderEvents, type OrderRecord } from '../../orders/orderRecords';
-import { orderParamsSchema } from '../../orders/params';
-import { buildOrderPath, OFFICE_PATHS } from '../paths';
+import { listOrderEvents } from '../../orders/orderRecords';
+import { OFFICE_PATHS } from '../paths';
 import { sendOfficePage } from '../sendOfficePage';
 import { OrderPage } from './detail/OrderPage';
 import { OrderListPage } from './OrderListPage';
+import { getRequestedOrder, ORDER_ROUTE } from './orderRequest';
 import { orderSearchSchema, searchOrders } from './orderSearch';
-
-export const ORDER_ROUTE = buildOrderPath(':orderId');
-
-export function getRequestedOrder(context: ServerContext, request: Request): Promise<OrderRecord> {
-  return getOrderRecord(context, orderParamsSchema.parse(request.params).orderId);
-}
 
 export function registerOfficeOrderRoutes(router: Router, context: ServerContext): void {
   router.get(OFFICE_PATHS.orders, async (request, response) => {

@@ -15,7 +15,12 @@ import { DRAWING_SIZE, DrawingFigure } from './DrawingFigure';
 function CutoutSchedule({ schedule }: { schedule: ScheduleEntry[] }) {
   return (
     <>
-      <Table label="Cut-outs" className="inset-table" columns={['Cut-out']} figureColumns={['W × D × H, inches']}>
+      <Table
+        label="Cut-outs"
+        className="inset-table cutout-table"
+        columns={['Cut-out']}
+        figureColumns={['W × D × H, inches']}
+      >
         {schedule.map(entry => (
           <tr key={entry.key}>
             <td>

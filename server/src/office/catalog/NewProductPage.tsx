@@ -1,60 +1,18 @@
 import { getProductKindId, PRODUCT_KINDS } from '@patiowright/core';
-import type { PropsWithChildren } from 'react';
-import { Form } from '../../web/Form';
-import { Notice } from '../../web/Notice';
-import { SubmitButton } from '../../web/SubmitButton';
 import { TextField } from '../../web/TextField';
-import { ButtonLink } from '../components/ButtonLink';
 import { Card } from '../components/Card';
 import { CheckboxField, SelectField } from '../components/fields';
-import { OfficePage } from '../components/OfficePage';
 import { getFieldProps, type FormState } from '../forms';
 import { OFFICE_PATHS } from '../paths';
+import { CreationPage } from './CreationPage';
+import { SkuAndPriceFields } from './SkuAndPriceFields';
 
 const KIND_OPTIONS = [
   { value: '', label: 'Choose a type' },
   ...PRODUCT_KINDS.map(kind => ({ value: getProductKindId(kind), label: kind.label })),
 ];
 
-type FormProps = { form: FormState };
-type CreationPageProps = PropsWithChildren<FormProps & { title: string; subtitle: string; action: string }>;
-
-function CreationPage({ title, subtitle, action, form, children }: CreationPageProps) {
-  const hasErrors = Object.keys(form.errors).length > 0;
-  return (
-    <OfficePage
-      sectionId="catalog"
-      title={title}
-      subtitle={subtitle}
-      backLink={{ label: 'All products', href: OFFICE_PATHS.catalog }}
-    >
-      <Form action={action} className="stack form-column">
-        {hasErrors && <Notice tone="error">Nothing was added yet. Check the fields marked below.</Notice>}
-        {children}
-        <div className="actions">
-          <SubmitButton label="Add to catalog" />
-          <ButtonLink href={OFFICE_PATHS.catalog} label="Discard" />
-        </div>
-      </Form>
-    </OfficePage>
-  );
-}
-
-function SkuAndPriceFields({ form }: FormProps) {
-  return (
-    <div className="field-row">
-      <TextField
-        {...getFieldProps(form, 'sku')}
-        label="SKU"
-        hint="It can’t be changed or reused."
-        autoCapitalize="characters"
-      />
-      <TextField {...getFieldProps(form, 'price')} label="Price" hint="What the buyer pays you." inputMode="decimal" />
-    </div>
-  );
-}
-
-function SizeFields({ form }: FormProps) {
+function SizeFields({ form }: { form: FormState }) {
   return (
     <>
       <p className="secondary">
@@ -75,7 +33,7 @@ function SizeFields({ form }: FormProps) {
   );
 }
 
-export function NewProductPage({ form }: FormProps) {
+export function NewProductPage({ form }: { form: FormState }) {
   return (
     <CreationPage
       title="New product"
@@ -111,22 +69,6 @@ export function NewProductPage({ form }: FormProps) {
           hint="In BTU per hour. The installer sizes the gas line from it."
           inputMode="numeric"
         />
-      </Card>
-    </CreationPage>
-  );
-}
-
-export function NewAddOnPage({ form }: FormProps) {
-  return (
-    <CreationPage
-      title="New add-on"
-      subtitle="A service or accessory that people add to a quote."
-      action={OFFICE_PATHS.newAddOn}
-      form={form}
-    >
-      <Card title="Details">
-        <TextField {...getFieldProps(form, 'name')} label="Name" hint="As it appears on a quote." autoComplete="off" />
-        <SkuAndPriceFields form={form} />
       </Card>
     </CreationPage>
   );

@@ -1,1 +1,0 @@
-export { BRAND_COLORS } from '@patiowright/core';

@@ -1,0 +1,31 @@
+import type { PropsWithChildren } from 'react';
+import { Form } from '../../web/Form';
+import { Notice } from '../../web/Notice';
+import { SubmitButton } from '../../web/SubmitButton';
+import { ButtonLink } from '../components/ButtonLink';
+import { OfficePage } from '../components/OfficePage';
+import type { FormState } from '../forms';
+import { OFFICE_PATHS } from '../paths';
+
+type CreationPageProps = PropsWithChildren<{ form: FormState; title: string; subtitle: string; action: string }>;
+
+export function CreationPage({ title, subtitle, action, form, children }: CreationPageProps) {
+  const hasErrors = Object.keys(form.errors).length > 0;
+  return (
+    <OfficePage
+      sectionId="catalog"
+      title={title}
+      subtitle={subtitle}
+      backLink={{ label: 'All products', href: OFFICE_PATHS.catalog }}
+    >
+      <Form action={action} className="stack form-column">
+        {hasErrors && <Notice tone="error">Nothing was added yet. Check the fields marked below.</Notice>}
+        {children}
+        <div className="actions">
+          <SubmitButton label="Add to catalog" />
+          <ButtonLink href={OFFICE_PATHS.catalog} label="Discard" />
+        </div>
+      </Form>
+    </OfficePage>
+  );
+}
