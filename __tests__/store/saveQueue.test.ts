@@ -10,11 +10,11 @@ import { designsReceived } from '../../src/store/designs/designCacheSlice';
 import { selectLoadedDesign } from '../../src/store/designs/designSelectors';
 import { deleteDesign, updateDesignDetails } from '../../src/store/designs/designThunks';
 import { editQuoteSettings } from '../../src/store/quoteSettings/settingsThunks';
-import { countUnsyncedDesigns } from '../../src/store/saveQueue/countUnsyncedDesigns';
 import { selectLatestNotice } from '../../src/store/saveQueue/saveNoticeSlice';
 import { retryRequested, selectQueueEntries, selectSendFailure } from '../../src/store/saveQueue/saveQueueSlice';
 import { createDesign as queueNewDesign } from '../../src/store/saveQueue/saveThunks';
 import { getRetryDelayMs } from '../../src/store/saveQueue/sendErrors';
+import { describeUnsyncedWork } from '../../src/store/saveQueue/unsyncedWork';
 import { writeSession } from '../../src/store/session/storedSession';
 import { buildStraightSpec } from '../support/designerSpecs';
 import { buildErrorResponse, dropNextPostReply, stallRequests } from '../support/network';
@@ -170,7 +170,7 @@ test('counts the unsynced designs of all the user’s teams', async () => {
 
   stores.forEach(store => store.dispatch(queueNewDesign(NEW_DESIGN)));
 
-  expect(stores[0].dispatch(countUnsyncedDesigns(member.user))).toBe(2);
+  expect(stores[0].dispatch(describeUnsyncedWork(member.user))).toBe('2 designs');
 });
 
 test('refreshes the catalog when the saved design comes back with a newer product', async () => {
@@ -217,5 +217,5 @@ test('leaves nothing unsynced after a design with quote edits is deleted offline
 
   await store.dispatch(deleteDesign(designId));
 
-  expect(store.dispatch(countUnsyncedDesigns(user.user))).toBe(0);
+  expect(store.dispatch(describeUnsyncedWork(user.user))).toBeNull();
 });

@@ -4,6 +4,7 @@ export const STORAGE_KEY_PREFIXES = {
   cachedQuery: 'query/',
   draft: 'draft/',
   formerTeam: 'former-team/',
+  pendingClient: 'client/',
   queueEntry: 'queue/',
   quoteSettingsEdit: 'quote-settings/',
 } as const;

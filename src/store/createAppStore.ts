@@ -1,6 +1,7 @@
 import { configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
 import { api } from './api/api';
 import { loadApiState } from './api/queryPersistence';
+import { loadPendingClientsState } from './clients/pendingClientsSlice';
 import type { StoreDependencies } from './dependencies';
 import { loadDesignCacheState } from './designs/designCachePersistence';
 import { loadDraftsState } from './drafts/draftsSlice';
@@ -18,6 +19,7 @@ export function createAppStore(dependencies: StoreDependencies) {
       clientView: loadClientViewState(dependencies.storage),
       designCache: loadDesignCacheState(dependencies.storage),
       drafts: loadDraftsState(dependencies.storage),
+      pendingClients: loadPendingClientsState(dependencies.storage),
       quoteSettings: loadQuoteSettingsState(dependencies.storage),
       saveQueue: loadSaveQueueState(dependencies.storage),
     },

@@ -1,5 +1,6 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { api } from './api/api';
+import { pendingClientsSlice } from './clients/pendingClientsSlice';
 import { connectionSlice } from './connection/connectionSlice';
 import { designCacheSlice } from './designs/designCacheSlice';
 import { draftsSlice } from './drafts/draftsSlice';
@@ -22,6 +23,7 @@ export const rootReducer = combineSlices(
   draftsSlice,
   editLockSlice,
   membershipSlice,
+  pendingClientsSlice,
   quoteSettingsSlice,
   saveNoticeSlice,
   saveQueueSlice,

@@ -47,11 +47,15 @@ test('a new client takes the search text as its name, and is picked', async () =
   expect(await findClientRow()).toHaveTextContent(/Hillside residence/);
 });
 
-test('offline, "New client" says that it needs a connection', async () => {
+test('a client that is created offline is picked, and marked as waiting', async () => {
   const { phone } = await renderPicker();
-
   await setAirplaneMode(phone, true);
+  await fillField('Search clients', 'Hillside residence');
 
-  expect(screen.getByText('Needs a connection')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'New client' })).not.toBeOnTheScreen();
+  await pressButton('New client');
+  await pressButton('Save client');
+  await pressButton('Client, Hillside residence');
+
+  const option = await screen.findByRole('radio', { name: 'Hillside residence', checked: true });
+  expect(option).toHaveTextContent(/Waiting to sync/);
 });

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { signUpUser } from '../../../dev/apiClient';
+import { addClient } from '../../../dev/browser/clients';
 import { getButton } from '../../../dev/browser/designer';
 import { expect, test } from '../../../dev/browser/fixtures';
 import { setAirplaneMode } from '../../../dev/browser/network';
@@ -11,7 +12,7 @@ async function saveWithSiding(page: Page, sidingName: string): Promise<void> {
   await getButton(page, 'Save').tap();
 }
 
-test('a contractor saves two alternatives of a U offline, reconnects and shares a marked-up quote', async ({
+test('a contractor adds a client and two alternatives of a U offline, reconnects and shares a quote', async ({
   page,
   serverUrl,
   openApp,
@@ -20,8 +21,14 @@ test('a contractor saves two alternatives of a U offline, reconnects and shares 
   await expect(page.getByText('No designs yet')).toBeVisible();
   await setAirplaneMode(page, true);
 
-  await test.step('build a U and save it with two sidings', async () => {
+  await test.step('add the client', async () => {
     await getButton(page, 'New design').tap();
+    await getButton(page, 'Client, No client').tap();
+    await addClient(page, 'Lakeview residence');
+    await expect(getButton(page, 'Client, Lakeview residence')).toBeVisible();
+  });
+
+  await test.step('build a U and save it with two sidings', async () => {
     await page.getByRole('radio', { name: 'U-shaped' }).tap();
     await page.getByRole('radio', { name: 'The courtyard' }).tap();
     await getButton(page, 'Start designing').tap();
@@ -40,16 +47,8 @@ test('a contractor saves two alternatives of a U offline, reconnects and shares 
     await getButton(page, 'Back').tap();
   });
 
-  await test.step('add the client from the quote', async () => {
-    await getButton(page, 'Quote').tap();
-    await getButton(page, /^Client,/).tap();
-    await getButton(page, 'New client').tap();
-    await page.getByRole('textbox', { name: 'Name' }).fill('Lakeview residence');
-    await getButton(page, 'Save client').tap();
-    await expect(getButton(page, 'Client, Lakeview residence')).toBeVisible();
-  });
-
   await test.step('add markup and a demolition line', async () => {
+    await getButton(page, 'Quote').tap();
     await page.getByRole('textbox', { name: 'Markup percent' }).fill('15');
     await getButton(page, 'Add a line or add-on').tap();
     await getButton(page, 'Custom line').tap();

@@ -96,5 +96,5 @@ test('says so when a teammate has deleted the client', async () => {
 
   await changeAppState('active');
 
-  expect(await screen.findByText(/It may have been deleted/)).toBeOnTheScreen();
+  expect(await screen.findByText('This client was deleted')).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import { ADDRESS_FIELD_PROPS, EMAIL_FIELD_PROPS, getNextKeyProps, PHONE_FIELD_PR
 import { FormFieldRow } from '../FormFieldRow';
 import { ListSection } from '../ListSection';
 import { Column } from '../Stack';
+import { IconAvatar } from './IconAvatar';
 import type { ClientForm } from './useClientForm';
 
 type ClientFieldsProps = Pick<ClientForm, 'form'>;
@@ -69,5 +70,5 @@ export function ClientFormFields({ form }: ClientFieldsProps) {
 
 function NameAvatar({ form: { control } }: ClientFieldsProps) {
   const name = useWatch({ control, name: 'name' }).trim();
-  return <Avatar name={name || 'New client'} size="large" tone={name ? 'primary' : 'neutral'} />;
+  return name ? <Avatar name={name} size="large" /> : <IconAvatar icon="account-outline" size="large" />;
 }

@@ -1,12 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SCREEN_PADDING, SPACING } from '../../constants/layout';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { getPaginationProps } from '../../store/api/pagination';
 import type { DesignClient } from '../../store/designs/designSnapshot';
 import { Avatar } from '../Avatar';
 import { EmptyState } from '../EmptyState';
-import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';
 import { ListSkeleton } from '../ListSkeleton';
 import { OptionRow } from '../OptionRow';
@@ -14,6 +12,8 @@ import { PagedList } from '../PagedList';
 import { RequestErrorState } from '../RequestErrorState';
 import { SearchField } from '../SearchField';
 import { describeClient } from './describeClient';
+import { formatClientStatus } from './formatClientStatus';
+import { IconAvatar } from './IconAvatar';
 import { useClientList, type ClientList } from './useClientList';
 
 type ClientOptionsProps = {
@@ -25,7 +25,6 @@ type ClientOptionsProps = {
 };
 
 export function ClientOptions({ selectedClientId, noClientLabel, onSelect, onCreate }: ClientOptionsProps) {
-  const isOnline = useIsOnline();
   const [search, setSearch] = useState('');
   const list = useClientList(search);
 
@@ -33,27 +32,19 @@ export function ClientOptions({ selectedClientId, noClientLabel, onSelect, onCre
     <>
       {onCreate && (
         <ListRow
-          aria-label={isOnline ? 'New client' : undefined}
+          aria-label="New client"
           title="New client"
-          subtitle={isOnline ? search.trim() : 'Needs a connection'}
-          color={isOnline ? 'primary' : 'textSecondary'}
-          leading={
-            <View style={styles.tile}>
-              {isOnline ? <IconTile icon="plus" tone="primary" /> : <IconTile icon="cloud-off-outline" />}
-            </View>
-          }
+          subtitle={search.trim()}
+          color="primary"
+          leading={<IconAvatar icon="plus" tone="primary" />}
           trailingIcon={null}
-          onPress={isOnline ? () => onCreate(search.trim()) : undefined}
+          onPress={() => onCreate(search.trim())}
         />
       )}
       {search === '' && (
         <OptionRow
           label={noClientLabel}
-          leading={
-            <View style={styles.tile}>
-              <IconTile icon="account-multiple-outline" />
-            </View>
-          }
+          leading={<IconAvatar icon="account-multiple-outline" />}
           isSelected={selectedClientId === null}
           onPress={() => onSelect(null)}
         />
@@ -74,35 +65,49 @@ export function ClientOptions({ selectedClientId, noClientLabel, onSelect, onCre
         renderItem={client => (
           <OptionRow
             label={client.name}
-            description={describeClient(client)}
+            description={[formatClientStatus(client), describeClient(client)].filter(Boolean).join(' · ')}
             leading={<Avatar name={client.name} />}
             isSelected={client.id === selectedClientId}
             onPress={() => onSelect(client)}
           />
         )}
         ListHeaderComponent={header}
-        ListEmptyComponent={<EmptyOptions list={list} isSearching={search !== ''} />}
+        ListEmptyComponent={
+          <View style={styles.empty}>
+            <EmptyOptions list={list} isSearching={search !== ''} />
+          </View>
+        }
       />
     </>
   );
 }
 
 function EmptyOptions({ list: { clients, query }, isSearching }: { list: ClientList; isSearching: boolean }) {
-  if (clients) {
-    return <EmptyState isInline title={isSearching ? 'No matching clients' : 'No clients yet'} />;
+  if (!clients) {
+    return query.error ? <RequestErrorState query={query} isInline /> : <ListSkeleton label="Loading clients" />;
   }
-  if (query.error) {
-    return <RequestErrorState query={query} isInline />;
+  if (isSearching) {
+    return (
+      <EmptyState
+        isInline
+        icon="magnify"
+        tone="neutral"
+        title="No matching clients"
+        message="Try another name, address, phone or email."
+      />
+    );
   }
   return (
-    <View style={styles.padded}>
-      <ListSkeleton />
-    </View>
+    <EmptyState
+      isInline
+      icon="account-multiple-plus-outline"
+      title="No clients yet"
+      message="The clients you add show up here."
+    />
   );
 }
 
 const styles = StyleSheet.create({
   padded: { paddingHorizontal: SCREEN_PADDING, paddingVertical: SPACING.xsmall },
-  // Gives the tile the width of an avatar.
-  tile: { padding: SPACING.xxsmall },
+  empty: { paddingHorizontal: SCREEN_PADDING, paddingTop: SPACING.large },
 });

@@ -1,10 +1,10 @@
-import type { Client } from '@patiowright/core';
+import type { DesignClient } from '../../store/designs/designSnapshot';
 import { FormFooter } from '../FormFooter';
 import { FormSheet } from '../FormSheet';
 import { ClientFormFields } from './ClientFormFields';
 import { useClientForm } from './useClientForm';
 
-type NewClientSheetProps = { initialName: string; onCreated: (client: Client) => void; onClose: () => void };
+type NewClientSheetProps = { initialName: string; onCreated: (client: DesignClient) => void; onClose: () => void };
 
 export function NewClientSheet({ initialName, onCreated, onClose }: NewClientSheetProps) {
   const { form, submitForm } = useClientForm({ name: initialName }, onCreated);

@@ -1,11 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { clientFieldsSchema, type Client, type ClientFields, type UpdateClientRequest } from '@patiowright/core';
+import { clientFieldsSchema, type Client, type ClientFields } from '@patiowright/core';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { useServices } from '../../services/ServicesContext';
-import { useCreateClientMutation, useUpdateClientMutation } from '../../store/api/clientsApi';
-import { getErrorMessage } from '../../store/http/getErrorMessage';
+import { createClient, updateClient } from '../../store/clients/clientThunks';
+import { CLIENT_FIELD_NAMES, getChangedFields } from '../../store/clients/getChangedFields';
+import type { DesignClient } from '../../store/designs/designSnapshot';
+import { useAppDispatch } from '../../store/hooks';
 import { formatFieldValues } from '../fieldProps';
 
 export type ClientForm = {
@@ -13,39 +15,26 @@ export type ClientForm = {
   submitForm: () => void;
 };
 
-const FIELD_NAMES = clientFieldsSchema.keyof().options;
-
-/** Sending only these keeps a teammate's edit of another field. */
-function getChangedFields(fields: ClientFields, initialFields: Partial<ClientFields>): UpdateClientRequest {
-  const changedNames = FIELD_NAMES.filter(name => fields[name] !== initialFields[name]);
-  return Object.fromEntries(changedNames.map(name => [name, fields[name]]));
-}
-
 /** An `initialClient` with an `id` is edited, and one without is created. */
-export function useClientForm(initialClient: Partial<Client>, onSaved: (client: Client) => void): ClientForm {
-  const [newClientId] = useState(useServices().createUuid);
-  const [createClient] = useCreateClientMutation();
-  const [updateClient] = useUpdateClientMutation();
+export function useClientForm(initialClient: Partial<Client>, onSaved: (client: DesignClient) => void): ClientForm {
+  const dispatch = useAppDispatch();
+  const { createUuid } = useServices();
+  // The id lasts as long as the form, so a second tap on its button creates no second client.
+  const [clientId] = useState(() => initialClient.id ?? createUuid());
   const form = useForm({
-    defaultValues: formatFieldValues(FIELD_NAMES, initialClient),
+    defaultValues: formatFieldValues(CLIENT_FIELD_NAMES, initialClient),
     resolver: zodResolver(clientFieldsSchema),
   });
 
-  async function sendClient(fields: ClientFields): Promise<Client> {
-    if (initialClient.id) {
-      return updateClient({ ...getChangedFields(fields, initialClient), clientId: initialClient.id }).unwrap();
-    }
-    const client = await createClient({ ...fields, id: newClientId }).unwrap();
-    // After a lost reply the server returns the client of the first request, without the edits made since.
-    const changes = getChangedFields(fields, client);
-    return Object.keys(changes).length > 0 ? updateClient({ ...changes, clientId: client.id }).unwrap() : client;
-  }
-
   async function saveClient(fields: ClientFields): Promise<void> {
-    try {
-      onSaved(await sendClient(fields));
-    } catch (error) {
-      form.setError('root', { message: getErrorMessage(error) });
+    // Sending only the changed fields keeps a teammate's edit of another field.
+    const errorMessage = initialClient.id
+      ? await dispatch(updateClient(clientId, getChangedFields(fields, initialClient)))
+      : dispatch(createClient(clientId, fields));
+    if (errorMessage) {
+      form.setError('root', { message: errorMessage });
+    } else {
+      onSaved({ id: clientId, name: fields.name });
     }
   }
 

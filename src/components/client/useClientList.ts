@@ -5,10 +5,13 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useListClientsInfiniteQuery } from '../../store/api/clientsApi';
 import { flattenPages } from '../../store/api/pagination';
 import type { PagedQueryState } from '../../store/api/queryState';
+import { selectUnsyncedClients, type LocalClient } from '../../store/clients/localClient';
+import { useAppSelector } from '../../store/hooks';
+import { mergeClients } from './mergeClients';
 
 export type ClientList = {
   /** Undefined while neither the phone nor the server has a result. */
-  clients: Client[] | undefined;
+  clients: LocalClient[] | undefined;
   query: PagedQueryState;
 };
 
@@ -16,7 +19,7 @@ function matchesSearch({ name, phone, email, siteAddress }: Client, searchText: 
   return [name, phone, email, siteAddress].some(text => text?.toLowerCase().includes(searchText));
 }
 
-/** Searches the loaded clients, at once and also offline. The server searches too when it has more than those. */
+/** Searches the phone's clients, at once and also offline. The server searches too when it has more than those. */
 export function useClientList(search: string): ClientList {
   const isOnline = useIsOnline();
   const searchText = search.trim().toLowerCase().slice(0, MAX_NAME_LENGTH);
@@ -31,9 +34,11 @@ export function useClientList(search: string): ClientList {
 
   const loadedMatches = flattenPages(listQuery.data)?.filter(client => matchesSearch(client, searchText));
   const isAwaitingServer = isServerSearch && loadedMatches?.length === 0;
+  const listedMatches = flattenPages(searchQuery.currentData) ?? (isAwaitingServer ? undefined : loadedMatches);
+  const unsyncedMatches = useAppSelector(selectUnsyncedClients).filter(client => matchesSearch(client, searchText));
   const query = searchQuery.isUninitialized ? listQuery : searchQuery;
   return {
-    clients: flattenPages(searchQuery.currentData) ?? (isAwaitingServer ? undefined : loadedMatches),
+    clients: unsyncedMatches.length > 0 ? mergeClients(listedMatches ?? [], unsyncedMatches) : listedMatches,
     query: { ...query, hasNextPage: query.hasNextPage && isOnline },
   };
 }

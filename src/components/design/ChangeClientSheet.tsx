@@ -2,17 +2,22 @@ import { useToast } from '../../hooks/useToast';
 import type { DesignClient } from '../../store/designs/designSnapshot';
 import { updateDesignDetails } from '../../store/designs/designThunks';
 import type { LocalDesign } from '../../store/designs/localDesign';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppStore } from '../../store/hooks';
+import { waitForClientSave } from '../../store/saveQueue/waitForSave';
 import { ClientPickerSheet } from '../client/ClientPickerSheet';
 
 type ChangeClientSheetProps = { isOpen: boolean; design: LocalDesign; onClose: () => void };
 
 export function ChangeClientSheet({ design, ...sheetProps }: ChangeClientSheetProps) {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const { showToast } = useToast();
 
   async function changeClient(client: DesignClient | null): Promise<void> {
-    const errorMessage = await dispatch(updateDesignDetails(design.id, { client }));
+    // A design that the server has can be linked only to a client that it has too.
+    if (client && design.version !== null) {
+      await waitForClientSave(store, client.id);
+    }
+    const errorMessage = await store.dispatch(updateDesignDetails(design.id, { client }));
     if (errorMessage) {
       showToast({
         message: errorMessage,

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { selectPendingClients } from '../../store/clients/pendingClientsSlice';
 import { useAppSelector } from '../../store/hooks';
 import { selectQueueEntries } from '../../store/saveQueue/saveQueueSlice';
 import { Banner } from '../Banner';
@@ -10,7 +11,7 @@ import { Banner } from '../Banner';
 export function OfflineBanner() {
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
-  const saveCount = useAppSelector(state => selectQueueEntries(state).length);
+  const saveCount = useAppSelector(state => selectQueueEntries(state).length + selectPendingClients(state).length);
   if (isOnline) {
     return null;
   }

@@ -2,6 +2,7 @@ import { useEffect, type PropsWithChildren } from 'react';
 import { useToast } from '../../hooks/useToast';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAppSelector } from '../../store/hooks';
+import { getErrorMessage } from '../../store/http/getErrorMessage';
 import { selectLatestNotice, type SaveNotice } from '../../store/saveQueue/saveNoticeSlice';
 import { ScreenBannerContext } from '../Screen';
 import type { ToastOptions } from '../toast/ToastContext';
@@ -13,11 +14,11 @@ function buildToast(notice: SaveNotice, openSaveQueue: () => void): ToastOptions
   if (notice.type === 'conflictResolved') {
     return { message: `Someone else saved “${notice.designName}” first, so your save is version ${notice.version}.` };
   }
-  return {
-    message: `“${notice.designName}” wasn’t saved. ${notice.error.message}`,
-    tone: 'error',
-    action: { label: 'Review', onPress: openSaveQueue },
-  };
+  const message =
+    notice.type === 'clientRejected'
+      ? `“${notice.clientName}” wasn’t saved. ${getErrorMessage(notice.error)}`
+      : `“${notice.designName}” wasn’t saved. ${notice.error.message}`;
+  return { message, tone: 'error', action: { label: 'Review', onPress: openSaveQueue } };
 }
 
 /** Gives every screen below it the offline banner, and shows the save queue's notices as toasts. */

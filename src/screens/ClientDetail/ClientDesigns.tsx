@@ -3,11 +3,12 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CardGrid } from '../../components/CardGrid';
 import { DesignCard } from '../../components/design/DesignCard';
+import { DesignCardSkeleton } from '../../components/design/DesignCardSkeleton';
 import { EmptyState } from '../../components/EmptyState';
-import { ListSkeleton } from '../../components/ListSkeleton';
 import { NextPageButton } from '../../components/NextPageButton';
 import { RequestErrorState } from '../../components/RequestErrorState';
 import { SectionHeading } from '../../components/SectionHeading';
+import { SkeletonGroup } from '../../components/Skeleton';
 import { useDesignList } from '../../hooks/useDesignList';
 import { useNewDesignAction } from '../../hooks/useNewDesignAction';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -26,11 +27,18 @@ function DesignCards({ clientId }: { clientId: string }) {
   const navigation = useAppNavigation();
   const { designs, query } = useDesignList({ clientId });
 
+  if (!designs && query.error) {
+    return (
+      <Card>
+        <RequestErrorState query={query} isInline />
+      </Card>
+    );
+  }
   if (!designs) {
-    return query.error ? (
-      <RequestErrorState query={query} isInline />
-    ) : (
-      <ListSkeleton label="Loading designs" rowCount={2} />
+    return (
+      <SkeletonGroup label="Loading designs">
+        <DesignCardSkeleton />
+      </SkeletonGroup>
     );
   }
   if (designs.length === 0) {

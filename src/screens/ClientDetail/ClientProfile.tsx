@@ -1,15 +1,16 @@
-import { formatDate, type Client } from '@patiowright/core';
+import { formatDate } from '@patiowright/core';
 import { Avatar } from '../../components/Avatar';
+import { ClientErrorBanner } from '../../components/client/ClientErrorBanner';
 import { DetailList } from '../../components/DetailList';
-import { ListSkeleton } from '../../components/ListSkeleton';
-import { ScrollBody } from '../../components/ScrollBody';
 import { Column, Row } from '../../components/Stack';
+import { SyncBadge } from '../../components/sync/SyncBadge';
 import { Text } from '../../components/Text';
+import type { LocalClient } from '../../store/clients/localClient';
 import { ContactActions } from './ContactActions';
 
 const MAX_NAME_LINE_COUNT = 3;
 
-export function ClientProfile({ client }: { client: Client }) {
+export function ClientProfile({ client }: { client: LocalClient }) {
   return (
     <>
       <Row gap="large">
@@ -18,11 +19,18 @@ export function ClientProfile({ client }: { client: Client }) {
           <Text role="heading" variant="title" weight="semibold" numberOfLines={MAX_NAME_LINE_COUNT}>
             {client.name}
           </Text>
-          <Text variant="caption" color="textSecondary">
-            Added {formatDate(client.createdAt)}
-          </Text>
+          {client.saveStatus ? (
+            <Row>
+              <SyncBadge saveStatus={client.saveStatus} />
+            </Row>
+          ) : (
+            <Text variant="caption" color="textSecondary">
+              Added {formatDate(client.createdAt)}
+            </Text>
+          )}
         </Column>
       </Row>
+      {client.saveStatus === 'notSaved' && <ClientErrorBanner client={client} />}
       <ContactActions client={client} />
       <DetailList
         details={[
@@ -33,13 +41,5 @@ export function ClientProfile({ client }: { client: Client }) {
         ]}
       />
     </>
-  );
-}
-
-export function ClientProfileSkeleton() {
-  return (
-    <ScrollBody>
-      <ListSkeleton label="Loading the client" />
-    </ScrollBody>
   );
 }

@@ -1,14 +1,21 @@
-import type { Client } from '@patiowright/core';
 import { clientsApi, useGetClientQuery } from '../../store/api/clientsApi';
 import { flattenPages } from '../../store/api/pagination';
 import type { QueryState } from '../../store/api/queryState';
+import { selectUnsyncedClient, type LocalClient } from '../../store/clients/localClient';
+import { useAppSelector } from '../../store/hooks';
 import { hasErrorCode } from '../../store/http/requestError';
 
-/** Returns the client at once from the cached list, until its own request answers. Undefined once it is deleted. */
-export function useClient(clientId: string): { client: Client | undefined; query: QueryState } {
-  const query = useGetClientQuery(clientId);
+type ClientResult = { client: LocalClient | undefined; isDeleted: boolean; query: QueryState };
+
+/** Returns the client at once from the phone, until its own request answers. */
+export function useClient(clientId: string): ClientResult {
+  const unsyncedClient = useAppSelector(state => selectUnsyncedClient(state, clientId));
+  const query = useGetClientQuery(clientId, { skip: unsyncedClient !== undefined });
   const { data: list } = clientsApi.endpoints.listClients.useInfiniteQueryState({});
   const listedClient = flattenPages(list)?.find(client => client.id === clientId);
-  const isDeleted = hasErrorCode(query.error, 'notFound');
-  return { client: isDeleted ? undefined : (query.currentData ?? listedClient), query };
+  return {
+    client: unsyncedClient ?? query.currentData ?? listedClient,
+    isDeleted: hasErrorCode(query.error, 'notFound'),
+    query,
+  };
 }

@@ -15,10 +15,12 @@ export function ClientFormScreen({ navigation, route }: ScreenProps<'ClientForm'
 
   // The screen leaves after a render, in which UnsavedChangesGuard stops blocking.
   useEffect(() => {
-    if (savedClientId) {
-      navigation.popTo('ClientDetail', { clientId: savedClientId });
+    if (savedClientId && editedClient) {
+      navigation.goBack();
+    } else if (savedClientId) {
+      navigation.replace('ClientDetail', { clientId: savedClientId });
     }
-  }, [navigation, savedClientId]);
+  }, [navigation, editedClient, savedClientId]);
 
   const header = (
     <ScreenHeader

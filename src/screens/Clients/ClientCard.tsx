@@ -1,25 +1,28 @@
-import { formatCount, type Client } from '@patiowright/core';
+import { formatCount } from '@patiowright/core';
 import { StyleSheet } from 'react-native';
-import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { describeClient } from '../../components/client/describeClient';
+import { formatClientStatus } from '../../components/client/formatClientStatus';
 import { Icon } from '../../components/Icon';
 import { memoizeButton } from '../../components/memoizeButton';
 import { Column, Row } from '../../components/Stack';
+import { SyncBadge } from '../../components/sync/SyncBadge';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../constants/layout';
+import type { LocalClient } from '../../store/clients/localClient';
+import { ClientPicture } from './ClientPicture';
 
-type ClientCardProps = { client: Client; onPress: () => void };
+type ClientCardProps = { client: LocalClient; onPress: () => void };
 
 export const ClientCard = memoizeButton(PlainClientCard);
 
 function PlainClientCard({ client, onPress }: ClientCardProps) {
-  const { name, designCount } = client;
+  const { name, designCount, saveStatus } = client;
   const description = describeClient(client);
-  const designCountLabel = formatCount(designCount, 'design');
+  const label = [name, formatCount(designCount, 'design'), formatClientStatus(client)].filter(Boolean).join(', ');
   return (
-    <Card aria-label={`${name}, ${designCountLabel}`} onPress={onPress} style={styles.card}>
-      <Avatar name={name} />
+    <Card aria-label={label} onPress={onPress} style={styles.card}>
+      <ClientPicture client={client} />
       <Column isFlexible>
         <Text variant="control" numberOfLines={2}>
           {name}
@@ -29,20 +32,27 @@ function PlainClientCard({ client, onPress }: ClientCardProps) {
             {description}
           </Text>
         ) : null}
-        {designCount > 0 && (
-          <Row gap="xsmall" style={styles.designCount}>
-            <Icon name="cube-outline" size="xsmall" color="primary" />
-            <Text variant="caption" weight="medium" color="primary">
-              {designCountLabel}
-            </Text>
-          </Row>
-        )}
+        <Row gap="xsmall" style={styles.status}>
+          {saveStatus ? <SyncBadge saveStatus={saveStatus} /> : <DesignCount count={designCount} />}
+        </Row>
       </Column>
     </Card>
   );
 }
 
+function DesignCount({ count }: { count: number }) {
+  const color = count > 0 ? 'primary' : 'textSecondary';
+  return (
+    <>
+      <Icon name="cube-outline" size="xsmall" color={color} />
+      <Text variant="caption" weight="medium" color={color}>
+        {count > 0 ? formatCount(count, 'design') : 'No designs'}
+      </Text>
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.medium, padding: SPACING.medium },
-  designCount: { marginTop: SPACING.xxsmall },
+  card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.medium, padding: SPACING.medium },
+  status: { marginTop: SPACING.xxsmall },
 });

@@ -1,28 +1,26 @@
+import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
-import { ScrollBody } from '../../components/ScrollBody';
-import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
+import { GridSkeleton } from '../../components/GridSkeleton';
+import { Skeleton } from '../../components/Skeleton';
 import { Column, Row } from '../../components/Stack';
-import { RADII } from '../../constants/layout';
-
-const CARD_COUNT = 6;
-const AVATAR_SIZE = 40;
+import { SPACING } from '../../constants/layout';
+import { CLIENT_PICTURE_SIZE } from './ClientPicture';
 
 export function ClientListSkeleton() {
   return (
-    <ScrollBody>
-      <SkeletonGroup label="Loading clients">
-        {Array.from({ length: CARD_COUNT }, (_, index) => (
-          <Card key={index} isPadded>
-            <Row gap="medium">
-              <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} radius={RADII.pill} />
-              <Column gap="small" isFlexible>
-                <Skeleton width="55%" />
-                <Skeleton width="80%" />
-              </Column>
-            </Row>
-          </Card>
-        ))}
-      </SkeletonGroup>
-    </ScrollBody>
+    <GridSkeleton label="Loading clients" rowCount={5}>
+      <Card style={styles.card}>
+        <Row gap="medium">
+          <Skeleton {...CLIENT_PICTURE_SIZE} />
+          <Column gap="small" isFlexible>
+            <Skeleton width="60%" />
+            <Skeleton width="85%" />
+            <Skeleton width="35%" />
+          </Column>
+        </Row>
+      </Card>
+    </GridSkeleton>
   );
 }
+
+const styles = StyleSheet.create({ card: { padding: SPACING.medium } });

@@ -3,6 +3,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
 import { RequestErrorState } from '../../components/RequestErrorState';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useWindowColumnCount } from '../../hooks/useWindowColumnCount';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { getPaginationProps } from '../../store/api/pagination';
 import { ClientCard } from './ClientCard';
@@ -13,6 +14,7 @@ type ClientResultsProps = { list: ClientList; onClearSearch: () => void };
 export function ClientResults({ list: { clients, query }, onClearSearch }: ClientResultsProps) {
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
+  const columnCount = useWindowColumnCount();
 
   if (!clients && query.error) {
     return <RequestErrorState query={query} />;
@@ -39,6 +41,7 @@ export function ClientResults({ list: { clients, query }, onClearSearch }: Clien
     <PagedList
       {...getPaginationProps(query)}
       items={clients}
+      numColumns={columnCount}
       keyExtractor={client => client.id}
       renderItem={client => (
         <ClientCard client={client} onPress={() => navigation.navigate('ClientDetail', { clientId: client.id })} />

@@ -20,7 +20,7 @@ export function ClientsScreen({ navigation }: TabScreenProps<'Clients'>) {
 
   if (search === '' && list.clients?.length === 0) {
     return (
-      <Screen header={<TabHeader title="Clients" />}>
+      <Screen header={<TabHeader title="Clients" />} isFullWidth>
         <EmptyState
           image={getTemplateImage('entertainer')}
           title="No clients yet"
@@ -42,7 +42,7 @@ export function ClientsScreen({ navigation }: TabScreenProps<'Clients'>) {
     </TabHeader>
   );
   return (
-    <Screen header={header}>
+    <Screen header={header} isFullWidth>
       <ClientResults list={list} onClearSearch={() => setSearch('')} />
     </Screen>
   );

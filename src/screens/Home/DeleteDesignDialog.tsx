@@ -1,24 +1,12 @@
-import { useState } from 'react';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { useDeletion } from '../../hooks/useDeletion';
 import { deleteDesign } from '../../store/designs/designThunks';
 import type { LocalDesign } from '../../store/designs/localDesign';
-import { useAppDispatch } from '../../store/hooks';
 
 type DeleteDesignDialogProps = { design: LocalDesign; onClose: () => void };
 
 export function DeleteDesignDialog({ design, onClose }: DeleteDesignDialogProps) {
-  const dispatch = useAppDispatch();
-  const [request, setRequest] = useState<{ isBusy?: boolean; error?: string }>({});
-
-  async function confirmDeletion(): Promise<void> {
-    setRequest({ isBusy: true });
-    const error = await dispatch(deleteDesign(design.id));
-    if (error) {
-      setRequest({ error });
-    } else {
-      onClose();
-    }
-  }
+  const deletionProps = useDeletion(deleteDesign(design.id), onClose);
 
   if (design.orderStatus) {
     return (
@@ -35,13 +23,12 @@ export function DeleteDesignDialog({ design, onClose }: DeleteDesignDialogProps)
   }
   return (
     <ConfirmDialog
-      {...request}
+      {...deletionProps}
       isOpen
       isDestructive
       title="Delete this design?"
       message={`“${design.name}” and all of its versions will be deleted. This can’t be undone.`}
       confirmLabel="Delete design"
-      onConfirm={confirmDeletion}
       onCancel={onClose}
     />
   );

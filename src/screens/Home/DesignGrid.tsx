@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { DesignCard } from '../../components/design/DesignCard';
 import { PagedList } from '../../components/PagedList';
-import { useColumnCount } from '../../hooks/useColumnCount';
 import type { DesignList } from '../../hooks/useDesignList';
+import { useWindowColumnCount } from '../../hooks/useWindowColumnCount';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { getPaginationProps } from '../../store/api/pagination';
 import type { LocalDesign } from '../../store/designs/localDesign';
@@ -16,14 +16,13 @@ type Selection = { designId: string; overlay: DesignOverlay | null };
 
 export function DesignGrid({ designs, query }: DesignGridProps) {
   const navigation = useAppNavigation();
-  const columnCount = useColumnCount();
+  const columnCount = useWindowColumnCount();
   const [selection, setSelection] = useState<Selection | null>(null);
   const selectedDesign = selection && designs.find(design => design.id === selection.designId);
 
   return (
     <>
       <PagedList
-        key={columnCount}
         {...getPaginationProps(query)}
         items={designs}
         numColumns={columnCount}

@@ -1,11 +1,12 @@
+import { DesignCardSkeleton } from '../../components/design/DesignCardSkeleton';
 import { EmptyState } from '../../components/EmptyState';
+import { GridSkeleton } from '../../components/GridSkeleton';
 import { RequestErrorState } from '../../components/RequestErrorState';
 import { EMPTY_STATE_IMAGE } from '../../constants/images';
 import type { DesignList } from '../../hooks/useDesignList';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNewDesignAction } from '../../hooks/useNewDesignAction';
 import { DesignGrid } from './DesignGrid';
-import { DesignGridSkeleton } from './DesignGridSkeleton';
 
 type HomeContentProps = { list: DesignList; isFiltered: boolean; onClearFilters: () => void };
 
@@ -13,8 +14,15 @@ export function HomeContent({ list: { designs, ...list }, isFiltered, onClearFil
   const isOnline = useIsOnline();
   const newDesignAction = useNewDesignAction();
 
+  if (!designs && list.query.error) {
+    return <RequestErrorState query={list.query} />;
+  }
   if (!designs) {
-    return list.query.error ? <RequestErrorState query={list.query} /> : <DesignGridSkeleton />;
+    return (
+      <GridSkeleton label="Loading designs" rowCount={3}>
+        <DesignCardSkeleton />
+      </GridSkeleton>
+    );
   }
   if (designs.length > 0) {
     return <DesignGrid {...list} designs={designs} />;

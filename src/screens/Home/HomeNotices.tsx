@@ -9,12 +9,12 @@ import { selectDraftsByDesignId } from '../../store/drafts/draftsSlice';
 import { useAppSelector } from '../../store/hooks';
 import { selectHasRejectedEdit } from '../../store/quoteSettings/quoteSettingsSlice';
 import type { RootState } from '../../store/rootReducer';
-import { selectQueueEntries, selectSendFailure } from '../../store/saveQueue/saveQueueSlice';
+import { selectSendFailures } from '../../store/saveQueue/saveQueueSlice';
 
 /** Saves that only wait for a connection are left to the offline banner. */
 function selectHasFailedSaves(state: RootState): boolean {
   const hasRejectedSave = Object.values(selectDraftsByDesignId(state)).some(draft => draft?.saveError);
-  const hasBlockedSave = selectQueueEntries(state).some(entry => selectSendFailure(state, entry.designId));
+  const hasBlockedSave = Object.keys(selectSendFailures(state)).length > 0;
   return hasRejectedSave || selectHasRejectedEdit(state) || (hasBlockedSave && selectIsOnline(state));
 }
 

@@ -36,7 +36,7 @@ export function HomeScreen() {
     </TabHeader>
   );
   return (
-    <Screen header={header}>
+    <Screen header={header} isFullWidth>
       <HomeContent list={list} isFiltered={isFiltered} onClearFilters={clearFilters} />
     </Screen>
   );

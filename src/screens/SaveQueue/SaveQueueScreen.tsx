@@ -6,18 +6,21 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollBody } from '../../components/ScrollBody';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/routes';
+import { selectUnsyncedClients } from '../../store/clients/localClient';
 import { selectUnsyncedDesigns } from '../../store/designs/designSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { retryRequested } from '../../store/saveQueue/saveQueueSlice';
+import { UnsyncedClientCard } from './UnsyncedClientCard';
 import { UnsyncedDesignCard } from './UnsyncedDesignCard';
 
 export function SaveQueueScreen({ navigation }: ScreenProps<'SaveQueue'>) {
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
+  const clients = useAppSelector(selectUnsyncedClients);
   const designs = useAppSelector(selectUnsyncedDesigns);
   const header = <ScreenHeader title="Waiting saves" onBack={navigation.goBack} />;
 
-  if (designs.length === 0) {
+  if (clients.length === 0 && designs.length === 0) {
     return (
       <Screen header={header}>
         <EmptyState
@@ -31,8 +34,8 @@ export function SaveQueueScreen({ navigation }: ScreenProps<'SaveQueue'>) {
     );
   }
 
-  const canSync = isOnline && designs.some(design => design.waitingSaveCount > 0);
-  const isSyncing = designs.some(design => design.saveStatus === 'saving');
+  const canSync = isOnline && (clients.length > 0 || designs.some(design => design.waitingSaveCount > 0));
+  const isSyncing = [...clients, ...designs].some(({ saveStatus }) => saveStatus === 'saving');
   return (
     <Screen
       header={header}
@@ -47,6 +50,9 @@ export function SaveQueueScreen({ navigation }: ScreenProps<'SaveQueue'>) {
             message="Your work is safe on this phone. Saves sync when you’re back online."
           />
         )}
+        {clients.map(client => (
+          <UnsyncedClientCard key={client.id} client={client} />
+        ))}
         {designs.map(design => (
           <UnsyncedDesignCard key={design.id} design={design} />
         ))}

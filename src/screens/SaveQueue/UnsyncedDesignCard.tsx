@@ -25,6 +25,7 @@ export function UnsyncedDesignCard({ design }: { design: LocalDesign }) {
       <ListRow
         title={design.name}
         subtitle={formatSaveStatus(design)}
+        maxTitleLineCount={2}
         leading={<DesignPreview spec={design.spec} thumbnailUrl={null} isCompact style={styles.preview} />}
         onPress={() => openDesigner(design.id)}
       />

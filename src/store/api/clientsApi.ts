@@ -24,9 +24,9 @@ export const clientsApi = api.injectEndpoints({
       query: clientId => ({ path: `/v1/clients/${clientId}` }),
       providesTags: (_client, _error, id) => [{ type: 'Client', id }],
     }),
+    // Sent by the save queue only, which then reloads the list.
     createClient: build.mutation<Client, CreateClientRequest>({
       query: body => ({ method: 'POST', path: '/v1/clients', body }),
-      invalidatesTags: (_client, error) => (error ? [] : ['Client']),
     }),
     updateClient: build.mutation<Client, UpdateClientRequest & { clientId: string }>({
       query: ({ clientId, ...body }) => ({ method: 'PATCH', path: `/v1/clients/${clientId}`, body }),
@@ -39,10 +39,4 @@ export const clientsApi = api.injectEndpoints({
   }),
 });
 
-export const {
-  useListClientsInfiniteQuery,
-  useGetClientQuery,
-  useCreateClientMutation,
-  useUpdateClientMutation,
-  useDeleteClientMutation,
-} = clientsApi;
+export const { useListClientsInfiniteQuery, useGetClientQuery } = clientsApi;

@@ -5,7 +5,7 @@ import { selectIsOnline } from '../connection/connectionSlice';
 import { selectDraft, selectDraftsByDesignId } from '../drafts/draftsSlice';
 import { selectPendingEdits } from '../quoteSettings/quoteSettingsSlice';
 import type { RootState } from '../rootReducer';
-import { selectDesignEntries, selectEntriesByDesignId } from '../saveQueue/saveQueueSlice';
+import { selectDesignEntries, selectEntriesByDesignId, selectSendFailures } from '../saveQueue/saveQueueSlice';
 import { selectCachedDesign, selectDesignCache } from './designCacheSlice';
 import { UNCREATED_VERSION } from './designSnapshot';
 import { buildLocalDesign, type LocalDesign } from './localDesign';
@@ -15,22 +15,25 @@ const selectDesignSources = createSelector(
     selectDraftsByDesignId,
     selectEntriesByDesignId,
     selectDesignCache,
-    (state: RootState) => state.saveQueue.failuresByDesignId,
+    selectSendFailures,
     selectIsOnline,
     (state: RootState) => selectMe(state)?.team.quoteDefaults,
     selectPendingEdits,
   ],
   (drafts, entriesByDesignId, cache, failures, isOnline, quoteDefaults, pendingEdits) => ({
     unsyncedIds: [...Object.keys(drafts), ...entriesByDesignId.keys(), ...Object.keys(pendingEdits)],
-    findDesign: (designId: string) =>
-      buildLocalDesign(designId, {
+    findDesign: (designId: string) => {
+      const entries = entriesByDesignId.get(designId) ?? [];
+      const hasClientFailed = entries.some(({ client }) => client && client.id in failures);
+      return buildLocalDesign(designId, {
         draft: drafts[designId],
-        entries: entriesByDesignId.get(designId) ?? [],
+        entries,
         cachedDesign: cache[designId],
-        isQueueBlocked: !isOnline || designId in failures,
+        isQueueBlocked: !isOnline || designId in failures || hasClientFailed,
         quoteDefaults,
         settingsPatch: pendingEdits[designId]?.patch,
-      }),
+      });
+    },
   }),
 );
 

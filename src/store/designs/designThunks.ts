@@ -1,4 +1,5 @@
 import { designsApi } from '../api/designsApi';
+import { selectPendingClient } from '../clients/pendingClientsSlice';
 import type { AppThunk } from '../createAppStore';
 import { flushDrafts, removeDraft, updateDraft } from '../drafts/draftThunks';
 import { getErrorMessage } from '../http/getErrorMessage';
@@ -7,7 +8,8 @@ import { removePendingEdit } from '../quoteSettings/settingsThunks';
 import { dropEntries, updateEntry } from '../saveQueue/queueThunks';
 import { selectDesignEntries } from '../saveQueue/saveQueueSlice';
 import { designsEvicted, designsReceived, selectCachedDesign } from './designCacheSlice';
-import type { DesignDetails } from './designSnapshot';
+import { selectUnsyncedDesigns } from './designSelectors';
+import type { DesignClient, DesignDetails } from './designSnapshot';
 
 /** Renames the design or changes its client. Resolves to the user's error message if the server does not accept it. */
 export function updateDesignDetails(
@@ -16,6 +18,9 @@ export function updateDesignDetails(
 ): AppThunk<Promise<string | undefined>> {
   return async (dispatch, getState) => {
     if (selectCachedDesign(getState(), designId)) {
+      if (selectPendingClient(getState(), changes.client?.id)) {
+        return 'This client hasn’t synced yet. You can add them to this design once they have.';
+      }
       const request = { designId, name: changes.name, clientId: changes.client && changes.client.id };
       const { data, error } = await dispatch(designsApi.endpoints.updateDesign.initiate(request, { track: false }));
       if (!data) {
@@ -23,10 +28,24 @@ export function updateDesignDetails(
       }
       dispatch(designsReceived([data]));
     }
+    dispatch(updateSnapshots(designId, changes));
+    return undefined;
+  };
+}
+
+/** Replaces the client with `clientId` in every draft and queue entry. */
+export function relinkUnsyncedDesigns(clientId: string, client: DesignClient | null): AppThunk {
+  return (dispatch, getState) => {
+    const linkedDesigns = selectUnsyncedDesigns(getState()).filter(design => design.client?.id === clientId);
+    linkedDesigns.forEach(design => dispatch(updateSnapshots(design.id, { client })));
+  };
+}
+
+function updateSnapshots(designId: string, changes: Partial<DesignDetails>): AppThunk {
+  return (dispatch, getState) => {
     selectDesignEntries(getState(), designId).forEach(entry => dispatch(updateEntry(entry, changes)));
     dispatch(updateDraft(designId, changes));
     dispatch(flushDrafts());
-    return undefined;
   };
 }
 

@@ -2,8 +2,8 @@ import type { Me } from '@patiowright/core';
 import isEqual from 'fast-deep-equal';
 import { selectMe } from '../api/meApi';
 import type { AppStore, AppThunk } from '../createAppStore';
-import { selectUnsyncedDesigns } from '../designs/designSelectors';
 import { observeState } from '../observeState';
+import { selectUnsyncedCount } from '../saveQueue/unsyncedWork';
 import type { AccountScope } from '../session/storedSession';
 import { createScopedStorage } from '../storage/scopedStorage';
 import { tryWriteRecord } from '../storage/tryWriteRecord';
@@ -17,7 +17,7 @@ function storeFormerTeam(nextScope: AccountScope): AppThunk {
       return;
     }
     const { id, name } = me.team;
-    const hasUnsyncedWork = selectUnsyncedDesigns(getState()).length > 0;
+    const hasUnsyncedWork = selectUnsyncedCount(getState()) > 0;
     const formerTeams = createFormerTeamStorage(createScopedStorage(services.storage, nextScope));
     tryWriteRecord(formerTeams, id, { id, name, hasUnsyncedWork });
   };

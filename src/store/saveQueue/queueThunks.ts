@@ -1,7 +1,16 @@
 import type { AppThunk } from '../createAppStore';
+import type { RequestError } from '../http/requestError';
 import { tryWriteRecord } from '../storage/tryWriteRecord';
 import { createQueueStorage, type QueueEntry } from './queueEntry';
-import { entryAdded, entryDropped, entryUpdated, selectQueueEntries } from './saveQueueSlice';
+import {
+  entryAdded,
+  entryDropped,
+  entryUpdated,
+  selectQueueEntries,
+  selectSendFailure,
+  sendFailed,
+} from './saveQueueSlice';
+import { getRetryDelayMs } from './sendErrors';
 
 /** Writes the entry to the device, and only then queues it. Returns false when the device rejects the write. */
 export function enqueueEntry(fields: Omit<QueueEntry, 'id' | 'sequence'>): AppThunk<boolean> {
@@ -31,5 +40,13 @@ export function dropEntries(entries: QueueEntry[]): AppThunk {
       createQueueStorage(storage).removeRecord(entry.id);
       dispatch(entryDropped(entry));
     }
+  };
+}
+
+export function scheduleRetry(resourceId: string, error: RequestError): AppThunk {
+  return (dispatch, getState) => {
+    const failureCount = (selectSendFailure(getState(), resourceId)?.failureCount ?? 0) + 1;
+    const retryAtMs = Date.now() + getRetryDelayMs(error, failureCount);
+    dispatch(sendFailed({ resourceId, failure: { error, failureCount, retryAtMs } }));
   };
 }

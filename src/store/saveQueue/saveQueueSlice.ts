@@ -1,11 +1,12 @@
 import type { Design } from '@patiowright/core';
-import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { KeyValueStorage } from '../../services/storage';
+import { clientDequeued, clientQueued } from '../clients/pendingClientsSlice';
 import type { RequestError } from '../http/requestError';
 import type { RootState } from '../rootReducer';
 import { createQueueStorage, type QueueEntry } from './queueEntry';
 
-/** Why the first entry of a design is still in the queue, and when it is sent again. */
+/** Why a pending client, or the first entry of a design, is still in the queue, and when it is sent again. */
 export type SendFailure = { error: RequestError; failureCount: number; retryAtMs: number };
 
 /** The version that an entry became, and the design as the server held it afterwards. */
@@ -14,10 +15,11 @@ export type StoredSave = { version: number; design: Design };
 type SaveQueueState = {
   /** Oldest first. */
   entries: QueueEntry[];
-  failuresByDesignId: Partial<Record<string, SendFailure>>;
+  /** By the id of the design or the client. */
+  failures: Partial<Record<string, SendFailure>>;
 };
 
-const INITIAL_STATE: SaveQueueState = { entries: [], failuresByDesignId: {} };
+const INITIAL_STATE: SaveQueueState = { entries: [], failures: {} };
 const NO_ENTRIES: QueueEntry[] = [];
 
 export const saveQueueSlice = createSlice({
@@ -36,27 +38,32 @@ export const saveQueueSlice = createSlice({
     entryDropped: (state, { payload: entry }: PayloadAction<QueueEntry>) => {
       removeEntry(state, entry);
     },
-    sendFailed: (state, { payload }: PayloadAction<{ designId: string; failure: SendFailure }>) => {
-      state.failuresByDesignId[payload.designId] = payload.failure;
+    sendFailed: (state, { payload }: PayloadAction<{ resourceId: string; failure: SendFailure }>) => {
+      state.failures[payload.resourceId] = payload.failure;
     },
     retryRequested: state => {
-      state.failuresByDesignId = {};
+      state.failures = {};
     },
   },
+  extraReducers: builder =>
+    builder.addMatcher(isAnyOf(clientQueued, clientDequeued), (state, { payload: client }) => {
+      delete state.failures[client.id];
+    }),
   selectors: {
     selectQueueEntries: state => state.entries,
-    selectSendFailure: (state, designId: string) => state.failuresByDesignId[designId],
+    selectSendFailures: state => state.failures,
+    selectSendFailure: (state, resourceId: string) => state.failures[resourceId],
   },
 });
 
 function removeEntry(state: SaveQueueState, { id, designId }: QueueEntry): void {
   state.entries = state.entries.filter(entry => entry.id !== id);
-  delete state.failuresByDesignId[designId];
+  delete state.failures[designId];
 }
 
 export const { entryAdded, entryUpdated, entryStored, entryDropped, sendFailed, retryRequested } =
   saveQueueSlice.actions;
-export const { selectQueueEntries, selectSendFailure } = saveQueueSlice.selectors;
+export const { selectQueueEntries, selectSendFailures, selectSendFailure } = saveQueueSlice.selectors;
 
 export const selectEntriesByDesignId = createSelector([selectQueueEntries], entries => {
   const entriesByDesignId = new Map<string, QueueEntry[]>();

@@ -2,6 +2,7 @@ import type { Design } from '@patiowright/core';
 import isEqual from 'fast-deep-equal';
 import { designsApi } from '../api/designsApi';
 import { versionsApi } from '../api/versionsApi';
+import { selectPendingClient } from '../clients/pendingClientsSlice';
 import type { AppThunk } from '../createAppStore';
 import { loadMissingProducts } from '../designs/cacheDesigns';
 import { FIRST_VERSION } from '../designs/designSnapshot';
@@ -46,6 +47,10 @@ function sendChangedDetails(design: Design): AppThunk<Promise<Design>> {
     const { name, client } = selectDesignEntries(getState(), design.id).at(0) ?? design;
     if (name === design.name && client?.id === design.client?.id) {
       return design;
+    }
+    // The retry follows the client's creation.
+    if (selectPendingClient(getState(), client?.id)) {
+      throw new Error(`Client is pending: clientId=${client?.id}, designId=${design.id}`);
     }
     const request = { designId: design.id, name, clientId: client?.id ?? null };
     const { data: updatedDesign, error } = await dispatch(updateDesign.initiate(request, UNTRACKED));

@@ -20,6 +20,10 @@ export function getPermanentError(error: RequestError): SaveError | null {
   }
 }
 
+export function isPermanentError(error: RequestError | undefined): boolean {
+  return error !== undefined && getPermanentError(error) !== null;
+}
+
 export function getRetryDelayMs(error: RequestError, failureCount: number): number {
   if (error.code === 'rateLimited') {
     return Math.max(secondsToMilliseconds(error.retryAfterSeconds), MIN_RETRY_DELAY_MS);

@@ -3,20 +3,12 @@ import { designsEvicted } from '../designs/designCacheSlice';
 import { takeSnapshot } from '../designs/takeSnapshot';
 import type { SaveError } from '../drafts/draft';
 import { flushDrafts, updateDraft, writeDraft } from '../drafts/draftThunks';
-import type { RequestError } from '../http/requestError';
 import type { ApiResult } from '../http/sendRequest';
 import { createQueueStorage, type QueueEntry } from './queueEntry';
-import { dropEntries, updateEntry } from './queueThunks';
+import { dropEntries, scheduleRetry, updateEntry } from './queueThunks';
 import { noticePublished } from './saveNoticeSlice';
-import {
-  entryStored,
-  selectDesignEntries,
-  selectQueueEntries,
-  selectSendFailure,
-  sendFailed,
-  type StoredSave,
-} from './saveQueueSlice';
-import { getPermanentError, getRetryDelayMs } from './sendErrors';
+import { entryStored, selectDesignEntries, selectQueueEntries, type StoredSave } from './saveQueueSlice';
+import { getPermanentError } from './sendErrors';
 
 /** Applies the result of `sendEntry`: the entry is completed, rejected, or kept for a retry. */
 export function settleEntry(entryId: string, result: ApiResult<StoredSave>): AppThunk {
@@ -75,13 +67,5 @@ function rejectEntry(entry: QueueEntry, saveError: SaveError): AppThunk<boolean>
     }
     dispatch(noticePublished({ type: 'saveFailed', designName: snapshot.name, error: saveError }));
     return true;
-  };
-}
-
-function scheduleRetry(designId: string, error: RequestError): AppThunk {
-  return (dispatch, getState) => {
-    const failureCount = (selectSendFailure(getState(), designId)?.failureCount ?? 0) + 1;
-    const retryAtMs = Date.now() + getRetryDelayMs(error, failureCount);
-    dispatch(sendFailed({ designId, failure: { error, failureCount, retryAtMs } }));
   };
 }

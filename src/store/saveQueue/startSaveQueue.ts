@@ -1,23 +1,23 @@
+import { selectPendingClients } from '../clients/pendingClientsSlice';
 import { selectIsOnline } from '../connection/connectionSlice';
-import type { AppStore } from '../createAppStore';
+import type { AppStore, AppThunk } from '../createAppStore';
 import { observeState } from '../observeState';
-import type { RootState } from '../rootReducer';
-import type { QueueEntry } from './queueEntry';
-import { retryRequested, selectEntriesByDesignId, selectSendFailure } from './saveQueueSlice';
+import { findNextAttempt, type Attempt } from './findNextAttempt';
+import { retryRequested } from './saveQueueSlice';
+import { sendClient } from './sendClient';
 import { sendEntry } from './sendEntry';
+import { settleClient } from './settleClient';
 import { settleEntry } from './settleEntry';
 
-type Attempt = { entry: QueueEntry; dueAtMs: number };
-
-/** Only the first entry of each design is eligible, so a design that waits for a retry delays no other. */
-function findNextAttempt(state: RootState): Attempt | undefined {
-  return [...selectEntriesByDesignId(state).values()]
-    .map(([entry]) => ({ entry, dueAtMs: selectSendFailure(state, entry.designId)?.retryAtMs ?? 0 }))
-    .sort((first, second) => first.dueAtMs - second.dueAtMs || first.entry.sequence - second.entry.sequence)
-    .at(0);
+/** Resolves to the thunk that applies the attempt's result to the queue. */
+function sendAttempt(attempt: Attempt): AppThunk<Promise<AppThunk>> {
+  return async dispatch =>
+    'client' in attempt
+      ? settleClient(attempt.client, await dispatch(sendClient(attempt.client)))
+      : settleEntry(attempt.entry.id, await dispatch(sendEntry(attempt.entry)));
 }
 
-/** Sends the queued saves one at a time, in order for each design, whenever the phone has a network. */
+/** Sends the pending clients and the queued saves one at a time, whenever the phone has a network. */
 export function startSaveQueue(store: AppStore): () => void {
   let status: 'idle' | 'sending' | 'stopped' = 'idle';
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
@@ -27,22 +27,23 @@ export function startSaveQueue(store: AppStore): () => void {
     const state = store.getState();
     const attempt = status === 'idle' && state.connection.hasNetwork ? findNextAttempt(state) : undefined;
     if (attempt) {
-      timeoutId = setTimeout(() => processEntry(attempt.entry), Math.max(attempt.dueAtMs - Date.now(), 0));
+      timeoutId = setTimeout(() => processAttempt(attempt), Math.max(attempt.dueAtMs - Date.now(), 0));
     }
   }
 
-  async function processEntry(entry: QueueEntry): Promise<void> {
+  async function processAttempt(attempt: Attempt): Promise<void> {
     status = 'sending';
-    const result = await store.dispatch(sendEntry(entry));
-    // After a stop, the device's records belong to the next store, which sends the entry again.
+    const settleAttempt = await store.dispatch(sendAttempt(attempt));
+    // After a stop, the device's records belong to the next store, which repeats the attempt.
     if (status === 'sending') {
-      store.dispatch(settleEntry(entry.id, result));
+      store.dispatch(settleAttempt);
       status = 'idle';
       scheduleNextAttempt();
     }
   }
 
   const stopObservingQueue = observeState(store, state => state.saveQueue, scheduleNextAttempt);
+  const stopObservingClients = observeState(store, selectPendingClients, scheduleNextAttempt);
   const stopObservingConnection = observeState(store, selectIsOnline, isOnline => {
     if (isOnline) {
       store.dispatch(retryRequested());
@@ -54,6 +55,7 @@ export function startSaveQueue(store: AppStore): () => void {
     status = 'stopped';
     clearTimeout(timeoutId);
     stopObservingQueue();
+    stopObservingClients();
     stopObservingConnection();
   };
 }

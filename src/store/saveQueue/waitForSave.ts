@@ -1,9 +1,10 @@
+import { selectUnsyncedClient } from '../clients/localClient';
 import { selectIsOnline } from '../connection/connectionSlice';
 import type { AppStore } from '../createAppStore';
 import { selectLocalDesign } from '../designs/designSelectors';
-import { observeState } from '../observeState';
 import type { RootState } from '../rootReducer';
 import { selectHasPendingUpload } from '../thumbnails/thumbnailsSlice';
+import { waitUntil } from '../waitUntil';
 
 /** The thumbnail counts as part of a save, because the server renders a quote's PDF only once. */
 function selectIsSaveInFlight(state: RootState, designId: string): boolean {
@@ -13,15 +14,11 @@ function selectIsSaveInFlight(state: RootState, designId: string): boolean {
 }
 
 /** Resolves once the design's queued saves are stored, rejected or postponed. */
-export async function waitForSave(store: AppStore, designId: string): Promise<void> {
-  const selectIsInFlight = (state: RootState) => selectIsSaveInFlight(state, designId);
-  if (!selectIsInFlight(store.getState())) {
-    return;
-  }
-  await new Promise<void>(resolve => {
-    const stopObserving = observeState(store, selectIsInFlight, () => {
-      stopObserving();
-      resolve();
-    });
-  });
+export function waitForSave(store: AppStore, designId: string): Promise<void> {
+  return waitUntil(store, state => !selectIsSaveInFlight(state, designId));
+}
+
+/** Resolves once the client is stored, rejected or postponed. */
+export function waitForClientSave(store: AppStore, clientId: string): Promise<void> {
+  return waitUntil(store, state => selectUnsyncedClient(state, clientId)?.saveStatus !== 'saving');
 }
