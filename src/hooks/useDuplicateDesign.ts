@@ -1,14 +1,9 @@
-import { MAX_NAME_LENGTH } from '@patiowright/core';
-import { selectLoadedDesign } from '../store/designs/designSelectors';
+import { selectLoadedDesign, selectLocalDesigns } from '../store/designs/designSelectors';
+import { getCopyName } from '../store/designs/getCopyName';
 import { useAppStore } from '../store/hooks';
 import { useCreateDesign } from './useCreateDesign';
 
 type DesignDuplication = { isLocked: boolean; duplicateDesign: () => void };
-
-function getCopyName(name: string): string {
-  const copyName = `${name} copy`;
-  return copyName.length <= MAX_NAME_LENGTH ? copyName : name;
-}
 
 /** Copies the design's working spec, with its unsaved changes, and its quote settings into a new design. */
 export function useDuplicateDesign(designId: string, onDuplicated: (newDesignId: string) => void): DesignDuplication {
@@ -17,7 +12,8 @@ export function useDuplicateDesign(designId: string, onDuplicated: (newDesignId:
 
   function duplicateDesign(): void {
     const { name, client, spec, quoteSettings } = selectLoadedDesign(store.getState(), designId);
-    requestCreation({ name: getCopyName(name), client, spec, quoteSettings });
+    const existingNames = selectLocalDesigns(store.getState()).map(design => design.name);
+    requestCreation({ name: getCopyName(name, existingNames), client, spec, quoteSettings });
   }
 
   return { isLocked, duplicateDesign };

@@ -25,6 +25,27 @@ test('changes a design’s client', async () => {
   expect(await findDesignCard('Lakeview patio, Lakeview residence')).toBeOnTheScreen();
 });
 
+test('links a design to a client that is created in the picker', async () => {
+  const { user } = await renderHome(['Lakeview patio']);
+  await chooseDesignAction('Lakeview patio', 'Change client');
+
+  await pressButton('New client');
+  await fillField('Name', 'Hillside residence');
+  await pressButton('Save client');
+
+  await findDesignCard('Lakeview patio, Hillside residence');
+  expect(await listDesigns(user)).toMatchObject([{ client: { name: 'Hillside residence' } }]);
+});
+
+test('numbers the duplicate of a duplicate', async () => {
+  await renderHome(['Lakeview patio']);
+  await chooseDesignAction('Lakeview patio', 'Duplicate');
+
+  await chooseDesignAction('Lakeview patio copy', 'Duplicate');
+
+  expect(await findDesignCard('Lakeview patio copy 2', 'Version 1')).toBeOnTheScreen();
+});
+
 test('deletes a design after a confirmation', async () => {
   const { user } = await renderHome(['Lakeview patio']);
 
