@@ -1,8 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { FUEL_TYPE_LABELS, FUEL_TYPES } from '@patiowright/core';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { LayoutPicker } from '../../components/design/LayoutPicker';
 import { ListGroup } from '../../components/ListGroup';
@@ -10,22 +8,18 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SectionHeading } from '../../components/SectionHeading';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
 import { useCreateDesign } from '../../hooks/useCreateDesign';
 import { useIsContractor } from '../../hooks/useIsContractor';
 import type { RootStackParamList, ScreenProps } from '../../navigation/routes';
 import { ClientRow } from './ClientRow';
-import { DescribeCard } from './DescribeCard';
-import { DetailRow } from './DetailRow';
+import { DescribeChip } from './DescribeChip';
+import { FuelRow } from './FuelRow';
 import { nameFormSchema, NameRow } from './NameRow';
 import { TemplatePicker } from './TemplatePicker';
 import { useStartingSpec } from './useStartingSpec';
 
 type DesignerSheet = RootStackParamList['Designer']['sheet'];
-
-const FUEL_OPTIONS = FUEL_TYPES.map(value => ({ value, label: FUEL_TYPE_LABELS[value] }));
-const MAX_FUEL_CONTROL_WIDTH = 240;
 
 export function NewDesignScreen({ navigation, route }: ScreenProps<'NewDesign'>) {
   const isContractor = useIsContractor();
@@ -55,9 +49,10 @@ export function NewDesignScreen({ navigation, route }: ScreenProps<'NewDesign'>)
     }
   }, [navigation, createdDesignId, sheet]);
 
+  const describeChip = <DescribeChip onPress={() => createAndOpenDesign('ask')} />;
   return (
     <Screen
-      header={<ScreenHeader title="New design" onClose={navigation.goBack} />}
+      header={<ScreenHeader title="New design" onClose={navigation.goBack} actions={describeChip} />}
       footer={
         <Button
           label="Start designing"
@@ -72,26 +67,14 @@ export function NewDesignScreen({ navigation, route }: ScreenProps<'NewDesign'>)
         <LayoutPicker value={spec.layout} onChange={selectLayout} />
         <SectionHeading title="Start from" />
         <TemplatePicker layout={spec.layout} value={template} onChange={selectTemplate} />
-        <DescribeCard onPress={() => createAndOpenDesign('ask')} />
         <SectionHeading title="Details" />
         <ListGroup>
           <NameRow control={control} defaultName={defaultName} />
           {isContractor && <ClientRow client={client} onChange={setClient} />}
-          <DetailRow label="Fuel">
-            <SegmentedControl
-              label="Fuel"
-              optionRole="radio"
-              options={FUEL_OPTIONS}
-              value={spec.fuelType}
-              onChange={selectFuelType}
-              style={styles.fuel}
-            />
-          </DetailRow>
+          <FuelRow value={spec.fuelType} onChange={selectFuelType} />
         </ListGroup>
       </ScrollBody>
       <UnsavedChangesGuard hasChanges={formState.isDirty && !createdDesignId} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ fuel: { flex: 1, maxWidth: MAX_FUEL_CONTROL_WIDTH } });

@@ -1,6 +1,7 @@
 import { formatOverallSize, formatWholeDollars, getSeatCount, type DesignSpec } from '@patiowright/core';
 import { Image, StyleSheet, View, type ImageSourcePropType } from 'react-native';
 import { SelectableCard } from '../../components/SelectableCard';
+import { SeparatedText } from '../../components/SeparatedText';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../constants/layout';
@@ -37,9 +38,9 @@ export function StartingPointCard({ name, spec, image, ...cardProps }: StartingP
       </View>
       <Column style={styles.caption}>
         <Text weight="semibold">{name}</Text>
-        <Text variant="caption" color="textSecondary" isTabular>
+        <SeparatedText variant="caption" color="textSecondary" isTabular>
           {capacity}
-        </Text>
+        </SeparatedText>
         <Text variant="caption" weight="semibold" isTabular>
           {price}
         </Text>
