@@ -10,9 +10,19 @@ import {
 } from '../apiClient';
 import { getTemplateSpec, uploadTemplateThumbnail } from '../apiClient/templates';
 import { expect } from '../browser/fixtures';
+import { LONG_NAME } from './longName';
 
 const SETTINGS: Partial<QuoteSettings> = { markupPct: 15, taxPct: 8.25, addOns: [{ sku: DELIVERY_SKU, qty: 1 }] };
 export const POOLSIDE_BAR = { name: 'Poolside bar', clientName: 'Cedar Court HOA', templateId: 'grand-pavilion' };
+export const GRILL_RUN = { name: 'Side yard grill run', clientName: 'Oak Hollow cottage', templateId: 'chefs-wall' };
+export const LONG_NAMES = { ...POOLSIDE_BAR, name: LONG_NAME, clientName: LONG_NAME };
+export const SEVEN_FIGURE_SETTINGS: Partial<QuoteSettings> = {
+  markupPct: 112.125,
+  taxPct: 8.425,
+  fixedDepositCents: 125_000_000,
+  addOns: [],
+  customLines: [{ description: LONG_NAME, qty: 2.5, unitCents: 50_000_000 }],
+};
 
 export async function createClientDesign(
   user: ApiUser,

@@ -9,6 +9,25 @@ async function renderUnpaidOrder() {
   return { user, order, phone: await launchOrder(user, order) };
 }
 
+test('a confirmed payment thanks the buyer, with a success haptic', async () => {
+  const { phone } = await renderUnpaidOrder();
+  await pressButton('Pay deposit');
+
+  await pressButton('Pay by card');
+
+  expect(await screen.findByRole('alert', { name: /^Thank you/ })).toBeOnTheScreen();
+  expect(phone.deviceLog.haptics).toEqual(['success']);
+});
+
+test('an order that was paid earlier does not thank the buyer again', async () => {
+  const { user, order } = await createUserWithOrder();
+  await payDeposit(user, order.id);
+
+  await launchOrder(user, order);
+
+  expect(screen.queryByRole('alert', { name: /^Thank you/ })).not.toBeOnTheScreen();
+});
+
 test('a bank debit shows as processing, with no second Pay deposit', async () => {
   await renderUnpaidOrder();
   await pressButton('Pay deposit');

@@ -38,6 +38,7 @@ test('a cancelled order shows its refund and no further steps', async () => {
 
 test.each([
   ['submitted', 'failed', /Pay the deposit again/],
+  ['cancelled', 'processing', /We’ll refund it/],
   ['cancelled', 'refundFailed', /We couldn’t return your deposit/],
 ] as const)('a %s order with the deposit state %s says what to do', async (status, depositState, expectedText) => {
   const { user, order } = await createUserWithOrder();
@@ -75,7 +76,39 @@ test('the balance owed to the manufacturer is one tap away', async () => {
   await pressButton('Payments and balance');
 
   expect(screen.getByLabelText('Paid so far, $2,794.00')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Balance owed, $2,286.00')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Balance owed $2,286.00')).toBeOnTheScreen();
+});
+
+test('the payments of a cancelled order show the refunded amount', async () => {
+  const { user, order } = await createUserWithOrder();
+  await payDeposit(user, order.id);
+  await setOrderStatus(user, order.id, { status: 'cancelled' });
+  await launchOrder(user, order);
+
+  await pressButton('Payments and balance');
+
+  expect(await screen.findByLabelText('Deposit refunded, $2,540.00')).toBeOnTheScreen();
+});
+
+test('a deposit that covers the manufacturer total announces no later bill', async () => {
+  const { user, order } = await createUserWithOrder({ settings: { depositPct: 100 } });
+  await launchOrder(user, order);
+
+  await pressButton('Payments and balance');
+
+  await screen.findByLabelText('Balance owed $5,080.00');
+  expect(screen.queryByText(/bills you directly/)).not.toBeOnTheScreen();
+});
+
+test('a failed refund offers a call to the manufacturer', async () => {
+  const { user, order } = await createUserWithOrder();
+  const phone = await renderApp(user);
+  stubOrderResponse(phone, { ...order, status: 'cancelled', depositState: 'refundFailed' });
+  await openOrder(order);
+
+  await pressButton('Call');
+
+  expect(phone.deviceLog.openedUrls).toEqual(['tel:8005550126']);
 });
 
 test.each(['Quote PDF', 'Plans PDF'])('a team that has left Pro can open the %s', async documentName => {

@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createClient, createDesign, createQuote, submitOrder, type ApiUser } from '../../../dev/apiClient';
 import { ALL_FIELDS_SPEC } from '../../../dev/sampleDesigns';
 import { fillField, pressButton } from '../../support/interactions';
+import { failRequests, restoreNetwork } from '../../support/network';
 import { createUserWithOrder, fillShippingAddress, findOrderScreen, openOrderReview } from '../../support/orders';
 import { setAirplaneMode } from '../../support/phone';
 import { launchQuote, renderQuote } from '../../support/quote';
@@ -36,13 +37,13 @@ test('the review shows the manufacturer total and the deposit', async () => {
   await renderReview({ settings: { markupPct: 10, depositPct: 50 } });
 
   expect(screen.getByLabelText('Manufacturer total, $5,080.00')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Deposit due, $2,794.00')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Deposit due $2,794.00')).toBeOnTheScreen();
 });
 
 test('a deposit above the manufacturer total is capped, with the reason', async () => {
   await renderReview({ settings: { markupPct: 10, depositPct: 100 } });
 
-  expect(screen.getByLabelText('Deposit due, $5,080.00')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Deposit due $5,080.00')).toBeOnTheScreen();
   expect(screen.getByText(/you pay only their total/)).toBeOnTheScreen();
 });
 
@@ -70,6 +71,38 @@ test('the review shows the open warnings', async () => {
   await pressButton('Review');
 
   expect(screen.getAllByRole('alert')).toHaveLength(3);
+});
+
+test("the open warnings lead to the Designer's checks", async () => {
+  await renderReview({ design: { spec: ALL_FIELDS_SPEC } });
+  await pressButton('Review');
+
+  await pressButton('Fix in the design');
+
+  expect(await screen.findByRole('heading', { name: 'Design checks' })).toBeOnTheScreen();
+});
+
+test('the review warns of an active order after its request has been retried', async () => {
+  const { user, order } = await createUserWithOrder({ settings: { taxPct: 5 } });
+  const phone = await launchQuote(user, order.designName);
+  failRequests(phone, '/v1/orders');
+  await pressButton('Submit order');
+  await screen.findByRole('button', { name: 'Retry' });
+  restoreNetwork(phone);
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText(/This design already has order/)).toBeOnTheScreen();
+});
+
+test('a quote that has an order shows no shipping form', async () => {
+  const { user, order } = await createUserWithOrder();
+  await launchQuote(user, order.designName);
+
+  await pressButton('Submit order');
+
+  await screen.findByRole('heading', { name: 'Already ordered' });
+  expect(screen.queryByLabelText('Address')).not.toBeOnTheScreen();
 });
 
 test('the review warns of an active order of the same design', async () => {

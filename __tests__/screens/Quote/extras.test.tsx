@@ -39,6 +39,23 @@ test('an add-on is removed from its line', async () => {
   await expectTotal('$5,080.00');
 });
 
+test('the sheet shows the total with an add-on that was just switched on', async () => {
+  await renderQuote();
+  await pressButton('Add a line or add-on');
+
+  await pressControl('switch', 'Curbside delivery');
+
+  expect(screen.getByLabelText('Quote total $5,730.00')).toBeOnTheScreen();
+});
+
+test('a collapsed group expands to show a new line', async () => {
+  await renderQuote({ settings: { customLines: [PERMIT_LINE] } });
+
+  await addCustomLine({ description: 'Demolition', price: '900' });
+
+  expect(await screen.findByLabelText('Demolition, $900.00')).toBeOnTheScreen();
+});
+
 test('a custom line is locked on Free', async () => {
   await renderQuote({ user: { plan: 'free' } });
 

@@ -42,6 +42,12 @@ test('a fixed deposit replaces the percent', async () => {
   expect(await screen.findByLabelText('Total $5,080.00, $1,000.00 deposit')).toBeOnTheScreen();
 });
 
+test('a fixed deposit shows its cents', async () => {
+  await renderQuote({ settings: { fixedDepositCents: 99_950 } });
+
+  expect(screen.getByRole('button', { name: 'Deposit, $999.50' })).toBeOnTheScreen();
+});
+
 test('a percent replaces the fixed deposit', async () => {
   await renderQuote({ settings: { fixedDepositCents: 100_000 } });
   await pressButton('Deposit, $1,000');
@@ -68,4 +74,13 @@ test('the deposit sheet says why a fixed amount is offered', async () => {
   await pressButton('Deposit, 50%');
 
   expect(await screen.findByText(/Several states cap a contractor’s deposit/)).toBeOnTheScreen();
+});
+
+test("a homeowner's deposit sheet omits the advice for contractors", async () => {
+  await renderQuote({ user: { accountType: 'homeowner' } });
+
+  await pressButton('Deposit, 50%');
+
+  await screen.findByLabelText('Deposit percent');
+  expect(screen.queryByText(/Several states cap/)).not.toBeOnTheScreen();
 });

@@ -2,53 +2,64 @@ import {
   createDesignSpec,
   defineDesignSpec,
   DELIVERY_SKU,
-  MAX_NAME_LENGTH,
+  MAX_CUSTOM_LINE_COUNT,
   type Catalog,
   type DesignSpec,
-  type QuoteSettings,
 } from '@patiowright/core';
 import type { Page } from '@playwright/test';
-import { createClient, createDesign, createQuote, setPlan, signUpUser, updateQuoteSettings } from '../../apiClient';
-import { getTemplateSpec, uploadTemplateThumbnail } from '../../apiClient/templates';
+import { createDesign, setPlan, signUpUser, updateQuoteSettings } from '../../apiClient';
 import { getButton } from '../../browser/designer';
 import { expect, test } from '../../browser/fixtures';
 import { setAirplaneMode, stallRequests } from '../../browser/network';
 import { openQuote } from '../../browser/quote';
-import { captureScreen, captureScreenVariants } from '../capture';
+import { captureLandscape, captureScreen, captureScreenVariants, SMALL_PHONE_VIEWPORT } from '../capture';
+import { captureMissingDesign } from '../captureMissingDesign';
 import { LONG_NAME } from '../longName';
+import { createClientDesign, GRILL_RUN, LONG_NAMES, SEVEN_FIGURE_SETTINGS } from '../orderSamples';
 
-const TEMPLATE_ID = 'chefs-wall';
-const SETTINGS: Partial<QuoteSettings> = {
-  markupPct: 10,
-  taxPct: 8.25,
-  addOns: [{ sku: DELIVERY_SKU, qty: 1 }],
-  customLines: [{ description: 'Remove the old deck', qty: 6, unitCents: 7_500 }],
-};
+const DECK_LINE = { description: 'Remove the old deck', qty: 6, unitCents: 7_500 };
 const UNPOWERED_SPEC: DesignSpec = defineDesignSpec({
   ...createDesignSpec('straight'),
   sections: [{ items: [{ productSku: 'FRG-COYOTE-24', offsetIn: 10 }] }],
 });
 
-function toggleSwitch(page: Page, name: string): Promise<void> {
-  return page.getByRole('switch', { name }).tap();
+function toggleClientView(page: Page): Promise<void> {
+  return page.getByRole('switch', { name: 'Client view' }).tap();
 }
 
 test("a contractor's quote", async ({ page, serverUrl, openApp }) => {
   const user = await signUpUser(serverUrl, { plan: 'pro' });
-  const design = await createDesign(user, { name: 'Side yard grill run', spec: getTemplateSpec(TEMPLATE_ID) });
-  await uploadTemplateThumbnail(user, design.id, TEMPLATE_ID);
-  await updateQuoteSettings(user, design.id, SETTINGS);
+  const design = await createClientDesign(user, GRILL_RUN);
+  await updateQuoteSettings(user, design.id, { customLines: [DECK_LINE] });
   await openApp(user);
   await openQuote(page, design.name);
   await captureScreenVariants(page, 'quote-content');
+  await captureLandscape(page, 'quote-content');
 
-  await toggleSwitch(page, 'Client view');
+  await toggleClientView(page);
   await captureScreenVariants(page, 'quote-client-view');
-  await toggleSwitch(page, 'Client view');
+  await toggleClientView(page);
+
+  await setAirplaneMode(page, true);
+  await getButton(page, 'Generate PDF').tap();
+  await captureScreen(page, 'quote-offline');
+});
+
+test('the sheets of a quote', async ({ page, serverUrl, openApp }) => {
+  const user = await signUpUser(serverUrl, { plan: 'pro' });
+  const design = await createClientDesign(user, GRILL_RUN);
+  await updateQuoteSettings(user, design.id, { customLines: [DECK_LINE] });
+  await openApp(user);
+  await openQuote(page, design.name);
 
   await getButton(page, 'Deposit, 50%').tap();
   await captureScreenVariants(page, 'quote-deposit');
-  await getButton(page, 'Close').tap();
+  await page.getByRole('radio', { name: 'Fixed amount' }).tap();
+  await page.getByLabel('Deposit amount').fill('90,000');
+  await getButton(page, 'Set deposit').tap();
+  await captureScreen(page, 'quote-deposit-error');
+  await page.getByLabel('Deposit amount').fill('1,000');
+  await getButton(page, 'Set deposit').tap();
 
   await getButton(page, 'Add a line or add-on').tap();
   await captureScreenVariants(page, 'quote-extras');
@@ -57,13 +68,19 @@ test("a contractor's quote", async ({ page, serverUrl, openApp }) => {
   await getButton(page, 'Add discount').tap();
   await captureScreen(page, 'quote-discount-error');
   await page.getByLabel('Amount off').fill('250');
+  await captureScreenVariants(page, 'quote-discount');
   await getButton(page, 'Add discount').tap();
 
-  await getButton(page, /^Add-ons and custom/).tap();
   await page.getByLabel('Tax percent').fill('35');
+  await page.getByLabel('Tax percent').blur();
   await captureScreen(page, 'quote-field-error');
   await getButton(page, /^Remove the old deck/).tap();
   await captureScreenVariants(page, 'quote-custom-line');
+  await page.getByLabel('Description').clear();
+  await page.getByLabel('Quantity').fill('0');
+  await page.getByLabel('Price each').clear();
+  await getButton(page, 'Update').tap();
+  await captureScreen(page, 'quote-custom-line-error');
 });
 
 test("a homeowner's quote on Free", async ({ page, serverUrl, openApp }) => {
@@ -71,7 +88,7 @@ test("a homeowner's quote on Free", async ({ page, serverUrl, openApp }) => {
   const design = await createDesign(user, { spec: UNPOWERED_SPEC });
   await openApp(user);
   await openQuote(page, design.name);
-  await captureScreen(page, 'quote-gated');
+  await captureScreenVariants(page, 'quote-gated');
   await getButton(page, 'Add a line or add-on').tap();
   await captureScreen(page, 'quote-extras-gated');
   await getButton(page, 'Done').tap();
@@ -90,37 +107,44 @@ test("a homeowner's quote on Free", async ({ page, serverUrl, openApp }) => {
 
 test('a seven-figure quote with long names', async ({ page, serverUrl, openApp }) => {
   const user = await signUpUser(serverUrl, { plan: 'pro' });
-  const client = await createClient(user, { name: LONG_NAME });
-  const design = await createDesign(user, { name: LONG_NAME, clientId: client.id, spec: getTemplateSpec(TEMPLATE_ID) });
-  await updateQuoteSettings(user, design.id, {
-    markupPct: 112.125,
-    taxPct: 8.425,
-    fixedDepositCents: 125_000_000,
-    customLines: [{ description: 'W'.repeat(MAX_NAME_LENGTH), qty: 2.5, unitCents: 50_000_000 }],
-  });
-  const quote = await createQuote(user, design.id);
+  const design = await createClientDesign(user, LONG_NAMES);
+  await updateQuoteSettings(user, design.id, SEVEN_FIGURE_SETTINGS);
   await openApp(user);
   await openQuote(page, design.name);
   await captureScreenVariants(page, 'quote-long-names');
+
   await getButton(page, /^Add-ons and custom/).tap();
   await captureScreen(page, 'quote-lines-long-names');
-  await getButton(page, new RegExp(`^Quote ${quote.number}`)).tap();
-  await page.getByText('Prepared for').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'saved-quote-long-names');
+  await getButton(page, new RegExp(`^${LONG_NAME}, \\$`)).tap();
+  await captureScreen(page, 'quote-custom-line-long-names');
+  await getButton(page, 'Close').tap();
+
+  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
+  await page.getByRole('group', { name: /^Items,/ }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'quote-rates-long-names.small');
 });
 
 test('a quote with problems', async ({ page, serverUrl, openApp }) => {
   const user = await signUpUser(serverUrl, { plan: 'pro' });
-  const design = await createDesign(user);
+  const design = await createClientDesign(user, GRILL_RUN);
   const catalog = await user.requestJson<Catalog>('GET', '/v1/catalog');
-  const products = catalog.products.map(product => ({ ...product, active: product.category !== 'countertop' }));
+  const products = catalog.products.map(product => ({ ...product, active: product.sku !== DELIVERY_SKU }));
   await page.route('**/v1/catalog', route => route.fulfill({ json: { ...catalog, products } }));
   await openApp(user);
   await openQuote(page, design.name);
   await captureScreen(page, 'quote-discontinued');
 
+  const failRequests = await stallRequests(page, '**/quote-settings');
+  failRequests();
+  await getButton(page, 'Remove').tap();
+  await expect(page.getByText(/We’ll keep trying/)).toBeVisible();
+  await captureScreen(page, 'quote-sync-retrying');
+  await page.unroute('**/quote-settings');
+  await expect(page.getByText(/We’ll keep trying/)).toBeHidden();
+
   await getButton(page, 'Add a line or add-on').tap();
   await getButton(page, 'Custom line').tap();
+  await captureScreen(page, 'quote-custom-line-empty');
   await setPlan(user, 'free');
   await page.getByLabel('Description').fill('Permit');
   await page.getByLabel('Price each').fill('250');
@@ -129,51 +153,20 @@ test('a quote with problems', async ({ page, serverUrl, openApp }) => {
   await captureScreen(page, 'quote-sync-error');
 });
 
-test('earlier quotes', async ({ page, serverUrl, openApp }) => {
+test('a quote with the most lines', async ({ page, serverUrl, openApp }) => {
   const user = await signUpUser(serverUrl, { plan: 'pro' });
-  const client = await createClient(user);
-  const design = await createDesign(user, { clientId: client.id, spec: getTemplateSpec(TEMPLATE_ID) });
-  await uploadTemplateThumbnail(user, design.id, TEMPLATE_ID);
-  const firstQuote = await createQuote(user, design.id);
-  await updateQuoteSettings(user, design.id, SETTINGS);
-  const secondQuote = await createQuote(user, design.id);
+  const design = await createClientDesign(user, GRILL_RUN);
+  await updateQuoteSettings(user, design.id, { customLines: Array(MAX_CUSTOM_LINE_COUNT).fill(DECK_LINE) });
   await openApp(user);
   await openQuote(page, design.name);
-  const firstQuoteRow = getButton(page, new RegExp(`^Quote ${firstQuote.number}`));
-  await firstQuoteRow.scrollIntoViewIfNeeded();
-  await captureScreen(page, 'quote-earlier-quotes');
-
-  await getButton(page, new RegExp(`^Quote ${secondQuote.number}`)).tap();
-  await expect(getButton(page, 'View PDF')).toBeVisible();
-  await captureScreenVariants(page, 'saved-quote-content');
-  await getButton(page, 'Back').tap();
-
-  const quoteUrlPattern = `**/v1/quotes/${firstQuote.id}`;
-  const failRequests = await stallRequests(page, quoteUrlPattern);
-  await firstQuoteRow.tap();
-  await captureScreen(page, 'saved-quote-loading');
-  failRequests();
-  await expect(getButton(page, 'Retry')).toBeVisible();
-  await captureScreen(page, 'saved-quote-error');
-  const expiredDates = { createdAt: '2026-03-02T18:00:00Z', expiresAt: '2026-04-01T18:00:00Z' };
-  await page.route(quoteUrlPattern, route => route.fulfill({ json: { ...firstQuote, ...expiredDates } }));
-  await getButton(page, 'Retry').tap();
-  await expect(getButton(page, 'View PDF')).toBeVisible();
-  await captureScreen(page, 'saved-quote-expired');
-  await getButton(page, 'Back').tap();
-
-  await setAirplaneMode(page, true);
-  await getButton(page, 'Generate PDF').tap();
-  await captureScreen(page, 'quote-offline');
+  await getButton(page, 'Add a line or add-on').tap();
+  await captureScreen(page, 'quote-extras-limit');
 });
 
-test('the add-ons on a small phone', async ({ page, serverUrl, openApp }) => {
-  const user = await signUpUser(serverUrl);
+test('the quote of a design that was deleted', async ({ page, serverUrl, openApp }) => {
+  const user = await signUpUser(serverUrl, { plan: 'pro' });
   const design = await createDesign(user);
-  await page.setViewportSize({ width: 320, height: 568 });
   await openApp(user);
   await openQuote(page, design.name);
-  await captureScreen(page, 'quote-gated.small');
-  await getButton(page, 'Add a line or add-on').tap();
-  await captureScreen(page, 'quote-extras-gated.small');
+  await captureMissingDesign(page, 'quote', { user, design });
 });

@@ -26,10 +26,11 @@ function describeNextStep({ status, depositState, estimatedShipDate }: OrderSumm
 }
 
 export function OrderCard({ order, isStacked, onPress }: OrderCardProps) {
-  const { status, designName, clientName } = order;
+  const { status, depositState, designName, clientName } = order;
   const title = `Order ${order.number}`;
   const total = formatWholeDollars(order.totalCents);
   const nextStep = describeNextStep(order);
+  const hasPaymentFailure = depositState === 'failed' || depositState === 'refundFailed';
   const label = [title, designName, clientName, total, ORDER_STATUS_LABELS[status], nextStep]
     .filter(Boolean)
     .join(', ');
@@ -40,7 +41,7 @@ export function OrderCard({ order, isStacked, onPress }: OrderCardProps) {
       {status !== 'cancelled' && <OrderProgress status={status} />}
       <Row>
         <OrderStatusBadge status={status} />
-        <Text variant="caption" color="textSecondary" align="right" isFlexible>
+        <Text variant="caption" color={hasPaymentFailure ? 'error' : 'textSecondary'} align="right" isFlexible>
           {nextStep}
         </Text>
       </Row>

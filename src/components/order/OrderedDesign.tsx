@@ -1,9 +1,10 @@
 import type { OrderSummary } from '@patiowright/core';
 import { StyleSheet } from 'react-native';
-import { RADII } from '../../constants/layout';
 import { DesignPreview } from '../design/DesignPreview';
+import { SeparatedText } from '../SeparatedText';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
+import { orderPreviewStyles } from './orderPreviewStyles';
 
 type OrderedDesignProps = {
   design: Pick<OrderSummary, 'designName' | 'clientName' | 'spec' | 'thumbnailUrl'>;
@@ -20,7 +21,7 @@ export function OrderedDesign({ design, caption, isStacked }: OrderedDesignProps
         spec={design.spec}
         thumbnailUrl={design.thumbnailUrl}
         isCompact
-        style={[styles.preview, !isStacked && styles.smallPreview]}
+        style={[orderPreviewStyles.preview, !isStacked && orderPreviewStyles.smallPreview]}
       />
       <Column gap="xxsmall" isFlexible={!isStacked}>
         <Text variant="heading" numberOfLines={2}>
@@ -31,16 +32,12 @@ export function OrderedDesign({ design, caption, isStacked }: OrderedDesignProps
             {design.clientName}
           </Text>
         ) : null}
-        <Text variant="caption" color="textSecondary" isTabular>
+        <SeparatedText variant="caption" color="textSecondary" isTabular>
           {caption}
-        </Text>
+        </SeparatedText>
       </Column>
     </Stack>
   );
 }
 
-const styles = StyleSheet.create({
-  stack: { flexGrow: 1 },
-  preview: { aspectRatio: 3 / 2, borderRadius: RADII.small },
-  smallPreview: { width: '34%', maxWidth: 160 },
-});
+const styles = StyleSheet.create({ stack: { flexGrow: 1 } });

@@ -1,10 +1,16 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn, FadeOut, LinearTransition } from 'react-native-reanimated';
 import { ICON_SIZES, MIN_TOUCH_SIZE, SPACING } from '../../constants/layout';
+import { DURATIONS_MS } from '../../constants/motion';
 import { Icon } from '../Icon';
 import { Column } from '../Stack';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+
+const ENTERING = FadeIn.duration(DURATIONS_MS.medium);
+const EXITING = FadeOut.duration(DURATIONS_MS.short);
+const LAYOUT_TRANSITION = LinearTransition.duration(DURATIONS_MS.medium);
 
 type LineRowProps = {
   lineId: string;
@@ -44,10 +50,14 @@ function PlainLineRow({ lineId, description, detail, amount, onEdit }: LineRowPr
     children: content,
   };
 
-  return onEdit ? (
-    <Touchable {...rowProps} onPress={() => onEdit(lineId)} />
-  ) : (
-    <View {...rowProps} accessible role="group" />
+  return (
+    <Animated.View entering={ENTERING} exiting={EXITING} layout={LAYOUT_TRANSITION}>
+      {onEdit ? (
+        <Touchable {...rowProps} onPress={() => onEdit(lineId)} />
+      ) : (
+        <View {...rowProps} accessible role="group" />
+      )}
+    </Animated.View>
   );
 }
 

@@ -2,11 +2,10 @@ import { formatMoney, type DesignSpec, type QuoteTotals } from '@patiowright/cor
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADII, SPACING } from '../../constants/layout';
-import { AnimatedPrice } from '../AnimatedPrice';
+import { useIsLandscapeWindow } from '../../hooks/useIsLandscapeWindow';
 import { Card } from '../Card';
 import { DesignPreview } from '../design/DesignPreview';
-import { Column } from '../Stack';
-import { Text } from '../Text';
+import { HeadlineAmount } from './HeadlineAmount';
 import { useClientView } from './useClientView';
 
 /** The total changes with each keystroke, and the drawn plan does not. */
@@ -16,28 +15,20 @@ type QuoteTotalCardProps = { spec: DesignSpec; thumbnailUrl: string | null; tota
 
 export function QuoteTotalCard({ totals, ...previewProps }: QuoteTotalCardProps) {
   const { isClientView } = useClientView();
-  const depositText = `${formatMoney(totals.depositCents)} deposit`;
+  const isStacked = useIsLandscapeWindow() || isClientView;
   return (
     <Card style={styles.card}>
       <MemoizedPreview
         {...previewProps}
-        isCompact={!isClientView}
-        style={isClientView ? styles.widePreview : styles.preview}
+        isCompact={!isStacked}
+        style={isStacked ? styles.widePreview : styles.preview}
       />
-      <Column
-        accessible
-        role="group"
-        aria-label={`Total ${formatMoney(totals.totalCents)}, ${depositText}`}
-        style={styles.amounts}
-      >
-        <Text variant="caption" color="textSecondary">
-          Total
-        </Text>
-        <AnimatedPrice cents={totals.totalCents} formatCents={formatMoney} variant="display" />
-        <Text variant="caption" color="textSecondary" isTabular>
-          {depositText}
-        </Text>
-      </Column>
+      <HeadlineAmount
+        label="Total"
+        cents={totals.totalCents}
+        caption={`${formatMoney(totals.depositCents)} deposit`}
+        style={styles.total}
+      />
     </Card>
   );
 }
@@ -45,7 +36,7 @@ export function QuoteTotalCard({ totals, ...previewProps }: QuoteTotalCardProps)
 const styles = StyleSheet.create({
   // A total that is too wide to stand beside the picture wraps below it.
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.small, padding: SPACING.small },
-  preview: { flexGrow: 3, flexBasis: 80, maxWidth: '100%', borderRadius: RADII.small },
+  preview: { flexGrow: 5, flexBasis: 80, maxWidth: '100%', aspectRatio: 3 / 2, borderRadius: RADII.small },
   widePreview: { width: '100%', borderRadius: RADII.small },
-  amounts: { flexGrow: 1, padding: SPACING.small, paddingRight: 0 },
+  total: { flexGrow: 1, paddingLeft: SPACING.small, paddingVertical: SPACING.xsmall },
 });

@@ -28,7 +28,7 @@ export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>) {
 
   if (hasErrorCode(query.error, 'depositNotDue')) {
     return (
-      <Screen header={header}>
+      <Screen header={header} background="surface">
         <EmptyState
           icon="credit-card-check-outline"
           tone="neutral"

@@ -1,8 +1,8 @@
 import { formatCount, hasEntitlement, type Feature } from '@patiowright/core';
 import { Button } from '../../components/Button';
+import { ErrorState } from '../../components/ErrorState';
 import { LockedFeatureState } from '../../components/LockedFeatureState';
 import { RequestErrorState } from '../../components/RequestErrorState';
-import { ErrorState } from '../../components/ErrorState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useMe } from '../../hooks/useMe';

@@ -1,6 +1,7 @@
 import { ORDER_STEPS } from '@patiowright/core';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
+import { ColumnPair } from '../../components/ColumnPair';
 import { PREVIEW_ASPECT_RATIO } from '../../components/design/DesignPreview';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { Column, Row } from '../../components/Stack';
@@ -11,26 +12,37 @@ import { MARKER_SIZE } from './timeline/StepMarker';
 export function OrderDetailSkeleton() {
   return (
     <SkeletonGroup label="Loading the order">
-      <Card>
-        <View style={styles.preview}>
-          <Skeleton height="100%" radius={0} />
-        </View>
-        <Column gap="small" style={styles.content}>
-          <Skeleton width="45%" height={TYPOGRAPHY.title.fontSize} />
-          <Skeleton width="60%" />
-        </Column>
-      </Card>
-      <Card>
-        <Column gap="large" style={styles.content}>
-          {ORDER_STEPS.map(step => (
-            <Row key={step} gap="medium">
-              <Skeleton width={MARKER_SIZE} height={MARKER_SIZE} radius={RADII.pill} />
-              <Skeleton width="35%" />
-            </Row>
-          ))}
-        </Column>
-      </Card>
+      <ColumnPair first={<StatusSkeleton />} second={<TimelineSkeleton />} />
     </SkeletonGroup>
+  );
+}
+
+function StatusSkeleton() {
+  return (
+    <Card>
+      <View style={styles.preview}>
+        <Skeleton height="100%" radius={0} />
+      </View>
+      <Column gap="small" style={styles.content}>
+        <Skeleton width="45%" height={TYPOGRAPHY.title.fontSize} />
+        <Skeleton width="60%" />
+      </Column>
+    </Card>
+  );
+}
+
+function TimelineSkeleton() {
+  return (
+    <Card>
+      <Column gap="large" style={styles.content}>
+        {ORDER_STEPS.map(step => (
+          <Row key={step} gap="medium">
+            <Skeleton width={MARKER_SIZE} height={MARKER_SIZE} radius={RADII.pill} />
+            <Skeleton width="35%" />
+          </Row>
+        ))}
+      </Column>
+    </Card>
   );
 }
 

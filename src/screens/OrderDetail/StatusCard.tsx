@@ -1,61 +1,51 @@
-import {
-  DEPOSIT_STATE_LABELS,
-  formatMoney,
-  ORDER_STATUS_LABELS,
-  type DepositState,
-  type Order,
-} from '@patiowright/core';
-import { StyleSheet } from 'react-native';
+import { formatMoney, ORDER_STATUS_LABELS, type Order } from '@patiowright/core';
+import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { DesignPreview } from '../../components/design/DesignPreview';
-import type { IconName } from '../../components/Icon';
+import { SUCCESS_MARK_SIZE, SuccessMark } from '../../components/order/SuccessMark';
+import { SeparatedText } from '../../components/SeparatedText';
 import { Column, Row } from '../../components/Stack';
-import { StatusBadge } from '../../components/StatusBadge';
 import { Text } from '../../components/Text';
 import { useVoiceOverAnnouncement } from '../../components/useVoiceOverAnnouncement';
-import type { Tone } from '../../constants/colors';
 import { SPACING } from '../../constants/layout';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { DepositBadge } from './DepositBadge';
 
-const DEPOSIT_APPEARANCES: Record<DepositState, { tone: Tone; icon: IconName }> = {
-  unpaid: { tone: 'warning', icon: 'clock-outline' },
-  processing: { tone: 'neutral', icon: 'timer-sand' },
-  failed: { tone: 'error', icon: 'alert-circle-outline' },
-  paid: { tone: 'success', icon: 'check' },
-  refundPending: { tone: 'neutral', icon: 'timer-sand' },
-  refunded: { tone: 'neutral', icon: 'undo-variant' },
-  refundFailed: { tone: 'error', icon: 'alert-circle-outline' },
-};
+type StatusCardProps = { order: Order; isJustPaid: boolean };
 
-function hasDepositBadge({ status, depositState }: Order): boolean {
-  const isSameAsStatus = status === 'depositPaid' && depositState === 'paid';
-  const isNoLongerDue = status === 'cancelled' && depositState === 'unpaid';
-  return !isSameAsStatus && !isNoLongerDue;
-}
+export function StatusCard({ order, isJustPaid }: StatusCardProps) {
+  const isNarrow = useIsNarrowWindow();
+  // The confirmation can arrive while checkout still covers this screen, where the mark's animation would be missed.
+  const hasSuccessMark = useIsFocused() && isJustPaid;
+  const statusLabel = ORDER_STATUS_LABELS[order.status];
+  const depositBadge = <DepositBadge order={order} />;
+  useVoiceOverAnnouncement(statusLabel);
 
-export function StatusCard({ order }: { order: Order }) {
-  const { status, depositState, clientName } = order;
-  useVoiceOverAnnouncement(ORDER_STATUS_LABELS[status]);
   return (
     <Card>
-      <DesignPreview spec={order.spec} thumbnailUrl={order.thumbnailUrl} />
+      <View>
+        <DesignPreview spec={order.spec} thumbnailUrl={order.thumbnailUrl} />
+        {isNarrow && <View style={styles.previewBadge}>{depositBadge}</View>}
+        {hasSuccessMark && <SuccessMark outlineColor="surface" style={styles.successMark} />}
+      </View>
       <Column gap="xxsmall" style={styles.summary}>
-        <Row gap="xsmall" justify="space-between" style={styles.statusRow}>
-          <Text role="heading" aria-live="polite" variant="title">
-            {ORDER_STATUS_LABELS[status]}
+        <Row>
+          <Text role="heading" aria-live="polite" variant="title" isFlexible>
+            {statusLabel}
           </Text>
-          {hasDepositBadge(order) && (
-            <StatusBadge label={DEPOSIT_STATE_LABELS[depositState]} {...DEPOSIT_APPEARANCES[depositState]} />
-          )}
+          {!isNarrow && depositBadge}
         </Row>
-        <Text variant="caption" color="textSecondary" isTabular>
-          {[clientName, `Order\u00A0total\u00A0${formatMoney(order.totalCents)}`].filter(Boolean).join(' · ')}
-        </Text>
+        <SeparatedText variant="caption" color="textSecondary" isTabular>
+          {[order.clientName, `Order total ${formatMoney(order.totalCents)}`].filter(Boolean).join(' · ')}
+        </SeparatedText>
       </Column>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  previewBadge: { position: 'absolute', left: SPACING.medium, bottom: SPACING.medium },
+  successMark: { position: 'absolute', right: SPACING.large, bottom: -SUCCESS_MARK_SIZE / 2 },
   summary: { paddingHorizontal: SPACING.large, paddingVertical: SPACING.medium },
-  statusRow: { flexWrap: 'wrap' },
 });

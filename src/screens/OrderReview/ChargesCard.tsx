@@ -3,16 +3,18 @@ import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { KeyValueRow } from '../../components/KeyValueRow';
 import { ChargesCaption } from '../../components/order/ChargesCaption';
+import { HeadlineAmount } from '../../components/quote/HeadlineAmount';
 
 export function ChargesCard({ price }: { price: DesignPrice }) {
   const charges = calculateOrderCharges(price);
   const { manufacturerTotalCents, depositCents } = charges;
+  const balanceCents = manufacturerTotalCents - depositCents;
   return (
     <Card isPadded>
-      <KeyValueRow label="Manufacturer total" value={formatMoney(manufacturerTotalCents)} />
-      <KeyValueRow label="Balance" note="billed later" value={formatMoney(manufacturerTotalCents - depositCents)} />
+      <HeadlineAmount label="Deposit due" cents={depositCents} />
       <Divider />
-      <KeyValueRow label="Deposit due" value={formatMoney(depositCents)} isEmphasized />
+      {balanceCents > 0 && <KeyValueRow label="Balance" note="billed later" value={formatMoney(balanceCents)} />}
+      <KeyValueRow label="Manufacturer total" value={formatMoney(manufacturerTotalCents)} />
       <ChargesCaption charges={charges} quoteTotalCents={price.totals.totalCents} />
     </Card>
   );

@@ -1,21 +1,18 @@
 import { formatMoney, type Order } from '@patiowright/core';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
+import { SUCCESS_MARK_SIZE, SuccessMark } from '../../components/order/SuccessMark';
 import { Screen } from '../../components/Screen';
-import { ScrollBody } from '../../components/ScrollBody';
-import { Column, Row } from '../../components/Stack';
+import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { useVoiceOverAnnouncement } from '../../components/useVoiceOverAnnouncement';
-import { MAX_SHEET_WIDTH } from '../../constants/layout';
+import { SPACING } from '../../constants/layout';
 import { useMe } from '../../hooks/useMe';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { SuccessImage } from './SuccessImage';
+import { OrderOutcome } from './OrderOutcome';
 
 export function OrderSuccess({ order }: { order: Order }) {
   const navigation = useAppNavigation();
   const { email } = useMe().user;
-  const title = `Order ${order.number} is in`;
-  useVoiceOverAnnouncement(title);
 
   function openOrder(): void {
     navigation.popTo('Tabs', { screen: 'Orders' });
@@ -35,25 +32,22 @@ export function OrderSuccess({ order }: { order: Order }) {
   );
   return (
     <Screen footer={footer}>
-      <ScrollBody>
-        <Column gap="medium" justify="center" style={styles.content}>
-          <SuccessImage order={order} />
-          <Text role="heading" aria-live="polite" variant="display" align="center">
-            {title}
-          </Text>
-          <Text align="center">
-            Production starts once the {formatMoney(order.amounts.depositCents)} deposit is paid. We’ll keep you posted
-            at every step.
-          </Text>
-          <Text variant="caption" color="textSecondary" align="center">
-            {`A confirmation is on its way to\n${email}`}
-          </Text>
-        </Column>
-      </ScrollBody>
+      <OrderOutcome
+        order={order}
+        title={`Order ${order.number} is in`}
+        badge={<SuccessMark outlineColor="background" style={styles.successMark} />}
+      >
+        <Text align="center">
+          Production starts once the {formatMoney(order.amounts.depositCents)} deposit is paid. We’ll keep you posted at
+          every step.
+        </Text>
+        <Text variant="caption" color="textSecondary" align="center">
+          {`A confirmation is on its way to\n${email}`}
+        </Text>
+      </OrderOutcome>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, alignSelf: 'center', width: '100%', maxWidth: MAX_SHEET_WIDTH },
-});
+// Centers the mark on the picture's lower edge.
+const styles = StyleSheet.create({ successMark: { marginTop: -SUCCESS_MARK_SIZE / 2 - SPACING.medium } });

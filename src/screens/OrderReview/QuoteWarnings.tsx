@@ -1,31 +1,47 @@
-import { listQuoteWarnings, type QuoteSnapshot } from '@patiowright/core';
+import { listQuoteWarnings, type Quote } from '@patiowright/core';
 import { useMemo, useState } from 'react';
 import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { useFixDesignAction } from '../../components/quote/useFixDesignAction';
 import { Sheet } from '../../components/Sheet';
 
-export function QuoteWarnings({ snapshot }: { snapshot: QuoteSnapshot }) {
+const SUMMARY_MESSAGE = 'The kitchen is built exactly as designed.';
+
+type WarningSummaryProps = { warnings: string[]; onFix: () => void };
+
+export function QuoteWarnings({ quote: { designId, snapshot } }: { quote: Quote }) {
+  const fixAction = useFixDesignAction(designId);
   const warnings = useMemo(() => listQuoteWarnings(snapshot), [snapshot]);
   if (warnings.length === 0) {
     return null;
   }
-  return warnings.length === 1 ? <Banner message={warnings[0]} /> : <WarningSummary warnings={warnings} />;
+  if (warnings.length === 1) {
+    return <Banner message={warnings[0]} action={fixAction} />;
+  }
+  return <WarningSummary warnings={warnings} onFix={fixAction.onPress} />;
 }
 
-function WarningSummary({ warnings }: { warnings: string[] }) {
+function WarningSummary({ warnings, onFix }: WarningSummaryProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const message = 'The kitchen is built exactly as designed.';
+
+  function fixDesign(): void {
+    setIsSheetOpen(false);
+    onFix();
+  }
+
   return (
     <>
       <Banner
         title={`${warnings.length} open warnings.`}
-        message={message}
+        message={SUMMARY_MESSAGE}
         action={{ label: 'Review', onPress: () => setIsSheetOpen(true) }}
       />
       <Sheet
         isOpen={isSheetOpen}
         title="Open warnings"
-        subtitle={message}
+        subtitle={SUMMARY_MESSAGE}
         gap="small"
+        footer={<Button label="Fix in the design" onPress={fixDesign} />}
         onClose={() => setIsSheetOpen(false)}
       >
         {warnings.map(warning => (

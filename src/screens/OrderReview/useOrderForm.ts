@@ -9,6 +9,7 @@ import { useSubmitOrderMutation } from '../../store/api/ordersApi';
 import { useAppDispatch } from '../../store/hooks';
 import { getErrorMessage } from '../../store/http/getErrorMessage';
 import { requestNotifications } from '../../store/push/pushThunks';
+import { describeExistingOrder } from './describeExistingOrder';
 
 export type OrderFormState = {
   form: UseFormReturn<z.input<typeof orderFieldsSchema>, unknown, OrderFields>;
@@ -35,7 +36,7 @@ export function useOrderForm(quote: Quote, onSubmitted: (order: Order) => void):
     if (!order) {
       form.setError('root', { message: getErrorMessage(error) });
     } else if (order.id !== orderId) {
-      form.setError('root', { message: `This quote was already submitted as order ${order.number}.` });
+      form.setError('root', { message: describeExistingOrder(order) });
     } else {
       haptics.playSuccess();
       onSubmitted(order);

@@ -13,7 +13,7 @@ export function OrdersScreen() {
 
   if (!status && list.orders?.length === 0) {
     return (
-      <Screen header={<TabHeader title="Orders" />}>
+      <Screen header={<TabHeader title="Orders" />} isFullWidth>
         <NoOrdersState />
       </Screen>
     );
@@ -25,7 +25,7 @@ export function OrdersScreen() {
     </TabHeader>
   );
   return (
-    <Screen header={header}>
+    <Screen header={header} isFullWidth>
       <OrderResults key={status} list={list} onClearFilter={() => setStatus(undefined)} />
     </Screen>
   );

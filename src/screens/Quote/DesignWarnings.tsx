@@ -1,21 +1,17 @@
 import { getDesignWarnings, listDiscontinuedLines } from '@patiowright/core';
 import { useMemo } from 'react';
 import { Banner } from '../../components/Banner';
+import { useFixDesignAction } from '../../components/quote/useFixDesignAction';
 import { useCatalog } from '../../hooks/useCatalog';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { WorkingQuoteProps } from './useWorkingQuote';
 
 export function DesignWarnings({ quote: { design, price, editSettings } }: WorkingQuoteProps) {
-  const navigation = useAppNavigation();
+  const fixAction = useFixDesignAction(design.id);
   const catalog = useCatalog();
   const powerWarning = useMemo(
     () => getDesignWarnings(design.spec, catalog).find(warning => warning.code === 'missingOutlet'),
     [design.spec, catalog],
   );
-  const fixAction = {
-    label: 'Fix',
-    onPress: () => navigation.popTo('Designer', { designId: design.id, sheet: 'checks' }),
-  };
   const createRemoveAction = (sku: string) => ({
     label: 'Remove',
     onPress: () => editSettings({ addOns: { [sku]: null } }),

@@ -3,8 +3,7 @@ import { PriceBreakdown } from '../../components/quote/PriceBreakdown';
 import { QuoteHeader } from '../../components/quote/QuoteHeader';
 import { QuoteTotalCard } from '../../components/quote/QuoteTotalCard';
 import { useClientView } from '../../components/quote/useClientView';
-import { Screen } from '../../components/Screen';
-import { ScrollBody } from '../../components/ScrollBody';
+import { TwoColumnScreen } from '../../components/TwoColumnScreen';
 import { useIsContractor } from '../../hooks/useIsContractor';
 import { useRefresh } from '../../hooks/useRefresh';
 import type { LocalDesign } from '../../store/designs/localDesign';
@@ -28,24 +27,28 @@ export function QuoteEditor({ design }: { design: LocalDesign }) {
   const fieldError = isClientView ? undefined : (markupField.error ?? taxField.error);
 
   return (
-    <Screen
-      header={<QuoteHeader subtitle={`${design.name} · ${formatSaveStatus(design)}`} />}
+    <TwoColumnScreen
+      header={<QuoteHeader designName={design.name} versionLabel={formatSaveStatus(design)} />}
       footer={<QuoteFooter quote={quote} fieldError={fieldError} />}
-    >
-      <ScrollBody onRefresh={refreshQuote}>
+      first={
         <QuoteTotalCard
           spec={design.spec}
           thumbnailUrl={quote.draftPreview?.uri ?? design.thumbnailUrl}
           totals={quote.price.totals}
         />
-        <EditableLines quote={quote} />
-        {!isClientView && <RateTiles quote={quote} markupField={markupField} taxField={taxField} />}
-        <SettingsNotice quote={quote} />
-        <DesignWarnings quote={quote} />
-        <PriceBreakdown totals={quote.price.totals} rates={isClientView ? quote.settings : undefined} />
-        {isContractor && !isClientView && <QuoteParties design={design} />}
-        {design.version !== null && <EarlierQuotes designId={design.id} />}
-      </ScrollBody>
-    </Screen>
+      }
+      second={
+        <>
+          <EditableLines quote={quote} />
+          {!isClientView && <RateTiles quote={quote} markupField={markupField} taxField={taxField} />}
+          <SettingsNotice quote={quote} />
+          <DesignWarnings quote={quote} />
+          <PriceBreakdown totals={quote.price.totals} rates={isClientView ? quote.settings : undefined} />
+          {isContractor && !isClientView && <QuoteParties design={design} />}
+          {design.version !== null && <EarlierQuotes designId={design.id} />}
+        </>
+      }
+      onRefresh={refreshQuote}
+    />
   );
 }

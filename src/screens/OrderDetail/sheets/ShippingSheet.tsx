@@ -6,7 +6,7 @@ import type { OrderSheetProps } from './types';
 export function ShippingSheet({ order, ...sheetProps }: OrderSheetProps) {
   const { shippingAddress, note, manufacturer } = order;
   return (
-    <Sheet {...sheetProps} title="Shipping" gap="medium">
+    <Sheet {...sheetProps} title="Shipping">
       <DetailList
         details={[
           { icon: 'account-outline', label: 'Name', text: shippingAddress.name },

@@ -7,7 +7,7 @@ import { Text } from '../../../components/Text';
 import { SPACING } from '../../../constants/layout';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { buildTimeline, type TimelineStep } from './buildTimeline';
-import { StepMarker } from './StepMarker';
+import { MARKER_SIZE, StepMarker } from './StepMarker';
 
 export function Timeline({ order }: { order: Order }) {
   const steps = buildTimeline(order);
@@ -33,8 +33,8 @@ function TimelineRow({ step, nextStep }: { step: TimelineStep; nextStep: Timelin
         <StepMarker phase={step.phase} />
         {nextStep && <View style={[styles.line, { backgroundColor: lineColor }]} />}
       </Column>
-      <Column isFlexible style={[styles.text, nextStep && styles.textBeforeNextStep]}>
-        <Row>
+      <Column isFlexible style={nextStep && styles.textBeforeNextStep}>
+        <Row style={styles.titleRow}>
           <Text weight={day ? 'semibold' : 'regular'} color={day ? 'text' : 'textSecondary'} isFlexible>
             {title}
           </Text>
@@ -55,6 +55,6 @@ function TimelineRow({ step, nextStep }: { step: TimelineStep; nextStep: Timelin
 const styles = StyleSheet.create({
   card: { padding: SPACING.large },
   line: { flex: 1, width: 2 },
-  text: { paddingTop: SPACING.xxsmall },
-  textBeforeNextStep: { paddingBottom: 18 },
+  titleRow: { minHeight: MARKER_SIZE },
+  textBeforeNextStep: { paddingBottom: SPACING.large },
 });

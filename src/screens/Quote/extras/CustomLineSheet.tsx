@@ -1,5 +1,6 @@
 import { applyMarkup, formatMoney } from '@patiowright/core';
 import { Button } from '../../../components/Button';
+import { Divider } from '../../../components/Divider';
 import { getNextKeyProps } from '../../../components/fieldProps';
 import { FormSheet } from '../../../components/FormSheet';
 import { FormTextField } from '../../../components/FormTextField';
@@ -59,6 +60,7 @@ export function CustomLineSheet(options: CustomLineFormOptions) {
           onSubmitEditing={submitForm}
         />
       </Row>
+      <Divider />
       <KeyValueRow
         label={markupPct > 0 ? 'Client sees' : 'Line total'}
         note={markupPct > 0 ? 'with markup' : undefined}

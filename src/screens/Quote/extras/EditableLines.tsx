@@ -1,7 +1,9 @@
 import { useCallback, useState } from 'react';
+import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { QuoteLines } from '../../../components/quote/QuoteLines';
 import { useClientView } from '../../../components/quote/useClientView';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import type { WorkingQuoteProps } from '../useWorkingQuote';
 import { CustomLineSheet } from './CustomLineSheet';
 import { ExtrasSheet } from './ExtrasSheet';
@@ -13,6 +15,7 @@ type SheetRequest = { newLineKind?: LineKind; pressedLineId?: string };
 /** The quote's lines with the sheets that edit them. Those show prices before markup, so Client view has none. */
 export function EditableLines({ quote }: WorkingQuoteProps) {
   const { isClientView } = useClientView();
+  const isNarrow = useIsNarrowWindow();
   const [sheet, setSheet] = useState<SheetRequest | null>(null);
   const editExtra = useCallback((pressedLineId: string) => setSheet({ pressedLineId }), []);
   const closeSheet = () => setSheet(null);
@@ -29,7 +32,7 @@ export function EditableLines({ quote }: WorkingQuoteProps) {
             aria-label="Add a line or add-on"
             title="Add a line or add-on"
             subtitle="Delivery, installation and more"
-            icon="plus"
+            leading={<IconTile icon="plus" tone="primary" isCompact={isNarrow} />}
             color="primary"
             trailingIcon={null}
             onPress={() => setSheet({})}

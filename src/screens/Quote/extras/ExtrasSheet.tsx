@@ -4,8 +4,10 @@ import type { IconName } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
+import { HeadlineAmount } from '../../../components/quote/HeadlineAmount';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { Sheet } from '../../../components/Sheet';
+import { Row } from '../../../components/Stack';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { useFeatureGate } from '../../../hooks/useFeatureGate';
 import { useIsContractor } from '../../../hooks/useIsContractor';
@@ -26,22 +28,24 @@ export function ExtrasSheet({ quote, onNewLine, onClose }: ExtrasSheetProps) {
   const isContractor = useIsContractor();
   const rowProps = { isAtLimit: quote.settings.customLines.length >= MAX_CUSTOM_LINE_COUNT, onNewLine };
 
+  const footer = (
+    <Row gap="large">
+      <HeadlineAmount label="Quote total" cents={quote.price.totals.totalCents} isCompact />
+      <Button label="Done" isFlexible onPress={onClose} />
+    </Row>
+  );
   return (
-    <Sheet
-      isOpen
-      title="Add to this quote"
-      gap="small"
-      footer={<Button label="Done" onPress={onClose} />}
-      onClose={onClose}
-    >
+    <Sheet isOpen title="Add to this quote" gap="small" footer={footer} onClose={onClose}>
       <ListGroup>
         <NewLineRow {...rowProps} kind="charge" />
         {isContractor && <NewLineRow {...rowProps} kind="discount" />}
       </ListGroup>
       <SectionHeading title="Add-ons" variant="heading" />
-      {listActiveParts(catalog, 'addOn').map(addOn => (
-        <AddOnRow key={addOn.sku} quote={quote} addOn={addOn} />
-      ))}
+      <ListGroup>
+        {listActiveParts(catalog, 'addOn').map(addOn => (
+          <AddOnRow key={addOn.sku} quote={quote} addOn={addOn} />
+        ))}
+      </ListGroup>
     </Sheet>
   );
 }

@@ -5,6 +5,7 @@ import { Button } from '../../../components/Button';
 import { FormSheet } from '../../../components/FormSheet';
 import { FormTextField } from '../../../components/FormTextField';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import { useIsContractor } from '../../../hooks/useIsContractor';
 import type { WorkingQuoteProps } from '../useWorkingQuote';
 import { useDepositForm } from './useDepositForm';
 
@@ -23,6 +24,7 @@ function describePayments({ totalCents, depositCents }: QuoteTotals): string {
 }
 
 export function DepositSheet({ quote, onClose }: WorkingQuoteProps & { onClose: () => void }) {
+  const isContractor = useIsContractor();
   const { form, totals, submitForm } = useDepositForm(quote, onClose);
   const { value: mode, onChange: setMode } = useController({ control: form.control, name: 'mode' }).field;
 
@@ -51,7 +53,12 @@ export function DepositSheet({ quote, onClose }: WorkingQuoteProps & { onClose: 
         selectTextOnFocus
         onSubmitEditing={submitForm}
       />
-      <Banner tone="neutral" message="Several states cap a contractor’s deposit. If yours does, set a fixed amount." />
+      {isContractor && (
+        <Banner
+          tone="neutral"
+          message="Several states cap a contractor’s deposit. If yours does, set a fixed amount."
+        />
+      )}
     </FormSheet>
   );
 }

@@ -1,15 +1,12 @@
-import { formatWholeDollars } from '@patiowright/core';
 import { useState } from 'react';
-import { Card } from '../../../components/Card';
+import { StyleSheet } from 'react-native';
 import { FieldError } from '../../../components/FieldError';
-import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
 import { useIsContractor } from '../../../hooks/useIsContractor';
 import type { WorkingQuoteProps } from '../useWorkingQuote';
 import { DepositSheet } from './DepositSheet';
+import { DepositTile } from './DepositTile';
 import { PercentTile } from './PercentTile';
-import { tileStyles } from './tileStyles';
 import type { PercentField } from './usePercentField';
 
 type RateTilesProps = WorkingQuoteProps & { markupField: PercentField; taxField: PercentField };
@@ -17,32 +14,13 @@ type RateTilesProps = WorkingQuoteProps & { markupField: PercentField; taxField:
 export function RateTiles({ quote, markupField, taxField }: RateTilesProps) {
   const isContractor = useIsContractor();
   const [isDepositSheetOpen, setIsDepositSheetOpen] = useState(false);
-  const { depositPct, fixedDepositCents } = quote.settings;
-  const [depositText, depositUnit] = fixedDepositCents
-    ? [formatWholeDollars(fixedDepositCents), '']
-    : [depositPct, '%'];
 
   return (
     <Column gap="xsmall">
-      <Row align="stretch">
+      <Row align="stretch" style={styles.tiles}>
         {isContractor && <PercentTile {...markupField} label="Markup" />}
         <PercentTile {...taxField} label="Tax" />
-        <Card
-          aria-label={`Deposit, ${depositText}${depositUnit}`}
-          onPress={() => setIsDepositSheetOpen(true)}
-          style={[tileStyles.tile, fixedDepositCents !== undefined && tileStyles.amountTile]}
-        >
-          <Row gap="xxsmall">
-            <Text variant="caption" color="textSecondary">
-              Deposit
-            </Text>
-            <Icon name="chevron-down" size="xsmall" color="textSecondary" />
-          </Row>
-          <Text variant="control">
-            {depositText}
-            <Text variant="control" color="textSecondary">{` ${depositUnit}`}</Text>
-          </Text>
-        </Card>
+        <DepositTile settings={quote.settings} onPress={() => setIsDepositSheetOpen(true)} />
       </Row>
       <FieldError message={markupField.error} />
       <FieldError message={taxField.error} />
@@ -50,3 +28,5 @@ export function RateTiles({ quote, markupField, taxField }: RateTilesProps) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ tiles: { flexWrap: 'wrap' } });

@@ -9,5 +9,4 @@ export const tileStyles = StyleSheet.create({
     paddingVertical: SPACING.small,
     borderRadius: RADII.control,
   },
-  amountTile: { flexGrow: 0, flexBasis: 'auto', minWidth: '32%' },
 });

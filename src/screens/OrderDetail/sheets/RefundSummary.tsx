@@ -1,0 +1,26 @@
+import { DEPOSIT_STATE_LABELS, formatMoney, type Order } from '@patiowright/core';
+import { Card } from '../../../components/Card';
+import { Divider } from '../../../components/Divider';
+import { KeyValueRow } from '../../../components/KeyValueRow';
+import { HeadlineAmount } from '../../../components/quote/HeadlineAmount';
+import { DepositNotice } from '../DepositNotice';
+
+/** The payments of a cancelled order. */
+export function RefundSummary({ order }: { order: Order }) {
+  const { depositState, amounts } = order;
+  const isCharged = depositState !== 'unpaid' && depositState !== 'failed';
+  return (
+    <>
+      <Card isPadded>
+        <HeadlineAmount label="Balance owed" cents={amounts.balanceCents} caption="This order was canceled." />
+        <Divider />
+        {isCharged ? (
+          <KeyValueRow label={DEPOSIT_STATE_LABELS[depositState]} value={formatMoney(amounts.depositCents)} />
+        ) : (
+          <KeyValueRow label="Deposit" value="Not charged" />
+        )}
+      </Card>
+      <DepositNotice order={order} />
+    </>
+  );
+}
