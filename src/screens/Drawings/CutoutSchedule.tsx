@@ -7,6 +7,7 @@ import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { RADII, SPACING } from '../../constants/layout';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 
 const KEY_BADGE_SIZE = 28;
 
@@ -46,6 +47,7 @@ export function CutoutSchedule({ entries }: { entries: ScheduleEntry[] }) {
 
 function ScheduleRow({ entry }: { entry: ScheduleEntry }) {
   const { colors } = useAppTheme();
+  const isSizeBelowName = useIsNarrowWindow();
   const { key, product, item } = entry;
   const name = `${product.brand} ${getProductNoun(product)}${item.sideHint === 'back' ? ', back' : ''}`;
   const size = formatCutoutSize(entry);
@@ -55,15 +57,18 @@ function ScheduleRow({ entry }: { entry: ScheduleEntry }) {
       role="group"
       aria-label={`${key}, ${name}, ${size}`}
       title={name}
+      subtitle={isSizeBelowName ? size : null}
       leading={
         <View style={[styles.keyBadge, { backgroundColor: colors.surfaceMuted }]}>
           <Text variant="badge">{key}</Text>
         </View>
       }
       trailing={
-        <Text variant="caption" color="textSecondary" align="right" style={styles.size}>
-          {size}
-        </Text>
+        !isSizeBelowName && (
+          <Text variant="caption" color="textSecondary" align="right" style={styles.size}>
+            {size}
+          </Text>
+        )
       }
     />
   );

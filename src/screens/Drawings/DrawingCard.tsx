@@ -26,6 +26,11 @@ export function DrawingCard({ view: { title, drawing }, drawingWidth }: DrawingC
         <Text role="heading" weight="semibold" isFlexible>
           {title}
         </Text>
+        {isZoomed && (
+          <Text variant="caption" color="textSecondary">
+            Drag to see more
+          </Text>
+        )}
         <IconButton
           icon={isZoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
           label={`${isZoomed ? 'Zoom out' : 'Zoom in'}, ${title}`}

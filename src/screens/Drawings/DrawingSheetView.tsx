@@ -5,6 +5,7 @@ import { Card } from '../../components/Card';
 import { ColumnPair } from '../../components/ColumnPair';
 import { KeyValueRow } from '../../components/KeyValueRow';
 import { ScrollBody } from '../../components/ScrollBody';
+import { Text } from '../../components/Text';
 import { BORDER_WIDTH, SCREEN_PADDING, SPACING } from '../../constants/layout';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useIsLandscapeWindow } from '../../hooks/useIsLandscapeWindow';
@@ -39,6 +40,9 @@ export function DrawingSheetView({ spec, section }: DrawingSheetViewProps) {
     <>
       <CutoutSchedule entries={schedule} />
       <Card isPadded>
+        <Text role="heading" weight="semibold">
+          Specifications
+        </Text>
         {specifications.map(({ label, value }) => (
           <KeyValueRow key={label} label={label} value={value} />
         ))}

@@ -4,9 +4,10 @@ import { BottomBar } from '../../components/BottomBar';
 import { formatTimeAndAuthor } from '../../components/design/formatDay';
 import { VersionChanges } from '../../components/design/VersionChanges';
 import { Divider } from '../../components/Divider';
+import { SeparatedText } from '../../components/SeparatedText';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { SCREEN_PADDING, SPACING } from '../../constants/layout';
+import { MAX_CONTENT_WIDTH, SCREEN_PADDING, SPACING } from '../../constants/layout';
 import { useDesignPrice } from '../../hooks/useDesignPrice';
 import type { VersionHistoryItem } from '../../store/designs/versionHistory';
 import type { LocalDesign } from '../../store/designs/localDesign';
@@ -19,14 +20,14 @@ export function VersionPanel({ design, version }: VersionPanelProps) {
 
   return (
     <>
-      <Row gap="large" align="flex-start" style={styles.header}>
+      <Row gap="large" align="flex-start" style={[styles.limitedWidth, styles.header]}>
         <Column isFlexible>
           <Text role="heading" variant="title">
             Version {version.version}
           </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <SeparatedText variant="caption" color="textSecondary" numberOfLines={2}>
             {formatTimeAndAuthor(version)}
-          </Text>
+          </SeparatedText>
         </Column>
         <Column align="flex-end">
           <Text variant="title" isTabular>
@@ -38,7 +39,7 @@ export function VersionPanel({ design, version }: VersionPanelProps) {
         </Column>
       </Row>
       <Divider />
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.changes}>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.limitedWidth, styles.changes]}>
         <VersionChanges version={version} />
       </ScrollView>
       <BottomBar>
@@ -49,6 +50,7 @@ export function VersionPanel({ design, version }: VersionPanelProps) {
 }
 
 const styles = StyleSheet.create({
+  limitedWidth: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
   header: { padding: SCREEN_PADDING, paddingBottom: SPACING.medium },
   changes: { paddingHorizontal: SCREEN_PADDING, paddingVertical: SPACING.medium },
 });

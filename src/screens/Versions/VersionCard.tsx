@@ -61,7 +61,7 @@ export function VersionCard({ version, markupPct, isLatest, onPress }: VersionCa
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: SPACING.medium, padding: SPACING.medium },
-  compactPreview: { width: VERSION_PREVIEW_WIDTH },
+  compactPreview: { width: VERSION_PREVIEW_WIDTH, maxWidth: '35%' },
   preview: { borderRadius: RADII.small },
   wrappingRow: { flexWrap: 'wrap', rowGap: SPACING.xxsmall },
   byline: { maxWidth: '100%' },

@@ -4,8 +4,8 @@ import { DesignErrorState } from '../../components/design/DesignErrorState';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
 import { SPACING } from '../../constants/layout';
-import { useColumnCount } from '../../hooks/useColumnCount';
 import { useVersionHistory } from '../../hooks/useVersionHistory';
+import { useWindowColumnCount } from '../../hooks/useWindowColumnCount';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { getPaginationProps } from '../../store/api/pagination';
 import type { QueryState } from '../../store/api/queryState';
@@ -17,7 +17,7 @@ type VersionListProps = { designId: string; design: LocalDesign | undefined; des
 
 export function VersionList({ designId, design, designQuery }: VersionListProps) {
   const navigation = useAppNavigation();
-  const columnCount = useColumnCount();
+  const columnCount = useWindowColumnCount();
   const { versions, isIncomplete, query } = useVersionHistory(designId);
 
   if (!design || (isIncomplete && versions.length === 0)) {

@@ -8,7 +8,7 @@ export function VersionsScreen({ navigation, route }: ScreenProps<'Versions'>) {
   const { designId } = route.params;
   const { design, query } = useLocalDesign(designId);
   return (
-    <Screen header={<ScreenHeader title="Versions" subtitle={design?.name} onBack={navigation.goBack} />}>
+    <Screen isFullWidth header={<ScreenHeader title="Versions" subtitle={design?.name} onBack={navigation.goBack} />}>
       <VersionList designId={designId} design={design} designQuery={query} />
     </Screen>
   );

@@ -23,8 +23,9 @@ type CatalogSheetProps = WorkspaceProps &
     replacedItem?: ItemGeometry;
   };
 
-/** Only the sheet's header, which then covers the action bar. */
-const COLLAPSED_HEIGHT = 60;
+/** During a drag the sheet shows only its header, which covers the action bar. */
+const HEADER_HEIGHT = 60;
+const ACTION_BAR_HEIGHT = 55;
 /** On a tablet the kitchen stays in view above the sheet. */
 const TABLET_HEIGHT = 760;
 
@@ -37,7 +38,8 @@ export function CatalogSheet({ workspace, maxHeight, replacedItem, onHeightChang
   const [contentHeight, setContentHeight] = useState(0);
   const { draggedProduct, touchPoint, dragHandlers } = useProductDrag(workspace);
   const expandedHeight = useIsLandscapeWindow() ? windowHeight : Math.min(maxHeight, TABLET_HEIGHT);
-  const height = draggedProduct ? COLLAPSED_HEIGHT + insets.bottom : expandedHeight;
+  const collapsedHeight = Math.max(HEADER_HEIGHT, ACTION_BAR_HEIGHT + insets.bottom);
+  const height = draggedProduct ? collapsedHeight : expandedHeight;
 
   const placeProduct = (product: PlaceableProduct) => {
     if (replacedItem) {

@@ -2,22 +2,18 @@ import type { PlaceableProduct } from '@patiowright/core';
 import { useState } from 'react';
 import { EmptyState } from '../../../components/EmptyState';
 import { PagedList } from '../../../components/PagedList';
-import { useIsLandscapeWindow } from '../../../hooks/useIsLandscapeWindow';
-import { useIsWideWindow } from '../../../hooks/useIsWideWindow';
 import { useStableCallback } from '../../../hooks/useStableCallback';
 import { CategoryChips } from './CategoryChips';
 import { ProductCard, type ProductCardOptions } from './ProductCard';
 import { createFilter, filterProducts, listActiveCategories, listBrands } from './productFilter';
 import { ProductFilterBar } from './ProductFilterBar';
+import { useProductColumnCount } from './useProductColumnCount';
 
 type ProductBrowserProps = ProductCardOptions & { products: PlaceableProduct[] };
 
-const COLUMN_COUNTS = { narrowSheet: 2, wideSheet: 4 };
-
 export function ProductBrowser({ products, onSelect, ...cardOptions }: ProductBrowserProps) {
   const selectProduct = useStableCallback(onSelect);
-  const isWideWindow = useIsWideWindow();
-  const isSideSheet = useIsLandscapeWindow();
+  const columnCount = useProductColumnCount();
   const [filter, setFilter] = useState(createFilter(cardOptions.isReplacing ? null : 'cooking'));
   const categories = listActiveCategories(filter);
 
@@ -28,7 +24,7 @@ export function ProductBrowser({ products, onSelect, ...cardOptions }: ProductBr
         // A new key returns the list to its top.
         key={[filter.brand, ...categories].join()}
         items={filterProducts(products, filter)}
-        numColumns={isWideWindow && !isSideSheet ? COLUMN_COUNTS.wideSheet : COLUMN_COUNTS.narrowSheet}
+        numColumns={columnCount}
         keyExtractor={product => product.sku}
         renderItem={product => <ProductCard {...cardOptions} product={product} onSelect={selectProduct} />}
         ListHeaderComponent={

@@ -18,7 +18,6 @@ import { getProductImage } from '../../../constants/images';
 import { BORDER_WIDTH, RADII, SPACING } from '../../../constants/layout';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
-import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { createProductGesture, DRAG_DELAY_MS } from './createProductGesture';
 import type { ProductDragHandlers } from './useProductDrag';
 
@@ -38,8 +37,7 @@ export const ProductCard = memo(PlainProductCard);
 
 function PlainProductCard({ product, markupPct, isReplacing, dragHandlers, onSelect }: ProductCardProps) {
   const { colors } = useAppTheme();
-  const isNarrowWindow = useIsNarrowWindow();
-  const isShortWindow = useIsShortWindow();
+  const isRow = useIsNarrowWindow();
   const price = formatMoney(applyMarkup(product.priceCents, markupPct));
   const sizes = [`${formatInches(product.widthIn)} wide`, describeCutout(product)];
   const dragGesture = createProductGesture(product, dragHandlers).enabled(!isReplacing);
@@ -54,42 +52,42 @@ function PlainProductCard({ product, markupPct, isReplacing, dragHandlers, onSel
           // A long press starts the drag, so its release must not also count as a tap.
           onLongPress={() => undefined}
           delayLongPress={DRAG_DELAY_MS}
-          style={[styles.card, { borderColor: colors.border }]}
+          style={[styles.card, isRow && styles.rowCard, { borderColor: colors.border }]}
         >
           <View
             aria-hidden
-            style={[styles.imageFrame, isShortWindow && styles.shortImageFrame, { backgroundColor: colors.background }]}
+            style={[
+              styles.imageFrame,
+              isRow ? styles.leadingImageFrame : styles.topImageFrame,
+              { backgroundColor: colors.background },
+            ]}
           >
             <Image source={getProductImage(product)} resizeMode="contain" style={styles.image} />
           </View>
-          <Column style={styles.details}>
-            <Text variant="caption" color="textSecondary">
-              {product.brand}
-            </Text>
-            <Text variant="label" weight="semibold">
-              {product.name}
-            </Text>
-            {sizes.map(size => (
-              <Text key={size} variant="badge" weight="regular" color="textSecondary">
-                {size}
+          <Column isFlexible={isRow} style={styles.fill}>
+            <Column style={styles.details}>
+              <Text variant="caption" color="textSecondary">
+                {product.brand}
               </Text>
-            ))}
+              <Text variant="label" weight="semibold">
+                {product.name}
+              </Text>
+              {sizes.map(size => (
+                <Text key={size} variant="badge" weight="regular" color="textSecondary">
+                  {size}
+                </Text>
+              ))}
+            </Column>
+            <Row gap="xxsmall" style={styles.priceRow}>
+              <Text variant="control" isTabular isFlexible>
+                {' '}
+                {price}
+              </Text>
+              <View style={[styles.actionIcon, { backgroundColor: colors.primaryContainer }]}>
+                <Icon name={isReplacing ? 'swap-horizontal' : 'plus'} color="onPrimaryContainer" />
+              </View>
+            </Row>
           </Column>
-          <Row gap="xxsmall" style={styles.priceRow}>
-            <Text
-              variant={isNarrowWindow ? 'label' : 'control'}
-              weight="semibold"
-              isTabular
-              isFlexible
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
-              {price}
-            </Text>
-            <View style={[styles.actionIcon, { backgroundColor: colors.primaryContainer }]}>
-              <Icon name={isReplacing ? 'swap-horizontal' : 'plus'} color="onPrimaryContainer" />
-            </View>
-          </Row>
         </Touchable>
       </View>
     </GestureDetector>
@@ -107,9 +105,11 @@ function describeCutout(product: PlaceableProduct): string {
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
   card: { flexGrow: 1, borderWidth: BORDER_WIDTH, borderRadius: RADII.card },
-  imageFrame: { aspectRatio: 3 / 2, pointerEvents: 'none' },
-  shortImageFrame: { aspectRatio: 2 },
-  image: { width: '100%', height: '100%' },
+  rowCard: { flexDirection: 'row' },
+  imageFrame: { pointerEvents: 'none' },
+  topImageFrame: { aspectRatio: 3 / 2 },
+  leadingImageFrame: { width: '38%' },
+  image: { position: 'absolute', width: '100%', height: '100%' },
   details: { flexGrow: 1, gap: SPACING.xxsmall, paddingHorizontal: SPACING.medium, paddingTop: SPACING.small },
   priceRow: { padding: SPACING.small, paddingTop: SPACING.xsmall, paddingLeft: SPACING.medium },
   actionIcon: { padding: SPACING.xsmall + BORDER_WIDTH, borderRadius: RADII.pill },

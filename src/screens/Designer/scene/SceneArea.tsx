@@ -4,27 +4,27 @@ import { SIDE_CARD_OUTER_WIDTH } from '../../../components/design/SideCard';
 import { Column } from '../../../components/Stack';
 import { MIN_TOUCH_SIZE, SCREEN_PADDING, SPACING } from '../../../constants/layout';
 import { useIsLandscapeWindow } from '../../../hooks/useIsLandscapeWindow';
-import type { WorkspaceProps } from '../useWorkspace';
+import type { ControlsProps } from '../useWorkspaceControls';
 import { DesignerScene } from './DesignerScene';
 import { DesignSummary, SUMMARY_HEIGHT } from './DesignSummary';
 
-type SceneAreaProps = WorkspaceProps & {
+type SceneAreaProps = ControlsProps & {
   /** Floats over the top of the scene while there is room. */
   children: ReactNode;
 };
 
 /** The controls at the top stand in the corners, so the kitchen may reach into their row. */
-const FRAME_INSETS = { top: 28, bottom: 44 };
+const FRAME_INSETS = { top: 36, bottom: 44 };
 const MIN_HEIGHT_FOR_CONTROLS = MIN_TOUCH_SIZE + SUMMARY_HEIGHT;
 
 /** The space that the header and the panel leave, in which the camera frames the kitchen. */
-export function SceneArea({ workspace, children }: SceneAreaProps) {
+export function SceneArea({ controls, children }: SceneAreaProps) {
   const { height: windowHeight } = useWindowDimensions();
   const [areaHeight, setAreaHeight] = useState(windowHeight / 2);
   const hasRoom = areaHeight >= MIN_HEIGHT_FOR_CONTROLS;
   // Behind a tall sheet the kitchen keeps its size, ready for a product that is dragged out of the catalog.
   const framedHeight = hasRoom ? areaHeight : windowHeight / 2;
-  const topInset = workspace.sheet?.kind === 'ask' ? 0 : FRAME_INSETS.top;
+  const topInset = controls.sheet?.kind === 'ask' ? 0 : FRAME_INSETS.top;
   const rightInset = useIsLandscapeWindow() ? SIDE_CARD_OUTER_WIDTH : 0;
 
   return (
@@ -32,7 +32,7 @@ export function SceneArea({ workspace, children }: SceneAreaProps) {
       {/* The canvas keeps one size under the panel, the sheets and the keyboard, since resizing it is slow. */}
       <View style={[styles.canvas, { height: windowHeight }]}>
         <DesignerScene
-          workspace={workspace}
+          controls={controls}
           insets={{ top: topInset, right: rightInset, bottom: windowHeight - framedHeight + FRAME_INSETS.bottom }}
         />
       </View>
@@ -40,7 +40,7 @@ export function SceneArea({ workspace, children }: SceneAreaProps) {
         <Column isFlexible gap="small" style={styles.controls}>
           {hasRoom && children}
         </Column>
-        <DesignSummary workspace={workspace} />
+        <DesignSummary controls={controls} />
       </View>
     </>
   );
