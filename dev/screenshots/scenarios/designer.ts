@@ -3,13 +3,12 @@ import { getButton, getSlider, pickUpProduct, test } from '../../browser/designe
 import { expect } from '../../browser/fixtures';
 import { getCenter, startTouch } from '../../browser/touch';
 import { FURNISHED_L_SPEC, LARGE_U_SPEC } from '../../sampleDesigns';
-import { captureLandscape, captureScreen, captureScreenVariants } from '../capture';
+import { captureScreen, captureScreenVariants } from '../capture';
 import { LONG_NAME } from '../longName';
 
 test('designer with a furnished kitchen', async ({ page, launchDesigner }) => {
   await launchDesigner({ name: 'Lakeview patio', spec: FURNISHED_L_SPEC }, { plan: 'proPlus' });
   await captureScreen(page, 'designer-content');
-  await captureLandscape(page, 'designer-content');
 
   await getSlider(page, 'Drop-in sink').tap();
   await getButton(page, 'Increase Position').tap();
@@ -24,6 +23,7 @@ test('designer with a furnished kitchen', async ({ page, launchDesigner }) => {
 });
 
 test('designer with an empty kitchen on the Free plan', async ({ page, launchDesigner }) => {
+  test.slow();
   await launchDesigner({ spec: createDesignSpec('L') });
   await captureScreen(page, 'designer-empty-gated');
   const elevationCenter = await getCenter(getButton(page, 'Add a grill, sink or door'));
@@ -36,9 +36,9 @@ test('designer with an empty kitchen on the Free plan', async ({ page, launchDes
   await getButton(page, 'Add one').tap();
 
   await getButton(page, 'Grill options').tap();
-  await captureScreen(page, 'designer-item-menu');
+  await captureScreenVariants(page, 'designer-item-menu');
   await getButton(page, 'Replace').tap();
-  await captureScreen(page, 'designer-replace');
+  await captureScreenVariants(page, 'designer-replace');
   await getButton(page, 'Close').tap();
 
   await getButton(page, 'Grill options').tap();
@@ -46,7 +46,7 @@ test('designer with an empty kitchen on the Free plan', async ({ page, launchDes
   await captureScreen(page, 'designer-plunge');
   await getButton(page, 'Plunge area options').tap();
   await getButton(page, 'Change width or drop').tap();
-  await captureScreen(page, 'designer-plunge-size');
+  await captureScreenVariants(page, 'designer-plunge-size');
 });
 
 test('designer with a long name and a large kitchen', async ({ page, launchDesigner }) => {
@@ -55,7 +55,10 @@ test('designer with a long name and a large kitchen', async ({ page, launchDesig
   await captureScreen(page, 'designer-long-names');
 
   await getButton(page, 'Views').tap();
-  await captureScreen(page, 'designer-views');
   await getButton(page, 'Enlarge the 3D view').tap();
   await captureScreen(page, 'designer-enlarged');
+
+  await getButton(page, 'Design options').tap();
+  await getButton(page, 'Rename').tap();
+  await captureScreen(page, 'designer-rename-long-names');
 });

@@ -21,13 +21,13 @@ test('catalog sheet', async ({ page, launchDesigner }) => {
   await captureScreen(page, 'designer-catalog-no-results');
   await getButton(page, 'Clear filters').tap();
   await getButton(page, 'All brands').tap();
-  await captureScreen(page, 'designer-catalog-brands');
+  await captureScreenVariants(page, 'designer-catalog-brands');
   await page.getByRole('radio', { name: 'Blaze' }).tap();
   await getButton(page, /^Add Blaze Prelude/).tap();
   await captureScreen(page, 'designer-catalog-error');
 });
 
-test('checks sheet and design menu', async ({ page, launchDesigner }) => {
+test('checks sheet', async ({ page, launchDesigner }) => {
   await launchDesigner({ spec: ALL_FIELDS_SPEC });
   await getButton(page, '3 to check').tap();
   await getButton(page, /^The grill needs/)
@@ -36,13 +36,23 @@ test('checks sheet and design menu', async ({ page, launchDesigner }) => {
   await captureScreenVariants(page, 'designer-checks');
   await getButton(page, 'Add everything that’s missing').tap();
   await captureScreen(page, 'designer-checks-empty');
+});
 
+test('view menu', async ({ page, launchDesigner }) => {
+  await launchDesigner(FURNISHED_DESIGN);
+  await getButton(page, 'Views').tap();
+  await captureScreenVariants(page, 'designer-views');
+});
+
+test('design menu', async ({ page, launchDesigner }) => {
+  test.slow();
+  await launchDesigner(FURNISHED_DESIGN);
   await getButton(page, 'Design options').tap();
-  await captureScreen(page, 'designer-menu');
+  await captureScreenVariants(page, 'designer-menu');
   await getButton(page, 'Layout').tap();
-  await captureScreen(page, 'designer-layout');
+  await captureScreenVariants(page, 'designer-layout');
   await getButton(page, 'Close').tap();
   await getButton(page, 'Design options').tap();
   await getButton(page, 'Fuel').tap();
-  await captureScreen(page, 'designer-fuel');
+  await captureScreenVariants(page, 'designer-fuel');
 });

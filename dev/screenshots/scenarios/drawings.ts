@@ -1,15 +1,18 @@
-import { createDesignSpec, type CreateDesignRequest } from '@patiowright/core';
+import { createDesignSpec, type CreateDesignRequest, type Design } from '@patiowright/core';
 import { createDesign, setPlan, signUpUser, type ApiUser } from '../../apiClient';
 import { getButton } from '../../browser/designer';
 import { test as appTest, expect } from '../../browser/fixtures';
 import { setAirplaneMode } from '../../browser/network';
 import { FURNISHED_L_SPEC, LARGE_U_SPEC } from '../../sampleDesigns';
-import { captureScreen, captureScreenVariants } from '../capture';
+import { captureLandscape, captureScreen, captureScreenVariants } from '../capture';
+import { captureMissingDesign } from '../captureMissingDesign';
 import { LONG_NAME } from '../longName';
 
 const PDF_ROUTE = '**/drawings-pdf';
 
-const test = appTest.extend<{ openDrawings: (overrides?: Partial<CreateDesignRequest>) => Promise<ApiUser> }>({
+type OpenDrawings = (overrides?: Partial<CreateDesignRequest>) => Promise<{ user: ApiUser; design: Design }>;
+
+const test = appTest.extend<{ openDrawings: OpenDrawings }>({
   openDrawings: ({ page, serverUrl, openApp }, provideFixture) =>
     provideFixture(async overrides => {
       const user = await signUpUser(serverUrl, { plan: 'pro' });
@@ -18,18 +21,21 @@ const test = appTest.extend<{ openDrawings: (overrides?: Partial<CreateDesignReq
       await page.getByText(design.name).tap();
       await getButton(page, 'Plans').tap();
       await expect(page.getByRole('heading', { name: 'Overall plan' })).toBeVisible();
-      return user;
+      return { user, design };
     }),
 });
 
 test('plans of a furnished kitchen', async ({ page, openDrawings }) => {
   await openDrawings();
   await captureScreenVariants(page, 'plans-overall');
+  await captureLandscape(page, 'plans-overall');
   await page.getByRole('tab', { name: 'Left' }).tap();
   await captureScreenVariants(page, 'plans-section');
+  await captureLandscape(page, 'plans-section');
   await page.getByRole('tab', { name: 'Right' }).tap();
   await page.getByText('Check cut-outs').scrollIntoViewIfNeeded();
   await captureScreen(page, 'plans-schedule');
+  await page.getByRole('tab', { name: 'Overall' }).tap();
   await setAirplaneMode(page, true);
   await getButton(page, 'Export PDF').tap();
   await captureScreen(page, 'plans-offline');
@@ -48,8 +54,12 @@ test('plans without products', async ({ page, openDrawings }) => {
   await captureScreen(page, 'plans-empty');
 });
 
+test('plans of a design that was deleted', async ({ page, openDrawings }) => {
+  await captureMissingDesign(page, 'plans', await openDrawings());
+});
+
 test('PDF viewer', async ({ page, openDrawings }) => {
-  const user = await openDrawings();
+  const { user } = await openDrawings();
   await getButton(page, 'Export PDF').tap();
   await expect(page.getByText(/\d+ pages/)).toBeVisible();
   await captureScreenVariants(page, 'document-content');

@@ -1,14 +1,15 @@
 import type { Render, RenderPage } from '@patiowright/core';
 import type { Page } from '@playwright/test';
 import { setPlan, type ApiUser } from '../../apiClient';
-import { test as designerTest, getButton, waitForScene } from '../../browser/designer';
+import { addProduct, test as designerTest, getButton, waitForScene } from '../../browser/designer';
 import { expect } from '../../browser/fixtures';
 import { setAirplaneMode, stallRequests } from '../../browser/network';
 import { FURNISHED_L_SPEC } from '../../sampleDesigns';
-import { captureScreen, captureScreenVariants } from '../capture';
+import { captureLandscape, captureScreen, captureScreenVariants } from '../capture';
 import { LONG_NAME } from '../longName';
 
 const LIST_ROUTE = '**/v1/renders?*';
+const MEDIA_ROUTE = '**/v1/media/**';
 const UPLOAD_ROUTE = '**/v1/renders';
 
 const test = designerTest.extend<{ openVisualize: (name?: string) => Promise<ApiUser> }>({
@@ -48,6 +49,7 @@ test('AR', async ({ page, openVisualize }) => {
   await getButton(page, 'Turn right').tap();
   await getButton(page, 'Turn right').tap();
   await captureScreenVariants(page, 'ar-placed');
+  await captureLandscape(page, 'ar-placed');
 
   await page.evaluate(() => window.services.ar.trackingState.setValue('lost'));
   await captureScreen(page, 'ar-tracking-lost');
@@ -63,6 +65,11 @@ test('photo render', async ({ page, openVisualize }) => {
   await getButton(page, 'Take photo').tap();
   await expect(getButton(page, 'Create render')).toBeEnabled();
   await captureScreenVariants(page, 'photo-placement');
+  await captureLandscape(page, 'photo-placement');
+
+  await setAirplaneMode(page, true);
+  await captureScreen(page, 'photo-placement-offline');
+  await setAirplaneMode(page, false);
 
   const failUpload = await stallRequests(page, UPLOAD_ROUTE);
   await getButton(page, 'Create render').tap();
@@ -77,19 +84,38 @@ test('photo render', async ({ page, openVisualize }) => {
 
   await expect(getButton(page, /^AI illustration/)).toBeVisible();
   await captureScreenVariants(page, 'photo-gallery');
+  await captureLandscape(page, 'photo-gallery');
+
+  await page.route(MEDIA_ROUTE, route => route.abort());
   await getButton(page, /^AI illustration/).tap();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'photo-render-error');
+  await page.unroute(MEDIA_ROUTE);
+  await getButton(page, 'Retry').tap();
   await captureScreenVariants(page, 'photo-render');
+  await captureLandscape(page, 'photo-render');
   await getButton(page, 'Report render').tap();
   await captureScreen(page, 'photo-render-report');
   await getButton(page, 'Close').tap();
   await getButton(page, 'Delete render').tap();
-  await captureScreen(page, 'photo-render-delete');
+  await captureScreenVariants(page, 'photo-render-delete');
   await getButton(page, 'Cancel').tap();
   await getButton(page, 'Back').tap();
 
   await showUnfinishedRenders(page);
-  await captureScreen(page, 'photo-gallery-unfinished');
+  await captureScreenVariants(page, 'photo-gallery-unfinished');
   await page.unrouteAll({ behavior: 'ignoreErrors' });
+});
+
+test('photo placement with unsaved changes', async ({ page, launchDesigner }) => {
+  await launchDesigner({ name: 'Lakeview patio', spec: FURNISHED_L_SPEC }, { plan: 'proPlus' });
+  await addProduct(page, 'Drop-in single burner');
+  await getButton(page, 'Visualize').tap();
+  await selectMode(page, 'From a photo');
+  await getButton(page, 'Take photo').tap();
+  await expect(page.getByText('Save your design first.')).toBeVisible();
+  await waitForScene(page);
+  await captureScreen(page, 'photo-placement-unsaved');
 });
 
 test('Visualize without access', async ({ page, openVisualize }) => {
@@ -103,11 +129,11 @@ test('Visualize without access', async ({ page, openVisualize }) => {
   await page.unroute(LIST_ROUTE);
   await getButton(page, 'Retry').tap();
   await expect(page.getByText('Picture it in your yard')).toBeVisible();
-  await captureScreen(page, 'photo-gallery-empty');
+  await captureScreenVariants(page, 'photo-gallery-empty');
 
   await page.evaluate(() => window.services.permissions.statuses.camera.setValue('denied'));
   await getButton(page, 'Take photo').tap();
-  await captureScreen(page, 'photo-gallery-denied');
+  await captureScreenVariants(page, 'photo-gallery-denied');
   await getButton(page, 'Close').tap();
   await selectMode(page, 'In your space');
   await captureScreen(page, 'ar-denied');
