@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Dimensions } from 'react-native';
 import { Button } from '../../src/components/Button';
+import { Sheet } from '../../src/components/Sheet';
 import type { ToastOptions } from '../../src/components/toast/ToastContext';
 import { TOAST_DURATION_MS } from '../../src/constants/motion';
 import { useToast } from '../../src/hooks/useToast';
@@ -61,4 +62,35 @@ test('runs its action and disappears when the action is pressed', () => {
 
   expect(onPress).toHaveBeenCalledTimes(1);
   expect(screen.queryByRole('alert')).toBeNull();
+});
+
+describe('over a sheet that fills the window', () => {
+  const TOAST_HEIGHT = 100;
+  const FREE_HEIGHT = Dimensions.get('window').height - TOAST_HEIGHT;
+
+  function renderToastOverSheet(): { getSheetHeight: () => number } {
+    const onHeightChange = jest.fn();
+    renderComponent(
+      <Sheet isOpen title="Catalog" heightRatio={1} onHeightChange={onHeightChange} onClose={jest.fn()}>
+        <ToastTrigger message="Sink added." />
+      </Sheet>,
+    );
+    pressButton('Show');
+    fireEvent(screen.getByRole('alert'), 'layout', { nativeEvent: { layout: { height: TOAST_HEIGHT } } });
+    return { getSheetHeight: () => onHeightChange.mock.lastCall[0] };
+  }
+
+  test('shortens the sheet to make room for itself', () => {
+    const { getSheetHeight } = renderToastOverSheet();
+
+    expect(getSheetHeight()).toBeLessThan(FREE_HEIGHT);
+  });
+
+  test('restores the height of the sheet when it disappears', () => {
+    const { getSheetHeight } = renderToastOverSheet();
+
+    advanceClock(TOAST_DURATION_MS);
+
+    expect(getSheetHeight()).toBeGreaterThan(FREE_HEIGHT);
+  });
 });

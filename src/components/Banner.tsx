@@ -30,7 +30,7 @@ export function Banner({ title, message, tone = 'warning', icon = getToneIcon(to
   const isStacked = useIsNarrowWindow() && action && message.length > MAX_INLINE_MESSAGE_LENGTH;
   useVoiceOverAnnouncement(tone === 'error' ? message : null);
   return (
-    <View style={[styles.banner, isStacked && styles.stacked, { backgroundColor: colors[container] }, style]}>
+    <View style={[styles.banner, !isStacked && styles.row, { backgroundColor: colors[container] }, style]}>
       <Row
         isFlexible={!isStacked}
         style={[styles.content, isStacked ? styles.contentAboveAction : action && styles.contentBeforeAction]}
@@ -41,15 +41,15 @@ export function Banner({ title, message, tone = 'warning', icon = getToneIcon(to
           {message}
         </Text>
       </Row>
-      {action && <InlineAction {...action} color={content} />}
+      {action && <InlineAction {...action} color={content} isStacked={isStacked} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'center', borderRadius: RADII.control },
-  stacked: { flexDirection: 'column', alignItems: 'flex-end' },
+  banner: { borderRadius: RADII.control },
+  row: { flexDirection: 'row', alignItems: 'center' },
   content: { gap: 10, paddingLeft: 14, paddingRight: SPACING.large, paddingVertical: 10 },
-  contentAboveAction: { alignSelf: 'stretch', marginBottom: -SPACING.large },
+  contentAboveAction: { marginBottom: -SPACING.large },
   contentBeforeAction: { paddingRight: 0 },
 });

@@ -1,15 +1,16 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_DIALOG_WIDTH, RADII, SHADOWS, SPACING } from '../constants/layout';
 import { DURATIONS_MS } from '../constants/motion';
 import { useAppTheme } from '../hooks/useAppTheme';
-import { Banner } from './Banner';
 import { Button } from './Button';
+import { FieldError } from './FieldError';
 import { Overlay } from './overlay/Overlay';
 import { Column } from './Stack';
 import { Text } from './Text';
+import { ToastHeightContext } from './toast/ToastContext';
 
 const ENTERING = FadeInDown.duration(DURATIONS_MS.medium);
 const EXITING = FadeOut.duration(DURATIONS_MS.short);
@@ -44,13 +45,15 @@ export function ConfirmDialog({
 }: ConfirmDialogProps) {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  // Equal padding at both ends keeps the buttons in place when the toast above the dialog disappears.
+  const paddingVertical = SPACING.small + useContext(ToastHeightContext);
   if (!isOpen) {
     return null;
   }
 
   return (
-    <Overlay isModal onDismiss={onCancel}>
-      <View style={[styles.viewport, { marginTop: insets.top, marginBottom: insets.bottom }]}>
+    <Overlay isModal isCentered onDismiss={onCancel}>
+      <View style={[styles.viewport, { marginTop: insets.top, marginBottom: insets.bottom, paddingVertical }]}>
         <Animated.View
           role="alertdialog"
           aria-label={title}
@@ -68,7 +71,7 @@ export function ConfirmDialog({
             </Text>
             <Text color="textSecondary">{message}</Text>
             {children}
-            {error ? <Banner tone="error" message={error} /> : null}
+            <FieldError message={error} />
             <Column gap="small" style={styles.buttons}>
               <Button
                 label={confirmLabel}
@@ -90,7 +93,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: SPACING.xlarge,
+    paddingHorizontal: SPACING.xlarge,
     pointerEvents: 'box-none',
   },
   dialog: {

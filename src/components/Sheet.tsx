@@ -60,7 +60,7 @@ function OpenSheet({
   const bottomPadding = { paddingBottom: insets.bottom + SPACING.medium };
 
   return (
-    <Overlay isModal={hasBackdrop} sheetHeight={height} hasFooter={Boolean(footer)} onDismiss={header.onClose}>
+    <Overlay isModal={hasBackdrop} sheetHeight={height} onDismiss={header.onClose}>
       <SheetHeaderContext
         value={{ ...header, onLayout: event => setPartHeight('header', event.nativeEvent.layout.height) }}
       >

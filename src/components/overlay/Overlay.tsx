@@ -6,25 +6,19 @@ import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { DURATIONS_MS } from '../../constants/motion';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { KeyboardSafeView } from '../KeyboardSafeView';
-import { useOverlayEntry } from './overlayStack';
+import { useOverlayEntry, type OverlayArea } from './overlayStack';
 import { useAndroidBackButton } from './useAndroidBackButton';
 
 const BACKDROP_ENTERING = FadeIn.duration(DURATIONS_MS.medium);
 const BACKDROP_EXITING = FadeOut.duration(DURATIONS_MS.medium);
 
-type OverlayProps = {
-  isModal: boolean;
-  sheetHeight?: number;
-  hasFooter?: boolean;
-  onDismiss: () => void;
-  children: ReactNode;
-};
+type OverlayProps = OverlayArea & { isModal: boolean; onDismiss: () => void; children: ReactNode };
 
 /** A layer above the navigator. It hides, keeping its state, while another screen covers the one that owns it. */
-export function Overlay({ isModal, sheetHeight = 0, hasFooter, onDismiss, children }: OverlayProps) {
+export function Overlay({ isModal, onDismiss, children, ...area }: OverlayProps) {
   const { colors } = useAppTheme();
   const isVisible = useIsFocused();
-  const { isCovered } = useOverlayEntry({ isVisible, isModal, sheetHeight, hasFooter });
+  const { isCovered } = useOverlayEntry({ ...area, isVisible, isModal });
   useAndroidBackButton(isVisible, onDismiss);
   // KeyboardAvoidingView ignores a keyboard that opened before it mounted, which would then cover the overlay.
   useLayoutEffect(() => {

@@ -1,6 +1,9 @@
 import { createContext, useContext, useId, useLayoutEffect, type Dispatch } from 'react';
 
-type OverlayEntry = { id: string; isModal: boolean; sheetHeight: number; hasFooter?: boolean };
+/** The part of the window that an overlay covers, which a toast stays clear of. */
+export type OverlayArea = { isCentered?: boolean; sheetHeight?: number; rightInset?: number };
+
+type OverlayEntry = OverlayArea & { id: string; isModal: boolean };
 type OverlayAction = { type: 'upsert'; entry: OverlayEntry } | { type: 'remove'; id: string };
 
 /** The visible overlays, from bottom to top. */
@@ -20,7 +23,7 @@ export function reduceOverlayStack(stack: OverlayEntry[], action: OverlayAction)
 type OverlayEntryOptions = Omit<OverlayEntry, 'id'> & { isVisible: boolean };
 
 /** Keeps an overlay in the stack while it is visible, and reports whether a modal overlay is above it. */
-export function useOverlayEntry({ isVisible, isModal, sheetHeight, hasFooter }: OverlayEntryOptions): {
+export function useOverlayEntry({ isVisible, isModal, isCentered, sheetHeight, rightInset }: OverlayEntryOptions): {
   isCovered: boolean;
 } {
   const id = useId();
@@ -31,8 +34,9 @@ export function useOverlayEntry({ isVisible, isModal, sheetHeight, hasFooter }: 
   }
 
   useLayoutEffect(() => {
-    dispatch(isVisible ? { type: 'upsert', entry: { id, isModal, sheetHeight, hasFooter } } : { type: 'remove', id });
-  }, [dispatch, id, isVisible, isModal, sheetHeight, hasFooter]);
+    const entry = { id, isModal, isCentered, sheetHeight, rightInset };
+    dispatch(isVisible ? { type: 'upsert', entry } : { type: 'remove', id });
+  }, [dispatch, id, isVisible, isModal, isCentered, sheetHeight, rightInset]);
   useLayoutEffect(() => () => dispatch({ type: 'remove', id }), [dispatch, id]);
 
   const index = stack.findIndex(entry => entry.id === id);

@@ -1,7 +1,8 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useContext, useEffect, useEffectEvent, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/layout';
+import { ToastHeightContext } from '../toast/ToastContext';
 
 /** The sheet starts to open toward these estimates, and is retargeted once its parts are measured. */
 const ESTIMATED_PART_HEIGHTS = { header: 64, toolbar: 0, content: 240, footer: 0 };
@@ -30,13 +31,13 @@ type SheetHeight = {
 
 export function useSheetHeight({ heightRatio, maxHeightRatio = 1, onHeightChange }: SheetHeightOptions): SheetHeight {
   const { height: windowHeight } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
+  const topInset = useSafeAreaInsets().top + TOP_MARGIN + useContext(ToastHeightContext);
   const [containerHeight, setContainerHeight] = useState(windowHeight);
   const [partHeights, setPartHeights] = useState(ESTIMATED_PART_HEIGHTS);
 
   const fittedHeight = partHeights.header + partHeights.toolbar + partHeights.content + partHeights.footer;
   const requestedHeight = heightRatio ? windowHeight * heightRatio : fittedHeight;
-  const availableHeight = Math.max(containerHeight - insets.top - TOP_MARGIN, ESTIMATED_PART_HEIGHTS.header);
+  const availableHeight = Math.max(containerHeight - topInset, ESTIMATED_PART_HEIGHTS.header);
   const height = Math.ceil(Math.min(requestedHeight, windowHeight * maxHeightRatio, availableHeight));
 
   const emitHeight = useEffectEvent((reportedHeight: number) => onHeightChange?.(reportedHeight));

@@ -11,3 +11,6 @@ export type ToastControls = {
 };
 
 export const ToastContext = createContext<ToastControls | null>(null);
+
+/** The height that sheets and dialogs leave free for the visible toast, or 0 without a toast. */
+export const ToastHeightContext = createContext(0);
