@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../constants/layout';
+import { SeparatedText } from './SeparatedText';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
@@ -13,9 +14,9 @@ export function ControlRow({ label, description, children }: ControlRowProps) {
       <Column isFlexible>
         <Text weight="medium">{label}</Text>
         {description ? (
-          <Text variant="caption" color="textSecondary">
+          <SeparatedText variant="caption" color="textSecondary">
             {description}
-          </Text>
+          </SeparatedText>
         ) : null}
       </Column>
       {children}

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { SeparatedText } from './SeparatedText';
 import { Row } from './Stack';
 import { Text } from './Text';
 
@@ -23,10 +24,9 @@ export function KeyValueRow({ label, note, value, isEmphasized }: KeyValueRowPro
       gap="medium"
       align="flex-start"
     >
-      <Text variant={variant} isFlexible>
+      <SeparatedText variant={variant} note={note} isFlexible>
         {label}
-        {note ? <Text variant="caption" color="textSecondary">{` · ${note}`}</Text> : null}
-      </Text>
+      </SeparatedText>
       <Text variant={variant} align="right" isTabular={hasDigits} style={styles.value}>
         {value}
       </Text>

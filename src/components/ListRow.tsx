@@ -3,6 +3,7 @@ import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import type { ColorName } from '../constants/colors';
 import { CONTROL_HEIGHT, SPACING } from '../constants/layout';
 import { Icon, type IconName } from './Icon';
+import { SeparatedText } from './SeparatedText';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -45,18 +46,19 @@ export function ListRow({
   trailingIcon = onPress && 'chevron-right',
   ...accessibilityProps
 }: ListRowProps) {
+  const titleWeight = leading || (subtitle && !icon) ? 'semibold' : 'medium';
   const content = (
     <>
       {icon && <Icon name={icon} color={color} />}
       {leading}
       <Column isFlexible>
-        <Text weight={subtitle || leading ? 'semibold' : 'medium'} color={color} numberOfLines={maxTitleLineCount}>
+        <SeparatedText weight={titleWeight} color={color} numberOfLines={maxTitleLineCount}>
           {title}
-        </Text>
+        </SeparatedText>
         {subtitle ? (
-          <Text variant="caption" color="textSecondary" numberOfLines={maxSubtitleLineCount}>
+          <SeparatedText variant="caption" color="textSecondary" numberOfLines={maxSubtitleLineCount}>
             {subtitle}
-          </Text>
+          </SeparatedText>
         ) : null}
       </Column>
       {value ? (

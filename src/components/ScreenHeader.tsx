@@ -8,12 +8,14 @@ import { Text } from './Text';
 type ScreenHeaderProps = {
   title?: string;
   subtitle?: string;
+  /** Follows the subtitle after a dot, and stays whole when the subtitle is truncated. */
+  subtitleDetail?: string;
   onBack?: () => void;
   onClose?: () => void;
   actions?: ReactNode;
 };
 
-export function ScreenHeader({ title, subtitle, onBack, onClose, actions }: ScreenHeaderProps) {
+export function ScreenHeader({ title, subtitle, subtitleDetail, onBack, onClose, actions }: ScreenHeaderProps) {
   const hasLeadingButton = Boolean(onBack ?? onClose);
   return (
     <Row gap="xsmall" style={[styles.header, hasLeadingButton && styles.headerWithButton]}>
@@ -26,9 +28,14 @@ export function ScreenHeader({ title, subtitle, onBack, onClose, actions }: Scre
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
-            {subtitle}
-          </Text>
+          <Row gap="xsmall">
+            <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.subtitle}>
+              {subtitle}
+            </Text>
+            {subtitleDetail ? (
+              <Text variant="caption" color="textSecondary" style={styles.subtitleDetail}>{`· ${subtitleDetail}`}</Text>
+            ) : null}
+          </Row>
         ) : null}
       </Column>
       {actions}
@@ -45,4 +52,6 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.small,
   },
   headerWithButton: { paddingLeft: SPACING.xsmall },
+  subtitle: { flexShrink: 1 },
+  subtitleDetail: { flexShrink: 0 },
 });

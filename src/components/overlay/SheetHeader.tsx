@@ -5,6 +5,7 @@ import { useAppTheme } from '../../hooks/useAppTheme';
 import { DragIndicator } from '../DragIndicator';
 import { Icon } from '../Icon';
 import { InsetPressable } from '../InsetPressable';
+import { SeparatedText } from '../SeparatedText';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 
@@ -41,9 +42,9 @@ export function SheetHeader() {
             {titleAccessory}
           </Row>
           {subtitle ? (
-            <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            <SeparatedText variant="caption" color="textSecondary" numberOfLines={2}>
               {subtitle}
-            </Text>
+            </SeparatedText>
           ) : null}
         </Column>
         <InsetPressable
