@@ -14,7 +14,7 @@ export type TextBox = {
 
 /** Measures every visible text node. `page.evaluate` serializes this function, so its helpers are nested. */
 export function measureTextBoxes(): TextBox[] {
-  const LAYER_SELECTOR = '[role=dialog], [role=alertdialog], [aria-hidden=true], :has(> [role=alert])';
+  const LAYER_SELECTOR = 'svg, [role=dialog], [role=alertdialog], [aria-hidden=true], :has(> [role=alert])';
   const AXES = [
     { overflow: 'overflowX', start: 'left', end: 'right' },
     { overflow: 'overflowY', start: 'top', end: 'bottom' },

@@ -79,7 +79,11 @@ function PlainButton({
         style,
       ]}
     >
-      <Row gap={isNarrow ? 'xsmall' : 'small'} justify="center" style={isBusy && styles.invisible}>
+      <Row
+        gap={isNarrow && (isCompact || isFlexible) ? 'xsmall' : 'small'}
+        justify="center"
+        style={isBusy && styles.invisible}
+      >
         {visibleIcon && <Icon name={visibleIcon} size="small" color={content} />}
         <Text
           variant={isCompact || isNarrow ? 'label' : 'control'}

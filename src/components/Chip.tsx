@@ -21,6 +21,7 @@ type ChipProps = Action & {
   isSelected?: boolean;
   isDisabled?: boolean;
   'aria-label'?: string;
+  accessibilityHint?: string;
 };
 
 function getChipColors(isSelected: boolean, tone: Tone | undefined): ChipColors {

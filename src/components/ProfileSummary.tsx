@@ -1,3 +1,4 @@
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import type { Action } from './action';
 import { Avatar } from './Avatar';
 import { Card } from './Card';
@@ -11,19 +12,30 @@ type ProfileSummaryProps = { name: string; detail: string; editAction?: Action }
 
 /** The card that introduces a person or a team. */
 export function ProfileSummary({ name, detail, editAction }: ProfileSummaryProps) {
+  const isNarrow = useIsNarrowWindow();
+  const editIcon = editAction && <Icon name="pencil-outline" size="small" color="textSecondary" />;
   return (
     <Card isPadded aria-label={editAction && `${editAction.label}, ${name}, ${detail}`} onPress={editAction?.onPress}>
       <Row gap="medium">
-        <Avatar name={name} size="large" />
+        <Avatar name={name} size={isNarrow ? 'medium' : 'large'} />
         <Column gap="xxsmall" isFlexible>
-          <Text variant="heading" numberOfLines={MAX_NAME_LINE_COUNT}>
-            {name}
-          </Text>
-          <Text variant="label" weight="regular" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
+          <Row>
+            <Text variant="heading" numberOfLines={MAX_NAME_LINE_COUNT} isFlexible>
+              {name}
+            </Text>
+            {isNarrow && editIcon}
+          </Row>
+          <Text
+            variant={isNarrow ? 'caption' : 'label'}
+            weight="regular"
+            color="textSecondary"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+          >
             {detail}
           </Text>
         </Column>
-        {editAction && <Icon name="pencil-outline" size="small" color="textSecondary" />}
+        {!isNarrow && editIcon}
       </Row>
     </Card>
   );

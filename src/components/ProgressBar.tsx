@@ -10,6 +10,7 @@ type ProgressBarProps = {
   progress: number;
 };
 
+/** Paper's ProgressBar ignores reduced motion when PaperProvider has a custom theme. */
 export function ProgressBar({ label, progress }: ProgressBarProps) {
   const { colors } = useAppTheme();
   const transition = useTransitionStyle('width');

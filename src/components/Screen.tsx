@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ColorName } from '../constants/colors';
 import { MAX_CONTENT_WIDTH, SCREEN_PADDING } from '../constants/layout';
 import { useAppTheme } from '../hooks/useAppTheme';
+import { useIsLandscapeWindow } from '../hooks/useIsLandscapeWindow';
 import { BottomBar } from './BottomBar';
 import { KeyboardSafeView } from './KeyboardSafeView';
 
@@ -17,6 +18,8 @@ type ScreenProps = {
   background?: ColorName;
   /** Lifts the width limit that applies on tablets. */
   isFullWidth?: boolean;
+  /** Lifts it in landscape only, where the content has two columns. */
+  hasColumns?: boolean;
   isBannerHidden?: boolean;
   children: ReactNode;
 };
@@ -26,23 +29,26 @@ export function Screen({
   footer,
   background = 'background',
   isFullWidth,
+  hasColumns,
   isBannerHidden,
   children,
 }: ScreenProps) {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const banner = useContext(ScreenBannerContext);
+  const isTwoColumn = useIsLandscapeWindow() && hasColumns;
+  const isWidthLimited = !isFullWidth && !isTwoColumn;
   const safeAreaPadding = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
 
   return (
     <View style={[styles.fill, { backgroundColor: colors[background] }]}>
       <KeyboardSafeView>
-        <View style={[styles.fill, !isFullWidth && styles.limitedWidth, safeAreaPadding]}>
+        <View style={[styles.fill, isWidthLimited && styles.limitedWidth, safeAreaPadding]}>
           {!isBannerHidden && <View style={styles.banner}>{banner}</View>}
           {header}
           <View style={styles.fill}>{children}</View>
         </View>
-        {footer ? <BottomBar>{footer}</BottomBar> : null}
+        {footer ? <BottomBar isUnderSecondColumn={isTwoColumn}>{footer}</BottomBar> : null}
       </KeyboardSafeView>
     </View>
   );

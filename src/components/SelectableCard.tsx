@@ -28,7 +28,7 @@ export function SelectableCard({ label, isSelected, hasMark, style, ...cardProps
           StyleSheet.absoluteFill,
           styles.outline,
           transition,
-          { borderColor: colors.selectionOutline, opacity: Number(isSelected) },
+          { borderColor: colors.text, opacity: Number(isSelected) },
         ]}
       >
         {hasMark && <SelectionMark isSelected />}

@@ -8,7 +8,7 @@ import { Column } from './Stack';
 export function SelectionMark({ isSelected }: { isSelected: boolean }) {
   const { colors } = useAppTheme();
   const markColors = isSelected
-    ? { backgroundColor: colors.selectionOutline, borderColor: colors.selectionOutline }
+    ? { backgroundColor: colors.text, borderColor: colors.text }
     : { backgroundColor: colors.surface, borderColor: colors.borderStrong };
   return (
     <Column align="center" justify="center" style={[styles.mark, markColors]}>

@@ -11,6 +11,7 @@ const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - 2 * SPACING.xxsmall;
 
 export type SwitchProps = { label: string; isOn: boolean; onChange: (isOn: boolean) => void };
 
+/** Paper's Switch is the platform's, whose touch target is under 44 points and whose shape differs on Android. */
 export const Switch = memo(PlainSwitch);
 
 function PlainSwitch({ label, isOn, onChange }: SwitchProps) {

@@ -1,5 +1,10 @@
 import type { Ref } from 'react';
-import { TextInput as NativeTextInput, StyleSheet, type TextInputProps as NativeTextInputProps } from 'react-native';
+import {
+  TextInput as NativeTextInput,
+  Platform,
+  StyleSheet,
+  type TextInputProps as NativeTextInputProps,
+} from 'react-native';
 import { MIN_TOUCH_SIZE } from '../constants/layout';
 import { FONT_FAMILIES, MAX_FONT_SCALE, TYPOGRAPHY } from '../constants/typography';
 import { useAppTheme } from '../hooks/useAppTheme';
@@ -14,6 +19,9 @@ export function TextInput({ style, ...inputProps }: TextInputProps) {
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
+      selectionHandleColor={colors.primary}
+      // iOS draws the caret in this color and lightens it for the highlight. Android highlights with it as it is.
+      selectionColor={Platform.OS === 'ios' ? colors.primary : colors.primaryContainer}
       // An iOS number pad has no return key, and gets a toolbar with one only when this is set.
       enterKeyHint={inputProps.multiline ? undefined : 'done'}
       {...inputProps}

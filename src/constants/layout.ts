@@ -3,6 +3,7 @@ export const SPACING = { xxsmall: 2, xsmall: 4, small: 8, medium: 12, large: 16,
 export type SpacingName = keyof typeof SPACING;
 
 export const SCREEN_PADDING = SPACING.large;
+export const COLUMN_GAP = SPACING.xlarge;
 
 export const RADII = { small: 10, control: 14, card: 18, sheet: 26, pill: 999 } as const;
 

@@ -26,6 +26,11 @@ textarea {
   field-sizing: content;
 }
 
+/* On an iPhone, a long value ends in an ellipsis while its field is not focused. */
+input {
+  text-overflow: ellipsis;
+}
+
 /* On a phone, a field has no intrinsic minimum width. */
 input,
 textarea {
@@ -44,4 +49,13 @@ textarea {
 [style*='touch-action: none']:has(> [aria-label^='Add ']),
 :has(> * > [aria-label^='Zoom in']) [role='img'] {
   touch-action: pan-y !important;
+}
+
+/* On a phone, a covered screen keeps its layout. Without one, a list measures its rows as zero and mounts them all. */
+[style*='display: none']:has(> [aria-hidden='true']) {
+  display: flex !important;
+}
+
+[style*='display: none'] > [aria-hidden='true'] {
+  visibility: hidden !important;
 }
