@@ -14,7 +14,7 @@ import { changeAppState, renderApp, restartApp, setAirplaneMode } from '../../su
 import { chooseDesignAction, findDesignCard, listDesigns } from '../../support/saving';
 import { createUser } from '../../support/server';
 
-const PERSONAL_TEAM_NAME = "Crew tester's team";
+const PERSONAL_TEAM_NAME = 'Crew tester’s team';
 
 let admin: ApiUser;
 
@@ -28,7 +28,7 @@ const findEmptyHome = () => screen.findByText(/No designs yet/);
 
 async function renderInvitedHomeowner() {
   const user = await createUser({ displayName: 'Crew tester', accountType: 'homeowner' });
-  const invitation = await sendInvitation(admin, user.email.toUpperCase());
+  const invitation = await sendInvitation(admin, user.email);
   const phone = await renderApp(user);
   await screen.findByText('Invited by Admin tester');
   return { invitation, phone };
@@ -45,7 +45,16 @@ async function renderRemovedMember() {
 }
 
 describe('an invitation', () => {
-  test("to the address in another letter case opens at launch, and accepting it shows the team's designs", async () => {
+  test('to the address in another letter case opens at launch', async () => {
+    const user = await createUser();
+    await sendInvitation(admin, user.email.toUpperCase());
+
+    await renderApp(user);
+
+    expect(await screen.findByText('Invited by Admin tester')).toBeOnTheScreen();
+  });
+
+  test("that is accepted shows the team's designs", async () => {
     await renderInvitedHomeowner();
 
     await pressButton('Join team');
@@ -134,7 +143,7 @@ describe('a removed member', () => {
     await renderRemovedMember();
 
     expect(
-      await screen.findByText(/no longer a member of “Admin tester's team”.* now working in “Crew tester's team”/),
+      await screen.findByText(/no longer a member of “Admin tester’s team”.* now working in “Crew tester’s team”/),
     ).toBeOnTheScreen();
   });
 

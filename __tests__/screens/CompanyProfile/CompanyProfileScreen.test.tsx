@@ -22,7 +22,7 @@ async function renderCompanyProfile() {
 
 async function saveProfile() {
   await pressButton('Save profile');
-  await screen.findByText('Company profile saved.');
+  await screen.findByText('Company profile saved');
 }
 
 test('saves the company details', async () => {

@@ -120,7 +120,7 @@ test('a member who leaves lands in the personal team', async () => {
   await pressButton('Leave team');
   await pressButton('Leave');
 
-  expect(await screen.findByText(/now working in “Crew tester's team”/)).toBeOnTheScreen();
+  expect(await screen.findByText(/now working in “Crew tester’s team”/)).toBeOnTheScreen();
 });
 
 test('the last admin is told to name another before leaving', async () => {

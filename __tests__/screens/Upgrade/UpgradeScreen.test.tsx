@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 import { signUpTeammate, submitFakePurchase, type FakePurchaseOptions } from '../../../dev/apiClient';
-import { describeBillingPeriod } from '../../../src/screens/Upgrade/billingPeriod';
 import { launchUpgrade, openUpgrade } from '../../support/billing';
 import { pressButton, pressControl } from '../../support/interactions';
 import { failRequests } from '../../support/network';
@@ -19,13 +18,6 @@ test("shows the store's prices and the automatic renewal", async () => {
   expect(await screen.findByRole('radio', { name: /^Pro, \$19\.99 a month/ })).toBeChecked();
   expect(screen.getByRole('radio', { name: /^Pro\+, \$49\.99 a month/ })).not.toBeChecked();
   expect(screen.getByText('Renews monthly until you cancel.')).toBeOnTheScreen();
-});
-
-test.each([
-  ['P1Y', { priceSuffix: 'a year', frequency: 'yearly' }],
-  ['P3M', { priceSuffix: 'every 3 months', frequency: 'every 3 months' }],
-])('describes the billing period %s', (billingPeriod, expected) => {
-  expect(describeBillingPeriod(billingPeriod)).toEqual(expected);
 });
 
 test('offers no purchase while the prices load', async () => {

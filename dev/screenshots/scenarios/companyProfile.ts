@@ -3,9 +3,10 @@ import { signUpTeammate, signUpUser, type ApiUser } from '../../apiClient';
 import { openAccountTab } from '../../browser/account';
 import { getButton } from '../../browser/designer';
 import { expect, test } from '../../browser/fixtures';
-import { stallRequests } from '../../browser/network';
+import { setAirplaneMode, stallRequests } from '../../browser/network';
 import { SAMPLE_COMPANY, SAMPLE_QUOTE_DEFAULTS } from '../../server/seed/sampleData';
-import { captureScreen, captureScreenVariants } from '../capture';
+import { captureLandscape, captureScreen, captureScreenVariants } from '../capture';
+import { createLongEmail, LONG_NAME } from '../longName';
 
 const LOGO_PATH = 'android/app/src/main/res/mipmap-xxxhdpi/ic_launcher.png';
 
@@ -28,10 +29,13 @@ test("an admin's company profile", async ({ page, serverUrl, openApp }) => {
   await getButton(page, 'Add logo').tap();
   await expect(getButton(page, 'Remove logo')).toBeVisible();
   await captureScreenVariants(page, 'company-profile-content');
+  await captureLandscape(page, 'company-profile-content');
   await getButton(page, 'Remove logo').tap();
-  await captureScreen(page, 'company-profile-remove-logo');
+  await captureScreenVariants(page, 'company-profile-remove-logo');
   await getButton(page, 'Cancel').tap();
 
+  await page.getByRole('textbox', { name: 'Terms' }).scrollIntoViewIfNeeded();
+  await captureScreenVariants(page, 'company-profile-defaults');
   await page.getByRole('textbox', { name: 'Tax', exact: true }).fill('35');
   await getButton(page, 'Save profile').tap();
   await page.getByRole('textbox', { name: 'Terms' }).scrollIntoViewIfNeeded();
@@ -43,6 +47,14 @@ test('a company profile that is not filled in', async ({ page, serverUrl, openAp
   await openCompanyProfile(page);
   await expect(getButton(page, 'Add logo')).toBeVisible();
   await captureScreen(page, 'company-profile-empty');
+
+  await page.getByRole('textbox', { name: 'Email' }).fill(createLongEmail());
+  await page.getByRole('textbox', { name: 'Company name' }).fill(LONG_NAME);
+  await captureScreen(page, 'company-profile-long-names');
+  await setAirplaneMode(page, true);
+  await getButton(page, 'Save profile').tap();
+  await expect(page.getByText('Check your connection')).toBeVisible();
+  await captureScreen(page, 'company-profile-offline');
 });
 
 test("a member's company profile", async ({ page, serverUrl, openApp }) => {

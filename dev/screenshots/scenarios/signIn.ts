@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { createUniqueEmail, readSignInCode, signInUser } from '../../apiClient';
 import { expect, test } from '../../browser/fixtures';
 import { captureLandscape, captureScreen, captureScreenVariants } from '../capture';
+import { createLongEmail, LONG_NAME } from '../longName';
 
 async function submitEmail(page: Page, email: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
@@ -23,7 +24,7 @@ test('sign in', async ({ page, openApp }) => {
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreen(page, 'sign-in-offline');
 
-  await submitEmail(page, `lakeview.residence.outdoor.kitchen.project.${createUniqueEmail()}`);
+  await submitEmail(page, createLongEmail());
   await expect(page.getByLabel('Sign-in code')).toBeVisible();
   await captureScreen(page, 'verify-code-long-names');
 });
@@ -35,6 +36,7 @@ test('verify code', async ({ page, serverUrl, openApp }) => {
   await submitEmail(page, email);
   await codeField.fill('482');
   await captureScreenVariants(page, 'verify-code-content');
+  await captureLandscape(page, 'verify-code-content');
 
   const code = await readSignInCode(serverUrl, email);
   await codeField.fill(code === '482913' ? '482914' : '482913');
@@ -59,9 +61,12 @@ test('onboarding', async ({ page, serverUrl, openApp }) => {
   await expect(page.getByText('Enter your name.')).toBeVisible();
   await captureScreen(page, 'onboarding-error');
 
-  await page.getByLabel('Your name').fill('Pro tester');
+  await page.getByLabel('Your name').fill(LONG_NAME);
   await page.getByRole('radio', { name: 'Contractor' }).tap();
+  await captureScreen(page, 'onboarding-long-names');
+  await page.getByLabel('Your name').fill('Pro tester');
   await captureScreenVariants(page, 'onboarding-content');
+  await captureLandscape(page, 'onboarding-content');
 
   await page.route('**/v1/me', route => route.abort());
   await page.getByRole('button', { name: 'Continue' }).tap();

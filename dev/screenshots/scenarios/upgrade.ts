@@ -4,7 +4,7 @@ import { signUpTeammate, signUpUser, submitFakePurchase } from '../../apiClient'
 import { getButton } from '../../browser/designer';
 import { expect, test } from '../../browser/fixtures';
 import { setAirplaneMode, stallRequests } from '../../browser/network';
-import { captureScreen, captureScreenVariants } from '../capture';
+import { captureLandscape, captureScreen, captureScreenVariants } from '../capture';
 
 const GRACE_PERIOD_DAYS = 16;
 const OUTCOME_NOTICES = [
@@ -29,6 +29,7 @@ test('upgrade for a locked feature', async ({ page, serverUrl, openApp }) => {
   await getButton(page, 'Upgrade to Pro').tap();
   await expect(page.getByText('$19.99')).toBeVisible();
   await captureScreenVariants(page, 'upgrade-content');
+  await captureLandscape(page, 'upgrade-content');
 
   for (const [outcome, notice] of OUTCOME_NOTICES) {
     await page.evaluate(value => window.services.billing.purchaseOutcome.setValue(value), outcome);
@@ -59,7 +60,8 @@ test('upgrade for a subscriber', async ({ page, serverUrl, openApp }) => {
   await submitFakePurchase(user, 'pro', { status: 'gracePeriod', expiresAt });
   await openApp(user);
   await openUpgrade(page);
-  await captureState(page, 'grace-period', /Your last payment failed/);
+  await expect(page.getByText(/Your last payment failed/)).toBeVisible();
+  await captureScreenVariants(page, 'upgrade-grace-period');
 
   await getButton(page, 'Upgrade to Pro+').tap();
   await captureState(page, 'subscribed', /Every feature is yours/);

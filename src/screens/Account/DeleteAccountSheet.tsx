@@ -1,5 +1,5 @@
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { FieldError } from '../../components/FieldError';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -25,14 +25,14 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
 
   const footer = (
     <>
-      {error && <Banner tone="error" message={getErrorMessage(error)} />}
+      <FieldError message={error && getErrorMessage(error)} />
       <Button label="Delete my account" variant="destructive" isBusy={isLoading || isSuccess} onPress={deleteAccount} />
     </>
   );
 
   return (
-    <Sheet isOpen title="Delete your account?" footer={footer} onClose={onClose}>
-      <Text color="textSecondary">{`This deletes the account for ${user.email}, and can’t be undone.`}</Text>
+    <Sheet isOpen title="Delete your account?" subtitle={user.email} footer={footer} onClose={onClose}>
+      <Text>This can’t be undone.</Text>
       <ListGroup>
         <ListRow
           title="Your own work is deleted"

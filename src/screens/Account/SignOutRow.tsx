@@ -1,24 +1,23 @@
-import { formatCount } from '@patiowright/core';
 import { useState, useTransition } from 'react';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ListRow } from '../../components/ListRow';
 import { Spinner } from '../../components/Spinner';
 import { useMe } from '../../hooks/useMe';
 import { useAppDispatch } from '../../store/hooks';
-import { countUnsyncedDesigns } from '../../store/saveQueue/countUnsyncedDesigns';
+import { describeUnsyncedWork } from '../../store/saveQueue/unsyncedWork';
 import { signOut } from '../../store/session/signOut';
 
 export function SignOutRow() {
   const dispatch = useAppDispatch();
   const { user } = useMe();
-  const [unsyncedCount, setUnsyncedCount] = useState(0);
+  const [unsyncedWork, setUnsyncedWork] = useState<string | null>(null);
   const [isSigningOut, startTransition] = useTransition();
   const startSignOut = () => startTransition(() => dispatch(signOut()));
 
   function requestSignOut(): void {
-    const designCount = dispatch(countUnsyncedDesigns(user));
-    if (designCount > 0) {
-      setUnsyncedCount(designCount);
+    const description = dispatch(describeUnsyncedWork(user));
+    if (description) {
+      setUnsyncedWork(description);
     } else {
       startSignOut();
     }
@@ -35,14 +34,14 @@ export function SignOutRow() {
         onPress={requestSignOut}
       />
       <ConfirmDialog
-        isOpen={unsyncedCount > 0}
+        isOpen={unsyncedWork !== null}
         isBusy={isSigningOut}
         title="Sign out before syncing?"
-        message={`Changes to ${formatCount(unsyncedCount, 'design')} are only on this phone. They’ll stay here until you sign in on it again.`}
+        message={`Changes to ${unsyncedWork} are only on this phone. They’ll stay here until you sign in on it again.`}
         confirmLabel="Sign out anyway"
         cancelLabel="Stay signed in"
         onConfirm={startSignOut}
-        onCancel={() => setUnsyncedCount(0)}
+        onCancel={() => setUnsyncedWork(null)}
       />
     </>
   );

@@ -22,7 +22,7 @@ export function SwitchTeamRow() {
       <ListRow
         title="Switch team"
         subtitle={`Working in ${team.name}`}
-        maxSubtitleLineCount={1}
+        maxSubtitleLineCount={2}
         icon="swap-horizontal"
         onPress={() => setIsSheetOpen(true)}
       />

@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { Banner } from '../../components/Banner';
 import { FormFooter } from '../../components/FormFooter';
 import { ListGroup } from '../../components/ListGroup';
-import { Screen } from '../../components/Screen';
-import { ScrollBody } from '../../components/ScrollBody';
+import { TwoColumnScreen } from '../../components/TwoColumnScreen';
 import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
 import { useMe } from '../../hooks/useMe';
 import { ContactFields } from './ContactFields';
@@ -21,21 +20,28 @@ export function CompanyProfileForm({ header, profile }: CompanyProfileFormProps)
   const { form, submitForm } = useCompanyForm(profile);
 
   return (
-    <Screen
-      header={header}
-      footer={!isReadOnly && <FormFooter control={form.control} label="Save profile" onPress={submitForm} />}
-    >
-      <ScrollBody>
-        {isReadOnly && <Banner tone="neutral" icon="lock-outline" message="Only a team admin can change these." />}
-        <ListGroup>
-          <LetterheadPreview form={form} logoUrl={profile.logoUrl} />
-          {!isReadOnly && <LogoRow hasLogo={profile.logoUrl !== null} />}
-        </ListGroup>
-        <IdentityFields form={form} isReadOnly={isReadOnly} />
-        <ContactFields form={form} isReadOnly={isReadOnly} />
-        <QuoteDefaultFields form={form} isReadOnly={isReadOnly} />
-      </ScrollBody>
+    <>
+      <TwoColumnScreen
+        header={header}
+        footer={!isReadOnly && <FormFooter control={form.control} label="Save profile" onPress={submitForm} />}
+        first={
+          <>
+            {isReadOnly && <Banner tone="neutral" icon="lock-outline" message="Only a team admin can change these." />}
+            <ListGroup>
+              <LetterheadPreview form={form} logoUrl={profile.logoUrl} />
+              {!isReadOnly && <LogoRow hasLogo={profile.logoUrl !== null} />}
+            </ListGroup>
+            <IdentityFields form={form} isReadOnly={isReadOnly} />
+          </>
+        }
+        second={
+          <>
+            <ContactFields form={form} isReadOnly={isReadOnly} />
+            <QuoteDefaultFields form={form} isReadOnly={isReadOnly} />
+          </>
+        }
+      />
       <UnsavedChangesGuard hasChanges={form.formState.isDirty} />
-    </Screen>
+    </>
   );
 }

@@ -1,11 +1,11 @@
-import { ListSkeleton } from '../../components/ListSkeleton';
-import { RequestErrorState } from '../../components/RequestErrorState';
-import { Screen } from '../../components/Screen';
+import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { ScrollBody } from '../../components/ScrollBody';
+import { SummaryListSkeleton } from '../../components/SummaryListSkeleton';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGetCompanyProfileQuery } from '../../store/api/companyProfileApi';
 import { CompanyProfileForm } from './CompanyProfileForm';
+
+const LETTERHEAD_HEIGHT = 256;
 
 export function CompanyProfileScreen({ navigation }: ScreenProps<'CompanyProfile'>) {
   const query = useGetCompanyProfileQuery();
@@ -13,18 +13,9 @@ export function CompanyProfileScreen({ navigation }: ScreenProps<'CompanyProfile
     <ScreenHeader title="Company profile" subtitle="Used for your new quotes" onBack={navigation.goBack} />
   );
 
-  if (query.data) {
-    return <CompanyProfileForm header={header} profile={query.data} />;
+  if (!query.data) {
+    const skeleton = <SummaryListSkeleton label="Loading the company profile" summaryHeight={LETTERHEAD_HEIGHT} />;
+    return <QueryPlaceholder header={header} skeleton={skeleton} query={query} />;
   }
-  return (
-    <Screen header={header}>
-      {query.error ? (
-        <RequestErrorState query={query} />
-      ) : (
-        <ScrollBody>
-          <ListSkeleton label="Loading the company profile" />
-        </ScrollBody>
-      )}
-    </Screen>
-  );
+  return <CompanyProfileForm header={header} profile={query.data} />;
 }

@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { Image, StyleSheet, View } from 'react-native';
+import { SeparatedText } from '../../components/SeparatedText';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { LIGHT_COLORS } from '../../constants/colors';
@@ -30,9 +31,9 @@ export function LetterheadPreview({ form: { control }, logoUrl }: LetterheadPrev
             <Text weight="semibold" numberOfLines={2} style={styles.name}>
               {name || 'Your company'}
             </Text>
-            <Text variant="caption" numberOfLines={2} style={styles.contactLine}>
+            <SeparatedText variant="caption" numberOfLines={2} style={styles.contactLine}>
               {contactLine || 'Your phone and license'}
-            </Text>
+            </SeparatedText>
           </Column>
         </Row>
         <View aria-hidden style={styles.coverFrame}>

@@ -53,7 +53,7 @@ export function useCompanyForm(profile: CompanyProfile): { form: CompanyForm; su
       form.setError('root', { message: getErrorMessage(error) });
     } else {
       form.reset(form.getValues(), { keepDirtyValues: false });
-      showToast({ message: 'Company profile saved.', tone: 'success' });
+      showToast({ message: 'Company profile saved', tone: 'success' });
     }
   }
 

@@ -3,6 +3,7 @@ import { createSignInCodeRequestSchema } from '@patiowright/core';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { Button } from '../../components/Button';
+import { EMAIL_FIELD_PROPS } from '../../components/fieldProps';
 import { FormTextField } from '../../components/FormTextField';
 import { Column } from '../../components/Stack';
 import { useRequestSignInCodeMutation } from '../../store/api/authApi';
@@ -32,16 +33,12 @@ export function EmailForm({ onCodeSent }: EmailFormProps) {
   return (
     <Column gap="medium">
       <FormTextField
+        {...EMAIL_FIELD_PROPS}
         control={control}
         name="email"
-        label="Email"
         isLabelHidden
-        icon="email-outline"
         placeholder="you@example.com"
-        inputMode="email"
         autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
         enterKeyHint="send"
         onSubmitEditing={() => submitForm()}
       />

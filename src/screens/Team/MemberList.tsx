@@ -1,11 +1,9 @@
 import { getUserName, isLastAdmin, TEAM_ROLES, type TeamMember, type TeamRole } from '@patiowright/core';
 import { useState } from 'react';
-import { Avatar } from '../../components/Avatar';
-import { IconButton } from '../../components/IconButton';
-import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
 import { useMe } from '../../hooks/useMe';
 import { MemberMenu } from './MemberMenu';
+import { PersonRow } from './PersonRow';
 import { RemoveMemberDialog } from './RemoveMemberDialog';
 
 const SECTION_TITLES: Record<TeamRole, string> = { admin: 'Admins', member: 'Members' };
@@ -58,21 +56,12 @@ function MemberRow({ member, hasMenu, onMenuPress }: MemberRowProps) {
   const isSelf = useMe().user.id === member.userId;
   const name = getUserName(member);
   return (
-    <ListRow
+    <PersonRow
+      name={name}
       title={isSelf ? `${name} (you)` : name}
-      subtitle={member.email}
-      maxSubtitleLineCount={1}
-      leading={<Avatar name={name} tone={isSelf ? 'primary' : 'neutral'} />}
-      control={
-        hasMenu && (
-          <IconButton
-            icon="dots-horizontal"
-            color="textSecondary"
-            label={`Options for ${name}`}
-            onPress={onMenuPress}
-          />
-        )
-      }
+      detail={member.email}
+      tone={isSelf ? 'primary' : 'neutral'}
+      onOpenMenu={hasMenu ? onMenuPress : undefined}
     />
   );
 }

@@ -1,13 +1,9 @@
 import { useState } from 'react';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
-import { ListSkeleton } from '../../components/ListSkeleton';
-import { RequestErrorState } from '../../components/RequestErrorState';
-import { Screen } from '../../components/Screen';
+import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { ScrollBody } from '../../components/ScrollBody';
-import { getTemplateImage } from '../../constants/images';
+import { SummaryListSkeleton } from '../../components/SummaryListSkeleton';
+import { TwoColumnScreen } from '../../components/TwoColumnScreen';
 import { useMe } from '../../hooks/useMe';
 import { useRefresh } from '../../hooks/useRefresh';
 import type { ScreenProps } from '../../navigation/routes';
@@ -15,8 +11,11 @@ import { useGetTeamQuery } from '../../store/api/teamApi';
 import { InviteSheet } from './InviteSheet';
 import { LeaveTeamButton } from './LeaveTeamButton';
 import { MemberList } from './MemberList';
+import { NoTeammatesCard } from './NoTeammatesCard';
 import { SentInvitationList } from './SentInvitationList';
 import { TeamCard } from './TeamCard';
+
+const TEAM_CARD_HEIGHT = 98;
 
 export function TeamScreen({ navigation }: ScreenProps<'Team'>) {
   const { user } = useMe();
@@ -26,7 +25,8 @@ export function TeamScreen({ navigation }: ScreenProps<'Team'>) {
   const header = <ScreenHeader title="Team" onBack={navigation.goBack} />;
 
   if (!query.data) {
-    return <Screen header={header}>{query.error ? <RequestErrorState query={query} /> : <TeamSkeleton />}</Screen>;
+    const skeleton = <SummaryListSkeleton label="Loading the team" summaryHeight={TEAM_CARD_HEIGHT} />;
+    return <QueryPlaceholder header={header} skeleton={skeleton} query={query} />;
   }
 
   const { members, invitations } = query.data;
@@ -36,32 +36,26 @@ export function TeamScreen({ navigation }: ScreenProps<'Team'>) {
   const inviteButton = <Button label="Invite a teammate" icon="plus" onPress={() => setIsInviting(true)} />;
 
   return (
-    <Screen header={header} footer={isAdmin && inviteButton}>
-      <ScrollBody onRefresh={refreshTeam}>
-        <TeamCard team={query.data} isEditable={isAdmin} />
-        <MemberList members={members} isEditable={isAdmin} />
-        {invitations.length > 0 && <SentInvitationList invitations={invitations} isEditable={isAdmin} />}
-        {!hasTeammates && invitations.length === 0 && (
-          <Card>
-            <EmptyState
-              isInline
-              image={getTemplateImage('social-island')}
-              title="Bring your crew"
-              message="Teammates share your clients, designs, orders and subscription."
-            />
-          </Card>
-        )}
-        {hasTeammates && <LeaveTeamButton team={query.data} />}
-      </ScrollBody>
+    <>
+      <TwoColumnScreen
+        header={header}
+        footer={isAdmin && inviteButton}
+        onRefresh={refreshTeam}
+        first={
+          <>
+            <TeamCard team={query.data} isEditable={isAdmin} />
+            <MemberList members={members} isEditable={isAdmin} />
+          </>
+        }
+        second={
+          <>
+            {invitations.length > 0 && <SentInvitationList invitations={invitations} isEditable={isAdmin} />}
+            {!hasTeammates && invitations.length === 0 && <NoTeammatesCard />}
+            {hasTeammates && <LeaveTeamButton team={query.data} />}
+          </>
+        }
+      />
       {isInviting && <InviteSheet onClose={() => setIsInviting(false)} />}
-    </Screen>
-  );
-}
-
-function TeamSkeleton() {
-  return (
-    <ScrollBody>
-      <ListSkeleton label="Loading the team" />
-    </ScrollBody>
+    </>
   );
 }

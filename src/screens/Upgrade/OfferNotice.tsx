@@ -3,7 +3,7 @@ import { Banner } from '../../components/Banner';
 import { useServices } from '../../services/ServicesContext';
 import type { PlanOffer } from './usePlanOffer';
 
-const STORE_NAMES: Record<BillingStore, string> = { appStore: 'the App Store', googlePlay: 'Google Play' };
+const STORE_NAMES: Record<BillingStore, string> = { appStore: 'the App\u00A0Store', googlePlay: 'Google Play' };
 
 type OfferNoticeProps = { offer: PlanOffer; onUpdatePayment: () => void };
 
@@ -41,7 +41,7 @@ export function OfferNotice({ offer, onUpdatePayment }: OfferNoticeProps) {
   return (
     <Banner
       title="Your last payment failed."
-      message={`Update your payment method to keep ${PLAN_LABELS[subscription.plan]}.`}
+      message={`Update how you pay to keep ${PLAN_LABELS[subscription.plan]}.`}
       action={{ label: 'Update', onPress: onUpdatePayment }}
     />
   );

@@ -7,6 +7,8 @@ import { Column, Row } from '../../components/Stack';
 import { StatusBadge } from '../../components/StatusBadge';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../constants/layout';
+import { TYPOGRAPHY } from '../../constants/typography';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useMe } from '../../hooks/useMe';
 import { describeBillingPeriod } from './billingPeriod';
 import { describeRenewal, PLAN_BENEFITS } from './planText';
@@ -67,11 +69,14 @@ export function PlanCard({ plan, offer, ...cardProps }: PlanCardProps) {
 }
 
 function BenefitList({ plan }: { plan: PaidPlan }) {
+  const lineHeight = TYPOGRAPHY.label.lineHeight * useFontScale();
   return (
     <Column gap="xsmall">
       {PLAN_BENEFITS[plan].map(benefit => (
         <Row key={benefit} align="flex-start">
-          <Icon name="check" size="small" color="success" />
+          <Column justify="center" style={{ height: lineHeight }}>
+            <Icon name="check" size="small" color="success" />
+          </Column>
           <Text variant="label" weight="regular" isFlexible>
             {benefit}
           </Text>

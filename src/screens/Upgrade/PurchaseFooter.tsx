@@ -1,12 +1,10 @@
 import { isHigherPlan, PLAN_LABELS, type PaidPlan } from '@patiowright/core';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { CaptionLink } from '../../components/CaptionLink';
-import { Column } from '../../components/Stack';
+import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { SCREEN_PADDING, SPACING } from '../../constants/layout';
-import { useAppTheme } from '../../hooks/useAppTheme';
 import { useLegalPages } from '../../hooks/useLegalPages';
 import { useMe } from '../../hooks/useMe';
 import { describeBillingPeriod } from './billingPeriod';
@@ -18,8 +16,6 @@ import type { PurchaseActions } from './usePurchaseActions';
 type PurchaseFooterProps = { selectedPlan: PaidPlan; offer: PlanOffer; actions: PurchaseActions };
 
 export function PurchaseFooter({ selectedPlan, offer, actions }: PurchaseFooterProps) {
-  const { colors } = useAppTheme();
-  const insets = useSafeAreaInsets();
   const { openTerms, openPrivacyPolicy } = useLegalPages();
   const canManagePlan = offer.status !== 'adminRequired' && offer.status !== 'otherStore';
   const frequency =
@@ -28,10 +24,7 @@ export function PurchaseFooter({ selectedPlan, offer, actions }: PurchaseFooterP
       : 'automatically';
 
   return (
-    <Column
-      gap="small"
-      style={[styles.footer, { backgroundColor: colors.surface, paddingBottom: insets.bottom + SPACING.small }]}
-    >
+    <Column gap="small" style={styles.footer}>
       <OfferNotice offer={offer} onUpdatePayment={actions.openManagement} />
       {actions.lastOutcome && <OutcomeNotice outcome={actions.lastOutcome} />}
       {canManagePlan && <PlanButton selectedPlan={selectedPlan} offer={offer} actions={actions} />}
@@ -39,17 +32,11 @@ export function PurchaseFooter({ selectedPlan, offer, actions }: PurchaseFooterP
         <Text variant="caption" color="textSecondary" align="center">
           Renews {frequency} until you cancel.
         </Text>
-        <Text variant="caption" color="textSecondary" align="center">
-          {canManagePlan && (
-            <>
-              <CaptionLink label="Manage or cancel" onPress={actions.openManagement} />
-              {' · '}
-            </>
-          )}
+        <Row gap="large" justify="center" style={styles.links}>
+          {canManagePlan && <CaptionLink label="Manage or cancel" onPress={actions.openManagement} />}
           <CaptionLink label="Terms" onPress={openTerms} />
-          {' · '}
           <CaptionLink label="Privacy" onPress={openPrivacyPolicy} />
-        </Text>
+        </Row>
       </Column>
     </Column>
   );
@@ -71,4 +58,7 @@ function PlanButton({ selectedPlan, offer, actions }: PurchaseFooterProps) {
   );
 }
 
-const styles = StyleSheet.create({ footer: { paddingHorizontal: SCREEN_PADDING, paddingTop: SPACING.small } });
+const styles = StyleSheet.create({
+  footer: { paddingHorizontal: SCREEN_PADDING, paddingVertical: SPACING.small },
+  links: { flexWrap: 'wrap' },
+});

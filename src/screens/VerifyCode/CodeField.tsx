@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { TextInput } from '../../components/TextInput';
-import { BORDER_WIDTH, RADII, SELECTED_BORDER_WIDTH } from '../../constants/layout';
+import { BORDER_WIDTH, CONTROL_HEIGHT, RADII, SELECTED_BORDER_WIDTH } from '../../constants/layout';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 
 const BOX_HEIGHT = 60;
 
@@ -22,6 +23,7 @@ function parseCode(text: string, previousCode: string): string {
 /** The boxes only display the code. One invisible input covers them, so paste and autofill work as in any field. */
 export function CodeField({ code, hasError, onChange }: CodeFieldProps) {
   const { colors } = useAppTheme();
+  const isNarrow = useIsNarrowWindow();
   const [isFocused, setIsFocused] = useState(false);
   const boxColors = { backgroundColor: colors.background, borderColor: hasError ? colors.error : colors.borderStrong };
 
@@ -33,6 +35,7 @@ export function CodeField({ code, hasError, onChange }: CodeFieldProps) {
             key={index}
             style={[
               styles.box,
+              isNarrow && styles.narrowBox,
               boxColors,
               isFocused && index === code.length && [styles.activeBox, { borderColor: colors.text }],
             ]}
@@ -66,6 +69,7 @@ const styles = StyleSheet.create({
     borderWidth: BORDER_WIDTH,
     borderRadius: RADII.control,
   },
+  narrowBox: { height: CONTROL_HEIGHT, borderRadius: RADII.small },
   activeBox: { borderWidth: SELECTED_BORDER_WIDTH },
   // iOS sends no touches to a view whose opacity is below 0.01.
   input: { opacity: 0.02 },

@@ -17,7 +17,7 @@ function formatPlanStatus({ planRenewsAt, isPlanRenewing, designCount }: Team): 
   return `${isPlanRenewing ? 'Renews' : 'Ends'} ${formatDate(planRenewsAt)}`;
 }
 
-export function PlanCard() {
+export function CurrentPlanCard() {
   const { team } = useMe();
   const { colors, dark } = useAppTheme();
   const navigation = useAppNavigation();
