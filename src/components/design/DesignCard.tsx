@@ -5,7 +5,6 @@ import { useDesignPrice } from '../../hooks/useDesignPrice';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { LocalDesign } from '../../store/designs/localDesign';
 import { Card } from '../Card';
-import { FloatingPill } from '../FloatingPill';
 import { IconButton } from '../IconButton';
 import { OrderStatusBadge } from '../order/OrderStatusBadge';
 import { Column, Row } from '../Stack';
@@ -39,11 +38,6 @@ export function DesignCard({ design, onPress, onMenuPress }: DesignCardProps) {
             {orderStatus && <OrderStatusBadge status={orderStatus} />}
             <SyncBadge saveStatus={design.saveStatus} />
           </Row>
-          {isNarrow && (
-            <FloatingPill isPadded style={styles.pricePill}>
-              {price}
-            </FloatingPill>
-          )}
         </View>
         <Row style={[styles.summary, onMenuPress && styles.summaryBeforeMenu]}>
           <Column isFlexible>
@@ -62,6 +56,7 @@ export function DesignCard({ design, onPress, onMenuPress }: DesignCardProps) {
                 {formatDay(design.updatedAt)}
               </Text>
             </Row>
+            {isNarrow && price}
           </Column>
           {!isNarrow && price}
         </Row>
@@ -82,7 +77,6 @@ export function DesignCard({ design, onPress, onMenuPress }: DesignCardProps) {
 
 const styles = StyleSheet.create({
   badges: { position: 'absolute', top: SPACING.medium, left: SPACING.medium, right: SPACING.medium, flexWrap: 'wrap' },
-  pricePill: { position: 'absolute', right: SPACING.small, bottom: SPACING.small, paddingVertical: SPACING.xsmall },
   summary: { paddingHorizontal: SPACING.large, paddingVertical: SPACING.medium },
   summaryBeforeMenu: { paddingRight: MIN_TOUCH_SIZE + SPACING.xsmall },
   clientName: { flexShrink: 1 },

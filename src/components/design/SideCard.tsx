@@ -7,13 +7,17 @@ import { useAppTheme } from '../../hooks/useAppTheme';
 export const SIDE_CARD_WIDTH = 468;
 export const SIDE_CARD_OUTER_WIDTH = SIDE_CARD_WIDTH + SCREEN_PADDING;
 
-/** The card's margins already clear the safe area. */
-const CONTENT_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+/** The card's margins clear the window's safe area, so its content only has to clear the rounded corners. */
+const CONTENT_INSETS = { top: 0, right: 0, bottom: SPACING.xsmall, left: 0 };
+
+export function useSideCardBottomMargin(): number {
+  return Math.max(useSafeAreaInsets().bottom, SCREEN_PADDING);
+}
 
 /** The surface to the right of a 3D view in a landscape window. */
 export function SideCard({ style, children, ...viewProps }: ViewProps) {
   const { colors } = useAppTheme();
-  const marginBottom = Math.max(useSafeAreaInsets().bottom, SCREEN_PADDING);
+  const marginBottom = useSideCardBottomMargin();
   return (
     <View {...viewProps} style={[styles.card, { backgroundColor: colors.surface, marginBottom }, style]}>
       <SafeAreaInsetsContext value={CONTENT_INSETS}>{children}</SafeAreaInsetsContext>

@@ -80,7 +80,6 @@ function PlainProductCard({ product, markupPct, isReplacing, dragHandlers, onSel
             </Column>
             <Row gap="xxsmall" style={styles.priceRow}>
               <Text variant="control" isTabular isFlexible>
-                {' '}
                 {price}
               </Text>
               <View style={[styles.actionIcon, { backgroundColor: colors.primaryContainer }]}>
