@@ -28,11 +28,14 @@ function listIds(spec: DesignSpec): string[] {
   return describeKitchen(spec, STARTER_CATALOG).map(node => node.id);
 }
 
-test('an empty L has two sections and a corner unit', () => {
+test('an empty L has two sections and a corner unit, each with a countertop', () => {
   expect(listIds(buildSceneSpec('L', [{}, {}]))).toEqual([
     'section/section-1',
+    'countertop/section/section-1',
     'section/section-2',
+    'countertop/section/section-2',
     'corner/section-2',
+    'countertop/corner/section-2',
   ]);
 });
 
@@ -60,14 +63,14 @@ test('a drag step needs no new geometry', () => {
   ).toEqual([]);
 });
 
-test('a dropped item needs new geometry only for its section', () => {
-  expect(listRebuiltIds(L_NODES, describeEdit(buildSinkMoveCommand(40)))).toEqual(['section/section-1']);
+test('a dropped sink needs new geometry only for the countertop of its section', () => {
+  expect(listRebuiltIds(L_NODES, describeEdit(buildSinkMoveCommand(40)))).toEqual(['countertop/section/section-1']);
 });
 
 test('a resize needs new geometry only for that section', () => {
   const resizedNodes = describeEdit({ type: 'resizeSection', sectionId: 'section-2', widthIn: 100 });
 
-  expect(listRebuiltIds(L_NODES, resizedNodes)).toEqual(['section/section-2']);
+  expect(listRebuiltIds(L_NODES, resizedNodes)).toEqual(['section/section-2', 'countertop/section/section-2']);
 });
 
 test.each([

@@ -9,7 +9,7 @@ import {
   type Section,
 } from '@patiowright/core';
 import { getCornerShape } from './cornerShape';
-import { createBodyNode, createDraggedItemNode, createItemNode, createStoolRowNode } from './nodes';
+import { createBodyNodes, createDraggedItemNode, createItemNode, createStoolRowNode } from './nodes';
 import { getSectionShape } from './sectionShape';
 import type { KitchenNode } from './types';
 
@@ -38,8 +38,8 @@ function describeSection(section: Section, { spec, catalog, draggedItemId }: Des
   const corners = getCornerUnits(spec).filter(corner => corner.nextSection === section);
   const stools = getStoolPositions(spec, section);
   return [
-    createBodyNode(`section/${section.id}`, getSectionShape(spec, section, mountedGeometries), trimId),
-    ...corners.map(corner => createBodyNode(`corner/${section.id}`, getCornerShape(corner), trimId)),
+    ...createBodyNodes(`section/${section.id}`, getSectionShape(spec, section, mountedGeometries), trimId),
+    ...corners.flatMap(corner => createBodyNodes(`corner/${section.id}`, getCornerShape(corner), trimId)),
     ...mountedGeometries.map(createItemNode),
     ...draggedGeometries.map(createDraggedItemNode),
     ...(stools.length > 0 ? [createStoolRowNode(`stools/${section.id}`, stools)] : []),

@@ -2,7 +2,7 @@ import type { ItemGeometry, MountType, Point3, StoolPosition } from '@patiowrigh
 import { repeatMesh } from '../mesh/repeat';
 import { buildProductMesh } from '../models/productMesh';
 import { buildStoolMesh } from '../models/stool';
-import { buildBodyMesh } from './bodyMesh';
+import { buildBaseMesh, buildCountertopMesh } from './bodyMesh';
 import type { BodyShape, KitchenNode } from './types';
 
 const SECTION_ORIGIN: Point3 = { x: 0, y: 0, z: 0 };
@@ -42,14 +42,25 @@ export function createDraggedItemNode(geometry: ItemGeometry): KitchenNode {
   };
 }
 
-export function createBodyNode(id: string, shape: BodyShape, trimId: string): KitchenNode {
-  return {
-    id,
-    geometryKey: `body/${trimId}/${JSON.stringify(shape)}`,
-    buildGeometry: () => buildBodyMesh(shape, trimId),
-    position: SECTION_ORIGIN,
-    rotationYRad: 0,
-  };
+/** The base and the countertop share no material, so as two nodes they rebuild separately at no cost in draw calls. */
+export function createBodyNodes(id: string, shape: BodyShape, trimId: string): KitchenNode[] {
+  const { counter, counterCutouts, slabs, ...base } = shape;
+  const countertop = { counter, counterCutouts, slabs };
+  const placement = { position: SECTION_ORIGIN, rotationYRad: 0 };
+  return [
+    {
+      ...placement,
+      id,
+      geometryKey: `base/${trimId}/${JSON.stringify(base)}`,
+      buildGeometry: () => buildBaseMesh(base, trimId),
+    },
+    {
+      ...placement,
+      id: `countertop/${id}`,
+      geometryKey: `countertop/${JSON.stringify(countertop)}`,
+      buildGeometry: () => buildCountertopMesh(countertop),
+    },
+  ];
 }
 
 /** Merges a row of one or more evenly spaced `stools` into one mesh. */

@@ -13,15 +13,20 @@ export type KitchenNode = {
 /** A vertical outside edge of the siding. The signs give its outward diagonal. */
 export type OutsideEdge = { x: number; z: number; top: number; signX: -1 | 1; signZ: -1 | 1 };
 
-/** The boxes that make up a section or a corner unit, in section coordinates. */
-export type BodyShape = {
-  walls: Bounds[];
-  wallCutouts: Bounds[];
+export type CountertopShape = {
   counter: Bounds;
   counterCutouts: Bounds[];
   /** The countertop pieces without cut-outs: bar tops, shelves and backsplashes. */
   slabs: Bounds[];
-  /** The parts of `counter` and `slabs` that project past the back. */
+};
+
+export type BaseShape = {
+  walls: Bounds[];
+  wallCutouts: Bounds[];
+  /** The parts of the countertop that project past the back. */
   overhangs: Bounds[];
   outsideEdges: OutsideEdge[];
 };
+
+/** The boxes that make up a section or a corner unit, in section coordinates. */
+export type BodyShape = BaseShape & CountertopShape;

@@ -37,6 +37,8 @@ export class KitchenScene {
     this.nodeGroup = new NodeGroup(this.materials);
     this.ground = new Ground(baseTextures.pavers, this.viewportFade);
     this.root.add(this.ground.mesh, this.nodeGroup.root, this.highlightBox.mesh, this.sun, this.sun.target);
+    // An automatic update of an object recomputes the world matrices of all its descendants on every frame.
+    this.root.matrixAutoUpdate = false;
     applyEnvironment(this.root);
   }
 

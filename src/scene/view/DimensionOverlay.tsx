@@ -1,32 +1,42 @@
-import { formatInches, type Catalog } from '@patiowright/core';
+import { clamp, formatInches, getSvgAttributes, type Catalog, type Rectangle } from '@patiowright/core';
 import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Text } from '../../components/Text';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import type { OrbitCamera } from '../camera/OrbitCamera';
+import type { ScreenPoint, Size } from '../camera/types';
 import { listDimensions, type Polyline } from '../interaction/dimensions';
 import type { DragPreview } from '../interaction/types';
 import { SceneMarker } from './SceneMarker';
 
-type DimensionOverlayProps = { camera: OrbitCamera; catalog: Catalog; dragPreview: DragPreview };
+type DimensionOverlayProps = { camera: OrbitCamera; catalog: Catalog; dragPreview: DragPreview; size: Size };
 
 const STROKE_WIDTHS = { extension: 1, line: 1.5, halo: 3.5 };
 const EXTENSION_DASHES = [3, 3];
 const TICK_HALF_LENGTH = 4;
+/** Room for a tick and its halo. */
+const BOUNDS_PADDING = 2 * TICK_HALF_LENGTH;
 
 /** The live distances of the dragged part. */
-export function DimensionOverlay({ camera, catalog, dragPreview }: DimensionOverlayProps) {
+export function DimensionOverlay({ camera, catalog, dragPreview, size }: DimensionOverlayProps) {
   const { colors } = useAppTheme();
   const pose = useSyncExternalStore(camera.subscribe, camera.getPose);
   const dimensions = listDimensions({ spec: dragPreview.spec, catalog, pose }, dragPreview.target);
+  if (dimensions.length === 0) {
+    return null;
+  }
   const colorName = dragPreview.isBlocked ? 'error' : 'dimension';
   const linePath = formatPath(dimensions.flatMap(({ line }) => [line, ...listTicks(line)]));
   const extensionPath = formatPath(dimensions.flatMap(({ extensions }) => extensions));
+  const bounds = getVisibleBounds(
+    dimensions.flatMap(({ line, extensions }) => [line, ...extensions].flat()),
+    size,
+  );
 
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
-      <Svg width="100%" height="100%" fill="none">
+      <Svg {...getSvgAttributes(bounds)} fill="none" style={[styles.lines, { left: bounds.minX, top: bounds.minY }]}>
         <Path d={linePath} stroke={colors.surface} strokeWidth={STROKE_WIDTHS.halo} strokeLinecap="round" />
         <Path d={extensionPath} stroke={colors.surface} strokeWidth={STROKE_WIDTHS.extension} />
         <Path
@@ -48,6 +58,18 @@ export function DimensionOverlay({ camera, catalog, dragPreview }: DimensionOver
   );
 }
 
+/** A phone rasterizes the whole Svg on each step, so it covers the lines and not the view. */
+function getVisibleBounds(points: ScreenPoint[], { width, height }: Size): Rectangle {
+  const xValues = points.map(point => clamp(point.x, 0, width));
+  const yValues = points.map(point => clamp(point.y, 0, height));
+  return {
+    minX: Math.floor(Math.min(...xValues)) - BOUNDS_PADDING,
+    maxX: Math.ceil(Math.max(...xValues)) + BOUNDS_PADDING,
+    minY: Math.floor(Math.min(...yValues)) - BOUNDS_PADDING,
+    maxY: Math.ceil(Math.max(...yValues)) + BOUNDS_PADDING,
+  };
+}
+
 function listTicks(line: Polyline): Polyline[] {
   return line.map(point => [
     { x: point.x, y: point.y - TICK_HALF_LENGTH },
@@ -59,4 +81,4 @@ function formatPath(polylines: Polyline[]): string {
   return polylines.map(points => `M${points.map(point => `${point.x} ${point.y}`).join('L')}`).join('');
 }
 
-const styles = StyleSheet.create({ overlay: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({ overlay: { pointerEvents: 'none' }, lines: { position: 'absolute' } });

@@ -1,4 +1,4 @@
-import { lazy, Suspense } from 'react';
+import { lazy, memo, Suspense } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { WebGLRenderer } from 'three';
 import { ErrorBoundary } from '../../components/ErrorBoundary';
@@ -14,7 +14,10 @@ async function createRenderer(parameters: object): Promise<WebGLRenderer> {
   return new KitchenRenderer(parameters);
 }
 
-export function KitchenCanvas({ capturesRef, ...props }: SceneContentProps) {
+/** An edit reaches the scene through `frameSource`, and changes no prop unless it changes the finishes. */
+export const KitchenCanvas = memo(PlainKitchenCanvas);
+
+function PlainKitchenCanvas({ capturesRef, isPaused, ...props }: SceneContentProps & { isPaused?: boolean }) {
   const { Canvas } = useServices().graphics;
   // iOS runs no GL calls while the app is inactive, so a frame or a capture could block the JavaScript thread.
   const isAppActive = useIsAppActive();
@@ -23,7 +26,7 @@ export function KitchenCanvas({ capturesRef, ...props }: SceneContentProps) {
     <View style={styles.canvas}>
       <ErrorBoundary onError={props.onError}>
         <Suspense>
-          <Canvas gl={createRenderer} frameloop={isAppActive && !props.viewProps.isPaused ? 'demand' : 'never'}>
+          <Canvas gl={createRenderer} frameloop={isAppActive && !isPaused ? 'demand' : 'never'}>
             <Suspense>
               <SceneContent {...props} capturesRef={isAppActive ? capturesRef : null} />
             </Suspense>

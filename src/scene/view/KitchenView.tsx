@@ -1,14 +1,16 @@
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { DimensionOverlay } from './DimensionOverlay';
 import { DragHandle } from './DragHandle';
+import { GestureSurface } from './GestureSurface';
 import { KitchenCanvas } from './KitchenCanvas';
 import { SceneStatusOverlay } from './SceneStatusOverlay';
 import type { KitchenViewProps } from './types';
+import { useFrameSource } from './useFrameSource';
 import { useKitchenGesture } from './useKitchenGesture';
 import { useKitchenViewHandle } from './useKitchenViewHandle';
 import { useOrbitCamera } from './useOrbitCamera';
+import { useSceneAppearance } from './useSceneAppearance';
 import { useSceneStatus } from './useSceneStatus';
 import { useViewLayout } from './useViewLayout';
 
@@ -32,6 +34,15 @@ export function KitchenView(props: KitchenViewProps) {
     isDragging: Boolean(dragPreview),
     shouldKeepFraming,
   });
+  const appearance = useSceneAppearance(props);
+  const frameSource = useFrameSource({
+    ...appearance,
+    size,
+    viewport,
+    spec,
+    visibleSpec: dragPreview?.spec ?? spec,
+    draggedItemId: dragPreview?.target.kind === 'item' ? dragPreview.target.itemId : undefined,
+  });
   const gesture = useKitchenGesture(camera, props);
   const { containerRef, capturesRef } = useKitchenViewHandle(camera, props);
   const draggableSelection = dragHandlers && selection?.kind !== 'section' ? selection : null;
@@ -43,30 +54,30 @@ export function KitchenView(props: KitchenViewProps) {
       style={[styles.fill, hasPatio && { backgroundColor: colors.scene }]}
     >
       {status !== 'failed' && (
-        <GestureDetector gesture={props.gesture ?? gesture}>
-          <View
-            accessible
-            role="img"
-            aria-label="3D view of the kitchen"
-            aria-busy={!isVisible}
-            collapsable={false}
-            style={styles.fill}
-          >
-            <KitchenCanvas
-              viewProps={props}
-              camera={camera}
-              size={size}
-              viewport={viewport}
-              capturesRef={capturesRef}
-              onFrame={reportFrame}
-              onError={reportError}
-            />
-            {dragPreview && <DimensionOverlay camera={camera} catalog={catalog} dragPreview={dragPreview} />}
-            {isVisible && !dragPreview && draggableSelection && (
-              <DragHandle camera={camera} spec={spec} catalog={catalog} target={draggableSelection} />
-            )}
-          </View>
-        </GestureDetector>
+        <View
+          accessible
+          role="img"
+          aria-label="3D view of the kitchen"
+          aria-busy={!isVisible}
+          collapsable={false}
+          style={styles.fill}
+        >
+          <KitchenCanvas
+            frameSource={frameSource}
+            finishes={spec.finishes}
+            catalog={catalog}
+            camera={camera}
+            isPaused={props.isPaused}
+            capturesRef={capturesRef}
+            onFrame={reportFrame}
+            onError={reportError}
+          />
+          {dragPreview && <DimensionOverlay camera={camera} catalog={catalog} dragPreview={dragPreview} size={size} />}
+          {isVisible && !dragPreview && draggableSelection && (
+            <DragHandle camera={camera} spec={spec} catalog={catalog} target={draggableSelection} />
+          )}
+          <GestureSurface gesture={props.gesture ?? gesture} />
+        </View>
       )}
       {!isVisible && <SceneStatusOverlay hasFailed={status === 'failed'} insets={insets} onRetry={retryLoading} />}
     </View>

@@ -27,7 +27,7 @@ export function SceneStatusOverlay({ hasFailed, insets, onRetry }: SceneStatusOv
       <Text variant="caption" color="textSecondary" align="center">
         This device couldn’t start its 3D graphics. Everything else still works.
       </Text>
-      <Button label="Retry" variant="plain" icon="refresh" isCompact onPress={onRetry} />
+      <Button label="Retry" variant="dark" icon="refresh" isCompact onPress={onRetry} style={styles.button} />
     </View>
   );
 }
@@ -44,4 +44,5 @@ const styles = StyleSheet.create({
     gap: SPACING.xsmall,
     paddingHorizontal: SPACING.xxlarge,
   },
+  button: { marginTop: SPACING.xsmall },
 });

@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { useServices } from '../../services/ServicesContext';
 
 type SceneStatus = 'loading' | 'ready' | 'failed';
@@ -29,11 +30,11 @@ export function useSceneStatus(onReady: (() => void) | undefined): SceneStatusSt
     [crashReporter],
   );
 
-  function reportFrame(): void {
+  const reportFrame = useStableCallback(() => {
     if (status === 'loading') {
       setStatus('ready');
     }
-  }
+  });
 
   return { status, reportFrame, reportError, retryLoading: () => setStatus('loading') };
 }
