@@ -107,3 +107,13 @@ test('limits the number of undo steps', async () => {
 
   expect(selectHistory(store.getState(), designId).undoStack).toHaveLength(MAX_UNDO_STEP_COUNT);
 });
+
+test('notifies subscribers once for an edit', async () => {
+  const { store, designId } = await openDesign();
+  const listener = jest.fn();
+  store.subscribe(listener);
+
+  editWidth(store, designId, 120);
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});

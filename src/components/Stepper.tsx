@@ -1,5 +1,5 @@
 import { clamp } from '@patiowright/core';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII } from '../constants/layout';
 import { useAppTheme } from '../hooks/useAppTheme';
@@ -30,7 +30,9 @@ type StepperProps = HoldCallbacks & {
   isCompact?: boolean;
 };
 
-export function Stepper({
+export const Stepper = memo(PlainStepper);
+
+function PlainStepper({
   label,
   value,
   onChange,

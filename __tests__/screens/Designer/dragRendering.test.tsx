@@ -1,8 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { ElementType } from 'react';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { FURNISHED_L_SPEC } from '../../../dev/sampleDesigns';
+import { AnimatedPrice } from '../../../src/components/AnimatedPrice';
+import { BarButton } from '../../../src/components/BarButton';
 import { DrawingLayer } from '../../../src/components/drawing/DrawingLayer';
+import { HorizontalScroll } from '../../../src/components/HorizontalScroll';
+import { ScreenHeader } from '../../../src/components/ScreenHeader';
+import { Sheet } from '../../../src/components/Sheet';
+import { StepperValue } from '../../../src/components/stepperParts/StepperValue';
 import { Touchable } from '../../../src/components/Touchable';
+import { KitchenCanvas } from '../../../src/scene/view/KitchenCanvas';
 import { ElevationDrawing } from '../../../src/screens/Designer/elevation/ElevationDrawing';
 import { SelectionRow } from '../../../src/screens/Designer/panel/SelectionRow';
 import { DesignerScene } from '../../../src/screens/Designer/scene/DesignerScene';
@@ -41,10 +49,22 @@ test('a drag step re-renders only the 3D view, the drawing and the selection row
   expect(renderRoots).toEqual<ElementType[]>([DesignerScene, ElevationDrawing, SelectionRow]);
 });
 
-test('a drag step redraws the section and the dragged item, and no other item', async () => {
+test('a drag step redraws neither the section nor any item', async () => {
   const instances = await listInstancesUpdatedByDragStep();
 
-  expect(countInstances(instances, DrawingLayer.type)).toBe(2);
+  expect(countInstances(instances, DrawingLayer.type)).toBe(0);
+});
+
+test('a drag step does not render the 3D canvas', async () => {
+  const instances = await listInstancesUpdatedByDragStep();
+
+  expect(countInstances(instances, KitchenCanvas.type)).toBe(0);
+});
+
+test('a drag step reconfigures no gesture', async () => {
+  const instances = await listInstancesUpdatedByDragStep();
+
+  expect(countInstances(instances, GestureDetector)).toBe(0);
 });
 
 async function listInstancesUpdatedByStepper(label: string) {
@@ -60,10 +80,27 @@ async function listInstancesUpdatedByNudge() {
   return listInstancesUpdatedByStepper('Position');
 }
 
-test('a nudge redraws the section and the nudged item, and no other item', async () => {
+test('a nudge redraws neither the section nor any item', async () => {
   const instances = await listInstancesUpdatedByNudge();
 
-  expect(countInstances(instances, DrawingLayer.type)).toBe(2);
+  expect(countInstances(instances, DrawingLayer.type)).toBe(0);
+});
+
+test('a nudge reconfigures only the gesture of the nudged item', async () => {
+  const instances = await listInstancesUpdatedByNudge();
+
+  expect(countInstances(instances, GestureDetector)).toBe(1);
+});
+
+test.each([
+  ['header', ScreenHeader],
+  ['section chips', HorizontalScroll],
+  ['running price', AnimatedPrice],
+  ['action bar', BarButton],
+])('a nudge does not re-render the %s', async (_name, component) => {
+  const instances = await listInstancesUpdatedByNudge();
+
+  expect(countInstances(instances, component)).toBe(0);
 });
 
 test('a nudge re-renders no button', async () => {
@@ -72,11 +109,28 @@ test('a nudge re-renders no button', async () => {
   expect(countInstances(instances, Touchable)).toBe(0);
 });
 
-test('an edit in the section sheet does not redraw the elevation under it', async () => {
+async function listInstancesUpdatedByResize() {
   await renderDesigner({ spec: FURNISHED_L_SPEC });
   await pressButton('Size and shape');
+  return listInstancesUpdatedByStepper('Width');
+}
 
-  const instances = await listInstancesUpdatedByStepper('Width');
+test('an edit in the section sheet does not redraw the elevation under it', async () => {
+  const instances = await listInstancesUpdatedByResize();
 
   expect(countInstances(instances, ElevationDrawing)).toBe(0);
+});
+
+test('an edit in the section sheet does not re-render the sheet around its controls', async () => {
+  const instances = await listInstancesUpdatedByResize();
+
+  expect(countInstances(instances, Sheet)).toBe(0);
+});
+
+test('an edit in the section sheet re-renders only the steppers whose value changed', async () => {
+  const instances = await listInstancesUpdatedByResize();
+
+  const labels = instances.filter(({ type }) => type === StepperValue).map(({ props }) => props.label);
+
+  expect(labels).toEqual(['Width', 'Overall length']);
 });

@@ -14,37 +14,37 @@ import { SceneArea } from './scene/SceneArea';
 import { SceneControls } from './scene/SceneControls';
 import { SidePanel } from './side/SidePanel';
 import { useEditLock } from './useEditLock';
-import { useWorkspace } from './useWorkspace';
+import { useWorkspaceControls } from './useWorkspaceControls';
 
 type DesignerProps = { designId: string; onOpenCopy: (designId: string) => void };
 
 export function Designer({ designId, onOpenCopy }: DesignerProps) {
   const { isReadOnly, holderName } = useEditLock(designId);
-  const workspace = useWorkspace(designId, isReadOnly);
+  const controls = useWorkspaceControls(designId, isReadOnly);
+  const { sheetHeight } = controls;
   const isLandscape = useIsLandscapeWindow();
-  const [sheetHeight, setSheetHeight] = useState(0);
   const [bodyHeight, setBodyHeight] = useState(useWindowDimensions().height);
 
   return (
-    <Screen background="scene" isFullWidth header={<DesignerHeader workspace={workspace} />}>
+    <Screen background="scene" isFullWidth header={<DesignerHeader controls={controls} />}>
       <View
         onLayout={event => setBodyHeight(event.nativeEvent.layout.height)}
         style={[styles.body, isLandscape && styles.landscapeBody]}
       >
-        <SceneArea workspace={workspace}>
+        <SceneArea controls={controls}>
           {isReadOnly && <LockNotice designId={designId} holderName={holderName} onDuplicated={onOpenCopy} />}
-          {!isReadOnly && workspace.sheet?.kind !== 'ask' && <SceneControls workspace={workspace} />}
+          {!isReadOnly && controls.sheet?.kind !== 'ask' && <SceneControls controls={controls} />}
           <SaveErrorBanner designId={designId} onSavedAsNew={onOpenCopy} />
         </SceneArea>
         {isLandscape ? (
-          <SidePanel workspace={workspace} isCovered={sheetHeight > 0} />
+          <SidePanel controls={controls} isCovered={sheetHeight > 0} />
         ) : (
           <PanelSlot sheetHeight={sheetHeight}>
-            <EditingPanel workspace={workspace} />
+            <EditingPanel controls={controls} />
           </PanelSlot>
         )}
       </View>
-      <DesignerSheets workspace={workspace} maxHeight={bodyHeight - SUMMARY_HEIGHT} onHeightChange={setSheetHeight} />
+      <DesignerSheets controls={controls} maxHeight={bodyHeight - SUMMARY_HEIGHT} />
       <DraftConflictDialog designId={designId} />
     </Screen>
   );

@@ -9,14 +9,20 @@ import { useServices } from '../../services/ServicesContext';
 import { selectLoadedDesign } from '../../store/designs/designSelectors';
 import type { LocalDesign } from '../../store/designs/localDesign';
 import { useAppSelector } from '../../store/hooks';
-import type { WorkspaceProps } from './useWorkspace';
+import { useDesignField } from './useDesignField';
+import type { ControlsProps } from './useWorkspaceControls';
 
-export function DesignerHeader({ workspace: { editor, viewRef, proposedSpec } }: WorkspaceProps) {
+export function DesignerHeader({ controls: { editor, viewRef, proposedSpec } }: ControlsProps) {
   const { designId, isReadOnly } = editor;
   const navigation = useAppNavigation();
   const { haptics } = useServices();
   const isNarrow = useIsNarrowWindow();
-  const design = useAppSelector(state => selectLoadedDesign(state, designId));
+  const name = useDesignField(designId, 'name');
+  const saveStatus = useDesignField(designId, 'saveStatus');
+  const hasUnsavedChanges = useDesignField(designId, 'hasUnsavedChanges');
+  const subtitle = useAppSelector(state =>
+    formatSubtitle(selectLoadedDesign(state, designId), { isReadOnly, isNarrow }),
+  );
   const saveDesign = useSaveDesign(designId);
 
   const saveWithThumbnail = () => {
@@ -27,8 +33,8 @@ export function DesignerHeader({ workspace: { editor, viewRef, proposedSpec } }:
 
   return (
     <ScreenHeader
-      title={design.name}
-      subtitle={proposedSpec ? 'Previewing changes' : formatSubtitle(design, { isReadOnly, isNarrow })}
+      title={name}
+      subtitle={proposedSpec ? 'Previewing changes' : subtitle}
       onBack={navigation.goBack}
       actions={
         <>
@@ -37,8 +43,8 @@ export function DesignerHeader({ workspace: { editor, viewRef, proposedSpec } }:
             <Button
               label="Save"
               isCompact
-              isBusy={design.saveStatus === 'saving'}
-              isDisabled={!design.hasUnsavedChanges}
+              isBusy={saveStatus === 'saving'}
+              isDisabled={!hasUnsavedChanges}
               onPress={saveWithThumbnail}
             />
           )}

@@ -11,13 +11,15 @@ import { PartMenu } from './menus/PartMenu';
 import { ViewMenu } from './menus/ViewMenu';
 import { PlungeControls } from './section/PlungeControls';
 import { SectionSheet } from './section/SectionSheet';
-import type { WorkspaceProps } from './useWorkspace';
+import { useWorkspace } from './useWorkspace';
+import type { ControlsProps } from './useWorkspaceControls';
 
-type DesignerSheetsProps = WorkspaceProps & { maxHeight: number; onHeightChange: (height: number) => void };
+type DesignerSheetsProps = ControlsProps & { maxHeight: number };
 
-export function DesignerSheets({ workspace, maxHeight, onHeightChange }: DesignerSheetsProps) {
+export function DesignerSheets({ controls, maxHeight }: DesignerSheetsProps) {
+  const workspace = useWorkspace(controls);
   const { editor, selection, sheet, openSheet, closeSheet } = workspace;
-  const dockedProps = { onHeightChange, onClose: closeSheet };
+  const dockedProps = { onHeightChange: controls.setSheetHeight, onClose: closeSheet };
   const sectionProps = { editor, section: selection.section };
 
   switch (sheet?.kind) {

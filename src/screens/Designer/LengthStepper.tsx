@@ -1,11 +1,14 @@
 import { formatInches, parseLength, type DesignCommand } from '@patiowright/core';
+import { useMemo } from 'react';
 import { Stepper } from '../../components/Stepper';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { selectWorkingSpec } from '../../store/designs/designSelectors';
 import { useAppStore } from '../../store/hooks';
-import type { DesignEditor } from './useDesignEditor';
+import type { EditActions } from './useDesignEditor';
+import { useDesignField } from './useDesignField';
 
 export type LengthStepperProps = {
-  editor: DesignEditor;
+  editor: EditActions;
   label: string;
   lengthIn: number;
   createCommand: (lengthIn: number) => DesignCommand;
@@ -28,21 +31,26 @@ export function LengthStepper({
   ...stepperProps
 }: LengthStepperProps) {
   const store = useAppStore();
+  const renderedSpec = useDesignField(editor.designId, 'spec');
+  const textEntry = useMemo(
+    () => ({ parseText: (text: string) => parseLength(text, { maxBareFeet }), errorMessage: INVALID_LENGTH_MESSAGE }),
+    [maxBareFeet],
+  );
 
-  function changeLength(nextLengthIn: number): void {
+  const changeLength = useStableCallback((nextLengthIn: number) => {
     // Removing a part closes its field, which then submits its text with a command for the design before the removal.
-    const isOutdated = selectWorkingSpec(store.getState(), editor.designId) !== editor.spec;
+    const isOutdated = selectWorkingSpec(store.getState(), editor.designId) !== renderedSpec;
     if (!isOutdated) {
       editor.applyEdit([createCommand(nextLengthIn)]);
     }
-  }
+  });
 
   return (
     <Stepper
       {...stepperProps}
       value={lengthIn}
       formatValue={formatValue}
-      textEntry={{ parseText: text => parseLength(text, { maxBareFeet }), errorMessage: INVALID_LENGTH_MESSAGE }}
+      textEntry={textEntry}
       onChange={changeLength}
       onHoldStart={editor.startHold}
       onHoldEnd={editor.endHold}

@@ -1,9 +1,9 @@
 import type { DesignCommand, DesignIssue, DesignSpec } from '@patiowright/core';
-import { useRef } from 'react';
+import { useMemo, useRef } from 'react';
 import type { Action } from '../../components/action';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { useServices } from '../../services/ServicesContext';
-import { selectWorkingSpec } from '../../store/designs/designSelectors';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppDispatch } from '../../store/hooks';
 import { applyDesignCommands, discardChanges, redoEdit, undoEdit } from '../../store/workingDesign/editThunks';
 import { useDesignField } from './useDesignField';
 import { useEditToast } from './useEditToast';
@@ -15,26 +15,30 @@ type EditOptions = {
   onApplied?: () => void;
 };
 
-export type DesignEditor = {
+/** The members of the editor that keep their identity across edits. */
+export type EditActions = {
   designId: string;
-  spec: DesignSpec;
-  markupPct: number;
-  isReadOnly: boolean;
   /** Applies `commands` as one undo step, or tells the user why not and offers the suggested fix. */
   applyEdit: (commands: DesignCommand[], options?: EditOptions) => void;
   /** The edits between these two calls are one undo step, and stop at the first limit. */
   startHold: () => void;
   endHold: () => void;
+};
+
+export type EditorControls = EditActions & {
+  markupPct: number;
+  isReadOnly: boolean;
   undoEdit: () => void;
   redoEdit: () => void;
   discardChanges: () => void;
 };
 
+export type DesignEditor = EditorControls & { spec: DesignSpec };
+
 type Hold = { gestureId: string; isAtLimit: boolean };
 
-export function useDesignEditor(designId: string, isReadOnly: boolean): DesignEditor {
+export function useDesignEditor(designId: string, isReadOnly: boolean): EditorControls {
   const dispatch = useAppDispatch();
-  const spec = useAppSelector(state => selectWorkingSpec(state, designId));
   const markupPct = useDesignField(designId, 'markupPct');
   const { haptics, createUuid } = useServices();
   const { showToast, hideToast } = useEditToast();
@@ -75,16 +79,15 @@ export function useDesignEditor(designId: string, isReadOnly: boolean): DesignEd
 
   return {
     designId,
-    spec,
     markupPct,
     isReadOnly,
-    applyEdit,
-    startHold() {
+    applyEdit: useStableCallback(applyEdit),
+    startHold: useStableCallback(() => {
       holdRef.current = { gestureId: createUuid(), isAtLimit: false };
-    },
-    endHold() {
+    }),
+    endHold: useStableCallback(() => {
       holdRef.current = null;
-    },
+    }),
     undoEdit() {
       hideToast();
       dispatch(undoEdit(designId));
@@ -98,4 +101,9 @@ export function useDesignEditor(designId: string, isReadOnly: boolean): DesignEd
       showToast({ message: 'Changes discarded', action: undoAction });
     },
   };
+}
+
+/** Narrows an editor to an object that a memoized component can take as a prop. */
+export function useEditActions({ designId, applyEdit, startHold, endHold }: EditActions): EditActions {
+  return useMemo(() => ({ designId, applyEdit, startHold, endHold }), [designId, applyEdit, startHold, endHold]);
 }

@@ -1,56 +1,37 @@
-import { useRef, useState, type RefObject } from 'react';
-import type { KitchenViewHandle } from '../../scene/view/types';
-import type { DragController, DragStep } from './drag/DragController';
-import { useDragController } from './drag/useDragController';
-import { useDesignEditor, type DesignEditor } from './useDesignEditor';
-import { useDesignerSheet, type SheetControls } from './useDesignerSheet';
-import { useSelection, type Selection } from './useSelection';
+import type { DesignSpec } from '@patiowright/core';
+import { useCatalog } from '../../hooks/useCatalog';
+import { selectWorkingSpec } from '../../store/designs/designSelectors';
+import { useAppSelector } from '../../store/hooks';
+import type { DesignEditor } from './useDesignEditor';
+import { useDesignField } from './useDesignField';
+import { resolveSelection, type Selection } from './useSelection';
+import type { WorkspaceControls } from './useWorkspaceControls';
 
-type ElevationHandle = Pick<KitchenViewHandle, 'findDropPosition'>;
-
-/** The state that the Designer's parts share. It is a prop, because a context does not reach a sheet's portal. */
-export type Workspace = SheetControls & {
-  editor: DesignEditor;
-  selection: Selection;
-  drag: DragController;
-  viewRef: RefObject<KitchenViewHandle | null>;
-  elevationRef: RefObject<ElevationHandle | null>;
-  isPanelCollapsed: boolean;
-  setIsPanelCollapsed: (isCollapsed: boolean) => void;
-  /** Places or moves a part, then selects it. Adding a product closes the catalog. */
-  commitStep: (step: DragStep) => void;
-};
+/** The controls, together with the working design and its selected section and part. */
+export type Workspace = WorkspaceControls & { editor: DesignEditor; selection: Selection };
 
 export type WorkspaceProps = { workspace: Workspace };
 
-export function useWorkspace(designId: string, isReadOnly: boolean): Workspace {
-  const viewRef = useRef<KitchenViewHandle>(null);
-  const elevationRef = useRef<ElevationHandle>(null);
-  const editor = useDesignEditor(designId, isReadOnly);
-  const selection = useSelection(editor.spec, viewRef);
-  const sheetControls = useDesignerSheet(isReadOnly);
-  const [isPanelCollapsed, setIsPanelCollapsed] = useState(false);
+/** Re-renders the caller on every edit, so only a component that shows the design calls it. */
+export function useWorkspace(controls: WorkspaceControls): Workspace {
+  return useWorkspaceWithSpec(controls, useDesignField(controls.editor.designId, 'spec'));
+}
 
-  const commitStep = ({ command, target }: DragStep) =>
-    editor.applyEdit([command], {
-      onApplied() {
-        selection.selectTarget(target);
-        if (command.type === 'addItem') {
-          sheetControls.closeSheet();
-        }
-      },
-    });
-  const drag = useDragController(editor.spec, commitStep);
+/** Like `useWorkspace`, except that the caller keeps its last design while a sheet covers the panel. */
+export function usePanelWorkspace(controls: WorkspaceControls): Workspace {
+  const spec = useAppSelector(
+    state => selectWorkingSpec(state, controls.editor.designId),
+    (previousSpec, nextSpec) => previousSpec === nextSpec || controls.sheetHeight > 0,
+  );
+  return useWorkspaceWithSpec(controls, spec);
+}
 
+function useWorkspaceWithSpec(controls: WorkspaceControls, spec: DesignSpec): Workspace {
+  const { editor, selection } = controls;
+  const catalog = useCatalog();
   return {
-    ...sheetControls,
-    editor,
-    selection,
-    drag,
-    viewRef,
-    elevationRef,
-    isPanelCollapsed,
-    setIsPanelCollapsed,
-    commitStep,
+    ...controls,
+    editor: { ...editor, spec },
+    selection: { ...selection, ...resolveSelection(selection, spec, catalog) },
   };
 }

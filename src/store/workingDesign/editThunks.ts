@@ -69,11 +69,11 @@ function commitEdit(designId: string, spec: DesignSpec, gestureId?: string): App
 function setWorkingSpec(designId: string, spec: DesignSpec, history: EditHistory): AppThunk {
   return (dispatch, getState) => {
     const { savedSpec, saveError } = selectLoadedDesign(getState(), designId);
+    dispatch(historyChanged({ designId, history }));
     if (isEqual(spec, savedSpec)) {
       dispatch(removeDraft(designId));
     } else {
       dispatch(draftChanged({ ...takeSnapshot(getState(), designId), spec, saveError }));
     }
-    dispatch(historyChanged({ designId, history }));
   };
 }

@@ -1,6 +1,8 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, prepareAutoBatched, type PayloadAction } from '@reduxjs/toolkit';
 import type { RootState } from '../rootReducer';
 import { EMPTY_HISTORY, type EditHistory } from './editHistory';
+
+type HistoryChange = { designId: string; history: EditHistory };
 
 /** The edit history of each open design, by id. The working spec itself is the design's draft. */
 const INITIAL_STATE: Partial<Record<string, EditHistory>> = {};
@@ -9,8 +11,12 @@ export const workingDesignSlice = createSlice({
   name: 'workingDesign',
   initialState: INITIAL_STATE,
   reducers: {
-    historyChanged: (state, { payload }: PayloadAction<{ designId: string; history: EditHistory }>) => {
-      state[payload.designId] = payload.history;
+    historyChanged: {
+      // Subscribers are notified together with the change of the draft that follows, so an edit runs each selector once.
+      prepare: prepareAutoBatched<HistoryChange>(),
+      reducer: (state, { payload }: PayloadAction<HistoryChange>) => {
+        state[payload.designId] = payload.history;
+      },
     },
     historyCleared: (state, { payload: designId }: PayloadAction<string>) => {
       delete state[designId];

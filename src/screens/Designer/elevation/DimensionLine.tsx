@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import type { ColorName } from '../../../constants/colors';
@@ -20,13 +21,14 @@ const LABEL_FRAME = { width: 80, height: 32 };
 
 export function DimensionLine({ dimension, tone }: DimensionLineProps) {
   const { colors } = useAppTheme();
-  const { minX, maxX, y, labelX, text, description, extension } = dimension;
+  const { minX, maxX, y, labelX, labelY = y, text, description, extension } = dimension;
   const lineColor = colors[TONES[tone].line];
+  const line = useMemo(() => <View style={[styles.line, { backgroundColor: lineColor }]} />, [lineColor]);
 
   return (
     <>
       <View style={[styles.ticks, { left: minX, top: y, width: maxX - minX + LINE_WIDTH, borderColor: lineColor }]}>
-        <View style={[styles.line, { backgroundColor: lineColor }]} />
+        {line}
       </View>
       {extension && (
         <View
@@ -36,16 +38,16 @@ export function DimensionLine({ dimension, tone }: DimensionLineProps) {
           ]}
         />
       )}
-      <View style={[styles.labelFrame, { left: labelX, top: y }]}>
-        <View
-          accessible
+      <View style={[styles.labelFrame, { left: labelX, top: labelY }]}>
+        <Text
           aria-label={`${text} ${description}`}
+          variant="badge"
+          color={TONES[tone].text}
+          isTabular
           style={[styles.label, { backgroundColor: colors[TONES[tone].pill] }]}
         >
-          <Text variant="badge" color={TONES[tone].text} isTabular>
-            {text}
-          </Text>
-        </View>
+          {text}
+        </Text>
       </View>
     </>
   );
@@ -75,5 +77,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.small - BORDER_WIDTH,
     paddingVertical: SPACING.xxsmall,
     borderRadius: RADII.pill,
+    overflow: 'hidden',
   },
 });

@@ -1,8 +1,10 @@
 import { getSectionItemGeometries } from '@patiowright/core';
 import { useLayoutEffect, useMemo, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { memoizeButton } from '../../../components/memoizeButton';
 import { useCatalog } from '../../../hooks/useCatalog';
-import type { WorkspaceProps } from '../useWorkspace';
+import { usePanelWorkspace } from '../useWorkspace';
+import type { ControlsProps } from '../useWorkspaceControls';
 import { ElevationDrawing } from './ElevationDrawing';
 import { ElevationScroller } from './ElevationScroller';
 import { EmptySectionPrompt } from './EmptySectionPrompt';
@@ -14,7 +16,8 @@ import { useElevationSize } from './useElevationSize';
 const SCROLL_EVENT_INTERVAL_MS = 16;
 
 /** The selected side of the selected section, drawn to scale, on which parts are dragged. */
-export function Elevation({ workspace }: WorkspaceProps) {
+export function Elevation({ controls }: ControlsProps) {
+  const workspace = usePanelWorkspace(controls);
   const { editor, selection, openSheet } = workspace;
   const { section, side } = selection;
   const { fuelType } = editor.spec;
@@ -42,12 +45,7 @@ export function Elevation({ workspace }: WorkspaceProps) {
         onScroll={event => scroller.recordScroll(event.nativeEvent.contentOffset.x)}
         contentContainerStyle={[styles.content, { width: layout.width, height: layout.height }]}
       >
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={() => selection.selectTarget(null)}
-          style={StyleSheet.absoluteFill}
-        />
+        <Background onPress={() => selection.selectTarget(null)} />
         <ElevationDrawing {...context} />
         <TouchAreas {...context} geometries={geometries} />
       </ScrollView>
@@ -56,6 +54,12 @@ export function Elevation({ workspace }: WorkspaceProps) {
       )}
     </View>
   );
+}
+
+const Background = memoizeButton(PlainBackground);
+
+function PlainBackground({ onPress }: { onPress: () => void }) {
+  return <Pressable aria-hidden tabIndex={-1} onPress={onPress} style={StyleSheet.absoluteFill} />;
 }
 
 const styles = StyleSheet.create({ content: { overflow: 'hidden' } });

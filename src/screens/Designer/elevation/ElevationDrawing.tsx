@@ -5,6 +5,7 @@ import { useCatalog } from '../../../hooks/useCatalog';
 import { useActivePart } from '../drag/useActivePart';
 import { DimensionLine } from './DimensionLine';
 import { getWidthDimension, listPartDimensions } from './dimensions';
+import { PartHighlight } from './PartHighlight';
 import { SectionDrawing } from './SectionDrawing';
 import type { ElevationContext } from './useDragGesture';
 
@@ -15,6 +16,7 @@ export function ElevationDrawing({ workspace, layout, scroller }: ElevationConte
   const section = findSection(spec, layout.section.id) ?? layout.section;
   const activePart = part?.section === section ? part : undefined;
   const activeTone = error ? 'error' : 'dimension';
+  const otherItems = section.items.filter(item => item.id !== activePart?.id);
   const dimensions = activePart
     ? listPartDimensions(layout, activePart, { spec, catalog })
     : [getWidthDimension(layout)];
@@ -28,20 +30,10 @@ export function ElevationDrawing({ workspace, layout, scroller }: ElevationConte
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.drawing]}>
-      <SectionDrawing
-        layout={layout}
-        section={section}
-        fuelType={spec.fuelType}
-        activePart={activePart}
-        activeTone={activeTone}
-      />
+      <SectionDrawing layout={layout} section={{ ...section, items: otherItems }} fuelType={spec.fuelType} />
+      {activePart && <PartHighlight layout={layout} part={activePart} tone={activeTone} />}
       {dimensions.map(dimension => (
-        <DimensionLine
-          key={dimension.id}
-          dimension={dimension}
-
-          tone={activePart ? activeTone : 'neutral'}
-        />
+        <DimensionLine key={dimension.id} dimension={dimension} tone={activePart ? activeTone : 'neutral'} />
       ))}
     </View>
   );

@@ -20,6 +20,8 @@ export type Dimension = Span & {
   id: string;
   y: number;
   labelX: number;
+  /** Defaults to `y`. */
+  labelY?: number;
   text: string;
   /** Follows `text` for screen readers. */
   description: string;
@@ -31,6 +33,8 @@ type DesignContext = { spec: DesignSpec; catalog: Catalog };
 
 /** From the part's edge to a label's center: clear of the part, and on a section that scrolls, in view with it. */
 const LABEL_DISTANCE = { min: 16, maxWhenScrollable: 32 };
+
+const LABEL_SIZE = { width: 2 * LABEL_DISTANCE.min, height: 24 };
 
 export function getWidthDimension(layout: ElevationLayout): Dimension {
   const { widthIn } = layout.section;
@@ -81,10 +85,15 @@ function listNeighborDimensions(
       return [];
     }
     const { y } = layout.projection({ x: distance.minX, y: distance.y });
+    const gap = projectDistance(layout, part, distance);
+    const neighborRectangle = projectRectangle(neighbor.box, layout.projection);
+    // A label that overflows its gap would hide a small neighbor, such as an outlet, so it goes below that.
+    const isNeighborCovered = [gap, neighborRectangle].every(({ minX, maxX }) => maxX - minX < LABEL_SIZE.width);
     return {
-      ...projectDistance(layout, part, distance),
+      ...gap,
       id: neighbor.id,
       y,
+      labelY: isNeighborCovered ? neighborRectangle.maxY + LABEL_SIZE.height / 2 : y,
       description: `from the ${neighbor.name.toLowerCase()}`,
     };
   });

@@ -8,11 +8,13 @@ import {
   type SectionSide,
 } from '@patiowright/core';
 import { SPACING } from '../../../constants/layout';
+import type { ElevationViewport } from './useElevationSize';
 
 /** `width` and `height` are those of the scrolling content, in points. */
 export type ElevationLayout = DrawingSize & {
   section: Section;
   side: SectionSide;
+  viewport: ElevationViewport;
   isScrollable: boolean;
   /** From section inches to content points. */
   projection: Projection;
@@ -20,7 +22,7 @@ export type ElevationLayout = DrawingSize & {
   inchesPerPoint: number;
 };
 
-type LayoutOptions = { side: SectionSide; geometries: ItemGeometry[]; viewport: DrawingSize };
+type LayoutOptions = { side: SectionSide; geometries: ItemGeometry[]; viewport: ElevationViewport };
 
 /** The y of the dimension line above the section. */
 export const DIMENSION_LINE_Y = 14;
@@ -54,6 +56,7 @@ export function createElevationLayout(
     side,
     width,
     height: viewport.height,
+    viewport,
     isScrollable: width > viewport.width,
     inchesPerPoint: (side === 'front' ? 1 : -1) / scale,
     projection(point) {
@@ -61,6 +64,12 @@ export function createElevationLayout(
       return { x: origin.x + x, y: origin.y + y };
     },
   };
+}
+
+/** The values that determine `projection`. An edit rebuilds the layout, so a memoized drawing compares these. */
+export function listProjectionInputs({ projection, inchesPerPoint }: ElevationLayout): number[] {
+  const origin = projection({ x: 0, y: 0 });
+  return [origin.x, origin.y, inchesPerPoint];
 }
 
 export function toSectionX({ projection, inchesPerPoint }: ElevationLayout, contentX: number): number {

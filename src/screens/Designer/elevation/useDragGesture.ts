@@ -11,13 +11,14 @@ export type ElevationContext = { workspace: Workspace; layout: ElevationLayout; 
 /** Below the scroll view's own threshold, so that a drag on a part moves the part. */
 const DRAG_THRESHOLD = 4;
 
-/** `createStep` receives the distance dragged along the section. The elevation spans the window's width. */
+/** `createStep` receives the distance dragged along the section. */
 export function useDragGesture(
   { workspace, layout, scroller }: ElevationContext,
   testId: string,
   createStep: (shiftIn: number) => DragStep,
 ): PanGesture {
   const { editor, selection, drag } = workspace;
+  const { windowX } = layout.viewport;
   const startDrag = useStableCallback((touchX: number) => {
     selection.selectTarget(createStep(0).target);
     scroller.startPan(touchX, shiftX => drag.updateDrag(createStep(shiftX * layout.inchesPerPoint)));
@@ -30,13 +31,13 @@ export function useDragGesture(
         .enabled(!editor.isReadOnly)
         .runOnJS(true)
         .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-        .onBegin(event => scroller.recordTouchStart(event.absoluteX))
-        .onStart(event => startDrag(event.absoluteX))
-        .onUpdate(event => scroller.updatePan(event.absoluteX))
+        .onBegin(event => scroller.recordTouchStart(event.absoluteX - windowX))
+        .onStart(event => startDrag(event.absoluteX - windowX))
+        .onUpdate(event => scroller.updatePan(event.absoluteX - windowX))
         .onEnd((_event, isReleased) => {
           scroller.endPan();
           drag.endDrag({ isReleased });
         }),
-    [testId, editor.isReadOnly, scroller, drag, startDrag],
+    [testId, editor.isReadOnly, windowX, scroller, drag, startDrag],
   );
 }

@@ -18,12 +18,14 @@ export function useDropZone({ workspace, layout, scroller }: ElevationContext): 
         frameRef.current?.measureInWindow((_left, top) => {
           windowTopRef.current = top;
         });
-        if (y < windowTopRef.current || y > windowTopRef.current + layout.height) {
+        const { windowX, width, height } = layout.viewport;
+        const point = { x: x - windowX, y: y - windowTopRef.current };
+        if (point.x < 0 || point.x > width || point.y < 0 || point.y > height) {
           return null;
         }
         const { section, side } = layout;
         const widthIn = getFootprintWidthIn(product);
-        const centerIn = toSectionX(layout, x + scroller.getScrollX());
+        const centerIn = toSectionX(layout, point.x + scroller.getScrollX());
         return { sectionId: section.id, side, offsetIn: snapOffset(section, centerIn - widthIn / 2, widthIn) };
       },
     }),

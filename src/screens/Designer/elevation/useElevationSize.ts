@@ -1,10 +1,26 @@
 import type { DrawingSize } from '@patiowright/core';
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { SIDE_CARD_OUTER_WIDTH, SIDE_CARD_WIDTH } from '../../../components/design/SideCard';
+import { useIsLandscapeWindow } from '../../../hooks/useIsLandscapeWindow';
 
-const WINDOW_HEIGHT_RATIO = 0.225;
+/** The visible part of the elevation. `windowX` is the position of its left edge in the window. */
+export type ElevationViewport = DrawingSize & { windowX: number };
 
-export function useElevationSize(): DrawingSize {
+const WINDOW_HEIGHT_RATIOS = { portrait: 0.225, landscape: 0.28 };
+
+export function useElevationSize(): ElevationViewport {
   const { width, height } = useWindowDimensions();
-  return useMemo(() => ({ width, height: Math.round(height * WINDOW_HEIGHT_RATIO) }), [width, height]);
+  const isLandscape = useIsLandscapeWindow();
+  return useMemo(
+    () =>
+      isLandscape
+        ? {
+            windowX: width - SIDE_CARD_OUTER_WIDTH,
+            width: SIDE_CARD_WIDTH,
+            height: Math.round(height * WINDOW_HEIGHT_RATIOS.landscape),
+          }
+        : { windowX: 0, width, height: Math.round(height * WINDOW_HEIGHT_RATIOS.portrait) },
+    [isLandscape, width, height],
+  );
 }

@@ -4,9 +4,9 @@ import { useFeatureGate } from '../../../hooks/useFeatureGate';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAppDispatch } from '../../../store/hooks';
 import { captureDraftPreview } from '../../../store/thumbnails/captureDraftPreview';
-import type { WorkspaceProps } from '../useWorkspace';
+import type { ControlsProps } from '../useWorkspaceControls';
 
-export function ActionBar({ workspace: { editor, openSheet, viewRef } }: WorkspaceProps) {
+export function ActionBar({ controls: { editor, openSheet, viewRef } }: ControlsProps) {
   const { designId, isReadOnly } = editor;
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();

@@ -3,7 +3,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { DragIndicator } from '../../../components/DragIndicator';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../../constants/layout';
 import { Elevation } from '../elevation/Elevation';
-import type { WorkspaceProps } from '../useWorkspace';
+import type { ControlsProps } from '../useWorkspaceControls';
 import { ActionBar } from './ActionBar';
 import { PanelSurface } from './PanelSurface';
 import { SectionChips } from './SectionChips';
@@ -12,8 +12,8 @@ import { SelectionRow } from './SelectionRow';
 const SWIPE_THRESHOLD: [number, number] = [-16, 16];
 
 /** Swiping its top down hides the elevation and leaves the screen to the 3D view. */
-export function EditingPanel({ workspace }: WorkspaceProps) {
-  const { isPanelCollapsed, setIsPanelCollapsed } = workspace;
+export function EditingPanel({ controls }: ControlsProps) {
+  const { isPanelCollapsed, setIsPanelCollapsed } = controls;
   const swipe = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY(SWIPE_THRESHOLD)
@@ -25,14 +25,14 @@ export function EditingPanel({ workspace }: WorkspaceProps) {
       <GestureDetector gesture={swipe}>
         <View collapsable={false} style={[styles.controls, styles.header]}>
           <DragIndicator />
-          <SectionChips workspace={workspace} />
+          <SectionChips controls={controls} />
         </View>
       </GestureDetector>
-      {!isPanelCollapsed && <Elevation workspace={workspace} />}
+      {!isPanelCollapsed && <Elevation controls={controls} />}
       <View style={styles.controls}>
-        <SelectionRow workspace={workspace} />
+        <SelectionRow controls={controls} />
       </View>
-      <ActionBar workspace={workspace} />
+      <ActionBar controls={controls} />
     </PanelSurface>
   );
 }

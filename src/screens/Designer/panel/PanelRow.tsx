@@ -1,21 +1,33 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { SPACING } from '../../../constants/layout';
 
-type PanelRowProps = { title: string; subtitle: string; children?: ReactNode };
+type TitlesProps = { title: string; subtitle: string };
 
-export function PanelRow({ title, subtitle, children }: PanelRowProps) {
+export function PanelRow({ children, ...titles }: TitlesProps & { children?: ReactNode }) {
   return (
     <Row gap="xxsmall">
-      <Column isFlexible>
-        <Text weight="semibold" numberOfLines={1}>
-          {title}
-        </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
-          {subtitle}
-        </Text>
-      </Column>
+      <Titles {...titles} />
       {children}
     </Row>
   );
 }
+
+const Titles = memo(PlainTitles);
+
+function PlainTitles({ title, subtitle }: TitlesProps) {
+  return (
+    <Column isFlexible style={styles.titles}>
+      <Text weight="semibold" numberOfLines={1}>
+        {title}
+      </Text>
+      <Text variant="caption" color="textSecondary" numberOfLines={1}>
+        {subtitle}
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ titles: { marginRight: SPACING.xsmall } });

@@ -13,17 +13,11 @@ export function PanelSlot({ sheetHeight, children }: PanelSlotProps) {
   const transition = useTransitionStyle('opacity');
   const [panelHeight, setPanelHeight] = useState(0);
   const isCovered = sheetHeight > 0;
-  // Under a sheet the panel keeps its last element, so that the sheet's edits do not redraw the hidden elevation.
-  const [lastVisiblePanel, setLastVisiblePanel] = useState(children);
-  if (!isCovered && children !== lastVisiblePanel) {
-    setLastVisiblePanel(children);
-  }
   // Registered like a sheet, so that toasts clear the panel and the running price above it.
   useOverlayEntry({
     isVisible: useIsFocused() && !isCovered,
     isModal: false,
     sheetHeight: panelHeight + SUMMARY_HEIGHT,
-    hasFooter: true,
   });
 
   return (
@@ -34,7 +28,7 @@ export function PanelSlot({ sheetHeight, children }: PanelSlotProps) {
         onLayout={event => setPanelHeight(event.nativeEvent.layout.height)}
         style={[transition, { opacity: Number(!isCovered) }, isCovered && styles.covered]}
       >
-        {lastVisiblePanel}
+        {children}
       </Animated.View>
     </>
   );

@@ -1,21 +1,22 @@
-import { applyMarkup, formatInches, formatWholeDollars } from '@patiowright/core';
+import { formatInches } from '@patiowright/core';
 import { IconButton } from '../../../components/IconButton';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { createMoveStep } from '../drag/steps';
+import { formatItemPrice } from '../formatItemPrice';
 import { LengthStepper } from '../LengthStepper';
 import { convertOffsetForSide, type MovablePart } from '../parts';
 import { removePart } from '../removePart';
-import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import type { WorkspaceProps } from '../useWorkspace';
 import { PanelRow } from './PanelRow';
 
 type PartRowProps = WorkspaceProps & { part: MovablePart };
 
 export function PartRow({ workspace: { editor, selection, openSheet }, part }: PartRowProps) {
-  const hasRemoveButton = !useIsNarrowWindow();
+  const isNarrow = useIsNarrowWindow();
   const convertOffset = (offsetIn: number) => convertOffsetForSide(part, offsetIn, selection.side);
 
   return (
-    <PanelRow title={part.name} subtitle={describePart(part, editor.markupPct)}>
+    <PanelRow title={part.name} subtitle={describePart(part, { markupPct: editor.markupPct, isNarrow })}>
       {!editor.isReadOnly && (
         <>
           <LengthStepper
@@ -31,20 +32,17 @@ export function PartRow({ workspace: { editor, selection, openSheet }, part }: P
             label={`${part.name} options`}
             onPress={() => openSheet({ kind: 'partMenu' })}
           />
-          {hasRemoveButton && (
-            <IconButton icon="trash-can-outline" label="Remove" onPress={() => removePart(editor, part)} />
-          )}
+          {!isNarrow && <IconButton icon="trash-can-outline" label="Remove" onPress={() => removePart(editor, part)} />}
         </>
       )}
     </PanelRow>
   );
 }
 
-function describePart(part: MovablePart, markupPct: number): string {
+function describePart(part: MovablePart, { markupPct, isNarrow }: { markupPct: number; isNarrow: boolean }): string {
   if (part.kind === 'plunge') {
     return `${formatInches(part.plunge.widthIn)} wide · ${formatInches(part.plunge.dropIn)} drop`;
   }
-  const { item, product } = part.geometry;
-  const price = item.isCustomerSupplied ? 'Owned' : formatWholeDollars(applyMarkup(product.priceCents, markupPct));
-  return `${product.brand} · ${price}`;
+  const price = formatItemPrice(part.geometry, markupPct);
+  return isNarrow ? price : `${part.geometry.product.brand} · ${price}`;
 }

@@ -1,39 +1,47 @@
-import { formatLength, getSectionLabel, getSectionTitle, MAX_SECTION_COUNT, type Section } from '@patiowright/core';
+import { formatLength, getSectionLabel, getSectionTitle, MAX_SECTION_COUNT, type DesignSpec } from '@patiowright/core';
+import isEqual from 'fast-deep-equal';
 import { StyleSheet } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { HorizontalScroll } from '../../../components/HorizontalScroll';
 import { Row } from '../../../components/Stack';
 import { SCREEN_PADDING } from '../../../constants/layout';
-import { getOppositeSide } from '../parts';
 import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
-import type { WorkspaceProps } from '../useWorkspace';
+import { selectWorkingSpec } from '../../../store/designs/designSelectors';
+import { useAppSelector } from '../../../store/hooks';
+import { getOppositeSide } from '../parts';
+import type { ControlsProps } from '../useWorkspaceControls';
+
+type SectionChip = { sectionId: string; title: string; label: string; width: string };
 
 const SIDE_LABELS = { front: 'Front', back: 'Back' };
 
 /** The first tap on a section shows it, and a tap on the shown section opens its sheet. */
-export function SectionChips({ workspace: { editor, selection, openSheet } }: WorkspaceProps) {
-  const { spec, isReadOnly } = editor;
+export function SectionChips({ controls: { editor, selection, sheetHeight, openSheet } }: ControlsProps) {
+  const { designId, isReadOnly } = editor;
+  const chips = useAppSelector(
+    state => listSectionChips(selectWorkingSpec(state, designId)),
+    (previousChips, nextChips) => sheetHeight > 0 || isEqual(previousChips, nextChips),
+  );
   const isNarrow = useIsNarrowWindow();
-  const isCompact = spec.sections.length === MAX_SECTION_COUNT;
+  const isCompact = chips.length === MAX_SECTION_COUNT;
 
-  const renderChip = (section: Section) => {
-    const isSelected = section === selection.section;
+  const renderChip = ({ sectionId, title, label, width }: SectionChip) => {
+    const isSelected = sectionId === selection.sectionId;
     const canOpenSheet = isSelected && !isReadOnly;
-    const width = formatLength(section.widthIn);
     const isWidthShown = !isCompact || (isSelected && !isNarrow);
     return (
       <Chip
-        key={section.id}
+        key={sectionId}
         role="tab"
-        aria-label={`${getSectionTitle(spec, section)}, ${width}`}
-        label={getSectionLabel(spec, section)}
+        aria-label={`${title}, ${width}`}
+        label={label}
         detail={isWidthShown ? width : undefined}
         trailingIcon={canOpenSheet && !isCompact ? 'tune-variant' : undefined}
         isSelected={isSelected}
         onPress={() =>
           canOpenSheet
             ? openSheet({ kind: 'section', tab: 'size' })
-            : selection.revealTarget({ kind: 'section', sectionId: section.id })
+            : selection.revealTarget({ kind: 'section', sectionId })
         }
       />
     );
@@ -42,7 +50,7 @@ export function SectionChips({ workspace: { editor, selection, openSheet } }: Wo
   return (
     <Row style={styles.row}>
       <HorizontalScroll role="tablist" aria-label="Sections" style={styles.chips}>
-        {spec.sections.map(renderChip)}
+        {chips.map(renderChip)}
       </HorizontalScroll>
       <Chip
         aria-label={`Show the ${getOppositeSide(selection.side)}`}
@@ -52,6 +60,15 @@ export function SectionChips({ workspace: { editor, selection, openSheet } }: Wo
       />
     </Row>
   );
+}
+
+function listSectionChips(spec: DesignSpec): SectionChip[] {
+  return spec.sections.map(section => ({
+    sectionId: section.id,
+    title: getSectionTitle(spec, section),
+    label: getSectionLabel(spec, section),
+    width: formatLength(section.widthIn),
+  }));
 }
 
 const styles = StyleSheet.create({

@@ -4,12 +4,14 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { CONTROL_HEIGHT, SCREEN_PADDING, SPACING } from '../../../constants/layout';
 import { useActivePart } from '../drag/useActivePart';
-import type { WorkspaceProps } from '../useWorkspace';
+import { usePanelWorkspace, type WorkspaceProps } from '../useWorkspace';
+import type { ControlsProps } from '../useWorkspaceControls';
 import { PanelRow } from './PanelRow';
 import { PartRow } from './PartRow';
 
 /** The selected part or section. The reason for a blocked drag covers it, so the row's height never changes. */
-export function SelectionRow({ workspace }: WorkspaceProps) {
+export function SelectionRow({ controls }: ControlsProps) {
+  const workspace = usePanelWorkspace(controls);
   const { part, error } = useActivePart(workspace);
   return (
     <View style={styles.row}>

@@ -6,12 +6,14 @@ import { KitchenView } from '../../../scene/view/KitchenView';
 import { createMoveStep } from '../drag/steps';
 import { useDragState } from '../drag/useDragState';
 import { findPart } from '../parts';
-import type { Workspace, WorkspaceProps } from '../useWorkspace';
+import { useWorkspace, type Workspace } from '../useWorkspace';
+import type { ControlsProps } from '../useWorkspaceControls';
 import { useThumbnailBackfill } from './useThumbnailBackfill';
 
-type DesignerSceneProps = WorkspaceProps & { insets: Partial<Insets> };
+type DesignerSceneProps = ControlsProps & { insets: Partial<Insets> };
 
-export function DesignerScene({ workspace, insets }: DesignerSceneProps) {
+export function DesignerScene({ controls, insets }: DesignerSceneProps) {
+  const workspace = useWorkspace(controls);
   const { editor, selection, drag, viewRef, proposedSpec } = workspace;
   const catalog = useCatalog();
   const isFocused = useIsFocused();

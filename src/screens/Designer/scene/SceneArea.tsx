@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SIDE_CARD_OUTER_WIDTH } from '../../../components/design/SideCard';
+import { SIDE_CARD_OUTER_WIDTH, useSideCardBottomMargin } from '../../../components/design/SideCard';
 import { Column } from '../../../components/Stack';
 import { MIN_TOUCH_SIZE, SCREEN_PADDING, SPACING } from '../../../constants/layout';
 import { useIsLandscapeWindow } from '../../../hooks/useIsLandscapeWindow';
@@ -20,12 +20,14 @@ const MIN_HEIGHT_FOR_CONTROLS = MIN_TOUCH_SIZE + SUMMARY_HEIGHT;
 /** The space that the header and the panel leave, in which the camera frames the kitchen. */
 export function SceneArea({ controls, children }: SceneAreaProps) {
   const { height: windowHeight } = useWindowDimensions();
+  const isLandscape = useIsLandscapeWindow();
+  const marginBottom = useSideCardBottomMargin();
   const [areaHeight, setAreaHeight] = useState(windowHeight / 2);
   const hasRoom = areaHeight >= MIN_HEIGHT_FOR_CONTROLS;
   // Behind a tall sheet the kitchen keeps its size, ready for a product that is dragged out of the catalog.
   const framedHeight = hasRoom ? areaHeight : windowHeight / 2;
   const topInset = controls.sheet?.kind === 'ask' ? 0 : FRAME_INSETS.top;
-  const rightInset = useIsLandscapeWindow() ? SIDE_CARD_OUTER_WIDTH : 0;
+  const rightInset = isLandscape ? SIDE_CARD_OUTER_WIDTH : 0;
 
   return (
     <>
@@ -36,7 +38,10 @@ export function SceneArea({ controls, children }: SceneAreaProps) {
           insets={{ top: topInset, right: rightInset, bottom: windowHeight - framedHeight + FRAME_INSETS.bottom }}
         />
       </View>
-      <View onLayout={event => setAreaHeight(event.nativeEvent.layout.height)} style={styles.area}>
+      <View
+        onLayout={event => setAreaHeight(event.nativeEvent.layout.height)}
+        style={[styles.area, isLandscape && { marginBottom }]}
+      >
         <Column isFlexible gap="small" style={styles.controls}>
           {hasRoom && children}
         </Column>

@@ -4,9 +4,9 @@ import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Stack';
 import { useAppSelector } from '../../../store/hooks';
 import { selectCanRedo, selectCanUndo } from '../../../store/workingDesign/workingDesignSlice';
-import type { WorkspaceProps } from '../useWorkspace';
+import type { ControlsProps } from '../useWorkspaceControls';
 
-export function SceneControls({ workspace: { editor, openSheet } }: WorkspaceProps) {
+export function SceneControls({ controls: { editor, openSheet } }: ControlsProps) {
   const canUndo = useAppSelector(state => selectCanUndo(state, editor.designId));
   const canRedo = useAppSelector(state => selectCanRedo(state, editor.designId));
   return (

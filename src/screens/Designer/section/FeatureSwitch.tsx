@@ -1,14 +1,15 @@
 import type { DesignCommand } from '@patiowright/core';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column } from '../../../components/Stack';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { SELECTED_BORDER_WIDTH, SPACING } from '../../../constants/layout';
 import { useAppTheme } from '../../../hooks/useAppTheme';
-import type { DesignEditor } from '../useDesignEditor';
+import { useStableCallback } from '../../../hooks/useStableCallback';
+import type { EditActions } from '../useDesignEditor';
 
 type FeatureSwitchProps = {
-  editor: DesignEditor;
+  editor: EditActions;
   label: string;
   description: string;
   isOn: boolean;
@@ -17,11 +18,14 @@ type FeatureSwitchProps = {
   children: ReactNode;
 };
 
+const MemoizedSwitchRow = memo(SwitchRow);
+
 export function FeatureSwitch({ editor, createCommand, children, ...switchProps }: FeatureSwitchProps) {
   const { colors } = useAppTheme();
+  const toggleFeature = useStableCallback((isOn: boolean) => editor.applyEdit([createCommand(isOn)]));
   return (
     <>
-      <SwitchRow {...switchProps} onChange={isOn => editor.applyEdit([createCommand(isOn)])} />
+      <MemoizedSwitchRow {...switchProps} onChange={toggleFeature} />
       {switchProps.isOn && (
         <Column gap="small" style={[styles.controls, { borderColor: colors.border }]}>
           {children}

@@ -9,15 +9,18 @@ import {
 import { Column } from '../../../components/Stack';
 import { getFinishImage } from '../../../constants/images';
 import { useCatalog } from '../../../hooks/useCatalog';
-import type { DesignEditor } from '../useDesignEditor';
+import type { EditActions } from '../useDesignEditor';
+import { useDesignField } from '../useDesignField';
 import { FinishPicker, type FinishOption } from './FinishPicker';
 
-type FinishControlsProps = { editor: DesignEditor };
+type FinishControlsProps = { editor: EditActions };
 
 export function FinishControls({ editor }: FinishControlsProps) {
   const catalog = useCatalog();
+  const { finishes } = useDesignField(editor.designId, 'spec');
+  const markupPct = useDesignField(editor.designId, 'markupPct');
   const listPartOptions = (category: PartCategory) =>
-    listActiveParts(catalog, category).map(part => toFinishOption(part, editor.markupPct));
+    listActiveParts(catalog, category).map(part => toFinishOption(part, markupPct));
   const pickers: { field: keyof Finishes; title: string; options: FinishOption[] }[] = [
     { field: 'countertopId', title: 'Countertop', options: listPartOptions('countertop') },
     { field: 'sidingId', title: 'Siding', options: listPartOptions('siding') },
@@ -35,7 +38,7 @@ export function FinishControls({ editor }: FinishControlsProps) {
         <FinishPicker
           key={field}
           {...pickerProps}
-          selectedId={editor.spec.finishes[field]}
+          selectedId={finishes[field]}
           onSelect={id => editor.applyEdit([{ type: 'setFinishes', [field]: id }])}
         />
       ))}

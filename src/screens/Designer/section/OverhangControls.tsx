@@ -5,11 +5,13 @@ import {
   type DesignSpec,
   type Section,
 } from '@patiowright/core';
+import { useDesignField } from '../useDesignField';
 import { FeatureSwitch } from './FeatureSwitch';
 import { LengthRow } from './LengthRow';
 import type { SectionControlsProps } from './types';
 
 export function OverhangControls({ editor, section }: SectionControlsProps) {
+  const spec = useDesignField(editor.designId, 'spec');
   const createCommand = (overhangIn: number): DesignCommand => ({
     type: 'setOverhang',
     sectionId: section.id,
@@ -20,7 +22,7 @@ export function OverhangControls({ editor, section }: SectionControlsProps) {
     <FeatureSwitch
       editor={editor}
       label="Seating overhang"
-      description={describeSeating(editor.spec, section)}
+      description={describeSeating(spec, section)}
       isOn={section.overhangIn > 0}
       createCommand={isOn => createCommand(isOn ? DEFAULT_OVERHANG_IN : 0)}
     >

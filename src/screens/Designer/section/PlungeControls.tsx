@@ -1,11 +1,13 @@
 import { getDefaultPlunge } from '@patiowright/core';
 import { useCatalog } from '../../../hooks/useCatalog';
+import { useDesignField } from '../useDesignField';
 import { FeatureSwitch } from './FeatureSwitch';
 import { LengthRow } from './LengthRow';
 import type { SectionControlsProps } from './types';
 
 export function PlungeControls({ editor, section }: SectionControlsProps) {
   const catalog = useCatalog();
+  const spec = useDesignField(editor.designId, 'spec');
   const { plunge } = section;
   const command = { type: 'setPlunge', sectionId: section.id } as const;
 
@@ -15,7 +17,7 @@ export function PlungeControls({ editor, section }: SectionControlsProps) {
       label="Plunge area"
       description="A lowered shelf for a built-in grill"
       isOn={plunge !== undefined}
-      createCommand={isOn => ({ ...command, plunge: isOn ? getDefaultPlunge(editor.spec, section, catalog) : null })}
+      createCommand={isOn => ({ ...command, plunge: isOn ? getDefaultPlunge(spec, section, catalog) : null })}
     >
       {plunge && (
         <>

@@ -1,43 +1,48 @@
-import { getSectionTitle } from '@patiowright/core';
-import { Fragment } from 'react';
-import { Divider } from '../../../components/Divider';
+import { getSectionTitle, type Section } from '@patiowright/core';
+import { memo } from 'react';
 import type { Option } from '../../../components/option';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import { DockedSheet } from '../DockedSheet';
 import type { DockedSheetProps, SectionTab } from '../sheetTypes';
-import { BacksplashControls } from './BacksplashControls';
+import { useEditActions, type DesignEditor, type EditActions } from '../useDesignEditor';
 import { FinishControls } from './FinishControls';
-import { OverhangControls } from './OverhangControls';
-import { PlungeControls } from './PlungeControls';
-import { RaisedBarControls } from './RaisedBarControls';
-import { SizeControls } from './SizeControls';
-import type { SectionControlsProps } from './types';
+import { SectionControls } from './SectionControls';
 
-type SectionSheetProps = SectionControlsProps &
-  DockedSheetProps & { tab: SectionTab; onTabChange: (tab: SectionTab) => void };
+type TabbedSheetProps = DockedSheetProps & { tab: SectionTab; onTabChange: (tab: SectionTab) => void };
+type SectionSheetProps = TabbedSheetProps & { editor: DesignEditor; section: Section };
+type SheetFrameProps = TabbedSheetProps & { title: string; editor: EditActions; sectionId: string };
 
 const TABS: Option<SectionTab>[] = [
   { value: 'size', label: 'Size and shape' },
   { value: 'finishes', label: 'Finishes' },
 ];
 
-export function SectionSheet({ editor, section, tab, onTabChange, ...sheetProps }: SectionSheetProps) {
+export function SectionSheet({ editor, section, onTabChange, onClose, ...sheetProps }: SectionSheetProps) {
+  return (
+    <SheetFrame
+      {...sheetProps}
+      title={sheetProps.tab === 'size' ? getSectionTitle(editor.spec, section) : 'Whole kitchen'}
+      editor={useEditActions(editor)}
+      sectionId={section.id}
+      onTabChange={useStableCallback(onTabChange)}
+      onClose={useStableCallback(onClose)}
+    />
+  );
+}
+
+/** The controls read the design from the store, so an edit renders neither the sheet nor a second commit for its portal. */
+const SheetFrame = memo(PlainSheetFrame);
+
+function PlainSheetFrame({ editor, sectionId, tab, onTabChange, ...sheetProps }: SheetFrameProps) {
   return (
     <DockedSheet
       {...sheetProps}
-      title={tab === 'size' ? getSectionTitle(editor.spec, section) : 'Whole kitchen'}
       gap="small"
       toolbar={<SegmentedControl label="Settings" options={TABS} value={tab} onChange={onTabChange} />}
     >
       {tab === 'size' ? (
-        <Fragment key={section.id}>
-          <SizeControls editor={editor} section={section} />
-          <Divider />
-          <RaisedBarControls editor={editor} section={section} />
-          <OverhangControls editor={editor} section={section} />
-          <BacksplashControls editor={editor} section={section} />
-          <PlungeControls editor={editor} section={section} />
-        </Fragment>
+        <SectionControls key={sectionId} editor={editor} sectionId={sectionId} />
       ) : (
         <FinishControls editor={editor} />
       )}

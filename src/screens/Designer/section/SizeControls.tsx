@@ -5,13 +5,14 @@ import {
   INCHES_PER_FOOT,
   SECTION_WIDTH_LIMITS,
 } from '@patiowright/core';
+import { useDesignField } from '../useDesignField';
 import { LengthRow } from './LengthRow';
 import type { SectionControlsProps } from './types';
 
 const FEET_ENTRY = { formatValue: formatLength, maxBareFeet: SECTION_WIDTH_LIMITS.maxIn / INCHES_PER_FOOT };
 
 export function SizeControls({ editor, section }: SectionControlsProps) {
-  const { spec } = editor;
+  const spec = useDesignField(editor.designId, 'spec');
   const resize = { type: 'resizeSection', sectionId: section.id } as const;
   const overallLengthIn = getOverallLengthIn(spec, section);
 

@@ -1,4 +1,4 @@
 import type { Section } from '@patiowright/core';
-import type { DesignEditor } from '../useDesignEditor';
+import type { EditActions } from '../useDesignEditor';
 
-export type SectionControlsProps = { editor: DesignEditor; section: Section };
+export type SectionControlsProps = { editor: EditActions; section: Section };

@@ -1,13 +1,17 @@
 import { getSectionItemGeometries } from '@patiowright/core';
+import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { FadeOnChange } from '../../../components/FadeOnChange';
+import { Column } from '../../../components/Stack';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { createItemPart } from '../parts';
-import type { WorkspaceProps } from '../useWorkspace';
+import { useWorkspace } from '../useWorkspace';
+import type { ControlsProps } from '../useWorkspaceControls';
 import { SectionProductRow } from './SectionProductRow';
 
 /** The products on both sides of the selected section. */
-export function SectionProducts({ workspace: { editor, selection } }: WorkspaceProps) {
+export function SectionProducts({ controls }: ControlsProps) {
+  const { editor, selection } = useWorkspace(controls);
   const { section } = selection;
   const catalog = useCatalog();
   const geometries = getSectionItemGeometries(section, editor.spec.fuelType, catalog);
@@ -15,13 +19,15 @@ export function SectionProducts({ workspace: { editor, selection } }: WorkspaceP
 
   if (parts.length === 0) {
     return (
-      <EmptyState
-        isInline
-        icon="grill-outline"
-        tone="neutral"
-        title="Nothing on this section yet"
-        message="Its products and their prices appear here."
-      />
+      <Column justify="center" style={styles.emptyState}>
+        <EmptyState
+          isInline
+          icon="grill-outline"
+          tone="neutral"
+          title="Nothing on this section yet"
+          message="Its products and their prices appear here."
+        />
+      </Column>
     );
   }
   return (
@@ -38,3 +44,5 @@ export function SectionProducts({ workspace: { editor, selection } }: WorkspaceP
     </FadeOnChange>
   );
 }
+
+const styles = StyleSheet.create({ emptyState: { flexGrow: 1 } });

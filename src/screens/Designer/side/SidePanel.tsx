@@ -8,11 +8,11 @@ import { Elevation } from '../elevation/Elevation';
 import { ActionBar } from '../panel/ActionBar';
 import { SectionChips } from '../panel/SectionChips';
 import { SelectionRow } from '../panel/SelectionRow';
-import type { WorkspaceProps } from '../useWorkspace';
+import type { ControlsProps } from '../useWorkspaceControls';
 import { SectionProducts } from './SectionProducts';
 
 /** The editing panel of a landscape window. Under a sheet it is empty, so that the sheet's edits do not redraw it. */
-export function SidePanel({ workspace, isCovered }: WorkspaceProps & { isCovered: boolean }) {
+export function SidePanel({ controls, isCovered }: ControlsProps & { isCovered: boolean }) {
   // Registered like a sheet, so that toasts stay clear of the panel.
   useOverlayEntry({ isVisible: useIsFocused(), isModal: false, rightInset: SIDE_CARD_OUTER_WIDTH });
 
@@ -22,18 +22,23 @@ export function SidePanel({ workspace, isCovered }: WorkspaceProps & { isCovered
   return (
     <SideCard>
       <View style={styles.header}>
-        <SectionChips workspace={workspace} />
+        <SectionChips controls={controls} />
       </View>
       {/* Above the keyboard the elevation gives way, which keeps the position field in view. */}
       <View style={styles.elevation}>
-        <Elevation workspace={workspace} />
+        <Elevation controls={controls} />
       </View>
-      <SelectionRow workspace={workspace} />
+      <SelectionRow controls={controls} />
       <Divider />
-      <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" style={styles.products}>
-        <SectionProducts workspace={workspace} />
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.products}
+        contentContainerStyle={styles.productsContent}
+      >
+        <SectionProducts controls={controls} />
       </ScrollView>
-      <ActionBar workspace={workspace} />
+      <ActionBar controls={controls} />
     </SideCard>
   );
 }
@@ -42,4 +47,5 @@ const styles = StyleSheet.create({
   header: { paddingTop: SPACING.medium, paddingBottom: SPACING.xsmall },
   elevation: { flexShrink: 1, overflow: 'hidden' },
   products: { flex: 1 },
+  productsContent: { flexGrow: 1 },
 });
