@@ -1,12 +1,11 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactElement } from 'react';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_PADDING, SPACING } from '../constants/layout';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { FadeOnChange } from './FadeOnChange';
 import { Spinner } from './Spinner';
-import { useCoveredRowLimit } from './useCoveredRowLimit';
 
 /** Half of the gap between two items. */
 const CELL_PADDING = SPACING.medium / 2;
@@ -42,8 +41,6 @@ export function PagedList<Item>({
 }: PagedListProps<Item>) {
   const insets = useSafeAreaInsets();
   const { isRefreshing, startRefresh } = usePullToRefresh(onRefresh);
-  const listRef = useRef<FlashListRef<Item>>(null);
-  const rowLimit = useCoveredRowLimit(listRef);
   const leadingKeys = items.slice(0, LEADING_ITEM_COUNT).map((item, index) => listProps.keyExtractor?.(item, index));
   return (
     <FadeOnChange contentKey={leadingKeys.join()} style={styles.list}>
@@ -51,15 +48,16 @@ export function PagedList<Item>({
         // FlashList keeps a grid's row heights when numColumns drops to 1. A new key discards them.
         key={listProps.numColumns}
         {...listProps}
-        ref={listRef}
-        data={rowLimit === null ? items : items.slice(0, rowLimit)}
+        data={items}
         renderItem={({ item, index }) => <View style={isPadded && styles.cell}>{renderItem(item, index)}</View>}
         refreshing={isRefreshing}
         onRefresh={onRefresh && startRefresh}
-        onEndReached={hasNextPage && !isLoadingNextPage && rowLimit === null ? onLoadNextPage : undefined}
+        onEndReached={hasNextPage && !isLoadingNextPage ? onLoadNextPage : undefined}
         maintainVisibleContentPosition={CONTENT_POSITION}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
+        // Until a sheet is measured its height follows its content, where a list in the flow would grow to mount every row.
+        style={StyleSheet.absoluteFill}
         contentContainerStyle={isPadded ? styles.content : undefined}
         ListFooterComponent={
           <View style={[styles.footer, { marginBottom: insets.bottom }]}>{isLoadingNextPage && <Spinner />}</View>
