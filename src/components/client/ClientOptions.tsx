@@ -4,17 +4,15 @@ import { SCREEN_PADDING, SPACING } from '../../constants/layout';
 import { getPaginationProps } from '../../store/api/pagination';
 import type { DesignClient } from '../../store/designs/designSnapshot';
 import { Avatar } from '../Avatar';
-import { EmptyState } from '../EmptyState';
 import { ListRow } from '../ListRow';
-import { ListSkeleton } from '../ListSkeleton';
 import { OptionRow } from '../OptionRow';
 import { PagedList } from '../PagedList';
-import { RequestErrorState } from '../RequestErrorState';
 import { SearchField } from '../SearchField';
 import { describeClient } from './describeClient';
+import { EmptyClientOptions } from './EmptyClientOptions';
 import { formatClientStatus } from './formatClientStatus';
 import { IconAvatar } from './IconAvatar';
-import { useClientList, type ClientList } from './useClientList';
+import { useClientList } from './useClientList';
 
 type ClientOptionsProps = {
   selectedClientId: string | null;
@@ -72,42 +70,12 @@ export function ClientOptions({ selectedClientId, noClientLabel, onSelect, onCre
           />
         )}
         ListHeaderComponent={header}
-        ListEmptyComponent={
-          <View style={styles.empty}>
-            <EmptyOptions list={list} isSearching={search !== ''} />
-          </View>
-        }
+        ListEmptyComponent={<EmptyClientOptions list={list} isSearching={search !== ''} />}
       />
     </>
   );
 }
 
-function EmptyOptions({ list: { clients, query }, isSearching }: { list: ClientList; isSearching: boolean }) {
-  if (!clients) {
-    return query.error ? <RequestErrorState query={query} isInline /> : <ListSkeleton label="Loading clients" />;
-  }
-  if (isSearching) {
-    return (
-      <EmptyState
-        isInline
-        icon="magnify"
-        tone="neutral"
-        title="No matching clients"
-        message="Try another name, address, phone or email."
-      />
-    );
-  }
-  return (
-    <EmptyState
-      isInline
-      icon="account-multiple-plus-outline"
-      title="No clients yet"
-      message="The clients you add show up here."
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   padded: { paddingHorizontal: SCREEN_PADDING, paddingVertical: SPACING.xsmall },
-  empty: { paddingHorizontal: SCREEN_PADDING, paddingTop: SPACING.large },
 });

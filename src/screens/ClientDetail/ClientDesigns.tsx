@@ -1,4 +1,5 @@
 import type { Client } from '@patiowright/core';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CardGrid } from '../../components/CardGrid';
@@ -6,7 +7,6 @@ import { DesignCard } from '../../components/design/DesignCard';
 import { DesignCardSkeleton } from '../../components/design/DesignCardSkeleton';
 import { EmptyState } from '../../components/EmptyState';
 import { NextPageButton } from '../../components/NextPageButton';
-import { RequestErrorState } from '../../components/RequestErrorState';
 import { SectionHeading } from '../../components/SectionHeading';
 import { SkeletonGroup } from '../../components/Skeleton';
 import { useDesignList } from '../../hooks/useDesignList';
@@ -28,11 +28,8 @@ function DesignCards({ clientId }: { clientId: string }) {
   const { designs, query } = useDesignList({ clientId });
 
   if (!designs && query.error) {
-    return (
-      <Card>
-        <RequestErrorState query={query} isInline />
-      </Card>
-    );
+    const action = { label: 'Retry', onPress: query.refetch };
+    return <Banner tone="neutral" message="We couldn’t load their designs." action={action} />;
   }
   if (!designs) {
     return (

@@ -14,7 +14,7 @@ export function ClientOrders({ clientId }: { clientId: string }) {
 
   if (!orders && query.error) {
     const action = { label: 'Retry', onPress: query.refetch };
-    return <Banner tone="neutral" message="We couldn’t load this client’s orders." action={action} />;
+    return <Banner tone="neutral" message="We couldn’t load their orders." action={action} />;
   }
   if (!orders?.length) {
     return null;

@@ -33,12 +33,7 @@ export function ClientsScreen({ navigation }: TabScreenProps<'Clients'>) {
 
   const header = (
     <TabHeader title="Clients" actions={<Button {...newClientAction} isCompact />}>
-      <SearchField
-        label="Search clients"
-        placeholder="Name, address, phone or email"
-        value={search}
-        onChangeText={setSearch}
-      />
+      <SearchField label="Search clients" value={search} onChangeText={setSearch} />
     </TabHeader>
   );
   return (

@@ -29,7 +29,13 @@ export function HomeScreen() {
     <TabHeader title="Designs" actions={!hasNoDesigns && <Button {...newDesignAction} isCompact />}>
       {!hasNoDesigns && (
         <Row>
-          <SearchField label="Search designs" value={search} onChangeText={setSearch} isFlexible />
+          <SearchField
+            label="Search designs"
+            placeholder={client ? 'Search' : 'Search designs'}
+            value={search}
+            onChangeText={setSearch}
+            isFlexible
+          />
           {isContractor && <ClientFilter client={client} onChange={setClient} />}
         </Row>
       )}

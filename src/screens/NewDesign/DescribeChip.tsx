@@ -1,4 +1,3 @@
-import { getRequiredPlan, PLAN_LABELS } from '@patiowright/core';
 import { Chip } from '../../components/Chip';
 import { useFeatureGate } from '../../hooks/useFeatureGate';
 
@@ -9,7 +8,6 @@ export function DescribeChip({ onPress }: { onPress: () => void }) {
       aria-label="Describe it"
       accessibilityHint={isLocked ? 'Needs an upgrade' : 'Starts the design and opens Ask'}
       label="Describe it"
-      detail={isLocked ? PLAN_LABELS[getRequiredPlan('ask')] : undefined}
       icon={isLocked ? 'lock-outline' : 'creation-outline'}
       tone="primary"
       onPress={requestFeature}

@@ -2,6 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ColumnPair } from '../../components/ColumnPair';
 import { LayoutPicker } from '../../components/design/LayoutPicker';
 import { ListGroup } from '../../components/ListGroup';
 import { Screen } from '../../components/Screen';
@@ -9,13 +11,16 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SectionHeading } from '../../components/SectionHeading';
 import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
+import { getLayoutImage, getTemplateImage } from '../../constants/images';
 import { useCreateDesign } from '../../hooks/useCreateDesign';
 import { useIsContractor } from '../../hooks/useIsContractor';
+import { useIsLandscapeWindow } from '../../hooks/useIsLandscapeWindow';
 import type { RootStackParamList, ScreenProps } from '../../navigation/routes';
 import { ClientRow } from './ClientRow';
 import { DescribeChip } from './DescribeChip';
 import { FuelRow } from './FuelRow';
 import { nameFormSchema, NameRow } from './NameRow';
+import { StartingPointImage } from './StartingPointImage';
 import { TemplatePicker } from './TemplatePicker';
 import { useStartingSpec } from './useStartingSpec';
 
@@ -23,6 +28,7 @@ type DesignerSheet = RootStackParamList['Designer']['sheet'];
 
 export function NewDesignScreen({ navigation, route }: ScreenProps<'NewDesign'>) {
   const isContractor = useIsContractor();
+  const isLandscape = useIsLandscapeWindow();
   const [client, setClient] = useState(route.params?.client ?? null);
   const { spec, template, defaultName, selectLayout, selectTemplate, selectFuelType } = useStartingSpec();
   const { control, handleSubmit, formState } = useForm({
@@ -50,8 +56,32 @@ export function NewDesignScreen({ navigation, route }: ScreenProps<'NewDesign'>)
   }, [navigation, createdDesignId, sheet]);
 
   const describeChip = <DescribeChip onPress={() => createAndOpenDesign('ask')} />;
+  const pickers = (
+    <>
+      <SectionHeading title="Pick a layout" />
+      <LayoutPicker value={spec.layout} onChange={selectLayout} />
+      <SectionHeading title="Start from" />
+      <TemplatePicker layout={spec.layout} value={template} onChange={selectTemplate} />
+    </>
+  );
+  const details = (
+    <>
+      {isLandscape && (
+        <Card>
+          <StartingPointImage source={template ? getTemplateImage(template.id) : getLayoutImage(spec.layout)} />
+        </Card>
+      )}
+      <SectionHeading title="Details" />
+      <ListGroup>
+        <NameRow control={control} defaultName={defaultName} />
+        {isContractor && <ClientRow client={client} onChange={setClient} />}
+        <FuelRow value={spec.fuelType} onChange={selectFuelType} />
+      </ListGroup>
+    </>
+  );
   return (
     <Screen
+      isFullWidth={isLandscape}
       header={<ScreenHeader title="New design" onClose={navigation.goBack} actions={describeChip} />}
       footer={
         <Button
@@ -63,16 +93,7 @@ export function NewDesignScreen({ navigation, route }: ScreenProps<'NewDesign'>)
       }
     >
       <ScrollBody>
-        <SectionHeading title="Pick a layout" />
-        <LayoutPicker value={spec.layout} onChange={selectLayout} />
-        <SectionHeading title="Start from" />
-        <TemplatePicker layout={spec.layout} value={template} onChange={selectTemplate} />
-        <SectionHeading title="Details" />
-        <ListGroup>
-          <NameRow control={control} defaultName={defaultName} />
-          {isContractor && <ClientRow client={client} onChange={setClient} />}
-          <FuelRow value={spec.fuelType} onChange={selectFuelType} />
-        </ListGroup>
+        <ColumnPair first={pickers} second={details} />
       </ScrollBody>
       <UnsavedChangesGuard hasChanges={formState.isDirty && !createdDesignId} />
     </Screen>

@@ -1,4 +1,3 @@
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
@@ -10,6 +9,7 @@ import { selectUnsyncedClients } from '../../store/clients/localClient';
 import { selectUnsyncedDesigns } from '../../store/designs/designSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { retryRequested } from '../../store/saveQueue/saveQueueSlice';
+import { QueueSummary } from './QueueSummary';
 import { UnsyncedClientCard } from './UnsyncedClientCard';
 import { UnsyncedDesignCard } from './UnsyncedDesignCard';
 
@@ -35,7 +35,8 @@ export function SaveQueueScreen({ navigation }: ScreenProps<'SaveQueue'>) {
   }
 
   const canSync = isOnline && (clients.length > 0 || designs.some(design => design.waitingSaveCount > 0));
-  const isSyncing = [...clients, ...designs].some(({ saveStatus }) => saveStatus === 'saving');
+  const saveStatuses = [...clients, ...designs].map(({ saveStatus }) => saveStatus);
+  const isSyncing = saveStatuses.includes('saving');
   return (
     <Screen
       header={header}
@@ -43,13 +44,7 @@ export function SaveQueueScreen({ navigation }: ScreenProps<'SaveQueue'>) {
       isBannerHidden
     >
       <ScrollBody>
-        {!isOnline && (
-          <Banner
-            icon="cloud-off-outline"
-            title="Offline."
-            message="Your work is safe on this phone. Saves sync when you’re back online."
-          />
-        )}
+        <QueueSummary saveStatuses={saveStatuses} />
         {clients.map(client => (
           <UnsyncedClientCard key={client.id} client={client} />
         ))}

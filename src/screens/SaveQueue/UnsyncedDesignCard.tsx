@@ -26,7 +26,9 @@ export function UnsyncedDesignCard({ design }: { design: LocalDesign }) {
         title={design.name}
         subtitle={formatSaveStatus(design)}
         maxTitleLineCount={2}
-        leading={<DesignPreview spec={design.spec} thumbnailUrl={null} isCompact style={styles.preview} />}
+        leading={
+          <DesignPreview spec={design.spec} thumbnailUrl={design.thumbnailUrl} isCompact style={styles.preview} />
+        }
         onPress={() => openDesigner(design.id)}
       />
       <SaveErrorBanner designId={design.id} onSavedAsNew={openDesigner} style={styles.error} />
