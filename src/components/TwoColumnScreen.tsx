@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useIsLandscapeWindow } from '../hooks/useIsLandscapeWindow';
 import { ColumnPair } from './ColumnPair';
 import { Screen } from './Screen';
 import { ScrollBody } from './ScrollBody';
@@ -8,15 +9,27 @@ type TwoColumnScreenProps = {
   footer?: ReactNode;
   first: ReactNode;
   second: ReactNode;
+  /** Ends a single column, and moves below `first` when there are two. Rotating remounts it. */
+  last?: ReactNode;
   onRefresh?: () => unknown;
 };
 
 /** A scrolling screen of cards that spans a tablet in landscape with two columns, and otherwise has one. */
-export function TwoColumnScreen({ header, footer, first, second, onRefresh }: TwoColumnScreenProps) {
+export function TwoColumnScreen({ header, footer, first, second, last, onRefresh }: TwoColumnScreenProps) {
+  const isLandscape = useIsLandscapeWindow();
   return (
     <Screen header={header} footer={footer} hasColumns>
       <ScrollBody onRefresh={onRefresh}>
-        <ColumnPair first={first} second={second} />
+        <ColumnPair
+          first={
+            <>
+              {first}
+              {isLandscape && last}
+            </>
+          }
+          second={second}
+        />
+        {!isLandscape && last}
       </ScrollBody>
     </Screen>
   );

@@ -77,6 +77,17 @@ test('checkout says that it needs a connection', async () => {
   expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
 });
 
+test('checkout opens by itself on reconnecting', async () => {
+  const { phone } = await renderUnpaidOrder();
+  await setAirplaneMode(phone, true);
+  await pressButton('Pay deposit');
+  await screen.findByRole('button', { name: 'Retry' });
+
+  await setAirplaneMode(phone, false);
+
+  expect(await screen.findByRole('button', { name: 'Pay by card' })).toBeOnTheScreen();
+});
+
 test('a page that fails to load can be retried', async () => {
   await renderUnpaidOrder();
   await pressButton('Pay deposit');

@@ -32,17 +32,6 @@ test('a homeowner has neither markup nor Client view', async () => {
   expect(screen.queryByRole('switch', { name: 'Client view' })).not.toBeOnTheScreen();
 });
 
-test('Client view stays on after a restart', async () => {
-  const { design, phone } = await renderQuote();
-  await pressControl('switch', 'Client view');
-
-  await restartApp(phone);
-  await openDesigner(design.name);
-  await openQuote();
-
-  expect(screen.queryByLabelText(/Markup/)).not.toBeOnTheScreen();
-});
-
 describe('power warning', () => {
   test('does not block the PDF', async () => {
     await renderQuote({ design: { spec: UNPOWERED_SPEC } });
@@ -81,6 +70,17 @@ describe('Client view', () => {
     await pressControl('switch', 'Client view');
 
     expect(screen.queryByRole('button', { name: 'Submit order' })).not.toBeOnTheScreen();
+  });
+
+  test('stays on after a restart', async () => {
+    const { design, phone } = await renderQuote();
+    await pressControl('switch', 'Client view');
+
+    await restartApp(phone);
+    await openDesigner(design.name);
+    await openQuote();
+
+    expect(screen.queryByLabelText(/Markup/)).not.toBeOnTheScreen();
   });
 
   test('stays on after a visit to the Designer', async () => {

@@ -16,21 +16,21 @@ import { getScopedStorage, leaveDesigner, listDesigns } from '../../support/savi
 import { createUser } from '../../support/server';
 import { createPendingEditStorage } from '../../../src/store/quoteSettings/pendingEdit';
 
-/** Lets the server answer the next request for the design, and holds the reply back until `releaseReply`. */
-function holdNextReply(phone: FakeServices, method: string) {
-  let deliverReply: (() => void) | undefined;
+/** Lets the server answer the next request for the design, and defers the response until `deliverResponse`. */
+function deferNextResponse(phone: FakeServices, method: string) {
+  let resolveResponse: (() => void) | undefined;
   phone.network.interceptor.setValue(async (request, forwardRequest) => {
     if (request.method !== method || !request.url.includes('/v1/designs/')) {
       return forwardRequest();
     }
     restoreNetwork(phone);
     const bodyText = await (await forwardRequest()).text();
-    await new Promise<void>(resolve => (deliverReply = resolve));
+    await new Promise<void>(resolve => (resolveResponse = resolve));
     return new Response(bodyText);
   });
   return {
-    waitUntilHeld: () => waitFor(() => expect(deliverReply).toBeDefined()),
-    releaseReply: () => act(async () => deliverReply?.()),
+    waitUntilDeferred: () => waitFor(() => expect(resolveResponse).toBeDefined()),
+    deliverResponse: () => act(async () => resolveResponse?.()),
   };
 }
 
@@ -103,7 +103,7 @@ test('reports a server error, and saves on the retry', async () => {
   await expectStoredSettings(rendered, { taxPct: 8 });
 });
 
-test('adds a line once when the reply to it is lost', async () => {
+test('adds a line once when its response is lost', async () => {
   const rendered = await renderQuote();
   failNextEdit(rendered.phone, { isStored: true });
 
@@ -116,25 +116,25 @@ test('adds a line once when the reply to it is lost', async () => {
 
 test('saves an edit that is made while an earlier one is being sent', async () => {
   const rendered = await renderQuote();
-  const { waitUntilHeld, releaseReply } = holdNextReply(rendered.phone, 'PATCH');
+  const { waitUntilDeferred, deliverResponse } = deferNextResponse(rendered.phone, 'PATCH');
   await typePercent('Tax', '8');
-  await waitUntilHeld();
+  await waitUntilDeferred();
 
   await typePercent('Tax', '0');
-  await releaseReply();
+  await deliverResponse();
 
   await expectStoredSettings(rendered, { taxPct: 0 });
 });
 
 test('ignores older settings that arrive after an edit was saved', async () => {
   const rendered = await renderQuote();
-  const { waitUntilHeld, releaseReply } = holdNextReply(rendered.phone, 'GET');
+  const { waitUntilDeferred, deliverResponse } = deferNextResponse(rendered.phone, 'GET');
   await returnFromBackground();
-  await waitUntilHeld();
+  await waitUntilDeferred();
   await typePercent('Tax', '10');
   await waitUntilSynced(rendered);
 
-  await releaseReply();
+  await deliverResponse();
 
   await expectTotal('$5,588.00');
 });

@@ -46,7 +46,7 @@ test('View PDF opens its PDF', async () => {
 
 test('a valid quote can be ordered', async () => {
   await renderSavedQuote();
-  await screen.findByText(/These prices hold until/);
+  await screen.findByText(/Prices hold until/);
 
   await pressButton('Submit order');
 

@@ -1,27 +1,25 @@
-import {
-  createDesignSpec,
-  defineDesignSpec,
-  DELIVERY_SKU,
-  MAX_CUSTOM_LINE_COUNT,
-  type Catalog,
-  type DesignSpec,
-} from '@patiowright/core';
+import { DELIVERY_SKU, MAX_CUSTOM_LINE_COUNT, type Catalog, type DesignSpec } from '@patiowright/core';
 import type { Page } from '@playwright/test';
 import { createDesign, setPlan, signUpUser, updateQuoteSettings } from '../../apiClient';
+import { getTemplateSpec, uploadTemplateThumbnail } from '../../apiClient/templates';
 import { getButton } from '../../browser/designer';
 import { expect, test } from '../../browser/fixtures';
 import { setAirplaneMode, stallRequests } from '../../browser/network';
 import { openQuote } from '../../browser/quote';
 import { captureLandscape, captureScreen, captureScreenVariants, SMALL_PHONE_VIEWPORT } from '../capture';
 import { captureMissingDesign } from '../captureMissingDesign';
-import { LONG_NAME } from '../longName';
 import { createClientDesign, GRILL_RUN, LONG_NAMES, SEVEN_FIGURE_SETTINGS } from '../orderSamples';
 
 const DECK_LINE = { description: 'Remove the old deck', qty: 6, unitCents: 7_500 };
-const UNPOWERED_SPEC: DesignSpec = defineDesignSpec({
-  ...createDesignSpec('straight'),
-  sections: [{ items: [{ productSku: 'FRG-COYOTE-24', offsetIn: 10 }] }],
-});
+const OUTLET_SKU = 'OUT-LEVITON-GFCI-20';
+
+function removeOutlets(spec: DesignSpec): DesignSpec {
+  const sections = spec.sections.map(section => ({
+    ...section,
+    items: section.items.filter(item => item.productSku !== OUTLET_SKU),
+  }));
+  return { ...spec, sections };
+}
 
 function toggleClientView(page: Page): Promise<void> {
   return page.getByRole('switch', { name: 'Client view' }).tap();
@@ -85,7 +83,8 @@ test('the sheets of a quote', async ({ page, serverUrl, openApp }) => {
 
 test("a homeowner's quote on Free", async ({ page, serverUrl, openApp }) => {
   const user = await signUpUser(serverUrl, { accountType: 'homeowner' });
-  const design = await createDesign(user, { spec: UNPOWERED_SPEC });
+  const design = await createDesign(user, { spec: removeOutlets(getTemplateSpec(GRILL_RUN.templateId)) });
+  await uploadTemplateThumbnail(user, design.id, GRILL_RUN.templateId);
   await openApp(user);
   await openQuote(page, design.name);
   await captureScreenVariants(page, 'quote-gated');
@@ -115,7 +114,7 @@ test('a seven-figure quote with long names', async ({ page, serverUrl, openApp }
 
   await getButton(page, /^Add-ons and custom/).tap();
   await captureScreen(page, 'quote-lines-long-names');
-  await getButton(page, new RegExp(`^${LONG_NAME}, \\$`)).tap();
+  await getButton(page, `${design.name}, $1,250,000.00`).tap();
   await captureScreen(page, 'quote-custom-line-long-names');
   await getButton(page, 'Close').tap();
 

@@ -47,7 +47,7 @@ function PaymentForm({ amount }: { amount: string }) {
         ))}
       </div>
       <button>Pay {amount}</button>
-      <small>This is a test payment. No money moves.</small>
+      <small>No money moves in test mode.</small>
     </form>
   );
 }

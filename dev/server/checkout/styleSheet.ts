@@ -26,7 +26,7 @@ export const STYLE_SHEET = `
   small { display: block; font-size: 13px; line-height: 18px; }
   form { display: grid; gap: 12px; margin-top: 20px; }
   [role=radiogroup] { overflow: hidden; border: 1px solid var(--border); border-radius: 18px; }
-  label { display: flex; align-items: center; gap: 14px; padding: 12px 16px; cursor: pointer; }
+  label { display: flex; align-items: center; gap: 14px; padding: 8px 16px; cursor: pointer; }
   label + label { border-top: 1px solid var(--border); }
   label:has(:checked) { background: var(--surfaceMuted); }
   input { width: 20px; height: 20px; margin: 0; accent-color: var(--primary); }

@@ -5,9 +5,9 @@ import { Chip } from '../Chip';
 import { ScreenHeader } from '../ScreenHeader';
 import { useClientView } from './useClientView';
 
-type QuoteHeaderProps = { title?: string; designName?: string; versionLabel?: string };
+type QuoteHeaderProps = { title: string; designName: string; versionLabel: string };
 
-export function QuoteHeader({ title = 'Quote', designName, versionLabel }: QuoteHeaderProps) {
+export function QuoteHeader({ title, designName, versionLabel }: QuoteHeaderProps) {
   const navigation = useAppNavigation();
   const isContractor = useIsContractor();
   const isNarrow = useIsNarrowWindow();

@@ -13,15 +13,14 @@ type QuoteLinesProps = {
 
 /** The groups start collapsed, except one that appears because the user has just added its first line. */
 export function QuoteLines({ lines, onEditExtra, children }: QuoteLinesProps) {
-  const groups = groupQuoteLines(lines);
-  const [initialGroupIds] = useState(groups.map(group => group.id));
+  const [initialLines] = useState(lines);
   return (
     <ListGroup>
-      {groups.map(group => (
+      {groupQuoteLines(lines).map(group => (
         <LineGroup
           key={group.id}
           group={group}
-          isInitiallyExpanded={!initialGroupIds.includes(group.id)}
+          isInitiallyExpanded={lines !== initialLines}
           onEditLine={group.id === 'extras' ? onEditExtra : undefined}
         />
       ))}

@@ -36,7 +36,7 @@ export function QuoteTotalCard({ totals, ...previewProps }: QuoteTotalCardProps)
 const styles = StyleSheet.create({
   // A total that is too wide to stand beside the picture wraps below it.
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.small, padding: SPACING.small },
-  preview: { flexGrow: 5, flexBasis: 80, maxWidth: '100%', aspectRatio: 3 / 2, borderRadius: RADII.small },
+  preview: { flexGrow: 5, flexBasis: 100, maxWidth: '100%', aspectRatio: 3 / 2, borderRadius: RADII.small },
   widePreview: { width: '100%', borderRadius: RADII.small },
   total: { flexGrow: 1, paddingLeft: SPACING.small, paddingVertical: SPACING.xsmall },
 });

@@ -5,18 +5,15 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import type { ScreenProps } from '../../navigation/routes';
 import { api } from '../../store/api/api';
-import { useGetCheckoutQuery } from '../../store/api/ordersApi';
 import { useAppDispatch } from '../../store/hooks';
 import { hasErrorCode } from '../../store/http/requestError';
 import { CheckoutPage } from './CheckoutPage';
-
-// A refetch that failed on the way back from a banking app would replace the page in the middle of a payment.
-const QUERY_OPTIONS = { refetchOnFocus: false, refetchOnReconnect: false };
+import { useCheckoutUrl } from './useCheckoutUrl';
 
 export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>) {
   const { orderId } = route.params;
   const dispatch = useAppDispatch();
-  const query = useGetCheckoutQuery(orderId, QUERY_OPTIONS);
+  const { checkoutUrl, query } = useCheckoutUrl(orderId);
 
   function returnToOrder(outcome: CheckoutOutcome): void {
     dispatch(api.util.invalidateTags(['Order']));
@@ -41,11 +38,7 @@ export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>) {
   }
   return (
     <Screen header={header} background="surface">
-      {query.error ? (
-        <RequestErrorState query={query} />
-      ) : (
-        <CheckoutPage url={query.currentData?.checkoutUrl} onFinish={returnToOrder} />
-      )}
+      {query.error ? <RequestErrorState query={query} /> : <CheckoutPage url={checkoutUrl} onFinish={returnToOrder} />}
     </Screen>
   );
 }

@@ -33,7 +33,7 @@ export function OrderDetail({ order, onRefresh }: OrderDetailProps) {
       first={
         <>
           <StatusCard order={order} isJustPaid={isJustPaid} />
-          {isJustPaid && <Banner tone="success" title="Thank you." message="Your kitchen is in line for production." />}
+          {isJustPaid && <Banner tone="success" title="Thank you." message="Production is next." />}
           <DepositNotice order={order} />
         </>
       }
@@ -44,9 +44,9 @@ export function OrderDetail({ order, onRefresh }: OrderDetailProps) {
           </FadeOnChange>
           <OrderInformation order={order} />
           {!isFinalStatus(order.status) && <NotificationPrompt />}
-          <ManufacturerContact order={order} />
         </>
       }
+      last={<ManufacturerContact order={order} />}
       onRefresh={onRefresh}
     />
   );

@@ -32,13 +32,13 @@ function WarningSummary({ warnings, onFix }: WarningSummaryProps) {
   return (
     <>
       <Banner
-        title={`${warnings.length} open warnings.`}
+        title={`${warnings.length} design warnings.`}
         message={SUMMARY_MESSAGE}
         action={{ label: 'Review', onPress: () => setIsSheetOpen(true) }}
       />
       <Sheet
         isOpen={isSheetOpen}
-        title="Open warnings"
+        title="Design warnings"
         subtitle={SUMMARY_MESSAGE}
         gap="small"
         footer={<Button label="Fix in the design" onPress={fixDesign} />}

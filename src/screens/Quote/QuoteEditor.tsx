@@ -28,7 +28,7 @@ export function QuoteEditor({ design }: { design: LocalDesign }) {
 
   return (
     <TwoColumnScreen
-      header={<QuoteHeader designName={design.name} versionLabel={formatSaveStatus(design)} />}
+      header={<QuoteHeader title="Quote" designName={design.name} versionLabel={formatSaveStatus(design)} />}
       footer={<QuoteFooter quote={quote} fieldError={fieldError} />}
       first={
         <QuoteTotalCard
@@ -45,9 +45,9 @@ export function QuoteEditor({ design }: { design: LocalDesign }) {
           <DesignWarnings quote={quote} />
           <PriceBreakdown totals={quote.price.totals} rates={isClientView ? quote.settings : undefined} />
           {isContractor && !isClientView && <QuoteParties design={design} />}
-          {design.version !== null && <EarlierQuotes designId={design.id} />}
         </>
       }
+      last={design.version !== null && <EarlierQuotes designId={design.id} />}
       onRefresh={refreshQuote}
     />
   );

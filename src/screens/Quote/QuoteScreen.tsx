@@ -1,18 +1,18 @@
 import { DesignErrorState } from '../../components/design/DesignErrorState';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
-import { QuoteHeader } from '../../components/quote/QuoteHeader';
 import { QuoteSkeleton } from '../../components/quote/QuoteSkeleton';
+import { ScreenHeader } from '../../components/ScreenHeader';
 import { useLocalDesign } from '../../hooks/useLocalDesign';
 import type { ScreenProps } from '../../navigation/routes';
 import { QuoteEditor } from './QuoteEditor';
 
-export function QuoteScreen({ route }: ScreenProps<'Quote'>) {
+export function QuoteScreen({ navigation, route }: ScreenProps<'Quote'>) {
   const { design, query } = useLocalDesign(route.params.designId);
   if (!design) {
     return (
       <QueryPlaceholder
         query={query}
-        header={<QuoteHeader />}
+        header={<ScreenHeader title="Quote" onBack={navigation.goBack} />}
         skeleton={<QuoteSkeleton label="Loading the quote" />}
         errorState={<DesignErrorState query={query} />}
       />

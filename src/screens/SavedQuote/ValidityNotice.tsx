@@ -7,9 +7,7 @@ export function ValidityNotice({ quote }: { quote: Quote }) {
   const navigation = useAppNavigation();
   const { expirationDate } = formatQuoteDates(quote);
   if (!isQuoteExpired(quote)) {
-    return (
-      <Banner tone="success" icon="calendar-check-outline" message={`These prices hold until ${expirationDate}.`} />
-    );
+    return <Banner tone="success" icon="calendar-check-outline" message={`Prices hold until ${expirationDate}.`} />;
   }
   return (
     <Banner

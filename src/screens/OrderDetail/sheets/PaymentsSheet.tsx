@@ -5,7 +5,7 @@ import type { OrderSheetProps } from './types';
 
 export function PaymentsSheet({ order, ...sheetProps }: OrderSheetProps) {
   return (
-    <Sheet {...sheetProps} title="Payments and balance">
+    <Sheet {...sheetProps} title="Payments">
       {order.status === 'cancelled' ? <RefundSummary order={order} /> : <BalanceSummary order={order} />}
     </Sheet>
   );

@@ -39,6 +39,6 @@ export function AddOnRow({ quote, addOn: { sku, name, priceCents } }: WorkingQuo
 }
 
 const styles = StyleSheet.create({
-  addOn: { paddingHorizontal: SPACING.large, paddingVertical: 6 },
+  addOn: { paddingHorizontal: SPACING.large, paddingVertical: SPACING.small },
   quantity: { paddingVertical: SPACING.xsmall },
 });

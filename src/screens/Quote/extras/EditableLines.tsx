@@ -32,9 +32,9 @@ export function EditableLines({ quote }: WorkingQuoteProps) {
             aria-label="Add a line or add-on"
             title="Add a line or add-on"
             subtitle="Delivery, installation and more"
-            leading={<IconTile icon="plus" tone="primary" isCompact={isNarrow} />}
+            leading={!isNarrow && <IconTile icon="plus" tone="primary" />}
             color="primary"
-            trailingIcon={null}
+            trailingIcon={isNarrow ? 'plus' : null}
             onPress={() => setSheet({})}
           />
         )}

@@ -1,4 +1,5 @@
 import { listActiveParts, MAX_CUSTOM_LINE_COUNT } from '@patiowright/core';
+import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import type { IconName } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
@@ -21,12 +22,12 @@ const NEW_LINE_ROWS: Record<LineKind, { title: string; subtitle: string; icon: I
 };
 
 type ExtrasSheetProps = WorkingQuoteProps & { onNewLine: (kind: LineKind) => void; onClose: () => void };
-type NewLineRowProps = Pick<ExtrasSheetProps, 'onNewLine'> & { kind: LineKind; isAtLimit: boolean };
+type NewLineRowProps = Pick<ExtrasSheetProps, 'onNewLine'> & { kind: LineKind };
 
 export function ExtrasSheet({ quote, onNewLine, onClose }: ExtrasSheetProps) {
   const catalog = useCatalog();
   const isContractor = useIsContractor();
-  const rowProps = { isAtLimit: quote.settings.customLines.length >= MAX_CUSTOM_LINE_COUNT, onNewLine };
+  const isAtLimit = quote.settings.customLines.length >= MAX_CUSTOM_LINE_COUNT;
 
   const footer = (
     <Row gap="large">
@@ -36,10 +37,17 @@ export function ExtrasSheet({ quote, onNewLine, onClose }: ExtrasSheetProps) {
   );
   return (
     <Sheet isOpen title="Add to this quote" gap="small" footer={footer} onClose={onClose}>
-      <ListGroup>
-        <NewLineRow {...rowProps} kind="charge" />
-        {isContractor && <NewLineRow {...rowProps} kind="discount" />}
-      </ListGroup>
+      {isAtLimit ? (
+        <Banner
+          tone="neutral"
+          message={`A quote holds up to ${MAX_CUSTOM_LINE_COUNT} custom lines. Remove one to add another.`}
+        />
+      ) : (
+        <ListGroup>
+          <NewLineRow kind="charge" onNewLine={onNewLine} />
+          {isContractor && <NewLineRow kind="discount" onNewLine={onNewLine} />}
+        </ListGroup>
+      )}
       <SectionHeading title="Add-ons" variant="heading" />
       <ListGroup>
         {listActiveParts(catalog, 'addOn').map(addOn => (
@@ -50,7 +58,7 @@ export function ExtrasSheet({ quote, onNewLine, onClose }: ExtrasSheetProps) {
   );
 }
 
-function NewLineRow({ kind, isAtLimit, onNewLine }: NewLineRowProps) {
+function NewLineRow({ kind, onNewLine }: NewLineRowProps) {
   const { isLocked, requestFeature } = useFeatureGate('customLines', () => onNewLine(kind));
   const { title, subtitle, icon } = NEW_LINE_ROWS[kind];
   return (
@@ -58,10 +66,9 @@ function NewLineRow({ kind, isAtLimit, onNewLine }: NewLineRowProps) {
       aria-label={title}
       accessibilityHint={isLocked ? 'Needs an upgrade' : subtitle}
       title={title}
-      subtitle={isAtLimit ? `A quote holds up to ${MAX_CUSTOM_LINE_COUNT} lines` : subtitle}
+      subtitle={subtitle}
       leading={<IconTile icon={icon} tone="primary" />}
       trailingIcon={isLocked ? 'lock-outline' : undefined}
-      isDisabled={isAtLimit}
       onPress={requestFeature}
     />
   );
