@@ -34,7 +34,9 @@ export function HomeContent({ list: { designs, ...list }, isFiltered, onClearFil
         tone="neutral"
         title="No matching designs"
         message={
-          isOnline ? 'Try another design or client name.' : 'While you’re offline, only recent designs are searched.'
+          isOnline
+            ? 'Try another design or client name.'
+            : 'While you’re offline, only the designs on this phone are searched.'
         }
         secondaryAction={{ label: 'Show all designs', onPress: onClearFilters }}
       />

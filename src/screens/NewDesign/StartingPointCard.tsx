@@ -1,7 +1,7 @@
 import { formatOverallSize, formatWholeDollars, getSeatCount, type DesignSpec } from '@patiowright/core';
 import { StyleSheet, type ImageSourcePropType } from 'react-native';
 import { SelectableCard } from '../../components/SelectableCard';
-import { Column } from '../../components/Stack';
+import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../constants/layout';
 import { useDesignPrice } from '../../hooks/useDesignPrice';
