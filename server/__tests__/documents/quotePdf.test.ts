@@ -10,8 +10,10 @@ import {
   type QuoteSnapshot,
 } from '@patiowright/core';
 import { FURNISHED_L_SPEC } from '../../../dev/sampleDesigns';
+import { LONG_NAME } from '../../../dev/screenshots/longName';
 import { STARTER_CATALOG } from '../../../dev/starterCatalog';
 import { renderQuotePdf } from '../../src/documents/pdf/quotePdf';
+import { createImage } from '../support/images';
 import { readPdf, type PdfContent } from '../support/pdf';
 
 const LETTER_PAGE_WIDTH = 612;
@@ -129,6 +131,18 @@ test.each(['Nguyễn Thị Ánh', 'Ольга Петрова', '王小明', '山
     expect(text).toContain(`Prepared for ${name}`);
   },
 );
+
+test.each([
+  ['design name', { designName: LONG_NAME }],
+  ['company name', { company: { ...COMPANY, name: LONG_NAME } }],
+  ['client name and address', { client: { ...CLIENT, name: LONG_NAME, siteAddress: `${LONG_NAME}\n${LONG_NAME}` } }],
+])('keeps the price on the cover with a long %s', async (_description, overrides) => {
+  const image = { contentType: 'image/jpeg', content: await createImage().jpeg().toBuffer() };
+
+  const { content } = await renderQuotePdf(buildQuote({}, overrides), { logo: image, thumbnail: image });
+
+  expect((await readPdf(content)).pageTexts[0]).toContain('Deposit to start');
+});
 
 test('prints all of 200 custom lines', async () => {
   const customLines = Array.from({ length: 200 }, () => ({ description: 'Paver', qty: 1, unitCents: 100 }));

@@ -1,7 +1,7 @@
-import { formatDate, isDeliveryIncluded, type Quote } from '@patiowright/core';
+import { BRAND_COLORS, formatDate, isDeliveryIncluded, type Quote } from '@patiowright/core';
 import type { Column, Content } from 'pdfmake/interfaces';
 import { buildTotalsPanel } from './pricePanel';
-import { buildPageHeading, RULE_WIDTH, SPACING } from './layout';
+import { buildPageHeading, buildRule, SPACING } from './layout';
 import { buildUserText } from './userText';
 
 const SIGNATURE_HEIGHT = 44;
@@ -38,10 +38,7 @@ function listConditions({ version, expiresAt, timeZone, snapshot }: Quote): stri
 function buildSignatureBlock({ number }: Quote): Content {
   const columns = SIGNATURE_FIELDS.map(({ label, width }): Column => ({
     width,
-    stack: [
-      { canvas: [{ type: 'line', x1: 0, y1: 0, x2: width, y2: 0, lineWidth: RULE_WIDTH }] },
-      { text: label, style: 'label', marginTop: SPACING.small },
-    ],
+    stack: [buildRule(width, BRAND_COLORS.text), { text: label, style: 'label', marginTop: SPACING.small }],
   }));
   return {
     stack: [

@@ -1,52 +1,64 @@
-import { formatDate, listDesignSpecifications, type CompanyFields, type Quote } from '@patiowright/core';
+import { formatDate, listDesignSpecifications, type Quote, type QuoteSnapshot } from '@patiowright/core';
 import type { Content } from 'pdfmake/interfaces';
 import type { MediaFile } from '../../media/media';
 import { buildOverallPlan } from './drawingPages';
+import { encodeDataUrl } from './encodeDataUrl';
 import { buildDetailLines, buildDocumentTitle, buildGrid, buildSpecification, CONTENT_WIDTH, SPACING } from './layout';
+import { buildLetterhead } from './letterhead';
 import { buildPricePanel } from './pricePanel';
-import { buildUserTitle } from './userText';
 
 export type QuoteImages = { logo?: MediaFile; thumbnail?: MediaFile };
 
-const LOGO_SIZE: [number, number] = [150, 34];
-const COVER_IMAGE_HEIGHT = 290;
+const IMAGE_HEIGHT_LIMITS = { min: 120, max: 330 };
+/** The height that the cover image shares with the lines that `estimateLineCount` counts. */
+const FLEXIBLE_HEIGHT = 490;
+const LINE_HEIGHT = 14;
+const CHARACTERS_PER_LINE = { title: 30, company: 50, client: 24 };
+/** A lower image is scaled down instead, because cropping it to the page's width would cut into the kitchen. */
+const MIN_CROPPED_IMAGE_HEIGHT = 290;
 
 export function buildCoverPage(quote: Quote, { logo, thumbnail }: QuoteImages): Content[] {
   const { designName, company, spec, catalog } = quote.snapshot;
-  const coverImage: Content = thumbnail
-    ? { image: encodeDataUrl(thumbnail), cover: { width: CONTENT_WIDTH, height: COVER_IMAGE_HEIGHT } }
-    : buildOverallPlan(quote.snapshot, COVER_IMAGE_HEIGHT);
   return [
     buildLetterhead(company, logo),
     buildDocumentTitle('Outdoor kitchen proposal', designName),
     buildQuoteDetails(quote),
-    { stack: [coverImage], marginBottom: SPACING.medium },
+    { stack: [buildCoverImage(quote.snapshot, thumbnail)], marginBottom: SPACING.medium },
     buildGrid(listDesignSpecifications(spec, catalog).map(buildSpecification)),
     buildPricePanel(quote),
   ];
 }
 
-function encodeDataUrl({ contentType, content }: MediaFile): string {
-  // In the PDF thread `content` is a plain Uint8Array.
-  return `data:${contentType};base64,${Buffer.from(content).toString('base64')}`;
+function countWrappedLines(texts: (string | null)[], charactersPerLine: number): number {
+  return texts
+    .flatMap(text => text?.split('\n') ?? [])
+    .reduce((lineCount, line) => lineCount + Math.max(1, Math.ceil(line.length / charactersPerLine)), 0);
 }
 
-function buildLetterhead(company: CompanyFields | null, logo: MediaFile | undefined): Content {
-  const name = { ...buildUserTitle(company?.name ?? 'Patiowright'), style: 'companyName' };
-  const identity = logo ? [{ image: encodeDataUrl(logo), fit: LOGO_SIZE, marginBottom: SPACING.small }, name] : [name];
-  const width = CONTENT_WIDTH / 2;
-  return {
-    columns: [
-      { stack: identity, width },
-      { stack: company ? buildContactLines(company) : [], width, style: 'label', alignment: 'right' },
-    ],
-    marginBottom: SPACING.large,
-  };
+/** Counts the lines of the text that people typed. pdfmake cannot measure content before it lays it out. */
+function estimateLineCount({ designName, company, client }: QuoteSnapshot): number {
+  const companyTexts = company
+    ? [company.name, company.address, company.email, company.website, company.licenseNumber]
+    : [];
+  const clientTexts = client ? [client.name, client.siteAddress, client.phone, client.email] : [];
+  return (
+    countWrappedLines([designName], CHARACTERS_PER_LINE.title) +
+    countWrappedLines(companyTexts, CHARACTERS_PER_LINE.company) +
+    countWrappedLines(clientTexts, CHARACTERS_PER_LINE.client)
+  );
 }
 
-function buildContactLines({ address, phone, email, website, licenseNumber }: CompanyFields): Content[] {
-  const phoneAndEmail = [phone, email].filter(Boolean).join(' · ');
-  return buildDetailLines([address, phoneAndEmail, website, licenseNumber && `License ${licenseNumber}`]);
+/** The image shrinks for long names and addresses, so that the price stays on the cover. */
+function buildCoverImage(snapshot: QuoteSnapshot, thumbnail: MediaFile | undefined): Content {
+  const availableHeight = FLEXIBLE_HEIGHT - estimateLineCount(snapshot) * LINE_HEIGHT;
+  const height = Math.min(IMAGE_HEIGHT_LIMITS.max, Math.max(IMAGE_HEIGHT_LIMITS.min, availableHeight));
+  if (!thumbnail) {
+    return buildOverallPlan(snapshot, height);
+  }
+  const image = encodeDataUrl(thumbnail);
+  return height >= MIN_CROPPED_IMAGE_HEIGHT
+    ? { image, cover: { width: CONTENT_WIDTH, height } }
+    : { image, fit: [CONTENT_WIDTH, height], alignment: 'center' };
 }
 
 function buildQuoteDetails({ number, createdAt, expiresAt, timeZone, snapshot: { client } }: Quote): Content {

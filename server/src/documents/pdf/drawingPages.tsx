@@ -17,7 +17,7 @@ import {
 import type { Content } from 'pdfmake/interfaces';
 import { renderToStaticMarkup } from 'react-dom/server';
 import { DrawingSvg } from '../DrawingSvg';
-import { buildGrid, buildPageHeading, buildSpecification, CONTENT_WIDTH, SPACING } from './layout';
+import { buildGrid, buildPageHeading, buildRule, buildSpecification, CONTENT_WIDTH, SPACING } from './layout';
 
 export type DocumentDesign = { spec: DesignSpec; catalog: Catalog };
 
@@ -25,7 +25,7 @@ export type DocumentDesign = { spec: DesignSpec; catalog: Catalog };
 const PRINT_SCALE = 0.75;
 /** The height that a section's page has for its views and their titles. */
 const SECTION_VIEWS_HEIGHT = 560;
-const VIEW_TITLE_HEIGHT = 32;
+const VIEW_TITLE_HEIGHT = 36;
 const KEYED_PLAN_HEIGHT = 350;
 
 function getLayoutSize(printHeight: number): DrawingSize {
@@ -89,7 +89,8 @@ function buildSectionPage({ spec, catalog }: DocumentDesign, section: Section): 
     buildPageHeading(getSectionTitle(spec, section)),
     buildGrid(specifications.map(buildSpecification)),
     renderDrawings(drawings, drawingsHeight).map((svg, index) => [
-      { text: views[index].title, style: 'subheading', marginTop: SPACING.medium },
+      { ...buildRule(CONTENT_WIDTH), marginTop: SPACING.medium },
+      { text: views[index].title, style: 'subheading', marginTop: SPACING.small },
       svg,
     ]),
     buildCutoutNote(),

@@ -69,7 +69,8 @@ function buildGasSummary({ fuelType }: DesignSpec, schedule: ScheduleEntry[]): C
   const entries = schedule.filter(({ product }) => product.needsGas);
   const lines = entries.map(entry => {
     const { btuPerHour } = entry.product;
-    return `${describeEntry(entry)}, ${btuPerHour === null ? 'see rating plate' : formatQuantity(btuPerHour)}`;
+    const rating = btuPerHour === null ? 'see rating plate' : `${formatQuantity(btuPerHour)} BTU/h`;
+    return `${describeEntry(entry)}, ${rating}`;
   });
   return buildUtilitySummary(`Gas load, ${FUEL_TYPE_LABELS[fuelType].toLowerCase()}`, formatGasLoad(entries), lines);
 }

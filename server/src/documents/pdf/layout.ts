@@ -1,5 +1,12 @@
 import { BRAND_COLORS, type Specification } from '@patiowright/core';
-import type { Content, ContentTable, CustomTableLayout, StyleDictionary, TableCell } from 'pdfmake/interfaces';
+import type {
+  Content,
+  ContentCanvas,
+  ContentTable,
+  CustomTableLayout,
+  StyleDictionary,
+  TableCell,
+} from 'pdfmake/interfaces';
 import { buildUserText, buildUserTitle } from './userText';
 
 // Lengths are in points.
@@ -8,15 +15,17 @@ export const PAGE_MARGIN = 48;
 export const CONTENT_WIDTH = LETTER_PAGE_WIDTH - 2 * PAGE_MARGIN;
 export const SPACING = { small: 4, medium: 10, large: 20 };
 
-export const RULE_WIDTH = 0.6;
+const RULE_WIDTH = 0.6;
 const GRID_COLUMN_COUNT = 3;
+export const GRID_COLUMN_WIDTH = (CONTENT_WIDTH - (GRID_COLUMN_COUNT - 1) * SPACING.medium) / GRID_COLUMN_COUNT;
 const MAX_LARGE_TITLE_LENGTH = 32;
 const TITLE_FONT_SIZES = { large: 30, small: 17 };
 
 export const STYLES: StyleDictionary = {
   heading: { font: 'Bricolage', fontSize: 20, marginBottom: SPACING.medium },
   subheading: { fontSize: 11, bold: true, marginTop: SPACING.large, marginBottom: SPACING.small },
-  companyName: { fontSize: 14 },
+  companyName: { fontSize: 14, lineHeight: 1 },
+  longCompanyName: { fontSize: 10.5, lineHeight: 1 },
   groupTitle: { fontSize: 11, bold: true, color: BRAND_COLORS.text },
   amount: { font: 'Bricolage', fontSize: 20 },
   compact: { fontSize: 8.5 },
@@ -60,11 +69,10 @@ export function buildTable(columns: TableColumn[], rows: TableCell[][]): Content
 
 /** Arranges `cells` in rows of three equal columns. */
 export function buildGrid(cells: Content[]): Content[] {
-  const width = (CONTENT_WIDTH - (GRID_COLUMN_COUNT - 1) * SPACING.medium) / GRID_COLUMN_COUNT;
   return Array.from({ length: Math.ceil(cells.length / GRID_COLUMN_COUNT) }, (_, rowIndex) => ({
     columns: cells
       .slice(rowIndex * GRID_COLUMN_COUNT, (rowIndex + 1) * GRID_COLUMN_COUNT)
-      .map(cell => ({ stack: [cell], width })),
+      .map(cell => ({ stack: [cell], width: GRID_COLUMN_WIDTH })),
     columnGap: SPACING.medium,
     marginBottom: SPACING.medium,
   }));
@@ -80,6 +88,10 @@ export function buildSpecification({ label, value }: Specification): Content[] {
 /** Returns a paragraph for each value that is present. */
 export function buildDetailLines(values: (string | null)[]): Content[] {
   return values.flatMap(value => (value ? { ...buildUserText(value), style: 'secondary' } : []));
+}
+
+export function buildRule(width: number, lineColor: string = BRAND_COLORS.border): ContentCanvas {
+  return { canvas: [{ type: 'line', x1: 0, y1: 0, x2: width, y2: 0, lineWidth: RULE_WIDTH, lineColor }] };
 }
 
 export function buildPageHeading(text: string): Content {

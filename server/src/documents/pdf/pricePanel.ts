@@ -1,6 +1,6 @@
 import { BRAND_COLORS, formatMoney, formatPercent, type Quote, type QuoteTotals } from '@patiowright/core';
 import type { Content, CustomTableLayout } from 'pdfmake/interfaces';
-import { SPACING } from './layout';
+import { GRID_COLUMN_WIDTH, SPACING } from './layout';
 
 const PANEL_LAYOUT: CustomTableLayout = {
   hLineWidth: () => 0,
@@ -12,6 +12,9 @@ const PANEL_LAYOUT: CustomTableLayout = {
   paddingBottom: () => SPACING.small,
 };
 
+/** The outer columns give up the panel's padding, so that the amounts line up with the page's grid. */
+const AMOUNT_COLUMN_WIDTHS = [GRID_COLUMN_WIDTH - SPACING.large, GRID_COLUMN_WIDTH, GRID_COLUMN_WIDTH - SPACING.large];
+
 function buildPanel(content: Content): Content {
   return { layout: PANEL_LAYOUT, table: { widths: ['*'], dontBreakRows: true, body: [[content]] } };
 }
@@ -22,11 +25,14 @@ export function buildPricePanel({ totalCents, depositCents }: QuoteTotals): Cont
     { label: 'Deposit to start', cents: depositCents },
     { label: 'Balance', cents: totalCents - depositCents },
   ];
-  const columns = amounts.map(({ label, cents, color }) => [
-    { text: label, style: 'label' },
-    { text: formatMoney(cents), style: 'amount', color },
-  ]);
-  return buildPanel({ columns });
+  const columns = amounts.map(({ label, cents, color }, index) => ({
+    stack: [
+      { text: label, style: 'label' },
+      { text: formatMoney(cents), style: 'amount', color },
+    ],
+    width: AMOUNT_COLUMN_WIDTHS[index],
+  }));
+  return buildPanel({ columns, columnGap: SPACING.medium });
 }
 
 export function buildTotalsPanel({ subtotalCents, taxCents, totalCents, depositCents, snapshot }: Quote): Content {
