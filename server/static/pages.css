@@ -138,6 +138,12 @@ main > h1 + .secondary {
   line-height: 18px;
 }
 
+/* On a line of its own, an address breaks only when it is wider than the page. */
+.email-address {
+  display: block;
+  color: var(--text);
+}
+
 .bullets {
   display: grid;
   gap: 8px;
@@ -193,10 +199,14 @@ main > h1 + .secondary {
 .wordmark {
   display: inline-flex;
   align-items: center;
-  min-width: var(--min-touch-size);
   min-height: var(--min-touch-size);
   color: var(--text-secondary);
   text-decoration: none;
+}
+
+.page-footer a {
+  margin-inline: -4px;
+  padding-inline: 4px;
 }
 
 .wordmark {
@@ -257,6 +267,10 @@ main > h1 + .secondary {
   overflow-wrap: anywhere;
   text-align: center;
   text-wrap: balance;
+}
+
+.empty-state ~ .caption {
+  text-align: center;
 }
 
 .empty-state > .icon {

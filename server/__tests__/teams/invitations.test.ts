@@ -52,7 +52,7 @@ test('an invitation is emailed with the names of the inviter and the team', asyn
   await server.runJobs();
 
   expect(server.fakes.mailer.listEmails(email)).toMatchObject([
-    { subject: expect.stringContaining('Admin tester'), text: expect.stringContaining(`Join ${admin.team.name}`) },
+    { subject: expect.stringContaining('Admin tester'), text: expect.stringContaining(`join “${admin.team.name}”`) },
   ]);
 });
 

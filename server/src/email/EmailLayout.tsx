@@ -1,6 +1,7 @@
 import { BRAND_COLORS } from '@patiowright/core';
 import type { CSSProperties } from 'react';
-import { EmailAmounts, EmailDetails } from './EmailDetails';
+import { EmailAmounts } from './EmailAmounts';
+import { EmailDetails } from './EmailDetails';
 import { EmailFooter } from './EmailFooter';
 import { EmailHeader } from './EmailHeader';
 import type { EmailContent } from './types';
@@ -49,6 +50,7 @@ const styles = {
     color: BRAND_COLORS.text,
     fontFamily: 'Inter, -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
     overflowWrap: 'break-word',
+    textWrap: 'pretty',
   },
   column: { maxWidth: 480, margin: '0 auto' },
   card: {

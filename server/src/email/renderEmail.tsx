@@ -2,12 +2,17 @@ import { renderToStaticMarkup } from 'react-dom/server';
 import type { EmailMessage } from '../integrations/mailer/types';
 import { formatContactPrompt } from './EmailFooter';
 import { EmailLayout } from './EmailLayout';
-import type { EmailContent } from './types';
+import type { EmailContent, EmailDetail } from './types';
+
+function formatDetail({ label, text }: EmailDetail): string {
+  const lines = Array.isArray(text) ? text.map(item => `• ${item}`) : [text];
+  return [`${label}:`, ...lines].join('\n');
+}
 
 function renderText(content: EmailContent): string {
   const { heading, paragraphs, amounts = [], details = [], code, action, contact, footer } = content;
   const amountsText = amounts.map(({ label, text }) => `${label}: ${text}`).join('\n');
-  const detailTexts = details.map(({ label, text }) => `${label}:\n${text}`);
+  const detailTexts = details.map(formatDetail);
   const actionText = action && `${action.label}: ${action.url}`;
   const contactText = contact && `${formatContactPrompt(contact)}\n${contact.phone} · ${contact.email}`;
   const blocks = [heading, ...paragraphs, amountsText, ...detailTexts, code, actionText, contactText, footer];

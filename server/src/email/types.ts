@@ -1,4 +1,7 @@
-export type EmailDetail = { label: string; text: string };
+export type EmailAmount = { label: string; text: string };
+
+/** An array is set as a bulleted list. */
+export type EmailDetail = { label: string; text: string | string[] };
 
 export type EmailContact = { name: string; phone: string; email: string };
 
@@ -7,7 +10,7 @@ export type EmailContent = {
   subject: string;
   heading: string;
   paragraphs: string[];
-  amounts?: EmailDetail[];
+  amounts?: EmailAmount[];
   details?: EmailDetail[];
   /** A one-time code, set large for copying. */
   code?: string;

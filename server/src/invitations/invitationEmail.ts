@@ -7,9 +7,9 @@ export function buildInvitationEmail(options: InvitationEmailOptions): EmailCont
   const { email, teamName, inviterName, inviterEmail } = options;
   return {
     subject: `${inviterName} invited you to a team on Patiowright`,
-    heading: `Join ${teamName}`,
+    heading: 'You’re invited',
     paragraphs: [
-      `${inviterName} invited you to design outdoor kitchens together on Patiowright. You’ll share the team’s clients, designs, quotes and orders.`,
+      `${inviterName} invited you to join “${teamName}” on Patiowright. You’ll design outdoor kitchens together and share the team’s clients, designs, quotes and orders.`,
     ],
     details: [
       { label: '1. Get the app', text: 'Patiowright is free on the App Store and Google Play.' },

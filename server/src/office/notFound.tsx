@@ -1,7 +1,7 @@
 import type { ErrorRequestHandler } from 'express';
 import type { ServerContext } from '../context';
 import { NotFoundError } from '../http/ApiError';
-import { ButtonLink } from './components/ButtonLink';
+import { ButtonLink } from '../web/ButtonLink';
 import { EmptyState } from './components/EmptyState';
 import { OfficePage } from './components/OfficePage';
 import { OFFICE_PATHS } from './paths';

@@ -1,6 +1,7 @@
 import { buildOrderDeepLink, LINK_PAGE_PATH, orderLinkSchema, type OrderLink } from '@patiowright/core';
 import type { Router } from 'express';
 import { handleUnknownRoute } from '../http/errorHandler';
+import { ButtonLink } from '../web/ButtonLink';
 import { MessagePage } from '../web/MessagePage';
 import { handlePageError } from '../web/pageErrors';
 import { sendPage } from '../web/sendPage';
@@ -13,9 +14,7 @@ function OrderLinkPage({ link }: { link: OrderLink }) {
       title="Track your order"
       message="Its status, deposit and documents are in the Patiowright app."
     >
-      <a href={buildOrderDeepLink(link)} className="button button-primary">
-        Open Patiowright
-      </a>
+      <ButtonLink href={buildOrderDeepLink(link)} label="Open Patiowright" variant="primary" />
       <p className="caption">Open this page on the phone or tablet where the app is installed.</p>
     </MessagePage>
   );

@@ -8,14 +8,16 @@ import {
 import type { Caller } from '../auth/caller';
 import type { ServerContext } from '../context';
 import { enqueueEmail } from '../email/enqueueEmail';
-import type { EmailContent } from '../email/types';
+import type { EmailAmount, EmailContent, EmailDetail } from '../email/types';
 import { buildOrderPath } from '../office/paths';
 import { getManufacturer } from './manufacturer';
 import type { OrderRow } from './schema';
 
-function describeOrder({ snapshot, shippingAddress, note }: OrderRow): Pick<EmailContent, 'amounts' | 'details'> {
+function describeOrder({ snapshot, shippingAddress, note }: OrderRow): {
+  amounts: EmailAmount[];
+  details: EmailDetail[];
+} {
   const { manufacturerTotalCents, depositCents } = calculateOrderCharges(snapshot.price);
-  const warnings = listQuoteWarnings(snapshot).map(warning => `• ${warning}`);
   const amounts = [
     { label: 'Manufacturer total', text: formatMoney(manufacturerTotalCents) },
     { label: 'Deposit', text: formatMoney(depositCents) },
@@ -24,9 +26,9 @@ function describeOrder({ snapshot, shippingAddress, note }: OrderRow): Pick<Emai
     { label: 'Ship to', text: [shippingAddress.name, shippingAddress.address, shippingAddress.phone].join('\n') },
     { label: 'Delivery', text: isDeliveryIncluded(snapshot) ? '' : 'Not included in this order.' },
     { label: 'Note', text: note ?? '' },
-    { label: 'Open design warnings', text: warnings.join('\n') },
+    { label: 'Open design warnings', text: listQuoteWarnings(snapshot) },
   ];
-  return { amounts, details: details.filter(detail => detail.text) };
+  return { amounts, details: details.filter(detail => detail.text.length > 0) };
 }
 
 function buildBuyerFooter({ config }: ServerContext): Pick<EmailContent, 'contact' | 'footer'> {
@@ -40,13 +42,14 @@ export async function enqueueSubmissionEmails(
 ): Promise<void> {
   const { id: orderId, number, buyer, snapshot, version } = order;
   const designTitle = `“${snapshot.designName}”, version ${version}`;
-  const orderDescription = describeOrder(order);
+  const { amounts, details } = describeOrder(order);
 
   await enqueueEmail(transaction, transaction.config.MANUFACTURER_EMAIL, {
     subject: `New order ${number}: ${snapshot.designName}`,
     heading: `New order ${number}`,
-    paragraphs: [`${buyer.teamName} (${buyer.email}) ordered ${designTitle}.`],
-    ...orderDescription,
+    paragraphs: [`${buyer.teamName} ordered ${designTitle}.`],
+    amounts,
+    details: [{ label: 'Buyer', text: [buyer.name, buyer.email].filter(Boolean).join('\n') }, ...details],
     action: { label: 'Open the order', url: `${origin}${buildOrderPath(orderId)}` },
     footer: 'This address receives every new Patiowright order. Production waits for the deposit.',
   });
@@ -54,7 +57,8 @@ export async function enqueueSubmissionEmails(
     subject: `We received order ${number}: ${snapshot.designName}`,
     heading: `We received order ${number}`,
     paragraphs: [`Thank you for ordering ${designTitle}. Pay the deposit in the app to start production.`],
-    ...orderDescription,
+    amounts,
+    details,
     action: { label: 'View your order', url: buildOrderPageUrl(origin, { teamId, orderId }) },
     ...buildBuyerFooter(transaction),
   });

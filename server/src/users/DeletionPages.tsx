@@ -1,7 +1,9 @@
 import type { PropsWithChildren } from 'react';
+import { ButtonLink } from '../web/ButtonLink';
 import { MessagePage } from '../web/MessagePage';
 import { Notice } from '../web/Notice';
 import { PageLayout } from '../web/PageLayout';
+import { PAGE_PATHS } from '../web/paths';
 
 function SubscriptionNotice() {
   return (
@@ -31,12 +33,13 @@ export function DeletionFormPage({ children }: PropsWithChildren) {
 export function AccountDeletedPage({ email }: { email: string }) {
   const message = (
     <>
-      We deleted the account for <strong>{email}</strong>. To remove what the app saved on your phone, uninstall it.
+      We deleted the account for <strong className="email-address">{email}</strong>
     </>
   );
   return (
     <MessagePage icon="check" title="Account deleted" message={message}>
       <SubscriptionNotice />
+      <p className="caption">To remove what the app saved on your phone, uninstall it.</p>
     </MessagePage>
   );
 }
@@ -44,8 +47,12 @@ export function AccountDeletedPage({ email }: { email: string }) {
 export function AccountNotFoundPage({ email }: { email: string }) {
   const message = (
     <>
-      There’s no Patiowright account for <strong>{email}</strong>, so there was nothing to delete.
+      Nothing was deleted, because there’s no Patiowright account for <strong className="email-address">{email}</strong>
     </>
   );
-  return <MessagePage icon="search" title="No account found" message={message} />;
+  return (
+    <MessagePage icon="search" title="No account found" message={message}>
+      <ButtonLink href={PAGE_PATHS.accountDeletion} label="Try another email" />
+    </MessagePage>
+  );
 }

@@ -1,4 +1,5 @@
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '@patiowright/core';
+import { ButtonLink } from './ButtonLink';
 import { Form } from './Form';
 import { SubmitButton, type SubmitButtonProps } from './SubmitButton';
 import { TextField } from './TextField';
@@ -34,7 +35,7 @@ export function CodeStep({ path, email, submitButton, error }: CodeStepProps) {
     <div className="card stack stack-tight">
       <Form action={getVerificationPath(path)} hiddenFields={{ email }}>
         <p>
-          Enter the code we sent to <strong>{email}</strong>.
+          Enter the code we sent to <strong className="email-address">{email}</strong>
         </p>
         <TextField
           name="code"
@@ -50,9 +51,7 @@ export function CodeStep({ path, email, submitButton, error }: CodeStepProps) {
       </Form>
       <Form action={path} hiddenFields={{ email }} className="row row-spread">
         <SubmitButton label="Send a new code" variant="text" />
-        <a href={path} className="button button-text">
-          Change email
-        </a>
+        <ButtonLink href={path} label="Change email" variant="text" />
       </Form>
     </div>
   );

@@ -1,6 +1,6 @@
 import { isPlaceableProduct, type Product } from '@patiowright/core';
+import { ButtonLink } from '../../web/ButtonLink';
 import { Badge } from '../components/Badge';
-import { ButtonLink } from '../components/ButtonLink';
 import { EmptyState } from '../components/EmptyState';
 import { FilterChips } from '../components/FilterChips';
 import { OfficePage } from '../components/OfficePage';

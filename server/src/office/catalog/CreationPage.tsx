@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from 'react';
+import { ButtonLink } from '../../web/ButtonLink';
 import { Form } from '../../web/Form';
 import { Notice } from '../../web/Notice';
 import { SubmitButton } from '../../web/SubmitButton';
-import { ButtonLink } from '../components/ButtonLink';
 import { OfficePage } from '../components/OfficePage';
 import type { FormState } from '../forms';
 import { OFFICE_PATHS } from '../paths';

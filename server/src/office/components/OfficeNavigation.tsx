@@ -1,8 +1,8 @@
 import { Form } from '../../web/Form';
+import { Icon } from '../../web/Icon';
 import { SubmitButton } from '../../web/SubmitButton';
 import { useOfficePage } from '../pageContext';
 import { OFFICE_PATHS } from '../paths';
-import { Icon } from '../../web/Icon';
 
 const SECTIONS = [
   { id: 'orders', label: 'Orders', icon: 'box' },

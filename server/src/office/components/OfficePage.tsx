@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import { Icon } from '../../web/Icon';
 import { Notice } from '../../web/Notice';
 import { PageLayout } from '../../web/PageLayout';
 import { useOfficePage } from '../pageContext';
-import { Icon } from '../../web/Icon';
 import { OfficeNavigation, type SectionId } from './OfficeNavigation';
 
 type OfficePageProps = PropsWithChildren<{

@@ -1,6 +1,6 @@
+import { ButtonLink } from '../../web/ButtonLink';
 import { PAGE_SIZE, type PageRange } from '../pageRange';
 import { appendQuery, type QueryParameters } from '../paths';
-import { ButtonLink } from './ButtonLink';
 
 type PaginationProps = { path: string; query: QueryParameters; range: PageRange };
 

@@ -1,5 +1,5 @@
 import { ORDER_STATUS_LABELS, ORDER_STATUSES } from '@patiowright/core';
-import { ButtonLink } from '../components/ButtonLink';
+import { ButtonLink } from '../../web/ButtonLink';
 import { EmptyState } from '../components/EmptyState';
 import { FilterChips } from '../components/FilterChips';
 import { OfficePage } from '../components/OfficePage';

@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from 'react';
 import type { OrderRecord } from '../../../orders/orderRecords';
+import { ButtonLink } from '../../../web/ButtonLink';
 import { Form } from '../../../web/Form';
 import { SubmitButton, type SubmitButtonProps } from '../../../web/SubmitButton';
-import { ButtonLink } from '../../components/ButtonLink';
 import { OfficePage } from '../../components/OfficePage';
 import { buildOrderPath } from '../../paths';
 import { OrderThumbnail } from '../OrderThumbnail';

@@ -1,7 +1,7 @@
 import { canCancelOrder, getNextStaffStatus } from '@patiowright/core';
 import type { OrderRecord } from '../../../orders/orderRecords';
 import type { OrderEventRow } from '../../../orders/schema';
-import { ButtonLink } from '../../components/ButtonLink';
+import { ButtonLink } from '../../../web/ButtonLink';
 import { OfficePage } from '../../components/OfficePage';
 import { EMPTY_FORM, type FormState } from '../../forms';
 import { appendQuery, buildOrderPath, OFFICE_PATHS } from '../../paths';

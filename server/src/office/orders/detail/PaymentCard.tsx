@@ -1,7 +1,7 @@
 import { canRecordBalance, DEPOSIT_STATE_LABELS, formatMoney, type DepositState } from '@patiowright/core';
 import type { OrderRecord } from '../../../orders/orderRecords';
+import { ButtonLink } from '../../../web/ButtonLink';
 import { Badge, type BadgeTone } from '../../components/Badge';
-import { ButtonLink } from '../../components/ButtonLink';
 import { Card } from '../../components/Card';
 import { DateText } from '../../components/DateText';
 import { buildOrderPath } from '../../paths';

@@ -1,9 +1,9 @@
 import { isFinalStatus, ORDER_STATUS_LABELS, ORDER_STEPS } from '@patiowright/core';
 import type { OrderRecord } from '../../../orders/orderRecords';
 import type { OrderEventRow } from '../../../orders/schema';
+import { Icon } from '../../../web/Icon';
 import { Card } from '../../components/Card';
 import { DateText } from '../../components/DateText';
-import { Icon } from '../../../web/Icon';
 
 function TimelineEvent({ event, isCurrent }: { event: OrderEventRow; isCurrent: boolean }) {
   return (

@@ -1,5 +1,5 @@
-import type { SubmitButtonProps } from '../../web/SubmitButton';
-import { Icon, type IconName } from '../../web/Icon';
+import type { SubmitButtonProps } from './SubmitButton';
+import { Icon, type IconName } from './Icon';
 
 type ButtonLinkProps = SubmitButtonProps & { href: string; icon?: IconName };
 
