@@ -6,19 +6,19 @@ import { parseJsonBody } from '../../server/src/http/request';
 import { createRequestLogger } from '../../server/src/http/requestLogger';
 import { registerCheckoutRoutes } from './checkout/checkoutRoutes';
 import type { FakeIntegrations } from './fakes/createFakeIntegrations';
-import { registerDisputeRoutes } from './routes/disputeRoutes';
 import { registerImageModelRoutes } from './routes/imageModelRoutes';
 import { registerInboxRoutes } from './routes/inboxRoutes';
 import { registerOrderSetupRoutes } from './routes/orderSetupRoutes';
+import { registerPaymentSetupRoutes } from './routes/paymentSetupRoutes';
 import { registerPushRoutes } from './routes/pushRoutes';
 
 function createDevRouter(context: ServerContext, fakes: FakeIntegrations): Router {
   const router = Router();
   registerCheckoutRoutes(router, context, fakes.paymentProvider);
-  registerDisputeRoutes(router, context);
   registerImageModelRoutes(router, fakes.imageModel);
   registerInboxRoutes(router, fakes.mailer);
   registerOrderSetupRoutes(router, context);
+  registerPaymentSetupRoutes(router, context);
   registerPushRoutes(router, fakes.pushSender);
   return router;
 }

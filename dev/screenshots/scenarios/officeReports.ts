@@ -3,7 +3,7 @@ import { createDesign, createRender, listRenders, reportAskReply, signUpAiUser, 
 import { getButton } from '../../browser/designer';
 import { expect, test } from '../../browser/fixtures';
 import { getLink, signInAsStaff } from '../../browser/office';
-import { captureOfficePage, captureOfficePageVariants } from '../captureOfficePage';
+import { captureWebPage, captureWebPageVariants } from '../captureWebPage';
 
 test.use({ deviceScaleFactor: 1 });
 
@@ -22,10 +22,10 @@ test('reports in the back office', async ({ page, serverUrl }) => {
   await signInAsStaff(page, serverUrl);
 
   await page.goto(`${serverUrl}/office/reports?status=handled`);
-  await captureOfficePage(page, 'reports-empty');
+  await captureWebPage(page, 'office-reports-none-handled');
   await getLink(page, /^Open/).click();
-  await captureOfficePageVariants(page, 'reports');
+  await captureWebPageVariants(page, 'office-reports');
   await getButton(page, 'Mark as handled').first().click();
   await getLink(page, /^Handled/).click();
-  await captureOfficePage(page, 'reports-handled');
+  await captureWebPage(page, 'office-reports-handled');
 });

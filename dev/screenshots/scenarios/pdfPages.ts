@@ -1,9 +1,11 @@
 import type { PdfLink } from '@patiowright/core';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { createQuote, signUpUser } from '../../apiClient';
+import { createDesign, createQuote, signUpUser, type ApiUser } from '../../apiClient';
+import { getTemplateSpec } from '../../apiClient/templates';
 import { test } from '../../browser/fixtures';
 import { SAMPLE_COMPANY } from '../../server/seed/sampleData';
+import { LONG_NAME } from '../longName';
 import { createClientDesign } from '../orderSamples';
 import { SCREENSHOT_DIRECTORY } from '../paths';
 
@@ -28,6 +30,12 @@ async function capturePdfPages({ pdfUrl }: PdfLink, name: string): Promise<void>
   await pdf.destroy();
 }
 
+async function uploadLogo(user: ApiUser): Promise<void> {
+  const form = new FormData();
+  form.append('image', new Blob([new Uint8Array(await readFile('server/static/logo.png'))]), 'logo.png');
+  await user.requestJson('PUT', '/v1/team/company-profile/logo', form);
+}
+
 test('the pages of the quote and plans PDFs', async ({ serverUrl }) => {
   const user = await signUpUser(serverUrl, { plan: 'pro' });
   await user.requestJson('PUT', '/v1/team/company-profile', SAMPLE_COMPANY);
@@ -36,4 +44,29 @@ test('the pages of the quote and plans PDFs', async ({ serverUrl }) => {
 
   await capturePdfPages(await user.requestJson('POST', `/v1/quotes/${quote.id}/pdf`), 'quote');
   await capturePdfPages(await user.requestJson('POST', `/v1/quotes/${quote.id}/drawings-pdf`), 'plans');
+});
+
+test('the PDFs with a logo, long names and other scripts', async ({ serverUrl }) => {
+  const user = await signUpUser(serverUrl, { plan: 'proPlus' });
+  await user.requestJson('PUT', '/v1/team/company-profile', { ...SAMPLE_COMPANY, name: LONG_NAME, address: LONG_NAME });
+  await uploadLogo(user);
+  const design = await createClientDesign(user, {
+    name: LONG_NAME,
+    clientName: LONG_NAME,
+    templateId: 'social-island',
+  });
+  const descriptions = [LONG_NAME, 'Fire pit 🔥', 'Tonir oven (թոնիր)', 'Tandoor (ਤੰਦੂਰ)'];
+  const customLines = descriptions.map(description => ({ description, qty: 1, unitCents: 125_000 }));
+  const quote = await createQuote(user, design.id, { customLines });
+
+  await capturePdfPages(await user.requestJson('POST', `/v1/quotes/${quote.id}/pdf`), 'quote-long-names');
+  await capturePdfPages(await user.requestJson('POST', `/v1/quotes/${quote.id}/drawings-pdf`), 'plans-long-names');
+});
+
+test('the quote PDF without a company, a client or a picture', async ({ serverUrl }) => {
+  const user = await signUpUser(serverUrl, { plan: 'pro', accountType: 'homeowner' });
+  const design = await createDesign(user, { name: 'Back patio', spec: getTemplateSpec('grill-station') });
+  const quote = await createQuote(user, design.id);
+
+  await capturePdfPages(await user.requestJson('POST', `/v1/quotes/${quote.id}/pdf`), 'quote-homeowner');
 });

@@ -1,56 +1,78 @@
 import { buildOrderPageUrl } from '@patiowright/core';
 import type { Page } from '@playwright/test';
-import { createUniqueEmail, readInbox, readSignInCode, sendInvitation, signUpUser } from '../../apiClient';
-import { signUpTeamAdmin } from '../../browser/account';
+import { createUniqueEmail, readSignInCode, signUpUser } from '../../apiClient';
 import { getButton } from '../../browser/designer';
 import { expect, test } from '../../browser/fixtures';
-import { capturePageVariants, captureScreen } from '../capture';
+import { captureWebPage, captureWebPageVariants } from '../captureWebPage';
+import { createLongEmail } from '../longName';
 
-async function showNewestEmail(page: Page, serverUrl: string, address: string): Promise<void> {
-  await expect.poll(() => readInbox(serverUrl, address)).not.toEqual([]);
-  const [email] = await readInbox(serverUrl, address);
-  await page.setContent(email.html);
+test.use({ deviceScaleFactor: 1 });
+
+async function requestDeletionCode(page: Page, email: string): Promise<void> {
+  await page.getByLabel('Email').fill(email);
+  await getButton(page, 'Email me a code').click();
+}
+
+async function submitDeletionCode(page: Page, code: string): Promise<void> {
+  await page.getByLabel('Code').fill(code);
+  await getButton(page, 'Delete my account').click();
 }
 
 test('legal pages', async ({ page, serverUrl }) => {
   await page.goto(`${serverUrl}/legal/terms`);
-  await captureScreen(page, 'web-terms');
+  await captureWebPage(page, 'web-terms');
   await page.goto(`${serverUrl}/legal/privacy`);
-  await capturePageVariants(page, 'web-privacy');
+  await captureWebPageVariants(page, 'web-privacy');
   await page.goto(`${serverUrl}/legal/unknown`);
-  await captureScreen(page, 'web-not-found');
+  await captureWebPage(page, 'web-not-found');
 });
 
 test('order link page', async ({ page, serverUrl }) => {
   await page.goto(buildOrderPageUrl(serverUrl, { teamId: crypto.randomUUID(), orderId: crypto.randomUUID() }));
-  await captureScreen(page, 'web-order-link');
+  await captureWebPageVariants(page, 'web-order-link');
 });
 
-test('account deletion page', async ({ page, serverUrl }) => {
-  const { email } = await signUpUser(serverUrl);
-  await page.goto(`${serverUrl}/account/delete`);
-  await capturePageVariants(page, 'web-delete-account');
+test.describe('account deletion page', () => {
+  test.beforeEach(({ page, serverUrl }) => page.goto(`${serverUrl}/account/delete`));
 
-  await page.getByLabel('Email').fill(email);
-  await getButton(page, 'Email me a code').tap();
-  await page.getByLabel('Code').fill('123');
-  await captureScreen(page, 'web-delete-account-code');
-  await getButton(page, 'Delete my account').tap();
-  await expect(page.getByRole('alert')).toBeVisible();
-  await captureScreen(page, 'web-delete-account-error');
+  test('with an account', async ({ page, serverUrl }) => {
+    const { email } = await signUpUser(serverUrl);
+    await captureWebPageVariants(page, 'web-delete-account');
 
-  await page.getByLabel('Code').fill(await readSignInCode(serverUrl, email));
-  await getButton(page, 'Delete my account').tap();
-  await expect(page.getByRole('heading', { name: 'Account deleted' })).toBeVisible();
-  await captureScreen(page, 'web-account-deleted');
-});
+    await requestDeletionCode(page, email);
+    await page.getByLabel('Code').fill('123');
+    await captureWebPage(page, 'web-delete-account-code');
 
-test('sign-in and invitation emails', async ({ page, serverUrl }) => {
-  const admin = await signUpTeamAdmin(serverUrl);
-  await showNewestEmail(page, serverUrl, admin.email);
-  await captureScreen(page, 'email-sign-in-code');
+    await submitDeletionCode(page, '123');
+    await expect(page.getByRole('alert')).toBeVisible();
+    await captureWebPage(page, 'web-delete-account-error');
 
-  const invitation = await sendInvitation(admin, createUniqueEmail());
-  await showNewestEmail(page, serverUrl, invitation.email);
-  await captureScreen(page, 'email-invitation');
+    await submitDeletionCode(page, await readSignInCode(serverUrl, email));
+    await expect(page.getByRole('heading', { name: 'Account deleted' })).toBeVisible();
+    await captureWebPage(page, 'web-account-deleted');
+  });
+
+  test('with a long address that has no account', async ({ page, serverUrl }) => {
+    const email = createLongEmail();
+    await requestDeletionCode(page, email);
+    await page.getByLabel('Code').waitFor();
+    await captureWebPage(page, 'web-delete-account-long-names');
+
+    await submitDeletionCode(page, await readSignInCode(serverUrl, email));
+    await expect(page.getByRole('heading', { name: 'No account found' })).toBeVisible();
+    await captureWebPage(page, 'web-account-not-found');
+  });
+
+  test('with an invalid address', async ({ page }) => {
+    await requestDeletionCode(page, 'owner@example');
+    await expect(page.getByRole('alert')).toBeVisible();
+    await captureWebPage(page, 'web-delete-account-invalid');
+  });
+
+  test('with an expired form', async ({ page, context }) => {
+    await context.clearCookies();
+    await requestDeletionCode(page, createUniqueEmail());
+    await expect(page.getByText('This form has expired')).toBeVisible();
+    await captureWebPage(page, 'web-form-expired');
+  });
 });
