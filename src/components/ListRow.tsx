@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import type { ColorName } from '../constants/colors';
-import { CONTROL_HEIGHT, SPACING } from '../constants/layout';
+import { CONTROL_HEIGHT, DISABLED_OPACITY, SPACING } from '../constants/layout';
 import { Icon, type IconName } from './Icon';
 import { SeparatedText } from './SeparatedText';
 import { Column, Row } from './Stack';
@@ -47,12 +47,13 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps) {
   const titleWeight = leading || (subtitle && !icon) ? 'semibold' : 'medium';
+  const leadingContent = icon ? <Icon name={icon} color={color} /> : leading;
+  const fadeStyle = isDisabled && styles.faded;
   const content = (
     <>
-      {icon && <Icon name={icon} color={color} />}
-      {leading}
+      {leadingContent ? <View style={fadeStyle}>{leadingContent}</View> : null}
       <Column isFlexible>
-        <SeparatedText weight={titleWeight} color={color} numberOfLines={maxTitleLineCount}>
+        <SeparatedText weight={titleWeight} color={color} numberOfLines={maxTitleLineCount} style={fadeStyle}>
           {title}
         </SeparatedText>
         {subtitle ? (
@@ -78,7 +79,12 @@ export function ListRow({
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Touchable {...accessibilityProps} isDisabled={isDisabled} onPress={onPress} style={styles.content}>
+        <Touchable
+          {...accessibilityProps}
+          isDisabled={isDisabled}
+          onPress={onPress}
+          style={[styles.content, styles.opaque]}
+        >
           {content}
         </Touchable>
       ) : (
@@ -102,6 +108,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.large,
     paddingVertical: 10,
   },
+  // A disabled row does not fade as a whole, because its subtitle says why it is disabled.
+  opaque: { opacity: 1 },
+  faded: { opacity: DISABLED_OPACITY },
   value: { maxWidth: '50%' },
   trailingIcon: { marginHorizontal: -SPACING.xsmall },
   control: { marginLeft: -SPACING.small, paddingRight: SPACING.medium },

@@ -27,7 +27,7 @@ export function Touchable({ isDisabled = false, onPress, style, children, ...pre
       rippleColor={colors.pressed}
       underlayColor={colors.pressed}
       onPress={() => onPress()}
-      style={[style, isDisabled && styles.disabled]}
+      style={[isDisabled && styles.disabled, style]}
     >
       <>{children}</>
     </TouchableRipple>

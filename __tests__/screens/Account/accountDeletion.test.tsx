@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { signInUser } from '../../../dev/apiClient';
 import { renderAccount } from '../../support/account';
 import { pressButton } from '../../support/interactions';

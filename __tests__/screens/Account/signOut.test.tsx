@@ -1,10 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { signInUser, type ApiUser } from '../../../dev/apiClient';
+import type { ApiUser } from '../../../dev/apiClient';
 import { renderAccount } from '../../support/account';
 import { pressButton } from '../../support/interactions';
 import { setAirplaneMode } from '../../support/phone';
 import { listDesigns } from '../../support/saving';
-import { createUser, SERVER_URL } from '../../support/server';
+import { createUser } from '../../support/server';
 import { enterEmailedCode, requestCode } from '../../support/signIn';
 import { findSignInScreen, renderAccountWithUnsyncedDesign } from './support';
 
