@@ -122,6 +122,7 @@ test('offline, it says that renders need a connection', async () => {
   await setAirplaneMode(fixture.phone, true);
 
   expect(await screen.findByText('Renders need a connection.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Create render' })).toBeDisabled();
 });
 
 describe('without AI consent', () => {

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { SPACING } from '../../constants/layout';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { SelectableCard } from '../SelectableCard';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
@@ -22,8 +23,9 @@ type LayoutPickerProps = { value: Layout; onChange: (layout: Layout) => void };
 
 export function LayoutPicker({ value, onChange }: LayoutPickerProps) {
   const { colors } = useAppTheme();
+  const gap = useIsNarrowWindow() ? 'xsmall' : 'small';
   return (
-    <Row role="radiogroup" aria-label="Layout" align="stretch">
+    <Row role="radiogroup" aria-label="Layout" align="stretch" gap={gap}>
       {LAYOUTS.map(layout => (
         <SelectableCard
           key={layout}

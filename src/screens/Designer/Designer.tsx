@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SaveErrorBanner } from '../../components/design/SaveErrorBanner';
 import { Screen } from '../../components/Screen';
+import { SCREEN_PADDING, SPACING } from '../../constants/layout';
 import { useIsLandscapeWindow } from '../../hooks/useIsLandscapeWindow';
 import { DesignerHeader } from './DesignerHeader';
 import { DesignerSheets } from './DesignerSheets';
@@ -25,8 +26,15 @@ export function Designer({ designId, onOpenCopy }: DesignerProps) {
   const isLandscape = useIsLandscapeWindow();
   const [bodyHeight, setBodyHeight] = useState(useWindowDimensions().height);
 
+  const header = (
+    <>
+      <DesignerHeader controls={controls} />
+      <SaveErrorBanner designId={designId} onSavedAsNew={onOpenCopy} style={styles.saveError} />
+    </>
+  );
+
   return (
-    <Screen background="scene" isFullWidth header={<DesignerHeader controls={controls} />}>
+    <Screen background="scene" isFullWidth header={header}>
       <View
         onLayout={event => setBodyHeight(event.nativeEvent.layout.height)}
         style={[styles.body, isLandscape && styles.landscapeBody]}
@@ -34,7 +42,6 @@ export function Designer({ designId, onOpenCopy }: DesignerProps) {
         <SceneArea controls={controls}>
           {isReadOnly && <LockNotice designId={designId} holderName={holderName} onDuplicated={onOpenCopy} />}
           {!isReadOnly && controls.sheet?.kind !== 'ask' && <SceneControls controls={controls} />}
-          <SaveErrorBanner designId={designId} onSavedAsNew={onOpenCopy} />
         </SceneArea>
         {isLandscape ? (
           <SidePanel controls={controls} isCovered={sheetHeight > 0} />
@@ -53,5 +60,6 @@ export function Designer({ designId, onOpenCopy }: DesignerProps) {
 const styles = StyleSheet.create({
   // Above the keyboard of a small phone the panel overflows at its top, which keeps its text field in view.
   body: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  saveError: { marginHorizontal: SCREEN_PADDING, marginBottom: SPACING.xsmall },
   landscapeBody: { flexDirection: 'row' },
 });

@@ -67,8 +67,8 @@ export function ComparisonSlider({ beforeUrl, afterUrl, size }: ComparisonSlider
 
 const styles = StyleSheet.create({
   beforeClip: { position: 'absolute', top: 0, left: 0, overflow: 'hidden' },
-  beforeLabel: { position: 'absolute', top: SPACING.medium, left: SPACING.medium },
-  afterLabel: { position: 'absolute', top: SPACING.medium, right: SPACING.medium },
+  beforeLabel: { position: 'absolute', top: SPACING.small, left: SPACING.small },
+  afterLabel: { position: 'absolute', top: SPACING.small, right: SPACING.small },
   divider: {
     position: 'absolute',
     top: 0,

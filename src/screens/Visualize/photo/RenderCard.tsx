@@ -7,6 +7,7 @@ import { Spinner } from '../../../components/Spinner';
 import { StatusBadge } from '../../../components/StatusBadge';
 import { SPACING } from '../../../constants/layout';
 import { useAppTheme } from '../../../hooks/useAppTheme';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { FailedRenderCard } from './FailedRenderCard';
 import { UnfinishedRenderCard } from './UnfinishedRenderCard';
 
@@ -14,6 +15,7 @@ type RenderCardProps = { render: Render; onOpen: (resultUrl: string) => void };
 
 export function RenderCard({ render, onOpen }: RenderCardProps) {
   const { colors } = useAppTheme();
+  const isShortWindow = useIsShortWindow();
   const { resultUrl, error } = render;
   const title = `Version ${render.version}`;
   const time = formatDayAndTime(render.createdAt);
@@ -33,7 +35,10 @@ export function RenderCard({ render, onOpen }: RenderCardProps) {
   }
   return (
     <Card aria-label={`AI illustration, ${title}, ${time}`} onPress={() => onOpen(resultUrl)}>
-      <View aria-hidden style={[styles.picture, { backgroundColor: colors.scene }]}>
+      <View
+        aria-hidden
+        style={[styles.picture, isShortWindow && styles.shortPicture, { backgroundColor: colors.scene }]}
+      >
         <Image source={{ uri: resultUrl }} resizeMethod="resize" style={StyleSheet.absoluteFill} />
         <StatusBadge icon="creation" label="AI illustration" />
       </View>
@@ -42,4 +47,7 @@ export function RenderCard({ render, onOpen }: RenderCardProps) {
   );
 }
 
-const styles = StyleSheet.create({ picture: { alignItems: 'flex-start', aspectRatio: 1, padding: SPACING.medium } });
+const styles = StyleSheet.create({
+  picture: { alignItems: 'flex-start', aspectRatio: 1, padding: SPACING.medium },
+  shortPicture: { aspectRatio: 8 / 7 },
+});

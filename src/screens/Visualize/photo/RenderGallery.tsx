@@ -2,6 +2,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { PagedList } from '../../../components/PagedList';
 import { RequestErrorState } from '../../../components/RequestErrorState';
 import { EMPTY_STATE_IMAGE } from '../../../constants/images';
+import { useIsLandscapeWindow } from '../../../hooks/useIsLandscapeWindow';
 import { useWindowColumnCount } from '../../../hooks/useWindowColumnCount';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { getPaginationProps } from '../../../store/api/pagination';
@@ -14,6 +15,7 @@ type RenderGalleryProps = { designId: string; designName: string };
 export function RenderGallery({ designId, designName }: RenderGalleryProps) {
   const navigation = useAppNavigation();
   const columnCount = useWindowColumnCount();
+  const isLandscape = useIsLandscapeWindow();
   const { renders, query } = useLiveRenders(designId);
 
   if (!renders) {
@@ -31,8 +33,8 @@ export function RenderGallery({ designId, designName }: RenderGalleryProps) {
   return (
     <PagedList
       items={renders}
-      // Renders that do not fill a row get one column fewer, and so are larger.
-      numColumns={renders.length < columnCount ? columnCount - 1 : columnCount}
+      // In a landscape window, a card that is wider than one column would exceed the list's height.
+      numColumns={isLandscape ? columnCount : Math.min(columnCount, renders.length)}
       keyExtractor={render => render.id}
       renderItem={render => (
         <RenderCard

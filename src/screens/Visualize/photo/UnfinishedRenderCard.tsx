@@ -46,6 +46,6 @@ export function UnfinishedRenderCard({ render, statusIcon, title, message, child
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.medium, padding: SPACING.medium },
-  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: RADII.small },
+  card: { flexGrow: 1, gap: SPACING.medium, padding: SPACING.medium },
+  thumbnail: { width: THUMBNAIL_SIZE, maxWidth: '26%', height: THUMBNAIL_SIZE, borderRadius: RADII.small },
 });
