@@ -39,6 +39,13 @@ export class KitchenViewPage {
     };
   }
 
+  async countFrameTriangles(): Promise<number> {
+    const usage = await this.measureGlUsage(() =>
+      this.harness.evaluate(harness => harness.viewRef.current?.resetView()),
+    );
+    return usage.triangleCount / usage.getCallCount('clear');
+  }
+
   listViolations(): Promise<string[]> {
     return this.harness.evaluate(harness => harness.glLog.violations);
   }

@@ -15,7 +15,8 @@ import { loseContext, recordGlCalls, type GlProfile } from './glRecorder';
 export type ViewProps = Pick<
   KitchenViewProps,
   'spec' | 'selection' | 'dragPreview' | 'insets' | 'hasPatio' | 'isPaused'
->;
+> &
+  Partial<Pick<KitchenViewProps, 'catalog'>>;
 
 /** Shows a KitchenView alone and exposes its props, handle, events and GL calls. */
 function createHarness(profile: GlProfile) {
@@ -41,7 +42,7 @@ function createHarness(profile: GlProfile) {
               <KitchenView
                 {...props}
                 ref={viewRef}
-                catalog={STARTER_CATALOG}
+                catalog={props.catalog ?? STARTER_CATALOG}
                 dragHandlers={dragHandlers}
                 onSelect={selection => selections.push(selection)}
               />
