@@ -1,4 +1,5 @@
 import type { ItemGeometry, MountType, Point3, StoolPosition } from '@patiowright/core';
+import { lruMemoize } from '@reduxjs/toolkit';
 import { repeatMesh } from '../mesh/repeat';
 import { buildProductMesh } from '../models/productMesh';
 import { buildStoolMesh } from '../models/stool';
@@ -63,6 +64,9 @@ export function createBodyNodes(id: string, shape: BodyShape, trimId: string): K
   ];
 }
 
+/** Each step of a resize changes the spacing of a row, but not its stool. */
+const getStoolMesh = lruMemoize(buildStoolMesh);
+
 /** Merges a row of one or more evenly spaced `stools` into one mesh. */
 export function createStoolRowNode(id: string, stools: StoolPosition[]): KitchenNode {
   const [firstStool, secondStool = firstStool] = stools;
@@ -70,7 +74,7 @@ export function createStoolRowNode(id: string, stools: StoolPosition[]): Kitchen
   return {
     id,
     geometryKey: `stools/${firstStool.seatHeightIn}/${repetition.count}/${repetition.spacingIn}`,
-    buildGeometry: () => repeatMesh(buildStoolMesh(firstStool.seatHeightIn), repetition),
+    buildGeometry: () => repeatMesh(getStoolMesh(firstStool.seatHeightIn), repetition),
     position: { x: firstStool.x, y: 0, z: firstStool.z },
     rotationYRad: 0,
   };

@@ -12,23 +12,29 @@ export function spanDepth(depthIn: number, centerZ = 0): Pick<Bounds, 'back' | '
   return { back: centerZ - depthIn / 2, front: centerZ + depthIn / 2 };
 }
 
-/** Returns the box around the solid parts of `description`; contact shadows do not count. */
-export function measureMeshBounds(description: MeshDescription): Bounds {
-  const minimum = [Infinity, Infinity, Infinity];
-  const maximum = [-Infinity, -Infinity, -Infinity];
-  for (const { positions } of description.filter(part => part.materialId !== 'contactShadow')) {
-    for (let index = 0; index < positions.length; index++) {
-      const axis = index % 3;
+function measureRange(parts: MeshDescription, axisIndex: number): [number, number] {
+  let minimum = Infinity;
+  let maximum = -Infinity;
+  for (const { positions } of parts) {
+    const { length } = positions;
+    for (let index = axisIndex; index < length; index += 3) {
       const coordinate = positions[index];
-      if (coordinate < minimum[axis]) {
-        minimum[axis] = coordinate;
+      if (coordinate < minimum) {
+        minimum = coordinate;
       }
-      if (coordinate > maximum[axis]) {
-        maximum[axis] = coordinate;
+      if (coordinate > maximum) {
+        maximum = coordinate;
       }
     }
   }
-  const [left, bottom, back] = minimum;
-  const [right, top, front] = maximum;
+  return [minimum, maximum];
+}
+
+/** Returns the box around the solid parts of `description`; contact shadows do not count. */
+export function measureMeshBounds(description: MeshDescription): Bounds {
+  const solidParts = description.filter(part => part.materialId !== 'contactShadow');
+  const [left, right] = measureRange(solidParts, 0);
+  const [bottom, top] = measureRange(solidParts, 1);
+  const [back, front] = measureRange(solidParts, 2);
   return { left, right, bottom, top, back, front };
 }

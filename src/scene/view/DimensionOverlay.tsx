@@ -1,14 +1,15 @@
 import { clamp, formatInches, getSvgAttributes, type Catalog, type Rectangle } from '@patiowright/core';
 import { useSyncExternalStore } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { getCenterStyle } from '../../components/drawing/centerStyle';
 import { Text } from '../../components/Text';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import type { OrbitCamera } from '../camera/OrbitCamera';
 import type { ScreenPoint, Size } from '../camera/types';
 import { listDimensions, type Polyline } from '../interaction/dimensions';
 import type { DragPreview } from '../interaction/types';
-import { SceneMarker } from './SceneMarker';
+import { useMarkerStyle } from './useMarkerStyle';
 
 type DimensionOverlayProps = { camera: OrbitCamera; catalog: Catalog; dragPreview: DragPreview; size: Size };
 
@@ -21,12 +22,13 @@ const BOUNDS_PADDING = 2 * TICK_HALF_LENGTH;
 /** The live distances of the dragged part. */
 export function DimensionOverlay({ camera, catalog, dragPreview, size }: DimensionOverlayProps) {
   const { colors } = useAppTheme();
+  const colorName = dragPreview.isBlocked ? 'error' : 'dimension';
+  const markerStyle = useMarkerStyle(colorName);
   const pose = useSyncExternalStore(camera.subscribe, camera.getPose);
   const dimensions = listDimensions({ spec: dragPreview.spec, catalog, pose }, dragPreview.target);
   if (dimensions.length === 0) {
     return null;
   }
-  const colorName = dragPreview.isBlocked ? 'error' : 'dimension';
   const linePath = formatPath(dimensions.flatMap(({ line }) => [line, ...listTicks(line)]));
   const extensionPath = formatPath(dimensions.flatMap(({ extensions }) => extensions));
   const bounds = getVisibleBounds(
@@ -35,8 +37,13 @@ export function DimensionOverlay({ camera, catalog, dragPreview, size }: Dimensi
   );
 
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
-      <Svg {...getSvgAttributes(bounds)} fill="none" style={[styles.lines, { left: bounds.minX, top: bounds.minY }]}>
+    <>
+      <Svg
+        aria-hidden
+        {...getSvgAttributes(bounds)}
+        fill="none"
+        style={[styles.lines, { left: bounds.minX, top: bounds.minY }]}
+      >
         <Path d={linePath} stroke={colors.surface} strokeWidth={STROKE_WIDTHS.halo} strokeLinecap="round" />
         <Path d={extensionPath} stroke={colors.surface} strokeWidth={STROKE_WIDTHS.extension} />
         <Path
@@ -48,13 +55,18 @@ export function DimensionOverlay({ camera, catalog, dragPreview, size }: Dimensi
         <Path d={linePath} stroke={colors[colorName]} strokeWidth={STROKE_WIDTHS.line} strokeLinecap="round" />
       </Svg>
       {dimensions.map(({ id, lengthIn, labelCenter }) => (
-        <SceneMarker key={id} center={labelCenter} color={colorName}>
-          <Text variant="badge" color="onPrimary" isTabular>
-            {formatInches(lengthIn)}
-          </Text>
-        </SceneMarker>
+        <Text
+          key={id}
+          aria-hidden
+          variant="badge"
+          color="onPrimary"
+          isTabular
+          style={[markerStyle, getCenterStyle(labelCenter)]}
+        >
+          {formatInches(lengthIn)}
+        </Text>
       ))}
-    </View>
+    </>
   );
 }
 
@@ -81,4 +93,4 @@ function formatPath(polylines: Polyline[]): string {
   return polylines.map(points => `M${points.map(point => `${point.x} ${point.y}`).join('L')}`).join('');
 }
 
-const styles = StyleSheet.create({ overlay: { pointerEvents: 'none' }, lines: { position: 'absolute' } });
+const styles = StyleSheet.create({ lines: { position: 'absolute' } });

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getCenterStyle } from '../../../components/drawing/centerStyle';
 import { Text } from '../../../components/Text';
 import type { ColorName } from '../../../constants/colors';
 import { BORDER_WIDTH, RADII, SPACING } from '../../../constants/layout';
@@ -16,8 +17,6 @@ type DimensionLineProps = { dimension: Dimension; tone: keyof typeof TONES };
 
 const LINE_WIDTH = 1.5;
 const TICK_HEIGHT = 10;
-/** Larger than any label, so that one is centered on a short line without being measured. */
-const LABEL_FRAME = { width: 80, height: 32 };
 
 export function DimensionLine({ dimension, tone }: DimensionLineProps) {
   const { colors } = useAppTheme();
@@ -38,17 +37,15 @@ export function DimensionLine({ dimension, tone }: DimensionLineProps) {
           ]}
         />
       )}
-      <View style={[styles.labelFrame, { left: labelX, top: labelY }]}>
-        <Text
-          aria-label={`${text} ${description}`}
-          variant="badge"
-          color={TONES[tone].text}
-          isTabular
-          style={[styles.label, { backgroundColor: colors[TONES[tone].pill] }]}
-        >
-          {text}
-        </Text>
-      </View>
+      <Text
+        aria-label={`${text} ${description}`}
+        variant="badge"
+        color={TONES[tone].text}
+        isTabular
+        style={[styles.label, getCenterStyle({ x: labelX, y: labelY }), { backgroundColor: colors[TONES[tone].pill] }]}
+      >
+        {text}
+      </Text>
     </>
   );
 }
@@ -65,14 +62,6 @@ const styles = StyleSheet.create({
   },
   line: { height: LINE_WIDTH },
   extension: { position: 'absolute', width: BORDER_WIDTH, marginLeft: -BORDER_WIDTH / 2, opacity: 0.45 },
-  labelFrame: {
-    ...LABEL_FRAME,
-    position: 'absolute',
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginLeft: -LABEL_FRAME.width / 2,
-    marginTop: -LABEL_FRAME.height / 2,
-  },
   label: {
     paddingHorizontal: SPACING.small - BORDER_WIDTH,
     paddingVertical: SPACING.xxsmall,
