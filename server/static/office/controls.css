@@ -93,7 +93,11 @@ select.input {
 }
 
 textarea.input {
-  resize: vertical;
+  min-height: calc(3lh + 22px);
+  /* The top padding and the borders add 12px, so the last visible line is whole. */
+  max-height: calc(12lh + 12px);
+  field-sizing: content;
+  resize: none;
 }
 
 .search-form {

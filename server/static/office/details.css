@@ -42,7 +42,7 @@ time {
 .drawing {
   display: flex;
   flex-direction: column;
-  gap: 4px;
+  gap: 8px;
 }
 
 .drawing svg {

@@ -108,6 +108,10 @@
   max-width: 640px;
 }
 
+.report-grid footer {
+  row-gap: 12px;
+}
+
 .detail-columns,
 .report-grid {
   display: grid;
@@ -126,7 +130,8 @@
   }
 
   .actions,
-  .actions .search-form {
+  .actions .search-form,
+  .report-grid form {
     width: 100%;
   }
 

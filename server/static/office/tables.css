@@ -51,11 +51,15 @@
   inset: 0;
 }
 
+.table .badge + p {
+  margin-top: 2px;
+}
+
 .truncated {
-  display: block;
+  display: -webkit-box;
   overflow: hidden;
-  text-overflow: ellipsis;
-  white-space: nowrap;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
 }
 
 .summary {
@@ -180,6 +184,10 @@
 
   .parts-table thead {
     display: none;
+  }
+
+  .parts-table .secondary::before {
+    content: 'Qty ';
   }
 
   .parts-table td + td {

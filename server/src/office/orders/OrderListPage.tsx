@@ -34,7 +34,7 @@ export function OrderListPage({ query, orders, statusCounts, range }: OrderSearc
     <SearchForm
       action={OFFICE_PATHS.orders}
       label="Search orders"
-      placeholder="Number, design, buyer or address"
+      placeholder="Number, name or address"
       search={search}
     />
   );

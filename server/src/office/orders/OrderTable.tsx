@@ -37,7 +37,7 @@ function OrderRow({ order }: { order: OrderRecord }) {
       </td>
       <td>
         <p className="truncated">{order.buyer.teamName}</p>
-        <p className="caption truncated">{order.shippingAddress.address}</p>
+        <p className="caption">{order.shippingAddress.address}</p>
       </td>
       <td>
         <OrderStatusBadge status={order.status} />
