@@ -2,12 +2,14 @@ import { listItems, type DesignCommand, type DesignErrorCode, type DesignSpec, t
 import {
   applySuggestedFix,
   buildAddCommand,
+  buildGrillSection,
   buildItem,
   buildPlunge,
   buildResizeCommand,
   buildSingleSectionSpec,
   buildSpec,
   getCommandError,
+  getOffsetIn,
   type TestProduct,
 } from '../support/designBuilders';
 
@@ -68,6 +70,14 @@ describe('enlarging a section', () => {
   });
 });
 
+test('a full 20 ft section returns advice in place of a fix', () => {
+  const spec = buildSingleSectionSpec({ widthIn: 240, plunge: buildPlunge(2, { widthIn: 236 }) });
+
+  expect(getCommandError(spec, buildAddCommand('sink')).message).toBe(
+    'No room on this section. Remove an item, or use another section.',
+  );
+});
+
 describe('a plunge area for a grill', () => {
   test('is centered, with the drop at the cut-out height rounded up', () => {
     const fixedSpec = applyCommandFix(buildSingleSectionSpec(), buildAddCommand('grill'));
@@ -90,7 +100,7 @@ describe('a plunge area for a grill', () => {
   });
 
   describe('that already holds a grill', () => {
-    const spec = buildSingleSectionSpec({ plunge: buildPlunge(20), items: [buildItem('grill', 20)] });
+    const spec = buildSingleSectionSpec(buildGrillSection(20));
 
     test('is widened for a wider replacement', () => {
       const fixedSpec = applyCommandFix(spec, { type: 'replaceItem', itemId: 'grill', productSku: 'GRL-DCS-9-48' });
@@ -102,6 +112,22 @@ describe('a plunge area for a grill', () => {
       const fixedSpec = applyCommandFix(spec, buildAddCommand('grill', { itemId: 'second-grill' }));
 
       expect(fixedSpec.sections[0].plunge).toEqual({ startIn: 20, widthIn: 66, dropIn: 9 });
+    });
+  });
+
+  describe('between a sink and a burner', () => {
+    const spec = buildSingleSectionSpec(buildGrillSection(20, buildItem('sink', 2), buildItem('burner', 56)));
+
+    test('moves the burner by the width of a second grill', () => {
+      const fixedSpec = applyCommandFix(spec, buildAddCommand('grill', { itemId: 'second-grill' }));
+
+      expect(getOffsetIn(fixedSpec, 'burner')).toBe(56 + 33);
+    });
+
+    test('moves the burner by the extra width of a replacement', () => {
+      const fixedSpec = applyCommandFix(spec, { type: 'replaceItem', itemId: 'grill', productSku: 'GRL-DCS-9-48' });
+
+      expect(getOffsetIn(fixedSpec, 'burner')).toBe(56 + 15);
     });
   });
 });

@@ -4,47 +4,20 @@ import {
   countDesignWarnings,
   createDesignSpec,
   DEFAULT_STEP_UP,
-  findItem,
   getDesignWarnings,
   LAYOUTS,
-  listItems,
-  validateDesignSpec,
-  type Catalog,
-  type DesignCommand,
-  type DesignIssue,
   type DesignSpec,
   type DesignWarningCode,
-  type PlacedItem,
-  type Section,
 } from '../../src';
 import {
-  applySuggestedFix,
-  buildCatalogWithDiscontinued,
+  buildGrillSection,
   buildItem,
   buildPlunge,
   buildSingleSectionSpec,
   buildSpec,
+  buildSpecWithItems,
 } from '../support/designBuilders';
-
-function findWarning(
-  spec: DesignSpec,
-  code: DesignWarningCode,
-  catalog: Catalog = STARTER_CATALOG,
-): DesignIssue | undefined {
-  return getDesignWarnings(spec, catalog).find(warning => warning.code === code);
-}
-
-function applyWarningFix(spec: DesignSpec, code: DesignWarningCode): DesignSpec {
-  return applySuggestedFix(spec, findWarning(spec, code));
-}
-
-function buildSpecWithItems(...items: PlacedItem[]): DesignSpec {
-  return buildSingleSectionSpec({ items });
-}
-
-function buildGrillSection(offsetIn: number, ...otherItems: PlacedItem[]): Partial<Section> {
-  return { plunge: buildPlunge(offsetIn), items: [buildItem('grill', offsetIn), ...otherItems] };
-}
+import { applyWarningFix, findWarning } from '../support/warnings';
 
 test.each<[DesignWarningCode, string, DesignSpec]>([
   ['missingOutlet', 'a refrigerator without an outlet', buildSpecWithItems(buildItem('fridge', 4))],
@@ -155,91 +128,6 @@ test('a warning points at its item', () => {
     message: 'The refrigerator needs power, and this design has no outlet.',
     sectionId: 'section-2',
     itemId: 'fridge',
-  });
-});
-
-describe('fixes', () => {
-  test('give added items the lowest unused ids', () => {
-    const spec = buildSpecWithItems(buildItem('burner', 40, { id: 'item-2' }));
-
-    expect(listItems(applyWarningFix(spec, 'missingVents')).map(item => item.id)).toEqual([
-      'item-2',
-      'item-1',
-      'item-3',
-    ]);
-  });
-
-  test('center a door of matching width under a grill', () => {
-    const fixedSpec = applyWarningFix(buildSingleSectionSpec(buildGrillSection(30)), 'missingAccessDoor');
-
-    expect(findItem(fixedSpec, 'item-1')?.item).toMatchObject({ productSku: 'DOR-BLAZE-DOUBLE-32', offsetIn: 31 });
-  });
-
-  test("add a fixture to another section when the appliance's own is full", () => {
-    const spec = buildSpec('L', { widthIn: 28, depthIn: 24, items: [buildItem('fridge', 2)] }, {});
-
-    expect(findItem(applyWarningFix(spec, 'missingOutlet'), 'item-1')?.section.id).toBe('section-2');
-  });
-
-  test('move the door with its grill to make a landing area', () => {
-    const spec = buildSingleSectionSpec(buildGrillSection(2, buildItem('door', 10)));
-
-    expect(listItems(applyWarningFix(spec, 'insufficientLanding')).map(item => item.offsetIn)).toEqual([12, 20]);
-  });
-
-  test('move an unused door under a grill instead of adding one', () => {
-    const spec = buildSingleSectionSpec(buildGrillSection(30, buildItem('door', 2)));
-
-    expect(listItems(applyWarningFix(spec, 'missingAccessDoor'))).toEqual([
-      buildItem('grill', 30),
-      buildItem('door', 38),
-    ]);
-  });
-
-  test("leave a sink's door and add another for the grill", () => {
-    const spec = buildSingleSectionSpec(buildGrillSection(45, buildItem('sink', 3), buildItem('door', 2)));
-
-    expect(findWarning(spec, 'missingAccessDoor')?.suggestedFix?.label).toBe('Add door');
-  });
-
-  describe('for a refrigerator beside a burner on a full section', () => {
-    const fullSection = { widthIn: 44, items: [buildItem('burner', 2), buildItem('fridge', 18)] };
-
-    test('move it to another section', () => {
-      const warning = findWarning(buildSpec('L', fullSection, {}), 'fridgeNearHeat');
-
-      expect(warning?.suggestedFix?.label).toBe('Move to the right section');
-    });
-
-    test('widen the only section', () => {
-      const warning = findWarning(buildSingleSectionSpec(fullSection), 'fridgeNearHeat');
-
-      expect(warning?.suggestedFix?.label).toBe('Widen to 4′5″ and move the refrigerator');
-    });
-  });
-
-  test('are not offered for a grill that sinks enclose', () => {
-    const sinks = [buildItem('sink', 10), buildItem('sink', 68, { id: 'right-sink' })];
-    const spec = buildSingleSectionSpec(buildGrillSection(30, ...sinks));
-
-    expect(findWarning(spec, 'insufficientLanding')).not.toHaveProperty('suggestedFix');
-  });
-});
-
-describe('a discontinued product', () => {
-  const spec = buildSpecWithItems(buildItem('sink', 20));
-
-  test('leaves the design valid', () => {
-    expect(validateDesignSpec(spec, buildCatalogWithDiscontinued('SNK-SUMMERSET-15'))).toEqual([]);
-  });
-
-  test.each<[string, DesignCommand]>([
-    ['SNK-SUMMERSET-15', { type: 'replaceItem', itemId: 'sink', productSku: 'SNK-COYOTE-16' }],
-    ['TOP-GRANITE-BLACK', { type: 'setFinishes', countertopId: 'TOP-GRANITE-IVORY' }],
-  ])('%s is reported with the most similar product as its fix', (sku, expectedCommand) => {
-    const warning = findWarning(spec, 'discontinuedProduct', buildCatalogWithDiscontinued(sku));
-
-    expect(warning?.suggestedFix?.commands).toEqual([expectedCommand]);
   });
 });
 

@@ -56,6 +56,14 @@ export function buildSingleSectionSpec(section: SectionOverrides = {}): DesignSp
   return buildSpec('straight', section);
 }
 
+export function buildSpecWithItems(...items: PlacedItem[]): DesignSpec {
+  return buildSingleSectionSpec({ items });
+}
+
+export function buildGrillSection(offsetIn: number, ...otherItems: PlacedItem[]): SectionOverrides {
+  return { plunge: buildPlunge(offsetIn), items: [buildItem('grill', offsetIn), ...otherItems] };
+}
+
 export function buildAddCommand(
   product: TestProduct,
   overrides: Partial<CommandOfType<'addItem'>> = {},

@@ -1,6 +1,7 @@
 import type { Catalog } from '../catalog';
 import { evaluateCommand } from './commands/evaluateCommand';
 import type { DesignCommand } from './commandSchema';
+import { addFixOrAdvice } from './fixes/addFixOrAdvice';
 import { findSuggestedFix } from './fixes/findSuggestedFix';
 import type { CommandResult, DesignIssue } from './issue';
 import type { DesignSpec } from './schema';
@@ -20,8 +21,7 @@ export function applyCommands(spec: DesignSpec, commands: DesignCommand[], catal
   for (const command of commands) {
     const evaluation = evaluateCommand(currentSpec, command, catalog);
     if (evaluation.error) {
-      const suggestedFix = findSuggestedFix(spec, commands, catalog);
-      return { ok: false, error: suggestedFix ? { ...evaluation.error, suggestedFix } : evaluation.error };
+      return { ok: false, error: addFixOrAdvice(evaluation.error, findSuggestedFix(spec, commands, catalog)) };
     }
     currentSpec = evaluation.spec;
     clampMessage ??= evaluation.clampMessage;

@@ -1,5 +1,5 @@
 import type { QuoteSnapshot } from '../api/quotes';
-import { getDesignWarnings } from '../design';
+import { listWarningMessages } from '../design';
 import { DELIVERY_SKU } from '../pricing';
 import { formatDate } from '../units';
 
@@ -9,7 +9,7 @@ export function isDeliveryIncluded({ settings }: QuoteSnapshot): boolean {
 
 /** The distinct messages of the warnings that were open when the design was quoted. */
 export function listQuoteWarnings({ spec, catalog }: QuoteSnapshot): string[] {
-  return [...new Set(getDesignWarnings(spec, catalog).map(warning => warning.message))];
+  return [...new Set(listWarningMessages(spec, catalog))];
 }
 
 /** A ship date is a calendar date, `2027-02-05`, and reads the same in every time zone. */

@@ -1,5 +1,6 @@
 import type { Catalog } from '../../catalog';
 import { tryCommands } from '../commands/evaluateCommand';
+import { addFixOrAdvice } from '../fixes/addFixOrAdvice';
 import type { DesignIssue } from '../issue';
 import type { DesignSpec } from '../schema';
 import { checkAccessDoors } from './accessDoorCheck';
@@ -39,13 +40,18 @@ export function getDesignWarnings(spec: DesignSpec, catalog: Catalog): DesignIss
         const remaining = fixedSpec ? runChecks(fixedSpec, catalog) : findings;
         return remaining.length < findings.length && !remaining.some(finding => isSameWarning(finding, warning));
       });
-    return suggestedFix ? { ...warning, suggestedFix } : warning;
+    return addFixOrAdvice(warning, suggestedFix);
   });
 }
 
 /** Skips the search for fixes, which takes most of the time of `getDesignWarnings`. */
 export function countDesignWarnings(spec: DesignSpec, catalog: Catalog): number {
   return runChecks(spec, catalog).length;
+}
+
+/** The messages without advice, for a design that can no longer be edited. */
+export function listWarningMessages(spec: DesignSpec, catalog: Catalog): string[] {
+  return runChecks(spec, catalog).map(finding => finding.message);
 }
 
 function runChecks(spec: DesignSpec, catalog: Catalog): Finding[] {

@@ -1,5 +1,6 @@
 import { getCornerNeighbors, getPlungeBox, isTopMounted, overlapsInWidth, type Span } from '../../geometry';
 import { formatInches } from '../../units';
+import { createSpreadSteps, type SideLengths } from '../fixes/createSpreadSteps';
 import { createFix, createWidenStep } from '../fixes/fixStep';
 import { createShiftCommands } from '../fixes/shiftCommands';
 import type { SuggestedFix } from '../issue';
@@ -10,7 +11,7 @@ const WIDE_LANDING_IN = 24;
 export const NARROW_LANDING_IN = 12;
 
 /** The clear counter on each side of a plunge area. */
-type Landing = { leftIn: number; rightIn: number };
+type Landing = SideLengths;
 type Direction = 'left' | 'right';
 type CounterPosition = { context: SectionContext; x: number };
 
@@ -39,7 +40,10 @@ export function checkLandingAreas(design: CheckedDesign): Finding[] {
         `and ${formatInches(NARROW_LANDING_IN)} on the other.`,
       sectionId: context.section.id,
       itemId: context.geometries.find(({ product }) => product.requiresPlunge)?.item.id,
-      listFixes: () => listLandingFixes(context, plungeBox, landing),
+      listFixes: () => [
+        ...listShiftFixes(context, plungeBox, landing),
+        ...listSpreadFixes(context, plungeBox, landing),
+      ],
     };
   });
 }
@@ -74,7 +78,7 @@ function listCounterObstacles({ section, geometries }: SectionContext): Span[] {
 }
 
 /** Shifts the plunge area with all that is in and below it, and widens the section by what the right side then lacks. */
-function listLandingFixes({ section, geometries }: SectionContext, plungeSpan: Span, landing: Landing): SuggestedFix[] {
+function listShiftFixes({ section, geometries }: SectionContext, plungeSpan: Span, landing: Landing): SuggestedFix[] {
   const group = {
     geometries: geometries.filter(({ occupiedBox }) => overlapsInWidth(occupiedBox, plungeSpan)),
     hasPlunge: true,
@@ -93,4 +97,14 @@ function listLandingFixes({ section, geometries }: SectionContext, plungeSpan: S
       }
       return createFix(steps);
     });
+}
+
+/** Inserts the counter that each side lacks, the smaller total first. */
+function listSpreadFixes(context: SectionContext, plungeSpan: Span, landing: Landing): SuggestedFix[] {
+  return SUFFICIENT_LANDINGS.map(target => ({
+    leftIn: Math.max(0, target.leftIn - landing.leftIn),
+    rightIn: Math.max(0, target.rightIn - landing.rightIn),
+  }))
+    .sort((first, second) => first.leftIn + first.rightIn - (second.leftIn + second.rightIn))
+    .map(gaps => createFix(createSpreadSteps(context, plungeSpan, gaps)));
 }
