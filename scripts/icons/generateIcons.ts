@@ -14,6 +14,7 @@ const ANDROID_SIZES_DP = { launcher: 48, adaptive: 108, notification: 24, splash
 const IOS_SCALES = [1, 2, 3];
 const IOS_ICON_SIZE_PX = 1024;
 const IOS_LAUNCH_LOGO_SIZE_PT = 96;
+const EMAIL_LOGO = { path: 'server/static/logo.png', sizePx: 96 };
 
 /** Keeps the mark inside the 66 dp circle that no launcher mask clips. */
 const ADAPTIVE_VIEW_BOX = '-22 -22 108 108';
@@ -71,7 +72,7 @@ async function writeIcon({ path, svg, sizePx, isOpaque = false }: Icon): Promise
 
 async function generateIcons(): Promise<void> {
   const logo = await readFile(LOGO_PATH, 'utf8');
-  const icons = [...listAndroidIcons(logo), ...listIosIcons(logo)];
+  const icons = [...listAndroidIcons(logo), ...listIosIcons(logo), { ...EMAIL_LOGO, svg: logo }];
   await Promise.all(icons.map(writeIcon));
   console.log(`Wrote ${icons.length} images from ${LOGO_PATH}`);
 }

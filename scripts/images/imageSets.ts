@@ -6,6 +6,7 @@ import {
   type DesignSpec,
   type PlaceableProduct,
 } from '@patiowright/core';
+import { getTemplateSpec } from '../../dev/apiClient/templates';
 import { STARTER_CATALOG } from '../../dev/starterCatalog';
 import { DARK_COLORS, LIGHT_COLORS } from '../../src/constants/colors';
 import { getDefaultAngles } from '../../src/scene/camera/viewAngles';
@@ -40,14 +41,6 @@ function createKitchenRequest(spec: DesignSpec): RenderRequest {
   return { ...CARD_VIEW, angles: getDefaultAngles(spec), subject: { kind: 'kitchen', spec } };
 }
 
-function createTemplateRequest(templateId: string): RenderRequest {
-  const template = DESIGN_TEMPLATES.find(({ id }) => id === templateId);
-  if (!template) {
-    throw new RangeError(`templateId must name one of DESIGN_TEMPLATES, received ${templateId}`);
-  }
-  return createKitchenRequest(template.spec);
-}
-
 export const IMAGE_SETS: ImageSet[] = [
   {
     name: 'product',
@@ -71,9 +64,9 @@ export const IMAGE_SETS: ImageSet[] = [
     name: 'illustration',
     format: 'jpg',
     requests: [
-      { key: 'hero-light', ...createTemplateRequest('entertainer'), ...HERO_VIEW },
-      { key: 'hero-dark', ...createTemplateRequest('entertainer'), ...HERO_VIEW, backdrop: DARK_PATIO },
-      { key: 'empty-state', ...createTemplateRequest('social-island') },
+      { key: 'hero-light', ...createKitchenRequest(getTemplateSpec('entertainer')), ...HERO_VIEW },
+      { key: 'hero-dark', ...createKitchenRequest(getTemplateSpec('entertainer')), ...HERO_VIEW, backdrop: DARK_PATIO },
+      { key: 'empty-state', ...createKitchenRequest(getTemplateSpec('social-island')) },
     ],
   },
 ];
