@@ -46,9 +46,11 @@ function listObstacles(primitive: Primitive): Rectangle[] {
   return points.slice(1).map((point, index) => getPointBounds([points[index], point]));
 }
 
+/** Includes a gap on both sides of `label`, since a key that is wedged between two knobs reads as part of them. */
 function overlapsAny(label: Label, rectangles: Rectangle[]): boolean {
   const bounds = getLabelBounds(label);
-  return rectangles.some(rectangle => doRectanglesOverlap(rectangle, bounds));
+  const paddedBounds = { ...bounds, minX: bounds.minX - LABEL_GAP, maxX: bounds.maxX + LABEL_GAP };
+  return rectangles.some(rectangle => doRectanglesOverlap(rectangle, paddedBounds));
 }
 
 function listInnerLabels({ key, area }: KeyTarget): Label[] {
@@ -63,7 +65,7 @@ function listInnerLabels({ key, area }: KeyTarget): Label[] {
 
 function listOuterLabels({ key, area }: KeyTarget): Label[] {
   const center = getRectangleCenter(area);
-  const offsetX = (estimateTextWidth(key) + LABEL_GAP) / 2;
+  const offsetX = (estimateTextWidth(key) + LABEL_GAP) / 2 + LABEL_GAP;
   const offsetY = (LABEL_HEIGHT + LABEL_GAP) / 2;
   return [
     createKeyLabel(key, { x: center.x, y: area.maxY + offsetY }),
