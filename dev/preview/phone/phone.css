@@ -47,7 +47,7 @@ textarea {
  * with an inline style, here on the product cards and on the drawings that are not zoomed.
  */
 [style*='touch-action: none']:has(> [aria-label^='Add ']),
-:has(> * > [aria-label^='Zoom in']) [role='img'] {
+div:has([aria-label^='Zoom in']) + div > [role='img'] {
   touch-action: pan-y !important;
 }
 

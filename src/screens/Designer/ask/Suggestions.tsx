@@ -1,10 +1,11 @@
 import { listAskSuggestions, type DesignSpec } from '@patiowright/core';
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Chip } from '../../../components/Chip';
-import { Column, Row } from '../../../components/Stack';
+import { Column } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { SPACING } from '../../../constants/layout';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 
@@ -29,13 +30,13 @@ export function Suggestions({ spec, onSelect }: SuggestionsProps) {
       <Text variant="label" color="textSecondary">
         Try one of these
       </Text>
-      <Row style={styles.chips}>
+      <View style={styles.chips}>
         {suggestions.map(text => (
           <Chip key={text} label={text} icon="creation-outline" onPress={() => onSelect(text)} />
         ))}
-      </Row>
+      </View>
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ chips: { flexWrap: 'wrap', rowGap: 0 } });
+const styles = StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.small } });

@@ -9,7 +9,7 @@ import {
 } from '@patiowright/core';
 import { memo } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';

@@ -24,7 +24,7 @@ export function SceneArea({ controls, children }: SceneAreaProps) {
   const marginBottom = useSideCardBottomMargin();
   const [areaHeight, setAreaHeight] = useState(windowHeight / 2);
   const hasRoom = areaHeight >= MIN_HEIGHT_FOR_CONTROLS;
-  // Behind a tall sheet the kitchen keeps its size, ready for a product that is dragged out of the catalog.
+  // Without room the kitchen stays large behind the sheet or panel, ready for a product dragged out of the catalog.
   const framedHeight = hasRoom ? areaHeight : windowHeight / 2;
   const topInset = controls.sheet?.kind === 'ask' ? 0 : FRAME_INSETS.top;
   const rightInset = isLandscape ? SIDE_CARD_OUTER_WIDTH : 0;
@@ -35,7 +35,11 @@ export function SceneArea({ controls, children }: SceneAreaProps) {
       <View style={[styles.canvas, { height: windowHeight }]}>
         <DesignerScene
           controls={controls}
-          insets={{ top: topInset, right: rightInset, bottom: windowHeight - framedHeight + FRAME_INSETS.bottom }}
+          insets={{
+            top: hasRoom ? topInset : areaHeight,
+            right: rightInset,
+            bottom: windowHeight - framedHeight + FRAME_INSETS.bottom,
+          }}
         />
       </View>
       <View

@@ -25,7 +25,7 @@ export function PhotoPermissionSheet({ picker }: { picker: PhotoPicker }) {
   }
   const { otherSource, otherLabel, ...explanation } = EXPLANATIONS[picker.deniedSource];
   return (
-    <Sheet isOpen title="Permission needed" onClose={picker.dismissDenial}>
+    <Sheet isOpen isPadded={false} title="Permission needed" onClose={picker.dismissDenial}>
       <PermissionDeniedState
         {...explanation}
         isInline
