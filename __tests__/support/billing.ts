@@ -2,12 +2,13 @@ import type { SubscriptionPlan } from '@patiowright/core';
 import { screen } from '@testing-library/react-native';
 import { getBillingAccount, setPlan, type ApiUser } from '../../dev/apiClient';
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
-import { pressButton, pressControl } from './interactions';
+import { openAccountTab } from './account';
+import { pressButton } from './interactions';
 import { changeAppState, renderApp } from './phone';
 
 /** From any tab. */
 export async function openUpgrade() {
-  await pressControl('tab', 'Account');
+  await openAccountTab();
   await pressButton(/^(Free|Pro\+?) plan/);
   await findPlanCard('Pro');
 }

@@ -15,7 +15,7 @@ export function dropNextPostReply(phone: FakeServices): void {
 }
 
 export function buildErrorResponse(status: number, error: { code: string; [detail: string]: unknown }): Response {
-  return new Response(JSON.stringify({ error }), { status });
+  return Response.json({ error }, { status });
 }
 
 /** Answers each request whose URL contains `urlPart` with a server error. */
@@ -42,16 +42,21 @@ export function recordRequestUrls(phone: FakeServices): string[] {
   return requestUrls;
 }
 
-/** Changes only the next catalog that the phone loads, because all tests share the server's. */
-export function transformNextCatalog(phone: FakeServices, transformProducts: (products: Product[]) => object[]): void {
+/** Calls `onAnswered` with each later request, once the server has answered it. */
+export function observeAnsweredRequests(phone: FakeServices, onAnswered: (request: Request) => void): void {
   phone.network.interceptor.setValue(async (request, forwardRequest) => {
     const response = await forwardRequest();
-    if (!request.url.endsWith('/v1/catalog')) {
-      return response;
-    }
-    restoreNetwork(phone);
+    onAnswered(request);
+    return response;
+  });
+}
+
+/** Changes only the next catalog that the phone loads, because all tests share the server's. */
+export function transformNextCatalog(phone: FakeServices, transformProducts: (products: Product[]) => object[]): void {
+  interceptNextRequest(phone, '/v1/catalog', async (_request, forwardRequest) => {
+    const response = await forwardRequest();
     const catalog: Catalog = await response.json();
-    return new Response(JSON.stringify({ ...catalog, products: transformProducts(catalog.products) }));
+    return Response.json({ ...catalog, products: transformProducts(catalog.products) });
   });
 }
 

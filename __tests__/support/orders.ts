@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createOrder, type ApiUser } from '../../dev/apiClient';
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
 import { fillField, pressButton, pressControl } from './interactions';
+import { observeAnsweredRequests } from './network';
 import { createPhone, launchApp, renderApp } from './phone';
 import { createUser } from './server';
 
@@ -42,19 +43,17 @@ export async function fillShippingAddress() {
 /** Answers the phone's requests for the order with `order`, whatever the server holds. */
 export function stubOrderResponse(phone: FakeServices, order: Order) {
   phone.network.interceptor.setValue(async (request, forwardRequest) =>
-    request.url.endsWith(order.id) ? new Response(JSON.stringify(order)) : forwardRequest(),
+    request.url.endsWith(order.id) ? Response.json(order) : forwardRequest(),
   );
 }
 
 /** Resolves once the phone has next registered its device token with the server. */
 export function waitForTokenRegistration(phone: FakeServices) {
   return new Promise<void>(resolve => {
-    phone.network.interceptor.setValue(async (request, forwardRequest) => {
-      const response = await forwardRequest();
+    observeAnsweredRequests(phone, request => {
       if (request.url.endsWith('/device-token')) {
         resolve();
       }
-      return response;
     });
   });
 }

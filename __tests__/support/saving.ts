@@ -8,6 +8,7 @@ import { createDraftStorage, type Draft } from '../../src/store/drafts/draft';
 import { createPrefixedStorage, getScopeKey } from '../../src/store/storage/scopedStorage';
 import { openDesigner, setSectionWidth } from './designer';
 import { pressButton } from './interactions';
+import { observeAnsweredRequests } from './network';
 import { renderApp } from './phone';
 import { createUser } from './server';
 
@@ -91,12 +92,10 @@ export async function renderDesignerWithLock(userOptions?: SignUpOptions) {
   const design = await createDesign(user);
   const phone = await renderApp(user);
   const lockMethods: string[] = [];
-  phone.network.interceptor.setValue(async (request, forwardRequest) => {
-    const response = await forwardRequest();
+  observeAnsweredRequests(phone, request => {
     if (request.url.endsWith('/lock')) {
       lockMethods.push(request.method);
     }
-    return response;
   });
   await openDesigner(design.name);
   await waitFor(() => expect(lockMethods).toEqual(['PUT']));

@@ -10,6 +10,7 @@ import { selectQueueEntries } from '../../src/store/saveQueue/saveQueueSlice';
 import { saveDesign } from '../../src/store/saveQueue/saveThunks';
 import { SessionManager } from '../../src/store/session/SessionManager';
 import { startBackgroundTasks } from '../../src/store/startBackgroundTasks';
+import { waitUntil } from '../../src/store/waitUntil';
 import { applyDesignCommands } from '../../src/store/workingDesign/editThunks';
 import { createPhone } from './phone';
 import { createUser } from './server';
@@ -45,16 +46,7 @@ export async function startStoreWithDesign(userOptions?: SignUpOptions) {
 }
 
 export function waitForState(store: AppStore, predicate: (state: RootState) => unknown): Promise<void> {
-  return new Promise(resolve => {
-    const resolveIfMet = () => {
-      if (predicate(store.getState())) {
-        unsubscribe();
-        resolve();
-      }
-    };
-    const unsubscribe = store.subscribe(resolveIfMet);
-    resolveIfMet();
-  });
+  return waitUntil(store, state => Boolean(predicate(state)));
 }
 
 export function waitForEmptyQueue(store: AppStore): Promise<void> {
