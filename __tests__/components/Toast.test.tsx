@@ -64,17 +64,18 @@ test('runs its action and disappears when the action is pressed', () => {
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
-describe('over a sheet that fills the window', () => {
+describe('over a sheet whose content fills the window', () => {
   const TOAST_HEIGHT = 100;
   const FREE_HEIGHT = Dimensions.get('window').height - TOAST_HEIGHT;
 
   function renderToastOverSheet(): { getSheetHeight: () => number } {
     const onHeightChange = jest.fn();
     renderComponent(
-      <Sheet isOpen title="Catalog" heightRatio={1} onHeightChange={onHeightChange} onClose={jest.fn()}>
+      <Sheet isOpen title="Catalog" onHeightChange={onHeightChange} onClose={jest.fn()}>
         <ToastTrigger message="Sink added." />
       </Sheet>,
     );
+    fireEvent(screen.getByText('Show'), 'layout', { nativeEvent: { layout: Dimensions.get('window') } });
     pressButton('Show');
     fireEvent(screen.getByRole('alert'), 'layout', { nativeEvent: { layout: { height: TOAST_HEIGHT } } });
     return { getSheetHeight: () => onHeightChange.mock.lastCall[0] };

@@ -11,6 +11,7 @@ import { SheetBackground } from './overlay/SheetBackground';
 import { SheetHeader, SheetHeaderContext, type SheetHeaderContent } from './overlay/SheetHeader';
 import { useSheetHeight, type SheetHeightOptions } from './overlay/useSheetHeight';
 import { useSwipeToClose } from './overlay/useSwipeToClose';
+import { ToastSpacer } from './toast/ToastSpacer';
 
 const ANIMATION = { duration: DURATIONS_MS.long, easing: Easing.out(Easing.cubic) };
 const EXITING = SlideOutDown.duration(DURATIONS_MS.long);
@@ -50,7 +51,7 @@ function OpenSheet({
   ...header
 }: OpenSheetProps) {
   const insets = useSafeAreaInsets();
-  const { height, isOverflowing, setPartHeight, setContainerHeight } = useSheetHeight({
+  const { height, isOverflowing, containsToast, setPartHeight, setContainerHeight } = useSheetHeight({
     heightRatio,
     maxHeightRatio,
     onHeightChange,
@@ -60,7 +61,7 @@ function OpenSheet({
   const bottomPadding = { paddingBottom: insets.bottom + SPACING.medium };
 
   return (
-    <Overlay isModal={hasBackdrop} sheetHeight={height} onDismiss={header.onClose}>
+    <Overlay isModal={hasBackdrop} sheetHeight={height} containsToast={containsToast} onDismiss={header.onClose}>
       <SheetHeaderContext
         value={{ ...header, onLayout: event => setPartHeight('header', event.nativeEvent.layout.height) }}
       >
@@ -114,6 +115,7 @@ function OpenSheet({
               ) : null}
               {footer ? <View style={[styles.padded, styles.footer, bottomPadding]}>{footer}</View> : null}
             </View>
+            {containsToast && <ToastSpacer />}
           </BottomSheet>
         </Animated.View>
       </SheetHeaderContext>

@@ -1,7 +1,7 @@
 import { createContext, useContext, useId, useLayoutEffect, type Dispatch } from 'react';
 
 /** The part of the window that an overlay covers, which a toast stays clear of. */
-export type OverlayArea = { isCentered?: boolean; sheetHeight?: number; rightInset?: number };
+export type OverlayArea = { isCentered?: boolean; sheetHeight?: number; containsToast?: boolean; rightInset?: number };
 
 type OverlayEntry = OverlayArea & { id: string; isModal: boolean };
 type OverlayAction = { type: 'upsert'; entry: OverlayEntry } | { type: 'remove'; id: string };
@@ -23,7 +23,14 @@ export function reduceOverlayStack(stack: OverlayEntry[], action: OverlayAction)
 type OverlayEntryOptions = Omit<OverlayEntry, 'id'> & { isVisible: boolean };
 
 /** Keeps an overlay in the stack while it is visible, and reports whether a modal overlay is above it. */
-export function useOverlayEntry({ isVisible, isModal, isCentered, sheetHeight, rightInset }: OverlayEntryOptions): {
+export function useOverlayEntry({
+  isVisible,
+  isModal,
+  isCentered,
+  sheetHeight,
+  containsToast,
+  rightInset,
+}: OverlayEntryOptions): {
   isCovered: boolean;
 } {
   const id = useId();
@@ -34,9 +41,9 @@ export function useOverlayEntry({ isVisible, isModal, isCentered, sheetHeight, r
   }
 
   useLayoutEffect(() => {
-    const entry = { id, isModal, isCentered, sheetHeight, rightInset };
+    const entry = { id, isModal, isCentered, sheetHeight, containsToast, rightInset };
     dispatch(isVisible ? { type: 'upsert', entry } : { type: 'remove', id });
-  }, [dispatch, id, isVisible, isModal, isCentered, sheetHeight, rightInset]);
+  }, [dispatch, id, isVisible, isModal, isCentered, sheetHeight, containsToast, rightInset]);
   useLayoutEffect(() => () => dispatch({ type: 'remove', id }), [dispatch, id]);
 
   const index = stack.findIndex(entry => entry.id === id);

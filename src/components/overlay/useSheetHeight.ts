@@ -8,6 +8,8 @@ import { ToastHeightContext } from '../toast/ToastContext';
 const ESTIMATED_PART_HEIGHTS = { header: 64, toolbar: 0, content: 240, footer: 0 };
 /** Must be above 0: when its container is resized, BottomSheet does not move to a position of 0. */
 const TOP_MARGIN = SPACING.small;
+/** Above a taller sheet, a toast's action would be out of the thumb's reach. */
+const MAX_RATIO_BELOW_TOAST = 0.72;
 
 type SheetPart = keyof typeof ESTIMATED_PART_HEIGHTS;
 
@@ -24,6 +26,8 @@ type SheetHeight = {
   height: number;
   /** True when the content is taller than its share of the sheet, and so scrolls. */
   isOverflowing: boolean;
+  /** True when a toast goes at the bottom of the sheet instead of above it. */
+  containsToast: boolean;
   setPartHeight: (part: SheetPart, height: number) => void;
   /** Receives the height of the window above the keyboard. */
   setContainerHeight: (height: number) => void;
@@ -31,7 +35,9 @@ type SheetHeight = {
 
 export function useSheetHeight({ heightRatio, maxHeightRatio = 1, onHeightChange }: SheetHeightOptions): SheetHeight {
   const { height: windowHeight } = useWindowDimensions();
-  const topInset = useSafeAreaInsets().top + TOP_MARGIN + useContext(ToastHeightContext);
+  const toastHeight = useContext(ToastHeightContext);
+  const containsToast = heightRatio !== undefined && heightRatio > MAX_RATIO_BELOW_TOAST;
+  const topInset = useSafeAreaInsets().top + TOP_MARGIN + (containsToast ? 0 : toastHeight);
   const [containerHeight, setContainerHeight] = useState(windowHeight);
   const [partHeights, setPartHeights] = useState(ESTIMATED_PART_HEIGHTS);
 
@@ -49,6 +55,7 @@ export function useSheetHeight({ heightRatio, maxHeightRatio = 1, onHeightChange
   return {
     height,
     isOverflowing: fittedHeight > height,
+    containsToast,
     setContainerHeight,
     setPartHeight: (part, partHeight) => setPartHeights(previous => ({ ...previous, [part]: partHeight })),
   };

@@ -9,15 +9,17 @@ import { OverlayStackContext } from '../overlay/overlayStack';
 export const TOAST_GAP = SPACING.medium;
 const BOTTOM_BAR_HEIGHT = CONTROL_HEIGHT + 2 * SPACING.medium;
 
-/** Positions a toast above the keyboard, the bottom bar and any open sheet, or at the top while a dialog is open. */
+/** Positions a toast clear of the keyboard, the bottom bar and the content of any open sheet or dialog. */
 export function ToastViewport({ children }: PropsWithChildren) {
   const insets = useSafeAreaInsets();
   const overlays = useContext(OverlayStackContext);
+  const sheetHeights = overlays.filter(overlay => !overlay.containsToast).map(overlay => overlay.sheetHeight ?? 0);
+  const isInsideSheet = overlays.at(-1)?.containsToast;
   const freeArea: ViewStyle = {
     justifyContent: overlays.some(overlay => overlay.isCentered) ? 'flex-start' : 'flex-end',
     paddingTop: insets.top + SPACING.small,
     marginRight: Math.max(0, ...overlays.map(overlay => overlay.rightInset ?? 0)),
-    paddingBottom: Math.max(insets.bottom + BOTTOM_BAR_HEIGHT, ...overlays.map(overlay => overlay.sheetHeight ?? 0)),
+    paddingBottom: isInsideSheet ? insets.bottom : Math.max(insets.bottom + BOTTOM_BAR_HEIGHT, ...sheetHeights),
   };
 
   return (
