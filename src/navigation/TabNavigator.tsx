@@ -23,8 +23,7 @@ export function TabNavigator() {
         <Tab.Screen name="Orders" component={OrdersScreen} />
         <Tab.Screen name="Account" component={AccountScreen} />
       </Tab.Navigator>
-      <InvitationPrompt />
-      <FormerTeamDialog />
+      <FormerTeamDialog nextPrompt={<InvitationPrompt />} />
     </>
   );
 }

@@ -165,6 +165,20 @@ describe('a removed member', () => {
     await waitFor(async () => expect(await listDesigns(admin)).toHaveLength(2));
   });
 
+  test('sees a pending invitation after the explanation', async () => {
+    const member = await createMember();
+    await renderApp(member);
+    await findDesignCard('Shared design');
+    await changeAppState('background');
+    await act(() => removeMember(admin, member.user.id));
+    await act(() => sendInvitation(admin, member.email));
+    await changeAppState('active');
+
+    await pressButton('OK');
+
+    expect(await screen.findByRole('button', { name: 'Join team' })).toBeOnTheScreen();
+  });
+
   test('sees the explanation only once', async () => {
     const phone = await renderRemovedMember();
     await pressButton('OK');

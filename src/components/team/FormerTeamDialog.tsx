@@ -1,17 +1,17 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useMe } from '../../hooks/useMe';
 import { useAppDispatch } from '../../store/hooks';
 import { readFormerTeam, removeFormerTeam } from '../../store/membership/formerTeams';
 import { Banner } from '../Banner';
 import { ConfirmDialog } from '../ConfirmDialog';
 
-/** Explains why the app has switched teams by itself. */
-export function FormerTeamDialog() {
+/** Explains why the app has switched teams by itself. `nextPrompt` waits until the dialog is closed. */
+export function FormerTeamDialog({ nextPrompt }: { nextPrompt: ReactNode }) {
   const dispatch = useAppDispatch();
   const { team } = useMe();
   const [formerTeam, setFormerTeam] = useState(() => dispatch(readFormerTeam()));
   if (!formerTeam) {
-    return null;
+    return nextPrompt;
   }
 
   const closeDialog = () => {
