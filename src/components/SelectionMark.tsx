@@ -7,8 +7,10 @@ import { Column } from './Stack';
 /** A ring that fills with a check mark. The control around it carries the role and the state. */
 export function SelectionMark({ isSelected }: { isSelected: boolean }) {
   const { colors } = useAppTheme();
+  // Sets the mark off from a picture of the same brightness.
+  const halo = `0 0 0 ${SELECTED_BORDER_WIDTH}px ${colors.surface}`;
   const markColors = isSelected
-    ? { backgroundColor: colors.text, borderColor: colors.text }
+    ? { backgroundColor: colors.text, borderColor: colors.text, boxShadow: halo }
     : { backgroundColor: colors.surface, borderColor: colors.borderStrong };
   return (
     <Column align="center" justify="center" style={[styles.mark, markColors]}>

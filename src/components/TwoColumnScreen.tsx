@@ -11,14 +11,16 @@ type TwoColumnScreenProps = {
   second: ReactNode;
   /** Ends a single column, and moves below `first` when there are two. Rotating remounts it. */
   last?: ReactNode;
+  /** Spans a tablet in portrait too, as the tabs do. */
+  isFullWidth?: boolean;
   onRefresh?: () => unknown;
 };
 
 /** A scrolling screen of cards that spans a tablet in landscape with two columns, and otherwise has one. */
-export function TwoColumnScreen({ header, footer, first, second, last, onRefresh }: TwoColumnScreenProps) {
+export function TwoColumnScreen({ first, second, last, onRefresh, ...screenProps }: TwoColumnScreenProps) {
   const isLandscape = useIsLandscapeWindow();
   return (
-    <Screen header={header} footer={footer} hasColumns>
+    <Screen {...screenProps} hasColumns>
       <ScrollBody onRefresh={onRefresh}>
         <ColumnPair
           first={

@@ -17,6 +17,7 @@ export function AccountScreen() {
   return (
     <TwoColumnScreen
       header={<TabHeader title="Account" />}
+      isFullWidth
       onRefresh={refreshAccount}
       first={
         <>
