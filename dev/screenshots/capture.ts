@@ -43,15 +43,16 @@ export async function captureScreenVariants(page: Page, name: string): Promise<v
   await captureScreen(page, `${name}.dark`);
   await page.emulateMedia({ colorScheme: 'light' });
 
-  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
-  await captureScreen(page, `${name}.small`);
-  await page.setViewportSize(TABLET_VIEWPORT);
-  await captureScreen(page, `${name}.tablet`);
-  await page.setViewportSize(PHONE_VIEWPORT);
-
   await setFontScale(page, MAX_FONT_SCALE);
   await captureScreen(page, `${name}.large-text`);
   await setFontScale(page, 1);
+
+  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
+  await captureScreen(page, `${name}.small`);
+  // The tablet is last, because content that fits it loses its scroll position.
+  await page.setViewportSize(TABLET_VIEWPORT);
+  await captureScreen(page, `${name}.tablet`);
+  await page.setViewportSize(PHONE_VIEWPORT);
 }
 
 /** Captures the screen on a tablet in landscape. Phones stay in portrait. */

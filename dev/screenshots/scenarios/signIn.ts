@@ -1,4 +1,6 @@
 import type { Page } from '@playwright/test';
+import { addSeconds } from 'date-fns/addSeconds';
+import { RESEND_CODE_DELAY_SECONDS } from '../../../src/constants/timeouts';
 import { createUniqueEmail, readSignInCode, signInUser } from '../../apiClient';
 import { expect, test } from '../../browser/fixtures';
 import { captureLandscape, captureScreen, captureScreenVariants } from '../capture';
@@ -53,6 +55,11 @@ test('verify code', async ({ page, serverUrl, openApp }) => {
   await codeField.fill(code);
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreen(page, 'verify-code-offline');
+
+  await codeField.clear();
+  await page.clock.setFixedTime(addSeconds(new Date(), RESEND_CODE_DELAY_SECONDS));
+  await expect(page.getByRole('button', { name: 'Send a new code' })).toBeVisible();
+  await captureScreen(page, 'verify-code-resend');
 });
 
 test('onboarding', async ({ page, serverUrl, openApp }) => {
