@@ -38,6 +38,21 @@ test('upgrade for a locked feature', async ({ page, serverUrl, openApp }) => {
   }
 });
 
+test('upgrade that is not restored or confirmed', async ({ page, serverUrl, openApp }) => {
+  await openApp(await signUpUser(serverUrl));
+  await openUpgrade(page);
+  await getButton(page, 'Restore purchases').tap();
+  await captureState(page, 'nothing-to-restore', /no active subscription/);
+
+  await page.route('**/purchases', route => route.fulfill({ status: 500, json: { error: { code: 'internalError' } } }));
+  await getButton(page, 'Upgrade to Pro').tap();
+  await captureState(page, 'unconfirmed', /Your purchase is safe/);
+
+  await page.evaluate(() => window.services.billing.isAvailable.setValue(false));
+  await getButton(page, 'Restore purchases').tap();
+  await captureState(page, 'restore-failed', /couldn’t restore/);
+});
+
 test('upgrade without prices', async ({ page, serverUrl, openApp }) => {
   const failRequests = await stallRequests(page, '**/v1/team/billing');
   await openApp(await signUpUser(serverUrl));
