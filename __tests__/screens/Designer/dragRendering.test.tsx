@@ -49,22 +49,14 @@ test('a drag step re-renders only the 3D view, the drawing and the selection row
   expect(renderRoots).toEqual<ElementType[]>([DesignerScene, ElevationDrawing, SelectionRow]);
 });
 
-test('a drag step redraws neither the section nor any item', async () => {
+test.each([
+  ['the drawing of the section or of an item', DrawingLayer.type],
+  ['the 3D canvas', KitchenCanvas.type],
+  ['a gesture detector', GestureDetector],
+])('a drag step does not re-render %s', async (_name, component) => {
   const instances = await listInstancesUpdatedByDragStep();
 
-  expect(countInstances(instances, DrawingLayer.type)).toBe(0);
-});
-
-test('a drag step does not render the 3D canvas', async () => {
-  const instances = await listInstancesUpdatedByDragStep();
-
-  expect(countInstances(instances, KitchenCanvas.type)).toBe(0);
-});
-
-test('a drag step reconfigures no gesture', async () => {
-  const instances = await listInstancesUpdatedByDragStep();
-
-  expect(countInstances(instances, GestureDetector)).toBe(0);
+  expect(countInstances(instances, component)).toBe(0);
 });
 
 async function listInstancesUpdatedByStepper(label: string) {

@@ -11,7 +11,6 @@ import type { SceneCaptures } from './types';
 import type { FrameSource } from './useFrameSource';
 import { useKitchenRenderer } from './useKitchenRenderer';
 import { useKitchenScene } from './useKitchenScene';
-import { useSceneAppearance } from './useSceneAppearance';
 
 export type SceneContentProps = {
   frameSource: FrameSource;
