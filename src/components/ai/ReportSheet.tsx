@@ -48,7 +48,7 @@ export function ReportSheet({ title, sendReport, onClose }: ReportSheetProps) {
   return (
     <FormSheet
       title={title}
-      subtitle="Our team will see it with your report."
+      subtitle="We’ll review it along with your note."
       hasChanges={Boolean(formState.dirtyFields.comment)}
       footer={<FormFooter control={control} label="Send report" onPress={() => handleSubmit(submitReport)()} />}
       onClose={onClose}
