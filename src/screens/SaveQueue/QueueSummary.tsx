@@ -10,8 +10,8 @@ function getSummary(isOnline: boolean, hasRejectedWork: boolean): SyncStatus & {
     return {
       icon: 'cloud-alert-outline',
       tone: 'error',
-      title: 'Some work wasn’t saved',
-      message: 'See what it needs below.',
+      title: 'Needs your attention',
+      message: 'Some work couldn’t sync.',
     };
   }
   const title = 'Safe on this phone';
