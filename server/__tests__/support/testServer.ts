@@ -18,7 +18,7 @@ import { createWorkerOptions } from '../../src/jobs/worker';
 
 type TestClock = Clock & { advanceTime: (duration: Duration) => void; resetTime: () => void };
 
-type TestServerOptions = {
+export type TestServerOptions = {
   /** SQL that fills the database before it is migrated. */
   dump?: string;
   environment?: Environment;
