@@ -1,11 +1,13 @@
+import type { NavigationContainerRef } from '@react-navigation/native';
 import { useEffect, type PropsWithChildren } from 'react';
 import { useToast } from '../../hooks/useToast';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useAppSelector } from '../../store/hooks';
+import type { RootStackParamList } from '../../navigation/routes';
+import { useAppSelector, useAppStore } from '../../store/hooks';
 import { getErrorMessage } from '../../store/http/getErrorMessage';
 import { selectLatestNotice, type SaveNotice } from '../../store/saveQueue/saveNoticeSlice';
 import { ScreenBannerContext } from '../Screen';
 import type { ToastOptions } from '../toast/ToastContext';
+import { isNoticeOnScreen } from './isNoticeOnScreen';
 import { OfflineBanner } from './OfflineBanner';
 
 const OFFLINE_BANNER = <OfflineBanner />;
@@ -21,17 +23,19 @@ function buildToast(notice: SaveNotice, openSaveQueue: () => void): ToastOptions
   return { message, tone: 'error', action: { label: 'Review', onPress: openSaveQueue } };
 }
 
+type SyncStatusProviderProps = PropsWithChildren<{ navigationRef: NavigationContainerRef<RootStackParamList> }>;
+
 /** Gives every screen below it the offline banner, and shows the save queue's notices as toasts. */
-export function SyncStatusProvider({ children }: PropsWithChildren) {
-  const { navigate } = useAppNavigation();
+export function SyncStatusProvider({ navigationRef, children }: SyncStatusProviderProps) {
+  const store = useAppStore();
   const { showToast } = useToast();
   const notice = useAppSelector(selectLatestNotice);
 
   useEffect(() => {
-    if (notice) {
-      showToast(buildToast(notice, () => navigate('SaveQueue')));
+    if (notice && !isNoticeOnScreen(notice, navigationRef.getCurrentRoute(), store.getState())) {
+      showToast(buildToast(notice, () => navigationRef.navigate('SaveQueue')));
     }
-  }, [notice, showToast, navigate]);
+  }, [notice, showToast, navigationRef, store]);
 
   return <ScreenBannerContext value={OFFLINE_BANNER}>{children}</ScreenBannerContext>;
 }

@@ -39,8 +39,9 @@ export function flushDrafts(): AppThunk {
       const hasFailedBefore = draft.saveError?.code === 'storageFailed';
       const isWritten = dispatch(writeDraft(hasFailedBefore ? { ...draft, saveError: null } : draft));
       if (!isWritten && !hasFailedBefore) {
-        dispatch(updateDraft(draft.designId, { saveError: STORAGE_SAVE_ERROR }));
-        dispatch(noticePublished({ type: 'saveFailed', designName: draft.name, error: STORAGE_SAVE_ERROR }));
+        const { designId, name: designName } = draft;
+        dispatch(updateDraft(designId, { saveError: STORAGE_SAVE_ERROR }));
+        dispatch(noticePublished({ type: 'saveFailed', designId, designName, error: STORAGE_SAVE_ERROR }));
       }
     }
   };

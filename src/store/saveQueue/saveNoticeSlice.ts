@@ -5,7 +5,7 @@ import type { RequestError } from '../http/requestError';
 /** An outcome of saving that the user must learn of, whichever screen is open. */
 export type SaveNotice =
   | { type: 'conflictResolved'; designName: string; version: number }
-  | { type: 'saveFailed'; designName: string; error: SaveError }
+  | { type: 'saveFailed'; designId: string; designName: string; error: SaveError }
   | { type: 'clientRejected'; clientName: string; error: RequestError };
 
 const INITIAL_STATE: { latestNotice: SaveNotice | null } = { latestNotice: null };

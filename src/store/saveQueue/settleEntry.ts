@@ -65,7 +65,9 @@ function rejectEntry(entry: QueueEntry, saveError: SaveError): AppThunk<boolean>
     if (isDesignMissing) {
       dispatch(designsEvicted([entry.designId]));
     }
-    dispatch(noticePublished({ type: 'saveFailed', designName: snapshot.name, error: saveError }));
+    dispatch(
+      noticePublished({ type: 'saveFailed', designId: entry.designId, designName: snapshot.name, error: saveError }),
+    );
     return true;
   };
 }
