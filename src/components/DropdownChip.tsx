@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xsmall,
-    maxWidth: 160,
+    maxWidth: '55%',
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACING.medium,
     borderWidth: BORDER_WIDTH,

@@ -40,7 +40,7 @@ export function Tabs<Value>({ label, options, value, onChange }: SingleSelectPro
 
 const styles = StyleSheet.create({
   list: { borderBottomWidth: BORDER_WIDTH },
-  content: { gap: SPACING.xsmall, paddingHorizontal: SCREEN_PADDING - TAB_PADDING },
+  content: { gap: SPACING.medium, paddingHorizontal: SCREEN_PADDING - TAB_PADDING },
   tab: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -7,8 +7,10 @@ import { findSelectionGeometry } from './selectionGeometry';
 import type { DragTarget, ViewContext } from './types';
 
 const HANDLE_DISTANCE = 28;
+/** A handle above this would be under the controls that float over the top of the view. */
+const MIN_HANDLE_Y = 66;
 
-/** Above a part on the counter and below one on a side. Undefined when that side faces away from the camera. */
+/** Above a part on the counter if there is room, else below the part. Undefined when its side faces away from the camera. */
 export function findDragHandleCenter(
   { spec, catalog, pose }: ViewContext,
   target: DragTarget,
@@ -19,12 +21,16 @@ export function findDragHandleCenter(
   }
   const { placement, box, itemGeometry } = geometry;
   if (!itemGeometry || isTopMounted(itemGeometry.product)) {
-    const top = projectPoint(pose, toPlanPoint(placement, { ...getBoxCenter(box), y: box.maxY }));
-    return { x: top.x, y: top.y - HANDLE_DISTANCE };
+    const projectCenter = (y: number) => projectPoint(pose, toPlanPoint(placement, { ...getBoxCenter(box), y }));
+    const centerAbove = offsetPoint(projectCenter(box.maxY), -HANDLE_DISTANCE);
+    return centerAbove.y >= MIN_HANDLE_Y ? centerAbove : offsetPoint(projectCenter(box.minY), HANDLE_DISTANCE);
   }
   if (getFacingSide(pose, placement) !== itemGeometry.item.sideHint) {
     return undefined;
   }
-  const bottom = projectPoint(pose, toPlanPoint(placement, itemGeometry.mountPoint));
-  return { x: bottom.x, y: bottom.y + HANDLE_DISTANCE };
+  return offsetPoint(projectPoint(pose, toPlanPoint(placement, itemGeometry.mountPoint)), HANDLE_DISTANCE);
+}
+
+function offsetPoint({ x, y }: ScreenPoint, offsetY: number): ScreenPoint {
+  return { x, y: y + offsetY };
 }

@@ -1,5 +1,5 @@
 import { Button } from '../../components/Button';
-import { formatSaveStatus } from '../../components/design/saveStatus';
+import { SHORT_STATUS_LABELS, STATUS_LABELS } from '../../components/design/saveStatus';
 import { IconButton } from '../../components/IconButton';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
@@ -58,8 +58,8 @@ function formatSubtitle(
   design: LocalDesign,
   { isReadOnly, isNarrow }: { isReadOnly: boolean; isNarrow: boolean },
 ): string {
-  const saveStatus = design.saveStatus === 'saved' ? 'Saved' : formatSaveStatus(design);
-  const status = isReadOnly ? 'View only' : saveStatus;
+  const statusLabels = isNarrow ? SHORT_STATUS_LABELS : STATUS_LABELS;
+  const status = isReadOnly ? 'View only' : statusLabels[design.saveStatus];
   if (design.version === null) {
     return status;
   }

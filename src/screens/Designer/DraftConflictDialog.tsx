@@ -15,8 +15,9 @@ export function DraftConflictDialog({ designId }: { designId: string }) {
   return (
     <ConfirmDialog
       isOpen
+      isDestructive
       title="There’s a newer version"
-      message={`Someone on your team saved version ${version} after you started your draft. Open it in place of your draft, or keep your draft and save it as the next version.`}
+      message={`Someone on your team saved version ${version} after you started your draft. Opening it discards your draft. Keep your draft to save it as the next version.`}
       confirmLabel={`Open version ${version}`}
       cancelLabel="Keep my draft"
       onConfirm={() => dispatch(discardChanges(designId))}

@@ -4,6 +4,7 @@ import type { DragController, DragStep } from './drag/DragController';
 import { useDragController } from './drag/useDragController';
 import { useDesignEditor, type EditorControls } from './useDesignEditor';
 import { useDesignerSheet, type SheetControls } from './useDesignerSheet';
+import { usePanelCollapse } from './usePanelCollapse';
 import { useSelection, type SelectionControls } from './useSelection';
 
 type ElevationHandle = Pick<KitchenViewHandle, 'findDropPosition'>;
@@ -36,7 +37,7 @@ export function useWorkspaceControls(designId: string, isReadOnly: boolean): Wor
   const selection = useSelection(designId, viewRef);
   const sheetControls = useDesignerSheet(isReadOnly);
   const [sheetHeight, setSheetHeight] = useState(0);
-  const [isPanelCollapsed, setIsPanelCollapsed] = useState(false);
+  const [isPanelCollapsed, setIsPanelCollapsed] = usePanelCollapse(designId);
 
   const commitStep = ({ command, target }: DragStep) =>
     editor.applyEdit([command], {

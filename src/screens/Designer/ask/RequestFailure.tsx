@@ -10,11 +10,9 @@ export function RequestFailure({ error, onRetry }: { error: unknown; onRetry: ()
   if (hasErrorCode(error, 'editRejected')) {
     return <Banner title={message} message="Your design hasn’t changed." />;
   }
-  return (
-    <Banner
-      tone="error"
-      message={message}
-      action={{ label: isLocked ? 'Upgrade' : 'Retry', onPress: requestFeature }}
-    />
-  );
+  if (isLocked) {
+    const action = { label: 'Upgrade', onPress: requestFeature };
+    return <Banner tone="primary" icon="lock-outline" message="Ask comes with Pro+." action={action} />;
+  }
+  return <Banner tone="error" message={message} action={{ label: 'Retry', onPress: requestFeature }} />;
 }

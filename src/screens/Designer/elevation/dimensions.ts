@@ -88,7 +88,9 @@ function listNeighborDimensions(
     const gap = projectDistance(layout, part, distance);
     const neighborRectangle = projectRectangle(neighbor.box, layout.projection);
     // A label that overflows its gap would hide a small neighbor, such as an outlet, so it goes below that.
-    const isNeighborCovered = [gap, neighborRectangle].every(({ minX, maxX }) => maxX - minX < LABEL_SIZE.width);
+    const isNeighborCovered =
+      neighborRectangle.maxY - neighborRectangle.minY < LABEL_SIZE.height &&
+      [gap, neighborRectangle].every(({ minX, maxX }) => maxX - minX < LABEL_SIZE.width);
     return {
       ...gap,
       id: neighbor.id,

@@ -14,7 +14,7 @@ export function LayoutSheet({ workspace: { editor, closeSheet } }: WorkspaceProp
     <Sheet isOpen title="Layout" onClose={closeSheet}>
       <LayoutPicker value={editor.spec.layout} onChange={changeLayout} />
       <Text variant="caption" color="textSecondary">
-        A layout with fewer sections keeps those on the left, with everything on them.
+        A layout with fewer sections removes those on the right, with everything on them.
       </Text>
     </Sheet>
   );

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SIDE_CARD_OUTER_WIDTH, useSideCardBottomMargin } from '../../../components/design/SideCard';
 import { Column } from '../../../components/Stack';
 import { MIN_TOUCH_SIZE, SCREEN_PADDING, SPACING } from '../../../constants/layout';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { useIsLandscapeWindow } from '../../../hooks/useIsLandscapeWindow';
 import type { ControlsProps } from '../useWorkspaceControls';
 import { DesignerScene } from './DesignerScene';
@@ -21,6 +22,7 @@ const MIN_HEIGHT_FOR_CONTROLS = MIN_TOUCH_SIZE + SUMMARY_HEIGHT;
 export function SceneArea({ controls, children }: SceneAreaProps) {
   const { height: windowHeight } = useWindowDimensions();
   const isLandscape = useIsLandscapeWindow();
+  const fontScale = useFontScale();
   const marginBottom = useSideCardBottomMargin();
   const [areaHeight, setAreaHeight] = useState(windowHeight / 2);
   const hasRoom = areaHeight >= MIN_HEIGHT_FOR_CONTROLS;
@@ -38,7 +40,7 @@ export function SceneArea({ controls, children }: SceneAreaProps) {
           insets={{
             top: hasRoom ? topInset : areaHeight,
             right: rightInset,
-            bottom: windowHeight - framedHeight + FRAME_INSETS.bottom,
+            bottom: windowHeight - framedHeight + FRAME_INSETS.bottom * fontScale,
           }}
         />
       </View>

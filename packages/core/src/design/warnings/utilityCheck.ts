@@ -64,7 +64,7 @@ export function checkUtilities(design: CheckedDesign): Finding[] {
     }
     return {
       code,
-      message: `The ${getProductNoun(appliance.product)} needs ${description}.`,
+      message: `The ${getProductNoun(appliance.product)} needs ${description}.${missingCount < count ? ' One is missing.' : ''}`,
       ...getItemReference(appliance),
       listFixes: () => {
         const product = findCheapestProduct(design.catalog, modelType);
