@@ -8,13 +8,11 @@ import { selectUnsyncedCount } from '../../src/store/saveQueue/unsyncedWork';
 import { waitForSave } from '../../src/store/saveQueue/waitForSave';
 import { waitUntil } from '../../src/store/waitUntil';
 import { listClients } from '../support/clients';
-import { buildStraightSpec } from '../support/designerSpecs';
 import { dropNextPostReply, failRequests, interceptNextRequest } from '../support/network';
 import { listDesigns, listVersionWidths } from '../support/saving';
-import { saveWidth, startStoreWithDesign, waitForEmptyQueue } from '../support/store';
+import { NEW_DESIGN, saveWidth, startStoreWithDesign, waitForEmptyQueue } from '../support/store';
 
 const FIELDS: ClientFields = { name: 'Hillside residence', phone: null, email: null, siteAddress: null, notes: null };
-const NEW_DESIGN = { name: 'Side yard', client: null, spec: buildStraightSpec({ widthIn: 96 }) };
 
 /** The queue sends the client in a later task, so the caller can still intercept its request. */
 async function startStoreWithPendingClient() {

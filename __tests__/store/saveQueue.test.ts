@@ -1,7 +1,5 @@
 import { DELIVERY_SKU, findProduct } from '@patiowright/core';
 import { createDesign, signUpTeammate, updateQuoteSettings } from '../../dev/apiClient';
-import { buildSession } from '../../dev/fakes/session';
-import { MAX_RETRY_DELAY_MS } from '../../src/constants/saving';
 import { REQUEST_TIMEOUT_MS } from '../../src/constants/timeouts';
 import { catalogApi, selectCatalog } from '../../src/store/api/catalogApi';
 import { selectIsOnline } from '../../src/store/connection/connectionSlice';
@@ -9,20 +7,17 @@ import type { AppStore } from '../../src/store/createAppStore';
 import { designsReceived } from '../../src/store/designs/designCacheSlice';
 import { selectLoadedDesign } from '../../src/store/designs/designSelectors';
 import { deleteDesign, updateDesignDetails } from '../../src/store/designs/designThunks';
-import { editQuoteSettings } from '../../src/store/quoteSettings/settingsThunks';
 import { selectLatestNotice } from '../../src/store/saveQueue/saveNoticeSlice';
 import { retryRequested, selectQueueEntries, selectSendFailure } from '../../src/store/saveQueue/saveQueueSlice';
 import { createDesign as queueNewDesign } from '../../src/store/saveQueue/saveThunks';
-import { getRetryDelayMs } from '../../src/store/saveQueue/sendErrors';
-import { describeUnsyncedWork } from '../../src/store/saveQueue/unsyncedWork';
-import { writeSession } from '../../src/store/session/storedSession';
 import { buildStraightSpec } from '../support/designerSpecs';
 import { buildErrorResponse, dropNextPostReply, stallRequests } from '../support/network';
 import { createPhone, setAirplaneMode } from '../support/phone';
-import { deleteDesignOnServer, listDesigns, listVersionWidths, readStoredDrafts, takeLock } from '../support/saving';
+import { deleteDesignOnServer, listDesigns, listVersionWidths, readStoredDrafts, acquireLock } from '../support/saving';
 import { createUser } from '../support/server';
 import {
   editWidth,
+  NEW_DESIGN,
   saveWidth,
   startStore,
   startStoreWithDesign,
@@ -30,8 +25,6 @@ import {
   waitForEmptyQueue,
   waitForState,
 } from '../support/store';
-
-const NEW_DESIGN = { name: 'Side yard', client: null, spec: buildStraightSpec({ widthIn: 96 }) };
 
 function waitForFailure(store: AppStore, designId: string): Promise<void> {
   return waitForState(store, state => selectSendFailure(state, designId));
@@ -68,7 +61,7 @@ test.each([
   expect(selectLoadedDesign(store.getState(), designId)).toMatchObject({ saveStatus: 'waiting', waitingSaveCount: 1 });
 });
 
-test('keeps the entry, and counts as offline, when the server hangs', async () => {
+test('keeps the entry, and counts as offline, when the request times out', async () => {
   const { phone, store, designId } = await startStoreWithDesign();
   stallRequests(phone);
   jest.useFakeTimers();
@@ -81,21 +74,11 @@ test('keeps the entry, and counts as offline, when the server hangs', async () =
   expect(selectQueueEntries(store.getState())).toHaveLength(1);
 });
 
-test('doubles the retry delay up to a limit', () => {
-  const delaysMs = [1, 2, 3, 2000].map(failureCount => getRetryDelayMs({ code: 'unreachable' }, failureCount));
-
-  expect(delaysMs).toEqual([1000, 2000, 4000, MAX_RETRY_DELAY_MS]);
-});
-
-test('waits as long as a rate limit asks', () => {
-  expect(getRetryDelayMs({ code: 'rateLimited', retryAfterSeconds: 45 }, 1)).toBe(45_000);
-});
-
 test('sends other designs while a teammate’s lock blocks one', async () => {
   const { user, store, designId: lockedDesignId } = await startStoreWithDesign();
   const otherDesign = await createDesign(user);
   store.dispatch(designsReceived([otherDesign]));
-  await takeLock(await signUpTeammate(user), lockedDesignId);
+  await acquireLock(await signUpTeammate(user), lockedDesignId);
 
   saveWidth(store, lockedDesignId, 120);
   saveWidth(store, otherDesign.id, 130);
@@ -158,21 +141,6 @@ test('stores a name that changed after the reply to the creation was lost', asyn
   expect(await listDesigns(user)).toMatchObject([{ name: 'Pool deck', currentVersion: 1 }]);
 });
 
-test('counts the unsynced designs of all the user’s teams', async () => {
-  const member = await signUpTeammate(await createUser());
-  const phone = await createPhone();
-  await setAirplaneMode(phone, true);
-  const stores: AppStore[] = [];
-  for (const team of member.user.teams) {
-    await writeSession(phone.secretStorage, { ...buildSession(member), teamId: team.id });
-    stores.push(await startStore(phone));
-  }
-
-  stores.forEach(store => store.dispatch(queueNewDesign(NEW_DESIGN)));
-
-  expect(stores[0].dispatch(describeUnsyncedWork(member.user))).toBe('2 designs');
-});
-
 test('refreshes the catalog when the saved design comes back with a newer product', async () => {
   const { user, store, designId } = await startStoreWithDesign();
   store.dispatch(
@@ -207,15 +175,4 @@ test('deletes a design after its creation, when that is in flight', async () => 
   await deletion;
 
   expect(await listDesigns(user)).toEqual(designsBeforeCreation);
-});
-
-test('leaves nothing unsynced after a design with quote edits is deleted offline', async () => {
-  const { user, phone, store } = await startStoreWithDesign();
-  await setAirplaneMode(phone, true);
-  const designId = String(store.dispatch(queueNewDesign(NEW_DESIGN)));
-  store.dispatch(editQuoteSettings(designId, { markupPct: 10 }));
-
-  await store.dispatch(deleteDesign(designId));
-
-  expect(store.dispatch(describeUnsyncedWork(user.user))).toBeNull();
 });

@@ -38,7 +38,7 @@ export async function listVersionWidths(user: ApiUser, designId: string): Promis
 }
 
 /** Requests the edit lock, and resolves to whether `user` got it. */
-export async function takeLock(user: ApiUser, designId: string): Promise<boolean> {
+export async function acquireLock(user: ApiUser, designId: string): Promise<boolean> {
   return (await user.request('PUT', `/v1/designs/${designId}/lock`)).status === 200;
 }
 

@@ -12,8 +12,11 @@ import { SessionManager } from '../../src/store/session/SessionManager';
 import { startBackgroundTasks } from '../../src/store/startBackgroundTasks';
 import { waitUntil } from '../../src/store/waitUntil';
 import { applyDesignCommands } from '../../src/store/workingDesign/editThunks';
+import { buildStraightSpec } from './designerSpecs';
 import { createPhone } from './phone';
 import { createUser } from './server';
+
+export const NEW_DESIGN = { name: 'Side yard', client: null, spec: buildStraightSpec({ widthIn: 96 }) };
 
 const stopFunctions = new Map<AppStore, () => void>();
 

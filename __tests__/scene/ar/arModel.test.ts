@@ -24,7 +24,7 @@ test('a section stands on y = 0', () => {
   expect(measureWalls('y').min).toBe(0);
 });
 
-test('the origin is at the center, so that the kitchen turns in place', () => {
+test('the origin is at the center, so that the kitchen rotates around it', () => {
   const { min, max } = measureWalls('x');
 
   expect(min).toBeCloseTo(-max, 6);

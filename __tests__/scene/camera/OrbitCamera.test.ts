@@ -64,7 +64,7 @@ describe('orbit', () => {
 });
 
 describe('zoom and pan', () => {
-  test('a pinch keeps the point between the fingers in place', () => {
+  test('a pinch keeps the point between the fingers fixed', () => {
     const camera = new OrbitCamera(buildSettings());
     const focalPoint = projectPoint(camera.getPose(), DETAIL_POINT);
 

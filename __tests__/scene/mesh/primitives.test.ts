@@ -81,7 +81,7 @@ describe('addSlab', () => {
       UP_AXIS,
     );
 
-  test('is pierced by a cut-out that reaches its top', () => {
+  test('has a hole where a cut-out reaches its top', () => {
     const leftHalf = { ...COUNTER, right: 48 };
 
     expect(measureTopAreaSqIn([leftHalf]) / measureTopAreaSqIn([])).toBeCloseTo(0.5);

@@ -139,7 +139,7 @@ test('stays in the current team when the server cannot open one that the phone h
 });
 
 describe('a removed member', () => {
-  test('lands in the personal team, with an explanation', async () => {
+  test('is switched to the personal team, with an explanation', async () => {
     await renderRemovedMember();
 
     expect(

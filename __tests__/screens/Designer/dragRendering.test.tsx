@@ -66,20 +66,20 @@ async function listInstancesUpdatedByStepper(label: string) {
   return listUpdatedInstances(() => fireEvent.press(button));
 }
 
-async function listInstancesUpdatedByNudge() {
+async function listInstancesUpdatedByStep() {
   await renderDesigner({ spec: FURNISHED_L_SPEC });
   await selectPart(SINK.name);
   return listInstancesUpdatedByStepper('Position');
 }
 
-test('a nudge redraws neither the section nor any item', async () => {
-  const instances = await listInstancesUpdatedByNudge();
+test('a position step redraws neither the section nor any item', async () => {
+  const instances = await listInstancesUpdatedByStep();
 
   expect(countInstances(instances, DrawingLayer.type)).toBe(0);
 });
 
-test('a nudge reconfigures only the gesture of the nudged item', async () => {
-  const instances = await listInstancesUpdatedByNudge();
+test('a position step reconfigures only the gesture of the moved item', async () => {
+  const instances = await listInstancesUpdatedByStep();
 
   expect(countInstances(instances, GestureDetector)).toBe(1);
 });
@@ -89,14 +89,14 @@ test.each([
   ['section chips', HorizontalScroll],
   ['running price', AnimatedPrice],
   ['action bar', BarButton],
-])('a nudge does not re-render the %s', async (_name, component) => {
-  const instances = await listInstancesUpdatedByNudge();
+])('a position step does not re-render the %s', async (_name, component) => {
+  const instances = await listInstancesUpdatedByStep();
 
   expect(countInstances(instances, component)).toBe(0);
 });
 
-test('a nudge re-renders no button', async () => {
-  const instances = await listInstancesUpdatedByNudge();
+test('a position step re-renders no button', async () => {
+  const instances = await listInstancesUpdatedByStep();
 
   expect(countInstances(instances, Touchable)).toBe(0);
 });

@@ -11,13 +11,13 @@ import {
   releaseLock,
   renderDesignerWithLock,
   renderHome,
-  takeLock,
+  acquireLock,
 } from '../../support/saving';
 
 async function openLockedDesign() {
   const { user, designs, phone } = await renderHome(['Lakeview patio']);
   const teammate = await signUpTeammate(user);
-  await takeLock(teammate, designs[0].id);
+  await acquireLock(teammate, designs[0].id);
   await openDesigner('Lakeview patio');
   await screen.findByText('Being edited by Test teammate');
   return { teammate, designId: designs[0].id, phone };
@@ -87,7 +87,7 @@ test('keeps the work of a member who loses the lock', async () => {
   const { user, design } = await renderDesignerWithLock();
   await setSectionWidth('120');
   await releaseLock(user, design.id);
-  await takeLock(await signUpTeammate(user), design.id);
+  await acquireLock(await signUpTeammate(user), design.id);
 
   await returnFromBackground();
 

@@ -21,7 +21,7 @@ async function chooseOption(label: string, partName = SINK.name) {
   await pressButton(label);
 }
 
-test('a nudge moves the item 1 in', async () => {
+test('a position step moves the item 1 in', async () => {
   await renderSelectedSink();
 
   await pressButton('Decrease Position');

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createClient, signUpTeammate } from '../../../dev/apiClient';
 import { fillField, pressButton, pressControl } from '../../support/interactions';
 import { setAirplaneMode } from '../../support/phone';
-import { chooseDesignAction, findDesignCard, listDesigns, renderHome, takeLock } from '../../support/saving';
+import { chooseDesignAction, findDesignCard, listDesigns, renderHome, acquireLock } from '../../support/saving';
 
 test('renames a design', async () => {
   const { user } = await renderHome(['Lakeview patio']);
@@ -58,7 +58,7 @@ test('deletes a design after a confirmation', async () => {
 
 test('does not delete a design that a teammate is editing', async () => {
   const { user, designs } = await renderHome(['Lakeview patio']);
-  await takeLock(await signUpTeammate(user), designs[0].id);
+  await acquireLock(await signUpTeammate(user), designs[0].id);
 
   await chooseDesignAction('Lakeview patio', 'Delete');
   await pressButton('Delete design');

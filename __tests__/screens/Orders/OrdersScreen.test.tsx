@@ -15,7 +15,7 @@ async function renderOrders(user: ApiUser) {
 
 const findOrderCard = () => screen.findByRole('button', { name: /^Order \d+,/ });
 
-test('a team without orders learns how to submit one', async () => {
+test('the empty state explains how to submit an order', async () => {
   await renderOrders(await createUser({ plan: 'pro' }));
 
   expect(await screen.findByRole('heading', { name: 'No orders yet' })).toBeOnTheScreen();

@@ -71,7 +71,7 @@ test.each([
   expect(getCameraPose()[property]).toBeGreaterThan(initialValue);
 });
 
-test('the kitchen keeps its spot on the photo when a banner shrinks the frame', async () => {
+test('the kitchen keeps its position on the photo when a banner shrinks the frame', async () => {
   await launchPlacement();
   await layOutFrame(400);
   await fireGesture('placement-pan', { translationX: 40, translationY: 0 });

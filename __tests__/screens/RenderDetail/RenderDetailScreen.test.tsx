@@ -49,7 +49,7 @@ test('a picture that fails to load offers Retry', async () => {
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
 
-test('Share hands over the result, named as an AI illustration', async () => {
+test('Share exports the result, named as an AI illustration', async () => {
   await pressButton('Share');
 
   const [render] = (await listRenders(fixture.user, fixture.designId)).items;

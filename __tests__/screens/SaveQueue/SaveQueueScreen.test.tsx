@@ -15,7 +15,7 @@ import {
   releaseLock,
   renderHome,
   saveWidthFromHome,
-  takeLock,
+  acquireLock,
 } from '../../support/saving';
 
 async function saveEachOffline(designNames: string[]) {
@@ -71,7 +71,7 @@ test('offers to save as a new design when a teammate deleted the design', async 
 test('names the teammate whose lock blocks a save, and sends it once the lock is free', async () => {
   const { user, designs, phone } = await saveEachOffline(['Lakeview patio']);
   const teammate = await signUpTeammate(user);
-  await takeLock(teammate, designs[0].id);
+  await acquireLock(teammate, designs[0].id);
   await pressButton('View');
   await setAirplaneMode(phone, false);
   await screen.findByText(/^Test teammate is editing this design\./);

@@ -114,7 +114,7 @@ test('removes a member after a confirmation', async () => {
   expect(await screen.findByText('1 member · Free')).toBeOnTheScreen();
 });
 
-test('a member who leaves lands in the personal team', async () => {
+test('a member who leaves is switched to the personal team', async () => {
   await renderTeam(await createMember());
 
   await pressButton('Leave team');

@@ -15,7 +15,7 @@ import {
   listVersionWidths,
   openVersion,
   restoreVersion,
-  takeLock,
+  acquireLock,
 } from '../../support/saving';
 import { createUser } from '../../support/server';
 
@@ -26,7 +26,7 @@ async function openDesignWithTwoVersions({ isLocked = false } = {}) {
   const design = await createDesign(user);
   await saveVersion(teammate, design.id, { spec: buildStraightSpec({ widthIn: 108 }) });
   if (isLocked) {
-    await takeLock(teammate, design.id);
+    await acquireLock(teammate, design.id);
   }
   const phone = await renderApp(user);
   await openDesigner(design.name);

@@ -25,7 +25,7 @@ async function placeKitchen() {
   await screen.findByText(/^Full size/);
 }
 
-test('coaches the user, and offers no placement, until the ground is found', async () => {
+test('shows instructions, and offers no placement, until the ground is found', async () => {
   ar.trackingState.setValue('searching');
 
   await launchVisualize(fixture);

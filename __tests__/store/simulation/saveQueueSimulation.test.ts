@@ -1,7 +1,7 @@
 import type { Design, DesignCommand, DesignSpec } from '@patiowright/core';
 import fc from 'fast-check';
 import { createDesign, signUpTeammate, type ApiUser } from '../../../dev/apiClient';
-import { deleteDesignOnServer, listVersionSpecs, releaseLock, takeLock } from '../../support/saving';
+import { deleteDesignOnServer, listVersionSpecs, releaseLock, acquireLock } from '../../support/saving';
 import { createUser } from '../../support/server';
 import type { NetworkFault } from './injectFaults';
 import { SimulatedMember } from './SimulatedMember';
@@ -59,7 +59,7 @@ async function runMember(user: ApiUser, memberIndex: number, designs: Design[]):
       await member.restartApp();
     } else if (event === 'moveLock' && designIndex > 0) {
       lockedDesignId = designs[designIndex].id;
-      await takeLock(user, lockedDesignId);
+      await acquireLock(user, lockedDesignId);
     }
     await member.saveEdit(designs[designIndex].id, buildUniqueEdit(memberIndex, stepIndex));
   }

@@ -2,7 +2,7 @@ import type { PushMessage, PushSender } from '../../../server/src/integrations/p
 
 export type FakePushSender = PushSender & {
   /** Removes and returns the messages that wait for a device, oldest first. */
-  takeMessages: (token: string) => PushMessage[];
+  drainMessages: (token: string) => PushMessage[];
 };
 
 export function createFakePushSender(): FakePushSender {
@@ -12,7 +12,7 @@ export function createFakePushSender(): FakePushSender {
       messagesByToken.set(message.token, [...(messagesByToken.get(message.token) ?? []), message]);
       return 'sent';
     },
-    takeMessages(token) {
+    drainMessages(token) {
       const messages = messagesByToken.get(token) ?? [];
       messagesByToken.delete(token);
       return messages;

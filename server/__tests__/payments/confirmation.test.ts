@@ -38,7 +38,7 @@ test.each([
   await sendConcurrently(2, () => deposit.deliverEvent(COMPLETED, { id }));
 
   expect((await deposit.reloadOrder()).events).toMatchObject([{ status: 'submitted' }, { status: 'depositPaid' }]);
-  expect(stripeServer.server.fakes.pushSender.takeMessages(token)).toHaveLength(1);
+  expect(stripeServer.server.fakes.pushSender.drainMessages(token)).toHaveLength(1);
   expect(deposit.session.payment_intent.latest_charge.refunded).toBe(false);
 });
 

@@ -34,7 +34,7 @@ afterEach(async () => {
 
 async function receiveMessages(deviceToken: string): Promise<PushMessage[]> {
   await server.runJobs();
-  return server.fakes.pushSender.takeMessages(deviceToken);
+  return server.fakes.pushSender.drainMessages(deviceToken);
 }
 
 test('each status change sends a push that links to the order', async () => {

@@ -33,7 +33,7 @@ test('deleting an account ends its sessions on every phone', async () => {
   expectApiError(await otherSession.request('GET', '/v1/me'), 401, { code: 'unauthenticated' });
 });
 
-test('the address of a deleted account signs up afresh', async () => {
+test('the address of a deleted account signs up as a new user', async () => {
   await createDesign(user);
 
   await deleteAccount(user);

@@ -13,8 +13,8 @@ type PanChange = { point: ScreenPoint; translation: ScreenPoint; pointerCount: n
 /** What one pan gesture does, from its activation to its end. */
 export type PanSession = {
   applyChange: (change: PanChange) => void;
-  complete: (velocity: ScreenPoint) => void;
-  cancel?: () => void;
+  completePan: (velocity: ScreenPoint) => void;
+  cancelPan?: () => void;
 };
 
 type PanStart = {
@@ -58,8 +58,8 @@ function startDragSession(initialDrag: Drag, camera: OrbitCamera, handlers: Drag
         handlers.onMove(drag.target, position);
       }
     },
-    complete: () => handlers.onEnd(drag.target, drag.position),
-    cancel: handlers.onCancel,
+    completePan: () => handlers.onEnd(drag.target, drag.position),
+    cancelPan: handlers.onCancel,
   };
 }
 
@@ -75,7 +75,7 @@ function startCameraSession(camera: OrbitCamera): PanSession {
         camera.orbitBy(translation);
       }
     },
-    complete(velocity) {
+    completePan(velocity) {
       if (!isMultiTouch) {
         camera.startInertia(velocity);
       }

@@ -62,11 +62,11 @@ export class MaterialSet {
     const countertop = getCountertopFinish(finishes.countertopId);
     const siding = getSidingFinish(finishes.sidingId);
     const [countertopMap, countertopNormalMap, sidingMap, sidingNormalMap, tintMask] = await Promise.all([
-      this.textures.load(countertop.albedo, TILED_COLOR),
-      this.textures.load(countertop.normal, TILED_DATA),
-      this.textures.load(siding.albedo, TILED_COLOR),
-      this.textures.load(siding.normal, TILED_DATA),
-      this.textures.load(siding.tintMask, TILED_DATA),
+      this.textures.getTexture(countertop.albedo, TILED_COLOR),
+      this.textures.getTexture(countertop.normal, TILED_DATA),
+      this.textures.getTexture(siding.albedo, TILED_COLOR),
+      this.textures.getTexture(siding.normal, TILED_DATA),
+      this.textures.getTexture(siding.tintMask, TILED_DATA),
     ]);
     if (finishes !== this.requestedFinishes) {
       return;

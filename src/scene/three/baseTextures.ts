@@ -17,13 +17,13 @@ export type BaseTextures = {
 
 export async function loadBaseTextures(textures: TextureCache): Promise<BaseTextures> {
   const [map, roughnessMap, metalnessMap, emissiveMap, paverMap, paverNormalMap, contactShadow] = await Promise.all([
-    textures.load(hardwareAlbedo, ATLAS_COLOR),
-    textures.load(hardwareRoughness, ATLAS_DATA),
-    textures.load(hardwareMetalness, ATLAS_DATA),
-    textures.load(hardwareEmissive, ATLAS_COLOR),
-    textures.load(paversAlbedo, TILED_COLOR),
-    textures.load(paversNormal, TILED_DATA),
-    textures.load(contactShadowImage, { ...LOOKUP_DATA, colorSpace: SRGBColorSpace }),
+    textures.getTexture(hardwareAlbedo, ATLAS_COLOR),
+    textures.getTexture(hardwareRoughness, ATLAS_DATA),
+    textures.getTexture(hardwareMetalness, ATLAS_DATA),
+    textures.getTexture(hardwareEmissive, ATLAS_COLOR),
+    textures.getTexture(paversAlbedo, TILED_COLOR),
+    textures.getTexture(paversNormal, TILED_DATA),
+    textures.getTexture(contactShadowImage, { ...LOOKUP_DATA, colorSpace: SRGBColorSpace }),
   ]);
   return {
     hardware: { map, roughnessMap, metalnessMap, emissiveMap },

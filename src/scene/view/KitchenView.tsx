@@ -24,7 +24,7 @@ export function KitchenView(props: KitchenViewProps) {
   const { size, viewport, updateLayout } = useViewLayout(insets);
   const { status, reportFrame, reportError, retryLoading } = useSceneStatus(props.onReady);
   const isVisible = status === 'ready';
-  // Without a patio the kitchen stands on an image behind the view, and must stay on its spot when both are resized.
+  // Without a patio the kitchen stands on an image behind the view, and must keep its position when both are resized.
   const shouldKeepFraming = isVisible && !hasPatio;
   const camera = useOrbitCamera({
     spec,

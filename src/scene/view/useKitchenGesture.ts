@@ -71,9 +71,9 @@ function createPanGesture(
     })
     .onEnd((event, isSuccessful) => {
       if (isSuccessful) {
-        state.session?.complete({ x: event.velocityX, y: event.velocityY });
+        state.session?.completePan({ x: event.velocityX, y: event.velocityY });
       } else {
-        state.session?.cancel?.();
+        state.session?.cancelPan?.();
       }
     });
 }

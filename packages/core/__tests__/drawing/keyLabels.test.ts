@@ -13,11 +13,11 @@ function getKeyY(key: string, targets: KeyTarget[]): number | undefined {
   return labels.find(label => label.text === key)?.center.y;
 }
 
-test('centers a key on an item that has room for it', () => {
+test('centers a key on an item that is large enough for it', () => {
   expect(getKeyY(DOOR.key, [GRILL, DOOR])).toBe(70);
 });
 
-describe('when one key has no room', () => {
+describe('when one key has no free position', () => {
   test('moves the key of an upper item above the view', () => {
     expect(getKeyY(GRILL.key, [GRILL, DOOR, OUTLET])).toBeLessThan(GRILL.area.minY);
   });

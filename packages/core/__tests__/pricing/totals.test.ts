@@ -54,7 +54,7 @@ describe('allocateMarkup', () => {
   const costsArbitrary = fc.array(fc.integer({ min: -100_000, max: 2_000_000 }), { maxLength: 40 });
   const markupArbitrary = fc.nat(300_000).map(thousandths => thousandths / 1000);
 
-  test('gives the spare cent to the largest remainder', () => {
+  test('allocates the remaining cent to the largest remainder', () => {
     expect(allocateMarkup([103, 104, 103], 10)).toEqual([113, 115, 113]);
   });
 

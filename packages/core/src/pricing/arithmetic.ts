@@ -2,12 +2,12 @@ import Big from 'big.js';
 
 // Big keeps decimal products exact: in binary floating point, a half cent can round down.
 
-export function takePercent(cents: Big.BigSource, percent: number): Big {
+export function getPercentOf(cents: Big.BigSource, percent: number): Big {
   return Big(cents).times(percent).div(100);
 }
 
 export function addPercent(cents: Big.BigSource, percent: number): Big {
-  return takePercent(cents, percent).plus(cents);
+  return getPercentOf(cents, percent).plus(cents);
 }
 
 export function roundToCent(cents: Big): number {

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { addPercent, roundToCent, sumCents, takePercent } from './arithmetic';
+import { addPercent, roundToCent, sumCents, getPercentOf } from './arithmetic';
 import type { QuoteLine } from './lines';
 import type { QuoteSettings } from './settings';
 
@@ -25,7 +25,7 @@ export function calculateQuoteTotals(lines: LinePrice[], rates: QuoteRates): Quo
   const unroundedSubtotalCents = addPercent(lineSumCents, rates.markupPct);
   const subtotalCents = roundToCent(unroundedSubtotalCents);
   const totalCents = roundToCent(addPercent(unroundedSubtotalCents, rates.taxPct));
-  const depositCents = rates.fixedDepositCents ?? roundToCent(takePercent(totalCents, rates.depositPct));
+  const depositCents = rates.fixedDepositCents ?? roundToCent(getPercentOf(totalCents, rates.depositPct));
   return {
     lineSumCents,
     subtotalCents,
