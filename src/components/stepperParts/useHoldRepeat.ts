@@ -1,5 +1,6 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { HOLD_REPEAT } from '../../constants/motion';
+import { useStableCallback } from '../../hooks/useStableCallback';
 
 export type HoldCallbacks = {
   /** Called before the first step of a hold, so that the caller can merge its steps into one undo step. */
@@ -13,9 +14,10 @@ type HoldControls = { startHold: () => void; endHold: () => void };
 /** Calls `onRepeat` at decreasing intervals between `startHold` and `endHold`. */
 export function useHoldRepeat(onRepeat: () => void, { onHoldStart, onHoldEnd }: HoldCallbacks): HoldControls {
   const [isHeld, setIsHeld] = useState(false);
-  const emitRepeat = useEffectEvent(onRepeat);
-  const emitHoldStart = useEffectEvent(() => onHoldStart?.());
-  const emitHoldEnd = useEffectEvent(() => onHoldEnd?.());
+  // React 19.2 does not update an effect event in a component that `memo` wraps.
+  const emitRepeat = useStableCallback(onRepeat);
+  const emitHoldStart = useStableCallback(() => onHoldStart?.());
+  const emitHoldEnd = useStableCallback(() => onHoldEnd?.());
 
   useEffect(() => {
     if (!isHeld) {
@@ -34,7 +36,7 @@ export function useHoldRepeat(onRepeat: () => void, { onHoldStart, onHoldEnd }: 
       clearTimeout(timer);
       emitHoldEnd();
     };
-  }, [isHeld]);
+  }, [isHeld, emitRepeat, emitHoldStart, emitHoldEnd]);
 
   return { startHold: () => setIsHeld(true), endHold: () => setIsHeld(false) };
 }

@@ -20,14 +20,14 @@ export function DesignerSheets({ controls, maxHeight }: DesignerSheetsProps) {
   const workspace = useWorkspace(controls);
   const { editor, selection, sheet, openSheet, closeSheet } = workspace;
   const dockedProps = { onHeightChange: controls.setSheetHeight, onClose: closeSheet };
-  const sectionProps = { editor, section: selection.section };
 
   switch (sheet?.kind) {
     case 'section':
       return (
         <SectionSheet
           {...dockedProps}
-          {...sectionProps}
+          editor={editor}
+          section={selection.section}
           tab={sheet.tab}
           onTabChange={tab => openSheet({ kind: 'section', tab })}
         />
@@ -35,7 +35,7 @@ export function DesignerSheets({ controls, maxHeight }: DesignerSheetsProps) {
     case 'plunge':
       return (
         <DockedSheet {...dockedProps} title={getSectionTitle(editor.spec, selection.section)} gap="small">
-          <PlungeControls {...sectionProps} />
+          <PlungeControls editor={editor} sectionId={selection.sectionId} />
         </DockedSheet>
       );
     case 'catalog':

@@ -19,7 +19,7 @@ export function PartTouchArea({ part, ...context }: PartTouchAreaProps) {
   const distanceIn = convertOffsetForSide(part, part.box.minX, layout.side);
   const pan = useDragGesture(context, `elevation-pan-${part.id}`, shiftIn => createShiftStep(part, shiftIn));
   const selectPart = useStableCallback(() => workspace.selection.selectTarget(part.target));
-  const nudgePart = useStableCallback((direction: number) =>
+  const shiftPart = useStableCallback((direction: number) =>
     workspace.commitStep(createShiftStep(part, direction * Math.sign(layout.inchesPerPoint))),
   );
 
@@ -31,7 +31,7 @@ export function PartTouchArea({ part, ...context }: PartTouchAreaProps) {
       label={part.name}
       value={distanceIn}
       valueText={`${formatInches(distanceIn)} from the left`}
-      onAdjust={nudgePart}
+      onAdjust={shiftPart}
       onActivate={selectPart}
     />
   );

@@ -1,15 +1,20 @@
-import { getDefaultPlunge } from '@patiowright/core';
+import { findSection, getDefaultPlunge } from '@patiowright/core';
 import { useCatalog } from '../../../hooks/useCatalog';
+import type { EditActions } from '../useDesignEditor';
 import { useDesignField } from '../useDesignField';
 import { FeatureSwitch } from './FeatureSwitch';
 import { LengthRow } from './LengthRow';
-import type { SectionControlsProps } from './types';
 
-export function PlungeControls({ editor, section }: SectionControlsProps) {
+/** Reads the section from the store, so that a `LengthRow` unmounts in the commit that removes the plunge area. */
+export function PlungeControls({ editor, sectionId }: { editor: EditActions; sectionId: string }) {
   const catalog = useCatalog();
   const spec = useDesignField(editor.designId, 'spec');
+  const section = findSection(spec, sectionId);
+  if (!section) {
+    return null;
+  }
   const { plunge } = section;
-  const command = { type: 'setPlunge', sectionId: section.id } as const;
+  const command = { type: 'setPlunge', sectionId } as const;
 
   return (
     <FeatureSwitch

@@ -21,7 +21,7 @@ export function SectionControls({ editor, sectionId }: { editor: EditActions; se
       <RaisedBarControls editor={editor} section={section} />
       <OverhangControls editor={editor} section={section} />
       <BacksplashControls editor={editor} section={section} />
-      <PlungeControls editor={editor} section={section} />
+      <PlungeControls editor={editor} sectionId={sectionId} />
     </>
   );
 }
