@@ -146,6 +146,12 @@ describe('with a paid deposit', () => {
     expect(amounts).toMatchObject({ paidCents: amounts.manufacturerTotalCents, balanceCents: 0 });
   });
 
+  test('an order with a recorded balance is labeled as paid in full', async () => {
+    await submitBalance();
+
+    expect(await readOrderPage()).toContain('Payment Paid in full');
+  });
+
   test('a balance that a refund has changed since its confirmation page is not recorded', async () => {
     await updateCharge('charge.refunded', { amount_refunded: 10_000 });
 
@@ -173,6 +179,12 @@ describe('with a paid deposit', () => {
     expect(await deposit.reloadOrder()).toMatchObject({ status: 'cancelled', depositState: 'refunded' });
   });
 
+  test('a cancelled order explains its zero balance', async () => {
+    await submitAction('cancel');
+
+    expect(await readOrderPage()).toContain('Balance $0.00 Nothing is due on a canceled order.');
+  });
+
   test('the recorded balance of a cancelled order is flagged for a manual refund', async () => {
     await submitBalance();
 
@@ -181,10 +193,17 @@ describe('with a paid deposit', () => {
     expect(await readOrderPage()).toContain('Manual refund.');
   });
 
-  test("a dispute is flagged with the payment's reference", async () => {
+  test('a dispute links to the payment in Stripe', async () => {
     await updateCharge('charge.dispute.created', { disputed: true });
 
-    expect(await readOrderPage()).toMatch(new RegExp(`Payment disputed.*${deposit.session.payment_intent.id}`));
+    const { html } = await browser.openPage(`/office/orders/${deposit.order.id}`);
+    expect(html).toContain(`href="https://dashboard.stripe.com/payments/${deposit.session.payment_intent.id}"`);
+  });
+
+  test('a disputed deposit is not labeled as paid', async () => {
+    await updateCharge('charge.dispute.created', { disputed: true });
+
+    expect(await readOrderPage()).toContain('Payment Disputed');
   });
 
   test("a refund from Stripe's dashboard is flagged", async () => {

@@ -2,28 +2,36 @@ import { formatMoney } from '@patiowright/core';
 import type { OrderRecord } from '../../orders/orderRecords';
 import type { PaymentRow } from '../../payments/schema';
 
-type PaymentProblem = { title: string; message: string };
+const STRIPE_PAYMENTS_URL = 'https://dashboard.stripe.com/payments';
+
+type PaymentProblem = { title: string; message: string; stripeUrl?: string };
 
 function findPaymentProblem(order: OrderRecord, payment: PaymentRow): PaymentProblem | undefined {
   const amount = formatMoney(payment.amountCents);
-  const reference = `Stripe, under payment ${payment.paymentIntentId}`;
+  const stripeUrl = `${STRIPE_PAYMENTS_URL}/${payment.paymentIntentId}`;
   if (payment.isDisputed) {
-    return { title: 'Payment disputed', message: `The buyer’s bank disputes ${amount}. Respond in ${reference}.` };
+    return { title: 'Payment disputed', message: `The buyer’s bank disputes ${amount}.`, stripeUrl };
   }
   if (payment.state === 'refundFailed') {
     return {
       title: 'Refund failed',
-      message: `${amount} didn’t reach the buyer, so return it another way. The reason is in ${reference}.`,
+      message: `${amount} didn’t reach the buyer, so return it another way.`,
+      stripeUrl,
     };
   }
   // The refund of a cancelled order or of a second payment is routine.
   if (payment.isAccepted && payment.refundedCents > 0 && order.status !== 'cancelled') {
     return {
       title: 'Deposit refunded',
-      message: `${formatMoney(payment.refundedCents)} was refunded in ${reference}. It no longer counts as paid.`,
+      message: `${formatMoney(payment.refundedCents)} was refunded in Stripe. It no longer counts as paid.`,
+      stripeUrl,
     };
   }
   return undefined;
+}
+
+export function isDepositDisputed(payments: PaymentRow[]): boolean {
+  return payments.some(payment => payment.isAccepted && payment.isDisputed);
 }
 
 /** What staff must follow up outside the back office. */

@@ -3,11 +3,12 @@ import type { OrderRecord } from '../../../orders/orderRecords';
 import { getNetDepositCents } from '../../../payments/paymentQueries';
 import { Notice } from '../../../web/Notice';
 import type { FormState } from '../../forms';
+import { isDepositDisputed } from '../paymentProblems';
 import { ConfirmationPage } from './ConfirmationPage';
 import { NoteField } from './NoteField';
 
 function describeDepositRefund({ payments, depositState }: OrderRecord): string {
-  if (payments.some(payment => payment.isAccepted && payment.isDisputed)) {
+  if (isDepositDisputed(payments)) {
     return 'The disputed deposit isn’t refunded, because the bank has already taken it back.';
   }
   if (depositState === 'refundFailed') {

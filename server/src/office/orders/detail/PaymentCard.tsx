@@ -5,6 +5,7 @@ import { Badge, type BadgeTone } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { DateText } from '../../components/DateText';
 import { buildOrderPath } from '../../paths';
+import { isDepositDisputed } from '../paymentProblems';
 
 const DEPOSIT_TONES: Record<DepositState, BadgeTone> = {
   unpaid: 'warning',
@@ -16,9 +17,15 @@ const DEPOSIT_TONES: Record<DepositState, BadgeTone> = {
   refundFailed: 'error',
 };
 
-function DepositBadge({ order: { status, depositState } }: { order: OrderRecord }) {
+function PaymentBadge({ order: { status, depositState, payments, amounts } }: { order: OrderRecord }) {
   if (status === 'cancelled' && depositState === 'unpaid') {
     return null;
+  }
+  if (isDepositDisputed(payments)) {
+    return <Badge label="Disputed" tone="error" />;
+  }
+  if (status !== 'cancelled' && depositState === 'paid' && amounts.balanceCents === 0) {
+    return <Badge label="Paid in full" tone="success" />;
   }
   return <Badge label={DEPOSIT_STATE_LABELS[depositState]} tone={DEPOSIT_TONES[depositState]} />;
 }
@@ -26,7 +33,7 @@ function DepositBadge({ order: { status, depositState } }: { order: OrderRecord 
 export function PaymentCard({ order }: { order: OrderRecord }) {
   const { amounts, balanceReceivedAt, balanceReceivedCents } = order;
   return (
-    <Card title="Payment" accessory={<DepositBadge order={order} />}>
+    <Card title="Payment" accessory={<PaymentBadge order={order} />}>
       <dl className="amounts">
         <dt>Manufacturer total</dt>
         <dd>{formatMoney(amounts.manufacturerTotalCents)}</dd>
@@ -38,6 +45,7 @@ export function PaymentCard({ order }: { order: OrderRecord }) {
       {order.status === 'submitted' && (
         <p className="caption">Production can start once the {formatMoney(amounts.depositCents)} deposit is paid.</p>
       )}
+      {order.status === 'cancelled' && <p className="caption">Nothing is due on a canceled order.</p>}
       {balanceReceivedAt && (
         <p className="caption">
           {formatMoney(balanceReceivedCents)} was recorded as received on <DateText date={balanceReceivedAt} />.
