@@ -11,7 +11,7 @@ import { ALL_FIELDS_SPEC } from '../../sampleDesigns';
 import { startServerProcess } from '../../server/startServerProcess';
 import { captureWebPage, captureWebPageVariants } from '../captureWebPage';
 import { LONG_NAME } from '../longName';
-import { createClientOrder, POOLSIDE_BAR } from '../orderSamples';
+import { createClientOrder, GRILL_RUN, POOLSIDE_BAR } from '../orderSamples';
 
 test.use({ deviceScaleFactor: 1 });
 
@@ -41,7 +41,7 @@ test('an order in the back office', async ({ page, serverUrl }) => {
 
 test('a canceled order in the back office', async ({ page, serverUrl }) => {
   const user = await signUpTeamAdmin(serverUrl);
-  const order = await createOrder(user);
+  const order = await createClientOrder(user, GRILL_RUN);
   await signInAsStaff(page, serverUrl);
   await page.goto(`${serverUrl}/office/orders/${order.id}`);
   await captureWebPage(page, 'office-order-unpaid');
@@ -57,7 +57,7 @@ test('a canceled order in the back office', async ({ page, serverUrl }) => {
 
 test('the last steps of an order in the back office', async ({ page, serverUrl }) => {
   const user = await signUpTeamAdmin(serverUrl);
-  const order = await createOrder(user);
+  const order = await createClientOrder(user, GRILL_RUN);
   await progressOrder(user, order.id, { status: 'inProduction' });
   await signInAsStaff(page, serverUrl);
   await page.goto(`${serverUrl}/office/orders/${order.id}/advance?status=shipped`);
@@ -109,7 +109,9 @@ test('the order list in the back office', async ({ page, serverUrl }) => {
   await captureWebPage(page, 'office-not-found');
 
   const user = await signUpTeamAdmin(serverUrl);
-  await Promise.all(Array.from({ length: PAGE_SIZE + 2 }, () => createOrder(user)));
+  await createClientOrder(user, POOLSIDE_BAR);
+  await createClientOrder(user, GRILL_RUN);
+  await Promise.all(Array.from({ length: PAGE_SIZE }, () => createOrder(user)));
   await page.goto(`${serverUrl}/office/orders?search=${user.email}`);
   await getLink(page, 'Next').click();
   await captureWebPage(page, 'office-orders-last-page');

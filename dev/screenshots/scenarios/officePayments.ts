@@ -1,10 +1,10 @@
-import { createOrder, getOrder, payDeposit, setOrderStatus } from '../../apiClient';
+import { getOrder, payDeposit, setOrderStatus } from '../../apiClient';
 import { signUpTeamAdmin } from '../../browser/account';
 import { getButton } from '../../browser/designer';
 import { expect, test } from '../../browser/fixtures';
 import { getLink, signInAsStaff } from '../../browser/office';
 import { captureWebPage } from '../captureWebPage';
-import { createClientOrder, failDeposit, POOLSIDE_BAR } from '../orderSamples';
+import { createClientOrder, failDeposit, GRILL_RUN, POOLSIDE_BAR } from '../orderSamples';
 
 test.use({ deviceScaleFactor: 1 });
 
@@ -23,7 +23,7 @@ test('a bank debit in the back office', async ({ page, serverUrl }) => {
 
 test('an unfinished refund in the back office', async ({ page, serverUrl }) => {
   const user = await signUpTeamAdmin(serverUrl);
-  const order = await createOrder(user);
+  const order = await createClientOrder(user, GRILL_RUN);
   await payDeposit(user, order.id);
   await signInAsStaff(page, serverUrl);
   await page.goto(`${serverUrl}/office/orders/${order.id}/balance`);

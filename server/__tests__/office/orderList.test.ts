@@ -50,6 +50,12 @@ test.each(['1001', '#1001', 'Order 1001', 'LAKEVIEW', 'quarry@', 'Петрова
   },
 );
 
+test('an order without a picture shows its plan', async () => {
+  const { html } = await browser.openPage('/office/orders');
+
+  expect(html).toMatch(/class="thumbnail"[^>]*><svg xmlns/);
+});
+
 test('a search without matches says so', async () => {
   const { html } = await browser.openPage('/office/orders?search=99999999999');
 

@@ -27,7 +27,7 @@ import { buildCutoutSchedule, type ScheduleEntry } from './schedule';
 import type { DrawingSheet } from './sectionDrawing';
 import { createRoundedRectangle } from './shapes';
 import { listDesignSpecifications } from './specifications';
-import type { Primitive, Rectangle, Shape } from './types';
+import type { Drawing, Primitive, Rectangle, Shape } from './types';
 
 /** The edge of the plan behind a section, by the sign of that section's rotation. */
 const REAR_EDGES: { edge: ChainEdge; rotationSign: number }[] = [
@@ -37,6 +37,8 @@ const REAR_EDGES: { edge: ChainEdge; rotationSign: number }[] = [
 ];
 
 const PRODUCT_CORNER_RADIUS = 2;
+
+type CounterProduct = ScheduleEntry & { area: Rectangle };
 
 /** Draws the whole kitchen from above, with its corner units and the products on its counter. */
 export function buildOverallDrawing(spec: DesignSpec, { catalog, size }: DrawingOptions): DrawingSheet {
@@ -56,23 +58,36 @@ export function buildOverallDrawing(spec: DesignSpec, { catalog, size }: Drawing
   };
 }
 
-function drawPlan(spec: DesignSpec, schedule: ScheduleEntry[], scale: number): Primitive[] {
+/** Draws the overall plan without labels or dimensions, scaled to fit in `size`. */
+export function buildPlanThumbnail(spec: DesignSpec, { catalog, size }: DrawingOptions): Drawing {
+  const { minX, maxX, minZ, maxZ } = getPlanBounds(spec);
+  const scale = Math.min(size.width / (maxX - minX), size.height / (maxZ - minZ));
+  const structure = drawPlanParts(getPlanOutlines(spec), scale).filter(primitive => primitive.kind === 'shape');
+  const products = listCounterProducts(spec, buildCutoutSchedule(spec, catalog), scale);
+  return createDrawing([...structure, ...products.map(drawProductOutline)]);
+}
+
+function listCounterProducts(spec: DesignSpec, schedule: ScheduleEntry[], scale: number): CounterProduct[] {
   const placements = getSectionPlacements(spec);
-  const plunges = placements.flatMap((placement): PlanPart[] => {
-    const plungeBox = getPlungeBox(placement.section);
-    return plungeBox ? [{ ...toPlanRectangle(placement, plungeBox), kind: 'plunge' }] : [];
-  });
-  const products = schedule
+  return schedule
     .filter(entry => isTopMounted(entry.product))
     .map(entry => {
       const outline = toPlanRectangle(placements[entry.section.index], entry.bodyBox);
       return { ...entry, area: scalePlanRectangle(outline, scale) };
     });
+}
+
+function drawPlan(spec: DesignSpec, schedule: ScheduleEntry[], scale: number): Primitive[] {
+  const plunges = getSectionPlacements(spec).flatMap((placement): PlanPart[] => {
+    const plungeBox = getPlungeBox(placement.section);
+    return plungeBox ? [{ ...toPlanRectangle(placement, plungeBox), kind: 'plunge' }] : [];
+  });
+  const products = listCounterProducts(spec, schedule, scale);
   const structure = drawPlanParts([...getPlanOutlines(spec), ...plunges], scale);
   return addKeyLabels([...structure, ...products.map(drawProductOutline)], products);
 }
 
-function drawProductOutline({ product, area }: ScheduleEntry & { area: Rectangle }): Shape {
+function drawProductOutline({ product, area }: CounterProduct): Shape {
   const isRound = product.modelType === 'kamado' || product.modelType === 'domeOven';
   const radius = isRound ? Math.min(area.maxX - area.minX, area.maxY - area.minY) / 2 : PRODUCT_CORNER_RADIUS;
   return createRoundedRectangle('product', area, { top: radius, bottom: radius });

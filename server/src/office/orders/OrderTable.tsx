@@ -24,7 +24,7 @@ function OrderRow({ order }: { order: OrderRecord }) {
     <tr>
       <td>
         <div className="summary">
-          <OrderThumbnail mediaId={order.thumbnailMediaId} />
+          <OrderThumbnail order={order} />
           <div>
             <a className="row-link truncated" href={buildOrderPath(order.id)}>
               {order.snapshot.designName}

@@ -1,7 +1,22 @@
-import { Icon } from '../../web/Icon';
+import { buildPlanThumbnail, type DrawingSize } from '@patiowright/core';
+import { DrawingSvg } from '../../documents/DrawingSvg';
+import type { OrderRecord } from '../../orders/orderRecords';
 import { useOfficePage } from '../pageContext';
+import { DRAWING_PALETTE } from './drawingPalette';
 
-export function OrderThumbnail({ mediaId }: { mediaId: string | null }) {
+const PLAN_SIZE: DrawingSize = { width: 52, height: 34 };
+
+/** Falls back to the plan when the picture was never uploaded, or was deleted with its team. */
+export function OrderThumbnail({ order: { thumbnailMediaId, snapshot } }: { order: OrderRecord }) {
   const { getImageUrl } = useOfficePage();
-  return <span className="thumbnail">{mediaId ? <img src={getImageUrl(mediaId)} alt="" /> : <Icon name="box" />}</span>;
+  const { spec, catalog } = snapshot;
+  return (
+    <span className="thumbnail" aria-hidden>
+      {thumbnailMediaId ? (
+        <img src={getImageUrl(thumbnailMediaId)} alt="" />
+      ) : (
+        <DrawingSvg drawing={buildPlanThumbnail(spec, { catalog, size: PLAN_SIZE })} palette={DRAWING_PALETTE} />
+      )}
+    </span>
+  );
 }

@@ -21,7 +21,7 @@ export function ConfirmationPage({ order, action, submitButton, hiddenFields, ch
     <OfficePage sectionId="orders" title={`${submitButton.label}?`} backLink={orderLink}>
       <Form action={`${orderLink.href}/${action}`} hiddenFields={hiddenFields} className="card stack form-column">
         <div className="summary">
-          <OrderThumbnail mediaId={order.thumbnailMediaId} />
+          <OrderThumbnail order={order} />
           <div>
             <strong>{order.snapshot.designName}</strong>
             <p className="caption">{`${orderLink.label} · ${order.buyer.teamName}`}</p>
