@@ -92,6 +92,18 @@ select.input {
   background: var(--surface) url('chevron.svg') no-repeat right 12px center;
 }
 
+.input::-webkit-calendar-picker-indicator {
+  width: 20px;
+  height: 20px;
+  padding: 0;
+  background: url('calendar.svg') no-repeat center;
+  cursor: pointer;
+}
+
+.input[type='date'][value='']:not(:focus) {
+  color: var(--text-secondary);
+}
+
 textarea.input {
   min-height: calc(3lh + 22px);
   /* The top padding and the borders add 12px, so the last visible line is whole. */

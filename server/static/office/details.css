@@ -13,8 +13,14 @@ time {
 }
 
 .product-details .specifications {
-  grid-template-columns: 1fr 1fr;
+  grid-template-columns: repeat(auto-fill, minmax(max(140px, 40%), 1fr));
   row-gap: 20px;
+}
+
+.notice a {
+  color: inherit;
+  font-weight: 600;
+  white-space: nowrap;
 }
 
 .warning-list {

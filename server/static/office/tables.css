@@ -16,6 +16,7 @@
   color: var(--text-secondary);
   font-size: 13px;
   font-weight: 400;
+  white-space: nowrap;
 }
 
 .table tbody tr {
@@ -51,7 +52,11 @@
   inset: 0;
 }
 
-.table .badge + p {
+.product-table .row {
+  row-gap: 2px;
+}
+
+.table :is(.badge, .row) + p {
   margin-top: 2px;
 }
 
@@ -77,8 +82,7 @@
   height: 52px;
   overflow: hidden;
   border-radius: 10px;
-  background: var(--surface-muted);
-  color: var(--text-secondary);
+  background: var(--scene);
 }
 
 .thumbnail img {
@@ -109,7 +113,11 @@
   }
 
   .order-table th:nth-child(n + 3) {
-    width: 160px;
+    width: 140px;
+  }
+
+  .order-table :is(th, td):nth-child(n + 2) {
+    padding-left: 0;
   }
 
   .product-table td:not(:first-child) {

@@ -23,7 +23,7 @@ function ProductRow({ product }: { product: Product }) {
         <p className="caption">{product.sku}</p>
       </td>
       <td>{CATEGORY_LABELS[product.category]}</td>
-      <td className="secondary">{isPlaceableProduct(product) && formatSize(product)}</td>
+      <td className="secondary">{isPlaceableProduct(product) ? formatSize(product) : '—'}</td>
       <td className="figure">{formatUnitPrice(product)}</td>
     </tr>
   );

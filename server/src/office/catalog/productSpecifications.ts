@@ -23,7 +23,7 @@ export function listProductSpecifications(product: Product): Specification[] {
     return [
       { label: 'SKU', value: product.sku },
       { label: 'Type', value: CATEGORY_LABELS[product.category] },
-      { label: 'Sold by', value: isPricedPerFoot(product) ? 'The foot' : 'The unit' },
+      { label: 'Pricing', value: isPricedPerFoot(product) ? 'Per foot' : 'Per item' },
     ];
   }
   return [
