@@ -51,6 +51,12 @@ async function renderQuote(quote: Quote): Promise<PdfContent> {
   return readPdf(content);
 }
 
+test('a kitchen without seating has no note about stools', async () => {
+  const { text } = await renderQuote(buildQuote({}, { spec: createDesignSpec('straight') }));
+
+  expect(text).not.toContain('Stools');
+});
+
 describe('a furnished kitchen with markup', () => {
   const discount = { description: 'Spring discount', qty: 1, unitCents: -33_333 };
   const quote = buildQuote({ markupPct: 17.375, taxPct: 8.25, customLines: [discount] }, { spec: FURNISHED_L_SPEC });

@@ -1,4 +1,4 @@
-import { BRAND_COLORS, formatDate, isDeliveryIncluded, type Quote } from '@patiowright/core';
+import { BRAND_COLORS, formatDate, getSeatCount, isDeliveryIncluded, type Quote } from '@patiowright/core';
 import type { Column, Content } from 'pdfmake/interfaces';
 import { buildTotalsPanel } from './pricePanel';
 import { buildPageHeading, buildRule, SPACING } from './layout';
@@ -25,13 +25,14 @@ export function buildAcceptancePage(quote: Quote): Content[] {
 }
 
 function listConditions({ version, expiresAt, timeZone, snapshot }: Quote): string[] {
+  const hasSeating = snapshot.spec.sections.some(section => getSeatCount(snapshot.spec, section) > 0);
   return [
     `Prices are valid until ${formatDate(expiresAt, timeZone)}.`,
     `The kitchen is built to the drawings that follow, which show version ${version} of the design.`,
     isDeliveryIncluded(snapshot)
       ? 'Delivery is included.'
       : 'Delivery is not included unless it is listed under Pricing.',
-    'Stools are not included.',
+    ...(hasSeating ? ['Stools are not included.'] : []),
   ];
 }
 
