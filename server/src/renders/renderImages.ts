@@ -4,7 +4,8 @@ import { FONTS } from '../documents/pdf/fonts';
 import type { MediaFile } from '../media/media';
 
 const JPEG_QUALITY = 88;
-const LABEL = { text: 'AI illustration', font: 'Inter SemiBold 26', paddingPx: 14, marginPx: 24 };
+// The comma ends the family name. Without it, Pango reads SemiBold as a weight and finds no family Inter.
+const LABEL = { text: 'AI illustration', font: 'Inter SemiBold, 26', paddingPx: 14, marginPx: 24 };
 
 export type RenderUpload = { photo: MediaFile; overlay: MediaFile & ImageSize };
 
@@ -30,21 +31,23 @@ export async function prepareRenderImages({ photo, overlay }: RenderUpload): Pro
 export async function labelResult(result: Buffer, { widthPx, heightPx }: ImageSize): Promise<MediaFile> {
   const text = `<span foreground="white">${LABEL.text}</span>`;
   const { data, info } = await sharp({ text: { text, font: LABEL.font, fontfile: FONTS.Inter.bold, rgba: true } })
-    .flatten({ background: BRAND_COLORS.text })
-    .extend({
-      top: LABEL.paddingPx,
-      right: LABEL.paddingPx,
-      bottom: LABEL.paddingPx,
-      left: LABEL.paddingPx,
-      background: BRAND_COLORS.text,
-    })
     .png()
     .toBuffer({ resolveWithObject: true });
-  const left = widthPx - info.width - LABEL.marginPx;
-  const top = heightPx - info.height - LABEL.marginPx;
+  const size = { widthPx: info.width + 3 * LABEL.paddingPx, heightPx: info.height + 2 * LABEL.paddingPx };
+  const label = await drawPill(size)
+    .composite([{ input: data }])
+    .png()
+    .toBuffer();
+  const left = widthPx - size.widthPx - LABEL.marginPx;
+  const top = heightPx - size.heightPx - LABEL.marginPx;
   return encodeJpeg(
     sharp(result)
       .resize(widthPx, heightPx)
-      .composite([{ input: data, left, top }]),
+      .composite([{ input: label, left, top }]),
   );
+}
+
+function drawPill({ widthPx, heightPx }: ImageSize): Sharp {
+  const rectangle = `<rect width="100%" height="100%" rx="${heightPx / 2}" fill="${BRAND_COLORS.text}"/>`;
+  return sharp(Buffer.from(`<svg width="${widthPx}" height="${heightPx}">${rectangle}</svg>`));
 }
