@@ -64,7 +64,7 @@ test('the cost is not on the screen, even when the deposit equals it', async () 
 
   await launchOrder(user, order);
 
-  expect(screen.getByText('Order total $6,096.00')).toBeOnTheScreen();
+  expect(screen.getByText('Quote total $6,096.00')).toBeOnTheScreen();
   expect(screen.queryByText(/5,080/)).not.toBeOnTheScreen();
 });
 

@@ -159,7 +159,7 @@ describe('an edit that the server rejects', () => {
     const rendered = await renderQuote();
     await setPlan(rendered.user, 'free');
     await addCustomLine({ description: 'Demolition', price: '900' });
-    await screen.findByText(/Your plan doesn’t include this/);
+    await screen.findByText(/Custom lines come with Pro/);
     return rendered;
   }
 

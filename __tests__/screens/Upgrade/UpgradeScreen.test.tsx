@@ -48,7 +48,7 @@ test('says so when the server fails', async () => {
 
   await openUpgrade();
 
-  expect(await screen.findByText('We couldn’t load your plan.')).toBeOnTheScreen();
+  expect(await screen.findByText('We couldn’t load prices.')).toBeOnTheScreen();
 });
 
 test('offers no purchase offline', async () => {

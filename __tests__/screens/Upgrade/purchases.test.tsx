@@ -58,6 +58,23 @@ describe('on Free', () => {
     expect(screen.queryByText(/Purchase pending/)).not.toBeOnTheScreen();
   });
 
+  test('a pending purchase disables a second one', async () => {
+    phone.billing.purchaseOutcome.setValue('pending');
+
+    await pressButton('Upgrade to Pro');
+
+    await screen.findByText(/Purchase pending/);
+    expect(screen.getByRole('button', { name: 'Upgrade to Pro' })).toBeDisabled();
+  });
+
+  test('Check again confirms a purchase that the server has not stored', async () => {
+    await buyWhileServerFails();
+
+    await pressButton('Check again');
+
+    expect(await findPlanHeading('Pro')).toBeOnTheScreen();
+  });
+
   test('a purchase that the server has not stored stays unfinished', async () => {
     await buyWhileServerFails();
 

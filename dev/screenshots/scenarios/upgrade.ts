@@ -59,7 +59,7 @@ test('upgrade without prices', async ({ page, serverUrl, openApp }) => {
   await openUpgrade(page);
   await captureState(page, 'loading', /You’re on Free/);
   failRequests();
-  await captureState(page, 'error', /couldn’t load your plan/);
+  await captureState(page, 'error', /couldn’t load prices/);
 
   await page.unroute('**/v1/team/billing');
   await page.evaluate(() => window.services.billing.isAvailable.setValue(false));

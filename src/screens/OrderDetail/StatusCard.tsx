@@ -37,7 +37,7 @@ export function StatusCard({ order, isJustPaid }: StatusCardProps) {
           {!isNarrow && depositBadge}
         </Row>
         <SeparatedText variant="caption" color="textSecondary" isTabular>
-          {[order.clientName, `Order total ${formatMoney(order.totalCents)}`].filter(Boolean).join(' · ')}
+          {[order.clientName, `Quote total ${formatMoney(order.totalCents)}`].filter(Boolean).join(' · ')}
         </SeparatedText>
       </Column>
     </Card>

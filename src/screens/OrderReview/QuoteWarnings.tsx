@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { useFixDesignAction } from '../../components/quote/useFixDesignAction';
 import { Sheet } from '../../components/Sheet';
 
-const SUMMARY_MESSAGE = 'The kitchen is built exactly as designed.';
+const SUMMARY_MESSAGE = 'Unless you fix them, it’s built this way.';
 
 type WarningSummaryProps = { warnings: string[]; onFix: () => void };
 

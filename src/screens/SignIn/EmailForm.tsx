@@ -3,6 +3,7 @@ import { createSignInCodeRequestSchema } from '@patiowright/core';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { Button } from '../../components/Button';
+import { FieldError } from '../../components/FieldError';
 import { EMAIL_FIELD_PROPS } from '../../components/fieldProps';
 import { FormTextField } from '../../components/FormTextField';
 import { Column } from '../../components/Stack';
@@ -14,7 +15,7 @@ type EmailFormProps = { onCodeSent: (email: string) => void };
 
 export function EmailForm({ onCodeSent }: EmailFormProps) {
   const [requestSignInCode, codeRequest] = useRequestSignInCodeMutation();
-  const { control, handleSubmit, setError, formState } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     defaultValues: { email: '' },
     resolver: zodResolver(createSignInCodeRequestSchema),
   });
@@ -23,9 +24,7 @@ export function EmailForm({ onCodeSent }: EmailFormProps) {
     // The code screen avoids only a keyboard that opens after it has mounted.
     Keyboard.dismiss();
     const { error } = await requestSignInCode({ email });
-    if (error) {
-      setError('email', { message: getErrorMessage(error) });
-    } else {
+    if (!error) {
       onCodeSent(email);
     }
   });
@@ -42,6 +41,7 @@ export function EmailForm({ onCodeSent }: EmailFormProps) {
         enterKeyHint="send"
         onSubmitEditing={() => submitForm()}
       />
+      <FieldError message={codeRequest.error && getErrorMessage(codeRequest.error)} />
       <Button
         label={hasErrorCode(codeRequest.error, 'unreachable') ? 'Retry' : 'Send code'}
         isBusy={formState.isSubmitting}

@@ -24,7 +24,7 @@ export function OfferNotice({ offer, onUpdatePayment }: OfferNoticeProps) {
     case 'offline':
       return <Banner tone="neutral" icon="cloud-off-outline" message="Connect to see prices and change your plan." />;
     case 'serverFailed':
-      return <RetryBanner message="We couldn’t load your plan." onRetry={offer.retryRequest} />;
+      return <RetryBanner message="We couldn’t load prices." onRetry={offer.retryRequest} />;
     case 'storeFailed':
       return (
         <RetryBanner

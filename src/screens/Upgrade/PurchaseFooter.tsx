@@ -18,6 +18,8 @@ type PurchaseFooterProps = { selectedPlan: PaidPlan; offer: PlanOffer; actions: 
 export function PurchaseFooter({ selectedPlan, offer, actions }: PurchaseFooterProps) {
   const { openTerms, openPrivacyPolicy } = useLegalPages();
   const canManagePlan = offer.status !== 'adminRequired' && offer.status !== 'otherStore';
+  const subscription = offer.account?.subscription;
+  const isSelectedPlanEnding = subscription?.plan === selectedPlan && !subscription.isRenewing;
   const frequency =
     offer.status === 'ready'
       ? describeBillingPeriod(offer.products[selectedPlan].billingPeriod).frequency
@@ -29,9 +31,11 @@ export function PurchaseFooter({ selectedPlan, offer, actions }: PurchaseFooterP
       {actions.lastOutcome && <OutcomeNotice outcome={actions.lastOutcome} />}
       {canManagePlan && <PlanButton selectedPlan={selectedPlan} offer={offer} actions={actions} />}
       <Column gap="xxsmall">
-        <Text variant="caption" color="textSecondary" align="center">
-          Renews {frequency} until you cancel.
-        </Text>
+        {canManagePlan && !isSelectedPlanEnding && (
+          <Text variant="caption" color="textSecondary" align="center">
+            Renews {frequency} until you cancel.
+          </Text>
+        )}
         <Row gap="large" justify="center" style={styles.links}>
           {canManagePlan && <CaptionLink label="Manage or cancel" onPress={actions.openManagement} />}
           <CaptionLink label="Terms" onPress={openTerms} />
@@ -47,12 +51,16 @@ function PlanButton({ selectedPlan, offer, actions }: PurchaseFooterProps) {
   if (selectedPlan === plan || selectedPlan === offer.account?.subscription?.scheduledPlan) {
     return <Button label="Manage subscription" variant="secondary" onPress={actions.openManagement} />;
   }
+  const outcomeStatus = actions.lastOutcome?.status;
+  if (outcomeStatus === 'unconfirmed') {
+    return <Button label="Check again" variant="secondary" onPress={actions.startRestore} />;
+  }
   const planLabel = PLAN_LABELS[selectedPlan];
   return (
     <Button
       label={isHigherPlan(selectedPlan, plan) ? `Upgrade to ${planLabel}` : `Switch to ${planLabel} at renewal`}
       isBusy={actions.runningAction === 'buy'}
-      isDisabled={offer.status !== 'ready' || actions.runningAction === 'restore'}
+      isDisabled={offer.status !== 'ready' || actions.runningAction === 'restore' || outcomeStatus === 'pending'}
       onPress={() => offer.account && actions.startPurchase(offer.account, selectedPlan)}
     />
   );

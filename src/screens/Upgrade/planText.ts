@@ -3,13 +3,11 @@ import {
   FREE_DESIGN_LIMIT,
   MONTHLY_RENDER_LIMIT,
   PLAN_LABELS,
-  type Feature,
   type PaidPlan,
   type Subscription,
   type SubscriptionPlan,
 } from '@patiowright/core';
-
-type Headline = { title: string; subtitle: string };
+import type { Headline } from '../../constants/featureHeadlines';
 
 export const PLAN_BENEFITS: Record<PaidPlan, string[]> = {
   pro: ['Unlimited designs', 'Quote PDFs, plans and custom lines', 'Order and track delivery'],
@@ -19,20 +17,6 @@ export const PLAN_BENEFITS: Record<PaidPlan, string[]> = {
     'See it full size in your yard',
     `${MONTHLY_RENDER_LIMIT} photo renders a month`,
   ],
-};
-
-export const FEATURE_HEADLINES: Record<Feature, Headline> = {
-  unlimitedDesigns: {
-    title: 'Keep unlimited designs',
-    subtitle: `Free keeps ${FREE_DESIGN_LIMIT}. Pro and Pro+ have no limit.`,
-  },
-  quotePdf: { title: 'Send this quote as a PDF', subtitle: 'PDFs come with Pro and Pro+.' },
-  drawings: { title: 'Get dimensioned plans', subtitle: 'Plans come with Pro and Pro+.' },
-  customLines: { title: 'Add your own line items', subtitle: 'Custom lines come with Pro and Pro+.' },
-  orders: { title: 'Order your kitchen', subtitle: 'Ordering comes with Pro and Pro+.' },
-  ask: { title: 'Just ask for what you want', subtitle: 'Ask comes with Pro+.' },
-  augmentedReality: { title: 'See it in your own yard', subtitle: 'AR and photo renders come with Pro+.' },
-  photoRenders: { title: 'Picture it in your yard', subtitle: 'Photo renders come with Pro+.' },
 };
 
 export const PLAN_HEADLINES: Record<SubscriptionPlan, Headline> = {

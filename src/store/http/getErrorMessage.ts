@@ -1,6 +1,7 @@
 import { formatMoney, MAX_CHARGE_CENTS, MIN_CHARGE_CENTS } from '@patiowright/core';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { secondsToMilliseconds } from 'date-fns/secondsToMilliseconds';
+import { FEATURE_HEADLINES } from '../../constants/featureHeadlines';
 import { isRequestError } from './requestError';
 
 const UNEXPECTED_ERROR_MESSAGE = 'That didn’t work. Please try again.';
@@ -47,7 +48,7 @@ export function getErrorMessage(error: unknown): string {
     case 'adminRequired':
       return 'Only a team admin can do that.';
     case 'planRequired':
-      return 'Your plan doesn’t include this. Upgrade to use it.';
+      return FEATURE_HEADLINES[error.feature].subtitle;
     case 'planLimitExceeded':
       return `The Free plan keeps ${error.limit} designs. Upgrade or delete one to add another.`;
 

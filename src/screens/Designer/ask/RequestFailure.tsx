@@ -12,7 +12,7 @@ export function RequestFailure({ error, onRetry }: { error: unknown; onRetry: ()
   }
   if (isLocked) {
     const action = { label: 'Upgrade', onPress: requestFeature };
-    return <Banner tone="primary" icon="lock-outline" message="Ask comes with Pro+." action={action} />;
+    return <Banner tone="primary" icon="lock-outline" message={message} action={action} />;
   }
   return <Banner tone="error" message={message} action={{ label: 'Retry', onPress: requestFeature }} />;
 }

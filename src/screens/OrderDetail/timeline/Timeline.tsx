@@ -22,7 +22,8 @@ export function Timeline({ order }: { order: Order }) {
 
 function TimelineRow({ step, nextStep }: { step: TimelineStep; nextStep: TimelineStep | undefined }) {
   const { colors } = useAppTheme();
-  const title = ORDER_STATUS_LABELS[step.status];
+  const isDepositUnpaid = step.status === 'depositPaid' && step.phase === 'upcoming';
+  const title = isDepositUnpaid ? 'Deposit' : ORDER_STATUS_LABELS[step.status];
   const day = step.at && formatDay(step.at);
   const label = [title, day ?? 'not yet', step.detail].filter(Boolean).join(', ');
   const lineColor = nextStep?.phase === 'upcoming' ? colors.border : colors.text;
