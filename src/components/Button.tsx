@@ -20,8 +20,8 @@ const VARIANT_COLORS = {
   plain: { container: 'transparent', content: 'text' },
 } satisfies Record<string, ColorPair>;
 
-/** A faded accent color would still read as the main action. */
-const DISABLED_PRIMARY_COLORS: ColorPair = { container: 'borderStrong', content: 'text' };
+/** Faded, the accent color would still read as the main action, and the muted one would vanish. */
+const DISABLED_COLORS: ColorPair = { container: 'borderStrong', content: 'text' };
 
 export type ButtonProps = Action & {
   variant?: keyof typeof VARIANT_COLORS;
@@ -55,7 +55,7 @@ function PlainButton({
 }: ButtonProps) {
   const { colors } = useAppTheme();
   const { container, content } =
-    isDisabled && variant === 'primary' ? DISABLED_PRIMARY_COLORS : VARIANT_COLORS[variant];
+    isDisabled && (variant === 'primary' || variant === 'secondary') ? DISABLED_COLORS : VARIANT_COLORS[variant];
   const isNarrow = useIsNarrowWindow();
   const visibleIcon = isLocked ? 'lock-outline' : icon;
   const pressUnlessBusy = () => {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SCREEN_PADDING, SPACING } from '../constants/layout';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -17,13 +18,14 @@ type ScreenHeaderProps = {
 
 export function ScreenHeader({ title, subtitle, subtitleDetail, onBack, onClose, actions }: ScreenHeaderProps) {
   const hasLeadingButton = Boolean(onBack ?? onClose);
+  const isNarrow = useIsNarrowWindow();
   return (
-    <Row gap="xsmall" style={[styles.header, hasLeadingButton && styles.headerWithButton]}>
+    <Row gap={isNarrow ? 'xxsmall' : 'xsmall'} style={[styles.header, hasLeadingButton && styles.headerWithButton]}>
       {onBack && <IconButton icon="chevron-left" label="Back" onPress={onBack} />}
       {onClose && <IconButton icon="close" label="Close" onPress={onClose} />}
       <Column isFlexible>
         {title ? (
-          <Text role="heading" variant="heading" numberOfLines={1}>
+          <Text role="heading" variant={isNarrow ? 'control' : 'heading'} numberOfLines={1}>
             {title}
           </Text>
         ) : null}
@@ -53,5 +55,5 @@ const styles = StyleSheet.create({
   },
   headerWithButton: { paddingLeft: SPACING.xsmall },
   subtitle: { flexShrink: 1 },
-  subtitleDetail: { flexShrink: 0 },
+  subtitleDetail: { flexShrink: 0, marginRight: SPACING.xsmall },
 });

@@ -74,7 +74,7 @@ test('a running render turns into its result without a refresh', async () => {
 
 test('Retry on a failed render asks the server for another attempt', async () => {
   await launchWithUnfinishedRender({ state: 'failed', error: 'modelUnavailable' });
-  await screen.findByText(/doesn’t count toward your monthly renders/);
+  await screen.findByText(/didn’t use up a render/);
   const fetchSpy = jest.spyOn(fixture.phone.network, 'fetch');
 
   await pressButton('Retry');
@@ -99,6 +99,15 @@ test('at the monthly limit, it says when there are more renders', async () => {
 
   expect(await screen.findByText('No renders left until Feb 1, 2030')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
+});
+
+test('at the monthly limit, Retry on a failed render is disabled', async () => {
+  const render: Render = { ...(await createServerRender(fixture)), state: 'failed', error: 'modelUnavailable' };
+  editRenderPages(fixture.phone, page => ({ ...page, items: [render], quota: { ...page.quota, remainingCount: 0 } }));
+
+  await launchGallery(fixture);
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeDisabled();
 });
 
 describe('earlier renders stay', () => {

@@ -59,3 +59,8 @@ div:has([aria-label^='Zoom in']) + div > [role='img'] {
 [style*='display: none'] > [aria-hidden='true'] {
   visibility: hidden !important;
 }
+
+/* A phone does not draw the inactive tabs. */
+[style*='z-index: -1'] {
+  visibility: hidden;
+}

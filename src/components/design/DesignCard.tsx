@@ -34,7 +34,10 @@ export function DesignCard({ design, onPress, onMenuPress }: DesignCardProps) {
       <Card aria-label={label} onPress={onPress}>
         <View>
           <DesignPreview spec={design.spec} thumbnailUrl={design.thumbnailUrl} />
-          <Row gap="xsmall" style={styles.badges}>
+          <Row
+            gap="xsmall"
+            style={[styles.badges, design.thumbnailUrl ? styles.badgesOnPaving : styles.badgesAbovePlan]}
+          >
             {orderStatus && <OrderStatusBadge status={orderStatus} />}
             <SyncBadge saveStatus={design.saveStatus} />
           </Row>
@@ -76,7 +79,9 @@ export function DesignCard({ design, onPress, onMenuPress }: DesignCardProps) {
 }
 
 const styles = StyleSheet.create({
-  badges: { position: 'absolute', top: SPACING.medium, left: SPACING.medium, right: SPACING.medium, flexWrap: 'wrap' },
+  badges: { position: 'absolute', left: SPACING.medium, right: SPACING.medium, flexWrap: 'wrap' },
+  badgesOnPaving: { bottom: SPACING.small },
+  badgesAbovePlan: { top: SPACING.small },
   summary: { paddingHorizontal: SPACING.large, paddingVertical: SPACING.medium },
   summaryBeforeMenu: { paddingRight: MIN_TOUCH_SIZE + SPACING.xsmall },
   clientName: { flexShrink: 1 },

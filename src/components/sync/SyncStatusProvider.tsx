@@ -14,7 +14,9 @@ const OFFLINE_BANNER = <OfflineBanner />;
 
 function buildToast(notice: SaveNotice, openSaveQueue: () => void): ToastOptions {
   if (notice.type === 'conflictResolved') {
-    return { message: `Someone else saved “${notice.designName}” first, so your save is version ${notice.version}.` };
+    return {
+      message: `“${notice.designName}” was saved on another device first, so your save is version ${notice.version}.`,
+    };
   }
   const message =
     notice.type === 'clientRejected'

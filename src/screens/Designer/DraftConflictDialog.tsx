@@ -17,7 +17,7 @@ export function DraftConflictDialog({ designId }: { designId: string }) {
       isOpen
       isDestructive
       title="There’s a newer version"
-      message={`Someone on your team saved version ${version} after you started your draft. Opening it discards your draft. Keep your draft to save it as the next version.`}
+      message={`Version ${version} was saved on another device after you started your draft. Opening it discards your draft. Keep your draft to save it as the next version.`}
       confirmLabel={`Open version ${version}`}
       cancelLabel="Keep my draft"
       onConfirm={() => dispatch(discardChanges(designId))}

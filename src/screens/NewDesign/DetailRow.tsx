@@ -16,5 +16,5 @@ export function DetailRow({ label, children }: DetailRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: CONTROL_HEIGHT, paddingHorizontal: SPACING.large, paddingVertical: SPACING.small },
+  row: { minHeight: CONTROL_HEIGHT, paddingHorizontal: SPACING.large, paddingVertical: SPACING.xsmall },
 });

@@ -1,6 +1,7 @@
 import { FUEL_TYPE_LABELS, FUEL_TYPES, type FuelType } from '@patiowright/core';
 import { StyleSheet } from 'react-native';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { SPACING } from '../../constants/layout';
 import { DetailRow } from './DetailRow';
 
 const FUEL_OPTIONS = FUEL_TYPES.map(value => ({ value, label: FUEL_TYPE_LABELS[value] }));
@@ -16,4 +17,4 @@ export function FuelRow(props: FuelRowProps) {
   );
 }
 
-const styles = StyleSheet.create({ control: { flex: 1, maxWidth: MAX_CONTROL_WIDTH } });
+const styles = StyleSheet.create({ control: { flex: 1, maxWidth: MAX_CONTROL_WIDTH, marginVertical: SPACING.xsmall } });

@@ -81,7 +81,7 @@ export function NewDesignScreen({ navigation, route }: ScreenProps<'NewDesign'>)
   );
   return (
     <Screen
-      isFullWidth={isLandscape}
+      hasColumns
       header={<ScreenHeader title="New design" onClose={navigation.goBack} actions={describeChip} />}
       footer={
         <Button

@@ -32,7 +32,7 @@ export function VersionCard({ version, markupPct, isLatest, onPress }: VersionCa
           isCompact={!isWideWindow}
           style={[styles.preview, !isWideWindow && styles.compactPreview]}
         />
-        <Column gap="xxsmall" isFlexible={!isWideWindow}>
+        <Column gap="xsmall" isFlexible={!isWideWindow}>
           <Row justify="space-between" style={styles.wrappingRow}>
             <Text variant="heading">Version {version.version}</Text>
             <Text weight="semibold" isTabular>

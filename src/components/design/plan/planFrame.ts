@@ -10,7 +10,7 @@ import {
 /** The SVG viewBox, which is about the size of a design card's preview on a phone. */
 export const PLAN_VIEW_SIZE = { width: 360, height: 225 };
 
-const MARGIN = { horizontal: 56, vertical: 36 };
+const MARGIN = { horizontal: 56, vertical: 46 };
 const MAX_POINTS_PER_INCH = 1.8;
 const STOOL_RADIUS_IN = 7;
 

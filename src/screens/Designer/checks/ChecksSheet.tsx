@@ -22,7 +22,7 @@ export function ChecksSheet({ workspace, ...sheetProps }: WorkspaceProps & Docke
       {...sheetProps}
       title="Design checks"
       subtitle="What an installer would look for"
-      footer={canAddAll && <Button label="Add everything that’s missing" isCompact onPress={addMissingItems} />}
+      footer={canAddAll && <Button label="Add everything that’s missing" onPress={addMissingItems} />}
     >
       <FadeOnChange contentKey={String(warnings.length)}>
         {warnings.length === 0 ? (

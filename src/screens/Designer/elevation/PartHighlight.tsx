@@ -7,7 +7,7 @@ import {
   type ItemGeometry,
 } from '@patiowright/core';
 import { PixelRatio, StyleSheet, View } from 'react-native';
-import Svg from 'react-native-svg';
+import Svg, { G } from 'react-native-svg';
 import { DrawingLayer } from '../../../components/drawing/DrawingLayer';
 import { memoizeByValue } from '../../../components/memoizeByValue';
 import { TONE_COLORS, type Tone } from '../../../constants/colors';
@@ -18,6 +18,8 @@ import { listProjectionInputs, type ElevationLayout } from './layout';
 
 type HighlightProps = { layout: ElevationLayout; tone: Tone };
 
+/** A door stays visible through the sink bowl that hangs behind it. */
+const ITEM_FILL_OPACITY = 0.55;
 const PLUNGE_FILL_OPACITY = 0.15;
 /** Room for the strokes beside a product's body. */
 const SYMBOL_PADDING = SPACING.small;
@@ -57,7 +59,9 @@ function PlainCenteredSymbol({ layout, tone, geometry }: HighlightProps & { geom
 
   return (
     <Svg aria-hidden {...getSvgAttributes(bounds)} style={{ marginLeft: bounds.minX }}>
-      <DrawingLayer primitives={shapes} tone={tone} />
+      <G fillOpacity={ITEM_FILL_OPACITY}>
+        <DrawingLayer primitives={shapes} tone={tone} />
+      </G>
     </Svg>
   );
 }

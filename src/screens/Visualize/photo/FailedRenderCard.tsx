@@ -10,6 +10,7 @@ import { useToast } from '../../../hooks/useToast';
 import { useRetryRenderMutation } from '../../../store/api/rendersApi';
 import { getErrorMessage } from '../../../store/http/getErrorMessage';
 import { UnfinishedRenderCard } from './UnfinishedRenderCard';
+import { useRenderQuota } from './useRenderQuota';
 
 const ERROR_MESSAGES: Record<RenderError, string> = {
   photoRejected: 'The AI service wouldn’t accept this photo. Try another one.',
@@ -22,6 +23,7 @@ export function FailedRenderCard({ render, error }: { render: Render; error: Ren
   const { runWithConsent, consentSheetProps } = useAiConsent();
   const [retryRender, { isLoading }] = useRetryRenderMutation();
   const { isLocked, requestFeature } = useFeatureGate('photoRenders', () => runWithConsent(sendRetry));
+  const quota = useRenderQuota(render.designId);
 
   async function sendRetry(): Promise<void> {
     const result = await retryRender(render.id);
@@ -35,7 +37,7 @@ export function FailedRenderCard({ render, error }: { render: Render; error: Ren
       render={render}
       statusIcon={<Icon name="alert-circle-outline" size="small" color="error" />}
       title="Render didn’t finish"
-      message={`${ERROR_MESSAGES[error]} It doesn’t count toward your monthly renders.`}
+      message={`${ERROR_MESSAGES[error]} This attempt didn’t use up a render.`}
     >
       <Row justify="flex-end">
         {error !== 'photoRejected' && (
@@ -47,6 +49,7 @@ export function FailedRenderCard({ render, error }: { render: Render; error: Ren
             isFlexible
             isBusy={isLoading}
             isLocked={isLocked}
+            isDisabled={quota?.remainingCount === 0}
             onPress={requestFeature}
           />
         )}

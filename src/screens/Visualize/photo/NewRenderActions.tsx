@@ -5,9 +5,9 @@ import { Text } from '../../../components/Text';
 import { useFeatureGate } from '../../../hooks/useFeatureGate';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useListRendersInfiniteQuery } from '../../../store/api/rendersApi';
 import { PhotoPermissionSheet } from './PhotoPermissionSheet';
 import { usePhotoPicker } from './usePhotoPicker';
+import { useRenderQuota } from './useRenderQuota';
 
 function formatQuota(quota: RenderQuota | undefined): string {
   if (!quota) {
@@ -25,8 +25,7 @@ export function NewRenderActions({ designId }: { designId: string }) {
   const picker = usePhotoPicker(photo => navigation.navigate('PhotoPlacement', { designId, photo }));
   const library = useFeatureGate('photoRenders', () => picker.pickPhoto('library'));
   const camera = useFeatureGate('photoRenders', () => picker.pickPhoto('camera'));
-  const { currentData } = useListRendersInfiniteQuery(designId);
-  const quota = camera.isLocked ? undefined : currentData?.pages[0].quota;
+  const quota = useRenderQuota(designId);
   const buttonProps = { isLocked: camera.isLocked, isDisabled: !isOnline || quota?.remainingCount === 0 };
 
   return (

@@ -6,7 +6,7 @@ import type { ChangeStep } from './changeStep';
 const FINISH_FIELDS: { key: keyof Finishes; title: string }[] = [
   { key: 'countertopId', title: 'Countertop' },
   { key: 'sidingId', title: 'Siding' },
-  { key: 'colorId', title: 'Color' },
+  { key: 'colorId', title: 'Siding color' },
   { key: 'trimId', title: 'Corner trim' },
 ];
 
