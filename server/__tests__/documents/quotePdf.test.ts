@@ -150,6 +150,12 @@ test.each([
   expect((await readPdf(content)).pageTexts[0]).toContain('Deposit to start');
 });
 
+test('explains the key letters on a cover without a picture', async () => {
+  const { pageTexts } = await renderQuote(buildQuote({}, { spec: FURNISHED_L_SPEC }));
+
+  expect(pageTexts[0]).toMatch(/[A-Z]: Grill/);
+});
+
 test('prints all of 200 custom lines', async () => {
   const customLines = Array.from({ length: 200 }, () => ({ description: 'Paver', qty: 1, unitCents: 100 }));
 

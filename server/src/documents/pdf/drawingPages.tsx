@@ -20,6 +20,7 @@ import { DrawingSvg } from '../DrawingSvg';
 import { buildGrid, buildPageHeading, buildRule, buildSpecification, CONTENT_WIDTH, SPACING } from './layout';
 
 export type DocumentDesign = { spec: DesignSpec; catalog: Catalog };
+type LegendEntry = { key: string; label: string };
 
 /** A drawing's labels are sized for a phone. Laying it out larger and reducing it gives them a print size. */
 const PRINT_SCALE = 0.75;
@@ -27,6 +28,7 @@ const PRINT_SCALE = 0.75;
 const SECTION_VIEWS_HEIGHT = 560;
 const VIEW_TITLE_HEIGHT = 36;
 const KEYED_PLAN_HEIGHT = 350;
+const COVER_LEGEND_HEIGHT = 30;
 
 function getLayoutSize(printHeight: number): DrawingSize {
   return { width: CONTENT_WIDTH / PRINT_SCALE, height: printHeight / PRINT_SCALE };
@@ -44,20 +46,33 @@ function renderDrawings(drawings: Drawing[], maxHeight: number): Content[] {
   }));
 }
 
-export function buildOverallPlan({ spec, catalog }: DocumentDesign, maxHeight: number): Content {
+function buildOverallPlan({ spec, catalog }: DocumentDesign, maxHeight: number): Content {
   const { views } = buildOverallDrawing(spec, { catalog, size: getLayoutSize(maxHeight) });
   const drawings = views.map(view => view.drawing);
   return renderDrawings(drawings, maxHeight);
 }
 
+function listLegendEntries({ spec, catalog }: DocumentDesign): LegendEntry[] {
+  return buildCutoutSchedule(spec, catalog)
+    .filter(({ product }) => isTopMounted(product))
+    .map(({ key, product }) => ({ key, label: getProductLabel(product) }));
+}
+
+/** The overall plan with its legend as a caption. `maxHeight` is for both. */
+export function buildCoverPlan(design: DocumentDesign, maxHeight: number): Content {
+  const legend = listLegendEntries(design).map(({ key, label }) => `${key}: ${label}`);
+  return [
+    buildOverallPlan(design, maxHeight - COVER_LEGEND_HEIGHT),
+    { text: ['Seen from above', ...legend].join(' · '), style: 'label', alignment: 'center', marginTop: SPACING.small },
+  ];
+}
+
 /** The overall plan with a legend of the products that it shows. */
 export function buildKeyedPlan(design: DocumentDesign): Content {
-  const legend = buildCutoutSchedule(design.spec, design.catalog)
-    .filter(({ product }) => isTopMounted(product))
-    .map(({ key, product }) => ({
-      columns: [{ text: key, bold: true, width: SPACING.large }, getProductLabel(product)],
-      columnGap: 0,
-    }));
+  const legend = listLegendEntries(design).map(({ key, label }) => ({
+    columns: [{ text: key, bold: true, width: SPACING.large }, label],
+    columnGap: 0,
+  }));
   return [
     { stack: [buildOverallPlan(design, KEYED_PLAN_HEIGHT)], marginBottom: SPACING.large },
     buildGrid(legend),
