@@ -26,7 +26,7 @@ describe('a furnished kitchen', () => {
     ['a gas model number with its fuel', 'BLZ-4LTE3-NG · Natural gas'],
     ['a cut-out with its position', 'A Coyote 24 in refrigerator Left 23¾ × 22¾ × 33¼ 4⅛″ 0″'],
     ['the gas load', 'Gas load, natural gas 80,000 BTU/h'],
-    ['the powered products', 'GFCI-protected supply Refrigerator (A)'],
+    ['the powered products', 'GFCI-protected supply 24 in refrigerator (A)'],
     ['the water connections', 'Supply and drain Drop-in sink (C)'],
   ])('lists %s', (_, expectedText) => {
     expect(text).toContain(expectedText);
@@ -40,6 +40,12 @@ test('prints no gas load when no appliance has a known rating', async () => {
   const { text } = await renderDrawings({ spec });
 
   expect(text).toContain('Gas load, propane Not listed Pizza oven (A), see rating plate');
+});
+
+test('lists the propane version of a gas model in a propane kitchen', async () => {
+  const { text } = await renderDrawings({ spec: { ...FURNISHED_L_SPEC, fuelType: 'propane' } });
+
+  expect(text).toContain('Propane version of BLZ-4LTE3-NG');
 });
 
 test('marks a customer-supplied product as not shipped', async () => {

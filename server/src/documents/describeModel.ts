@@ -7,5 +7,10 @@ export function describeModel({ sku = '' }: QuoteLine, { spec, catalog }: Docume
   if (!product || !isPlaceableProduct(product)) {
     return '';
   }
-  return [product.modelNumber, product.needsGas && FUEL_TYPE_LABELS[spec.fuelType]].filter(Boolean).join(' · ');
+  const { modelNumber, needsGas } = product;
+  // `modelNumber` often identifies the natural gas version, as in BLZ-3LBM-NG.
+  if (modelNumber && needsGas && spec.fuelType === 'propane') {
+    return `Propane version of ${modelNumber}`;
+  }
+  return [modelNumber, needsGas && FUEL_TYPE_LABELS[spec.fuelType]].filter(Boolean).join(' · ');
 }

@@ -99,5 +99,7 @@ function buildUtilitySummary(label: string, requirement: string, lines: string[]
 }
 
 function describeEntry({ key, product }: ScheduleEntry): string {
-  return `${getProductLabel(product)} (${key})`;
+  // The `fridge` category includes ice makers, which its label would call refrigerators.
+  const label = product.category === 'fridge' ? product.name : getProductLabel(product);
+  return `${label} (${key})`;
 }
