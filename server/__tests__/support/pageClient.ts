@@ -3,6 +3,7 @@ import { CSRF_FIELD_NAME } from '../../src/web/csrf';
 
 const CSRF_TOKEN_PATTERN = new RegExp(`name="${CSRF_FIELD_NAME}" value="([^"]+)"`);
 
+/** `html` omits `wbr` elements, so that an email address is one string. */
 export type PageResponse = { status: number; headers: Record<string, string>; html: string; csrfToken?: string };
 
 /** Like a browser, it keeps cookies and submits the CSRF token of the last form that it loaded. It follows no redirect. */
@@ -17,7 +18,7 @@ export function createPageClient(baseUrl: string): PageClient {
 
   function readPage({ status, headers, text }: Response): PageResponse {
     csrfToken = CSRF_TOKEN_PATTERN.exec(text)?.[1] ?? csrfToken;
-    return { status, headers, html: text, csrfToken };
+    return { status, headers, html: text?.replaceAll('<wbr/>', ''), csrfToken };
   }
 
   async function submitForm(path: string, fields?: Record<string, unknown>): Promise<PageResponse> {

@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { ButtonLink } from '../web/ButtonLink';
+import { EmailAddressLine } from '../web/EmailAddress';
 import { MessagePage } from '../web/MessagePage';
 import { Notice } from '../web/Notice';
 import { PageLayout } from '../web/PageLayout';
@@ -33,7 +34,7 @@ export function DeletionFormPage({ children }: PropsWithChildren) {
 export function AccountDeletedPage({ email }: { email: string }) {
   const message = (
     <>
-      We deleted the account for <strong className="email-address">{email}</strong>
+      We deleted the account for <EmailAddressLine email={email} />
     </>
   );
   return (
@@ -47,7 +48,7 @@ export function AccountDeletedPage({ email }: { email: string }) {
 export function AccountNotFoundPage({ email }: { email: string }) {
   const message = (
     <>
-      Nothing was deleted, because there’s no Patiowright account for <strong className="email-address">{email}</strong>
+      Nothing was deleted, because there’s no Patiowright account for <EmailAddressLine email={email} />
     </>
   );
   return (

@@ -1,5 +1,6 @@
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '@patiowright/core';
 import { ButtonLink } from './ButtonLink';
+import { EmailAddressLine } from './EmailAddress';
 import { Form } from './Form';
 import { SubmitButton, type SubmitButtonProps } from './SubmitButton';
 import { TextField } from './TextField';
@@ -35,7 +36,7 @@ export function CodeStep({ path, email, submitButton, error }: CodeStepProps) {
     <div className="card stack stack-tight">
       <Form action={getVerificationPath(path)} hiddenFields={{ email }}>
         <p>
-          Enter the code we sent to <strong className="email-address">{email}</strong>
+          Enter the code we sent to <EmailAddressLine email={email} />
         </p>
         <TextField
           name="code"

@@ -1,3 +1,4 @@
+import { EmailAddress } from '../../web/EmailAddress';
 import { Form } from '../../web/Form';
 import { Icon } from '../../web/Icon';
 import { SubmitButton } from '../../web/SubmitButton';
@@ -26,7 +27,9 @@ export function OfficeNavigation({ sectionId }: { sectionId?: SectionId }) {
         ))}
       </nav>
       <Form action={OFFICE_PATHS.signOut} className="staff-account">
-        <p className="caption">{staffEmail}</p>
+        <p className="caption">
+          <EmailAddress email={staffEmail} />
+        </p>
         <SubmitButton label="Sign out" variant="text" />
       </Form>
     </>

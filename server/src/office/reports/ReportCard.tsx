@@ -1,4 +1,5 @@
 import { REPORT_REASON_LABELS } from '@patiowright/core';
+import { EmailLink } from '../../web/EmailAddress';
 import { Form } from '../../web/Form';
 import { SubmitButton } from '../../web/SubmitButton';
 import { Badge } from '../components/Badge';
@@ -27,7 +28,7 @@ export function ReportCard({ report }: { report: ContentReport }) {
       </div>
       <footer className="row row-spread">
         <p className="caption">
-          <a href={`mailto:${reporterEmail}`}>{reporterEmail}</a>
+          <EmailLink email={reporterEmail} />
           <br />
           Reported <DateText date={report.createdAt} />
         </p>

@@ -1,4 +1,5 @@
 import type { OrderRecord } from '../../../orders/orderRecords';
+import { EmailLink } from '../../../web/EmailAddress';
 import { Notice } from '../../../web/Notice';
 import { Card } from '../../components/Card';
 import { Quotation } from '../../components/Quotation';
@@ -9,7 +10,7 @@ export function BuyerCard({ order: { buyer, note, teamId } }: { order: OrderReco
       <div>
         <strong>{buyer.teamName}</strong>
         <p>{buyer.name}</p>
-        <a href={`mailto:${buyer.email}`}>{buyer.email}</a>
+        <EmailLink email={buyer.email} />
       </div>
       {note && <Quotation label="Their note" text={note} />}
       {teamId === null && (

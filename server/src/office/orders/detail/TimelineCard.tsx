@@ -1,6 +1,7 @@
 import { isFinalStatus, ORDER_STATUS_LABELS, ORDER_STEPS } from '@patiowright/core';
 import type { OrderRecord } from '../../../orders/orderRecords';
 import type { OrderEventRow } from '../../../orders/schema';
+import { EmailAddress } from '../../../web/EmailAddress';
 import { Icon } from '../../../web/Icon';
 import { Card } from '../../components/Card';
 import { DateText } from '../../components/DateText';
@@ -19,7 +20,11 @@ function TimelineEvent({ event, isCurrent }: { event: OrderEventRow; isCurrent: 
           </span>
         </div>
         {event.note && <p className="user-text">{event.note}</p>}
-        {event.staffEmail && <p className="caption">By {event.staffEmail}</p>}
+        {event.staffEmail && (
+          <p className="caption">
+            By <EmailAddress email={event.staffEmail} />
+          </p>
+        )}
       </div>
     </li>
   );
