@@ -100,6 +100,14 @@ select.input {
   cursor: pointer;
 }
 
+.input::-webkit-datetime-edit-month-field:focus-within,
+.input::-webkit-datetime-edit-day-field:focus-within,
+.input::-webkit-datetime-edit-year-field:focus-within {
+  border-radius: 4px;
+  background: var(--primary-container);
+  color: var(--on-primary-container);
+}
+
 .input[type='date'][value='']:not(:focus) {
   color: var(--text-secondary);
 }
