@@ -49,6 +49,12 @@ describe('buildSectionDrawing', () => {
     expect(listLabelTexts(sheet, 'Front')).toContain('9″');
   });
 
+  test('draws a plunge area in the top view', () => {
+    const [topView] = drawFirstSection(buildSingleSectionSpec({ plunge: buildPlunge(20) })).views;
+
+    expect(topView.drawing.primitives).toContainEqual(expect.objectContaining({ style: 'recess' }));
+  });
+
   test('dimensions a raised bar and its overhang', () => {
     const sheet = drawFirstSection(buildSingleSectionSpec({ stepUp: { heightIn: 5, depthIn: 8 }, overhangIn: 13 }));
 

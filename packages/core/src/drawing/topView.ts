@@ -47,14 +47,16 @@ function listPlanParts(spec: DesignSpec, section: Section): PlanPart[] {
   const body = getSectionBox(section);
   const plungeBox = getPlungeBox(section);
   const { barBox, overhangBoxes, backsplashBoxes } = getBackGeometry(spec, section);
-  const parts: PlanPart[] = [
-    { ...body, kind: 'section' },
-    ...(plungeBox ? [{ ...plungeBox, kind: 'plunge' as const }] : []),
+  const backParts: PlanPart[] = [
     ...(barBox ? [{ ...barBox, kind: 'bar' as const }] : []),
     ...overhangBoxes.map(box => ({ ...box, kind: 'overhang' as const })),
     ...backsplashBoxes.map(box => ({ ...box, kind: 'backsplash' as const })),
   ];
-  return parts.filter(part => containsSpan(part, body)).map(part => ({ ...part, minX: body.minX, maxX: body.maxX }));
+  return [
+    { ...body, kind: 'section' },
+    ...(plungeBox ? [{ ...plungeBox, kind: 'plunge' as const }] : []),
+    ...backParts.filter(part => containsSpan(part, body)).map(part => ({ ...part, minX: body.minX, maxX: body.maxX })),
+  ];
 }
 
 function measureTopView({ section, entries, scale }: SectionViewInput): DimensionChain[] {
