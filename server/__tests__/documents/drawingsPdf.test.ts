@@ -33,6 +33,15 @@ describe('a furnished kitchen', () => {
   });
 });
 
+test('lists an ice maker under the water connections', async () => {
+  const sections = [{ items: [{ productSku: 'FRG-BLAZE-ICE-15', offsetIn: 10 }] }];
+  const spec = defineDesignSpec({ layout: 'island', fuelType: 'propane', finishes: DEFAULT_FINISHES, sections });
+
+  const { text } = await renderDrawings({ spec });
+
+  expect(text).toContain('Supply and drain 15 in ice maker (A)');
+});
+
 test('prints no gas load when no appliance has a known rating', async () => {
   const sections = [{ items: [{ productSku: 'OVN-SUMMERSET-24', offsetIn: 10 }] }];
   const spec = defineDesignSpec({ layout: 'island', fuelType: 'propane', finishes: DEFAULT_FINISHES, sections });

@@ -89,8 +89,13 @@ function buildPowerSummary(schedule: ScheduleEntry[]): Content {
   return buildUtilitySummary('Power', 'GFCI-protected supply', entries.map(describeEntry));
 }
 
+/** The catalog has no field for an ice maker, which is in the `fridge` category. */
+function needsWater({ product }: ScheduleEntry): boolean {
+  return product.category === 'sink' || /\bice[ -]?(maker|machine)/i.test(product.name);
+}
+
 function buildWaterSummary(schedule: ScheduleEntry[]): Content {
-  const entries = schedule.filter(({ product }) => product.category === 'sink');
+  const entries = schedule.filter(needsWater);
   return buildUtilitySummary('Water', 'Supply and drain', entries.map(describeEntry));
 }
 
