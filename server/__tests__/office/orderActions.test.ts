@@ -179,10 +179,13 @@ describe('with a paid deposit', () => {
     expect(await deposit.reloadOrder()).toMatchObject({ status: 'cancelled', depositState: 'refunded' });
   });
 
-  test('a cancelled order explains its zero balance', async () => {
-    await submitAction('cancel');
+  test('a cancelled order shows its refund in place of a balance', async () => {
+    const amount = formatMoney(deposit.order.amounts.depositCents);
 
-    expect(await readOrderPage()).toContain('Balance $0.00 Nothing is due on a canceled order.');
+    await submitAction('cancel');
+    await stripeServer.server.runJobs();
+
+    expect(await readOrderPage()).toContain(`Paid ${amount} Refunded ${amount} Left to refund $0.00`);
   });
 
   test('the recorded balance of a cancelled order is flagged for a manual refund', async () => {

@@ -21,9 +21,9 @@ export function DeletionFormPage({ children }: PropsWithChildren) {
       <h1>Delete your account</h1>
       <p className="secondary">This takes effect at once and can’t be undone.</p>
       <ul className="bullets">
-        <li>Your name and email address are deleted.</li>
+        <li>Your profile and sign-in are deleted.</li>
         <li>So are the designs, clients and quotes of any team in which you’re the only member.</li>
-        <li>Orders you’ve submitted stay with the manufacturer.</li>
+        <li>Orders you’ve submitted stay with the manufacturer, with their contact and delivery details.</li>
       </ul>
       <SubscriptionNotice />
       {children}

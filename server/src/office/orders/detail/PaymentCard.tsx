@@ -1,4 +1,5 @@
 import { canRecordBalance, DEPOSIT_STATE_LABELS, formatMoney, type DepositState } from '@patiowright/core';
+import { Fragment } from 'react';
 import type { OrderRecord } from '../../../orders/orderRecords';
 import { ButtonLink } from '../../../web/ButtonLink';
 import { Badge, type BadgeTone } from '../../components/Badge';
@@ -30,22 +31,37 @@ function PaymentBadge({ order: { status, depositState, payments, amounts } }: { 
   return <Badge label={DEPOSIT_STATE_LABELS[depositState]} tone={DEPOSIT_TONES[depositState]} />;
 }
 
+function listAmountRows({ status, amounts, payments }: OrderRecord): { label: string; amountCents: number }[] {
+  if (status !== 'cancelled') {
+    return [
+      { label: 'Manufacturer total', amountCents: amounts.manufacturerTotalCents },
+      { label: 'Paid', amountCents: amounts.paidCents },
+      { label: 'Balance', amountCents: amounts.balanceCents },
+    ];
+  }
+  const refundedCents = payments.find(payment => payment.isAccepted)?.refundedCents ?? 0;
+  return [
+    { label: 'Paid', amountCents: amounts.paidCents + refundedCents },
+    { label: 'Refunded', amountCents: refundedCents },
+    { label: 'Left to refund', amountCents: amounts.paidCents },
+  ];
+}
+
 export function PaymentCard({ order }: { order: OrderRecord }) {
   const { amounts, balanceReceivedAt, balanceReceivedCents } = order;
   return (
     <Card title="Payment" accessory={<PaymentBadge order={order} />}>
       <dl className="amounts">
-        <dt>Manufacturer total</dt>
-        <dd>{formatMoney(amounts.manufacturerTotalCents)}</dd>
-        <dt>Paid</dt>
-        <dd>{formatMoney(amounts.paidCents)}</dd>
-        <dt>Balance</dt>
-        <dd>{formatMoney(amounts.balanceCents)}</dd>
+        {listAmountRows(order).map(({ label, amountCents }) => (
+          <Fragment key={label}>
+            <dt>{label}</dt>
+            <dd>{formatMoney(amountCents)}</dd>
+          </Fragment>
+        ))}
       </dl>
       {order.status === 'submitted' && (
         <p className="caption">Production can start once the {formatMoney(amounts.depositCents)} deposit is paid.</p>
       )}
-      {order.status === 'cancelled' && <p className="caption">Nothing is due on a canceled order.</p>}
       {balanceReceivedAt && (
         <p className="caption">
           {formatMoney(balanceReceivedCents)} was recorded as received on <DateText date={balanceReceivedAt} />.
