@@ -28,7 +28,7 @@ test('saves that wait, fail and recover', async ({ page, serverUrl, openApp }) =
   await createDesign(user);
   await setAirplaneMode(page, false);
   await expect(getButton(page, 'Review')).toBeVisible();
-  await page.getByText('wasn’t saved').tap();
+  await expect(getButton(page, 'Save as new')).toBeVisible();
   await captureScreenVariants(page, 'save-queue-rejected');
 
   await setPlan(user, 'pro');
