@@ -11,7 +11,7 @@ export function SelectionMark({ isSelected }: { isSelected: boolean }) {
   const halo = `0 0 0 ${SELECTED_BORDER_WIDTH}px ${colors.surface}`;
   const markColors = isSelected
     ? { backgroundColor: colors.text, borderColor: colors.text, boxShadow: halo }
-    : { backgroundColor: colors.surface, borderColor: colors.borderStrong };
+    : { backgroundColor: colors.surface, borderColor: colors.textSecondary };
   return (
     <Column align="center" justify="center" style={[styles.mark, markColors]}>
       {isSelected && <Icon name="check-bold" size="xsmall" color="surface" />}

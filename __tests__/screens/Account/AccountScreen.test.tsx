@@ -6,6 +6,7 @@ import { openAccountTab, renderAccount } from '../../support/account';
 import { fillField, pressButton, pressControl } from '../../support/interactions';
 import { renderApp, setAirplaneMode } from '../../support/phone';
 import { createPricedDesign } from '../../support/quote';
+import { chooseDesignAction, renderHome } from '../../support/saving';
 import { createUser, SERVER_URL } from '../../support/server';
 
 async function saveName(name: string) {
@@ -135,4 +136,14 @@ test("shows the app's version", async () => {
   await renderAccount(await createUser());
 
   expect(screen.getByText(`Patiowright ${version}`)).toBeOnTheScreen();
+});
+
+test('the Free plan’s design count includes a design that waits to sync', async () => {
+  const { phone } = await renderHome(['Lakeview patio']);
+  await setAirplaneMode(phone, true);
+  await chooseDesignAction('Lakeview patio', 'Duplicate');
+
+  await openAccountTab();
+
+  expect(await screen.findByText('2 of 3 designs used')).toBeOnTheScreen();
 });

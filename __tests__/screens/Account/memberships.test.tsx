@@ -155,7 +155,7 @@ describe('a removed member', () => {
     await chooseDesignAction('Shared design', 'Duplicate');
     await act(() => removeMember(admin, member.user.id));
     await setAirplaneMode(phone, false);
-    await screen.findByText(/Your unsynced changes stay on this phone/);
+    await screen.findByText(/Your unsynced changes stay on this device/);
     await pressButton('OK');
 
     await act(() => sendInvitation(admin, member.email));

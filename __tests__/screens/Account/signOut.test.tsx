@@ -49,7 +49,7 @@ describe('signing out', () => {
 
     await pressButton('Sign out');
 
-    expect(screen.getByText(/^Changes to 1 design are only on this phone/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Changes to 1 design are only on this device/)).toBeOnTheScreen();
     expect(await phone.secretStorage.readSecret()).not.toBeNull();
   });
 

@@ -63,7 +63,7 @@ describe('a client that was created offline', () => {
 
     await pressButton('Sign out');
 
-    expect(screen.getByText(/^Changes to 1 design and 1 client are only on this phone/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Changes to 1 design and 1 client are only on this device/)).toBeOnTheScreen();
   });
 
   test('leaves Waiting saves once it has synced', async () => {

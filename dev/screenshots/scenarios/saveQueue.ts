@@ -27,8 +27,8 @@ test('saves that wait, fail and recover', async ({ page, serverUrl, openApp }) =
 
   await createDesign(user);
   await setAirplaneMode(page, false);
-  await expect(getButton(page, 'Review')).toBeVisible();
-  await expect(getButton(page, 'Save as new')).toBeVisible();
+  await expect(getButton(page, 'Upgrade')).toBeVisible();
+  await expect(page.getByText('Quote changes')).toBeHidden();
   await captureScreenVariants(page, 'save-queue-rejected');
 
   await setPlan(user, 'pro');

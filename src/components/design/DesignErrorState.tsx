@@ -15,7 +15,7 @@ export function DesignErrorState({ query }: { query: QueryState }) {
       icon="trash-can-outline"
       tone="neutral"
       title="This design was deleted"
-      message="It was removed on another phone, or by someone on your team."
+      message="It was removed on another device, or by someone on your team."
       action={{ label: 'Back to designs', onPress: () => navigation.popTo('Tabs', { screen: 'Home' }) }}
     />
   );

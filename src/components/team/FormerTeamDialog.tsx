@@ -30,7 +30,7 @@ export function FormerTeamDialog({ nextPrompt }: { nextPrompt: ReactNode }) {
       onCancel={closeDialog}
     >
       {formerTeam.hasUnsyncedWork && (
-        <Banner message="Your unsynced changes stay on this phone, and sync if you’re invited back." />
+        <Banner message="Your unsynced changes stay on this device, and sync if you’re invited back." />
       )}
     </ConfirmDialog>
   );

@@ -7,10 +7,11 @@ import { Text } from '../../components/Text';
 import { getHeroImage } from '../../constants/images';
 import { SPACING } from '../../constants/layout';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { useDesignQuota } from '../../hooks/useDesignQuota';
 import { useMe } from '../../hooks/useMe';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
-function formatPlanStatus({ planRenewsAt, isPlanRenewing, designCount }: Team): string {
+function formatPlanStatus({ planRenewsAt, isPlanRenewing }: Team, designCount: number): string {
   if (planRenewsAt === null) {
     return `${designCount} of ${FREE_DESIGN_LIMIT} designs used`;
   }
@@ -19,6 +20,7 @@ function formatPlanStatus({ planRenewsAt, isPlanRenewing, designCount }: Team): 
 
 export function CurrentPlanCard() {
   const { team } = useMe();
+  const { designCount } = useDesignQuota();
   const { colors, dark } = useAppTheme();
   const navigation = useAppNavigation();
   return (
@@ -26,7 +28,7 @@ export function CurrentPlanCard() {
       <Column gap="xxsmall" isFlexible style={styles.text}>
         <Text variant="title">{PLAN_LABELS[team.plan]} plan</Text>
         <Text variant="caption" color="textSecondary">
-          {formatPlanStatus(team)}
+          {formatPlanStatus(team, designCount)}
         </Text>
         <Row gap="xxsmall" style={styles.action}>
           <Text variant="label" weight="semibold" color="onPrimaryContainer">

@@ -31,7 +31,7 @@ export function ClientResults({ list: { clients, query }, onClearSearch }: Clien
         message={
           isOnline
             ? 'Try another name, address, phone or email.'
-            : 'While you’re offline, only clients on this phone are searched.'
+            : 'While you’re offline, only clients on this device are searched.'
         }
         secondaryAction={{ label: 'Show all clients', onPress: onClearSearch }}
       />

@@ -19,7 +19,7 @@ export function CrashScreen({ onRestart }: { onRestart: () => void }) {
       <EmptyState
         icon="hammer-wrench"
         title="Something went wrong"
-        message="Your unsaved work is kept as a draft on this phone. Restart to pick it up again."
+        message="Your unsaved work is kept as a draft on this device. Restart to pick it up again."
         action={{ label: 'Restart', icon: 'restart', isBusy: isRestarting, onPress: () => startTransition(restartApp) }}
       />
     </Screen>

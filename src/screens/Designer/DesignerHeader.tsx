@@ -6,9 +6,9 @@ import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useSaveDesign } from '../../hooks/useSaveDesign';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useServices } from '../../services/ServicesContext';
-import { selectLoadedDesign } from '../../store/designs/designSelectors';
-import type { LocalDesign } from '../../store/designs/localDesign';
+import { selectConflictingVersion, selectLoadedDesign } from '../../store/designs/designSelectors';
 import { useAppSelector } from '../../store/hooks';
+import type { RootState } from '../../store/rootReducer';
 import { useDesignField } from './useDesignField';
 import type { ControlsProps } from './useWorkspaceControls';
 
@@ -20,9 +20,7 @@ export function DesignerHeader({ controls: { editor, viewRef, proposedSpec } }: 
   const name = useDesignField(designId, 'name');
   const saveStatus = useDesignField(designId, 'saveStatus');
   const hasUnsavedChanges = useDesignField(designId, 'hasUnsavedChanges');
-  const subtitle = useAppSelector(state =>
-    formatSubtitle(selectLoadedDesign(state, designId), { isReadOnly, isNarrow }),
-  );
+  const subtitle = useAppSelector(state => selectSubtitle(state, designId, { isReadOnly, isNarrow }));
   const saveDesign = useSaveDesign(designId);
 
   const saveWithThumbnail = () => {
@@ -54,13 +52,15 @@ export function DesignerHeader({ controls: { editor, viewRef, proposedSpec } }: 
   );
 }
 
-function formatSubtitle(
-  design: LocalDesign,
+function selectSubtitle(
+  state: RootState,
+  designId: string,
   { isReadOnly, isNarrow }: { isReadOnly: boolean; isNarrow: boolean },
 ): string {
+  const design = selectLoadedDesign(state, designId);
   const statusLabels = isNarrow ? SHORT_STATUS_LABELS : STATUS_LABELS;
   const status = isReadOnly ? 'View only' : statusLabels[design.saveStatus];
-  if (design.version === null) {
+  if (design.version === null || selectConflictingVersion(state, designId) !== null) {
     return status;
   }
   return `${isNarrow ? 'v' : 'Version '}${design.version} · ${status}`;

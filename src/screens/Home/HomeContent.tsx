@@ -36,7 +36,7 @@ export function HomeContent({ list: { designs, ...list }, isFiltered, onClearFil
         message={
           isOnline
             ? 'Try another design or client name.'
-            : 'While you’re offline, only the designs on this phone are searched.'
+            : 'While you’re offline, only the designs on this device are searched.'
         }
         secondaryAction={{ label: 'Show all designs', onPress: onClearFilters }}
       />

@@ -27,7 +27,7 @@ export function SettingsNotice({ quote: { design, settingsError } }: WorkingQuot
     return (
       <Banner
         icon="cloud-sync-outline"
-        message="Your changes are safe on this phone. We’ll keep trying to sync them."
+        message="Your changes are safe on this device. We’ll keep trying to sync them."
       />
     );
   }

@@ -23,7 +23,7 @@ export function useCreateQuote({
 
   function findBlockingReason(): string | undefined {
     if (!isOnline) {
-      return 'PDFs and orders need a connection. Your quote is kept on this phone.';
+      return 'PDFs and orders need a connection. Your quote is kept on this device.';
     }
     return fieldError ?? settingsError;
   }

@@ -14,7 +14,7 @@ function getSummary(isOnline: boolean, hasRejectedWork: boolean): SyncStatus & {
       message: 'Some work couldn’t sync.',
     };
   }
-  const title = 'Safe on this phone';
+  const title = 'Safe on this device';
   return isOnline
     ? { icon: 'cloud-sync-outline', tone: 'success', title, message: 'What you save syncs by itself.' }
     : {

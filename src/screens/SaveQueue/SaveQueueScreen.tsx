@@ -27,7 +27,7 @@ export function SaveQueueScreen({ navigation }: ScreenProps<'SaveQueue'>) {
           icon="cloud-check-outline"
           tone="success"
           title="Everything is saved"
-          message="Nothing on this phone is waiting to sync."
+          message="Nothing on this device is waiting to sync."
           secondaryAction={{ label: 'Done', onPress: navigation.goBack }}
         />
       </Screen>

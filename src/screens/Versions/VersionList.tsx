@@ -29,7 +29,7 @@ export function VersionList({ designId, design, designQuery }: VersionListProps)
       <EmptyState
         icon="history"
         title="No versions yet"
-        message="This design is only on this phone so far. Its versions appear here once it is saved."
+        message="This design is only on this device so far. Its versions appear here once it is saved."
         secondaryAction={{ label: 'View waiting saves', onPress: () => navigation.navigate('SaveQueue') }}
       />
     );
