@@ -5,7 +5,6 @@ import { FONT_FAMILIES } from '../constants/typography';
 import { useAppTheme } from '../hooks/useAppTheme';
 
 const SIZES = {
-  small: { diameter: 28, fontSize: 12 },
   medium: { diameter: 40, fontSize: 15 },
   large: { diameter: 64, fontSize: 24 },
 } as const;

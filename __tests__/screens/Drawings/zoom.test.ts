@@ -23,3 +23,9 @@ test("a pan stops at the drawing's edges", () => {
 
   expect(getViewBox(BOUNDS, zoom, FRAME)).toBe('300 100 300 100');
 });
+
+test('a frame that has grown with the drawing shows its whole height', () => {
+  const zoom = applyPan({ ...NO_ZOOM, scale: 2, heightScale: 2 }, { x: -1000, y: -1000 }, FRAME);
+
+  expect(getViewBox(BOUNDS, zoom, FRAME)).toBe('300 0 300 200');
+});

@@ -1,8 +1,8 @@
 import { DELIVERY_SKU, MAX_CUSTOM_LINE_COUNT, type Catalog, type DesignSpec } from '@patiowright/core';
 import type { Page } from '@playwright/test';
 import { createDesign, setPlan, signUpUser, updateQuoteSettings } from '../../apiClient';
-import { getTemplateSpec, uploadTemplateThumbnail } from '../../apiClient/templates';
-import { getButton } from '../../browser/designer';
+import { getTemplateSpec } from '../../apiClient/templates';
+import { getButton, openDesigner } from '../../browser/designer';
 import { expect, test } from '../../browser/fixtures';
 import { setAirplaneMode, stallRequests } from '../../browser/network';
 import { openQuote } from '../../browser/quote';
@@ -84,9 +84,10 @@ test('the sheets of a quote', async ({ page, serverUrl, openApp }) => {
 test("a homeowner's quote on Free", async ({ page, serverUrl, openApp }) => {
   const user = await signUpUser(serverUrl, { accountType: 'homeowner' });
   const design = await createDesign(user, { spec: removeOutlets(getTemplateSpec(GRILL_RUN.templateId)) });
-  await uploadTemplateThumbnail(user, design.id, GRILL_RUN.templateId);
   await openApp(user);
-  await openQuote(page, design.name);
+  await Promise.all([page.waitForResponse('**/thumbnail'), openDesigner(page, design.name)]);
+  await getButton(page, 'Quote').tap();
+  await expect(getButton(page, 'Generate PDF')).toBeVisible();
   await captureScreenVariants(page, 'quote-gated');
   await getButton(page, 'Add a line or add-on').tap();
   await captureScreen(page, 'quote-extras-gated');

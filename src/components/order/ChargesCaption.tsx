@@ -13,7 +13,7 @@ export function ChargesCaption({ charges, quoteTotalCents }: ChargesCaptionProps
   const additions = isContractor ? 'markup, tax and custom lines' : 'tax and custom lines';
   return (
     <Text variant="caption" color="textSecondary">
-      {`The quote’s ${formatMoney(quoteTotalCents)} also covers your ${additions}.`}
+      {`The quote’s ${formatMoney(quoteTotalCents)} also covers any ${additions}.`}
       {charges.isDepositCapped && ' Its deposit is more than the manufacturer is owed, so you pay only their total.'}
     </Text>
   );

@@ -40,7 +40,7 @@ export function DrawingCard({ view: { title, drawing }, drawingWidth }: DrawingC
       </Row>
       <GestureDetector gesture={gesture}>
         <View accessible role="img" aria-label={`${title} drawing`} collapsable={false} style={styles.frame}>
-          <Svg {...frame} viewBox={getViewBox(bounds, zoom, frame)}>
+          <Svg width={frame.width} height={frame.height * zoom.heightScale} viewBox={getViewBox(bounds, zoom, frame)}>
             <DrawingLayer primitives={primitives} />
           </Svg>
         </View>

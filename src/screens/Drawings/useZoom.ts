@@ -5,7 +5,8 @@ import { applyPan, applyPinch, NO_ZOOM, type Zoom } from './zoom';
 
 type ZoomControls = { zoom: Zoom; isZoomed: boolean; gesture: ComposedGesture; toggleZoom: () => void };
 
-const BUTTON_ZOOM_SCALE = 2;
+/** The frame grows with the drawing, so the dimensions above and below it stay in view. */
+const BUTTON_ZOOM: Zoom = { ...NO_ZOOM, scale: 2, heightScale: 2 };
 /** Below the thresholds of the scroll view and the back swipe, so that a drag on a zoomed drawing moves the drawing. */
 const PAN_THRESHOLD = 4;
 
@@ -31,11 +32,5 @@ export function useZoom(viewTitle: string, { width, height }: DrawingSize): Zoom
     return Gesture.Simultaneous(pinch, pan);
   }, [viewTitle, width, height, isZoomed]);
 
-  function toggleZoom(): void {
-    // The lower part of a view holds its dimension chains, so the button zooms in on the top.
-    const pinch = { scaleChange: BUTTON_ZOOM_SCALE, focus: { x: width / 2, y: 0 } };
-    setZoom(isZoomed ? NO_ZOOM : applyPinch(NO_ZOOM, pinch, { width, height }));
-  }
-
-  return { zoom, isZoomed, gesture, toggleZoom };
+  return { zoom, isZoomed, gesture, toggleZoom: () => setZoom(isZoomed ? NO_ZOOM : BUTTON_ZOOM) };
 }

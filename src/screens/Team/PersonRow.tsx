@@ -15,7 +15,7 @@ export function PersonRow({ name, title = name, detail, tone, onOpenMenu }: Pers
       maxTitleLineCount={1}
       subtitle={detail}
       maxSubtitleLineCount={1}
-      leading={<Avatar name={name} size={isNarrow ? 'small' : 'medium'} tone={tone} />}
+      leading={!isNarrow && <Avatar name={name} tone={tone} />}
       trailingIcon={onOpenMenu && 'dots-horizontal'}
       onPress={onOpenMenu}
     />
