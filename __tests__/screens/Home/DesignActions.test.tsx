@@ -1,8 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { createClient, signUpTeammate } from '../../../dev/apiClient';
+import { Image } from 'react-native';
+import { createClient, createDesign, signUpTeammate } from '../../../dev/apiClient';
+import { uploadTemplateThumbnail } from '../../../dev/apiClient/templates';
 import { fillField, pressButton, pressControl } from '../../support/interactions';
-import { setAirplaneMode } from '../../support/phone';
+import { renderApp, setAirplaneMode } from '../../support/phone';
 import { chooseDesignAction, findDesignCard, listDesigns, renderHome, acquireLock } from '../../support/saving';
+import { createUser } from '../../support/server';
 
 test('renames a design', async () => {
   const { user } = await renderHome(['Lakeview patio']);
@@ -44,6 +47,18 @@ test('numbers the duplicate of a duplicate', async () => {
   await chooseDesignAction('Lakeview patio copy', 'Duplicate');
 
   expect(await findDesignCard('Lakeview patio copy 2', 'Version 1')).toBeOnTheScreen();
+});
+
+test('a duplicate shows the thumbnail of its original', async () => {
+  const user = await createUser();
+  const design = await createDesign(user, { name: 'Lakeview patio' });
+  await uploadTemplateThumbnail(user, design.id, 'entertainer');
+  await renderApp(user);
+
+  await chooseDesignAction('Lakeview patio', 'Duplicate');
+
+  const card = await findDesignCard('Lakeview patio copy', 'Version 1');
+  expect(card.findByType(Image).props.source.uri).toContain('/v1/media/');
 });
 
 test('deletes a design after a confirmation', async () => {

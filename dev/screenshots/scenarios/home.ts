@@ -58,12 +58,16 @@ test('deleting a design that has an order', async ({ page, serverUrl, openApp })
   await captureScreen(page, 'home-delete-ordered');
 });
 
-test('home at the Free limit, with drawn plans', async ({ page, serverUrl, openApp }) => {
+test('home at the Free limit', async ({ page, serverUrl, openApp }) => {
   const user = await signUpUser(serverUrl);
   await createDesign(user, { name: 'Side yard grill', spec: getTemplateSpec('chefs-wall') });
   await createDesign(user, { name: 'Lakeview patio', spec: getTemplateSpec('entertainer') });
   const client = await createClient(user, { name: LONG_NAME });
-  const largeDesign = await createDesign(user, { name: LONG_NAME, clientId: client.id, spec: LARGE_U_SPEC });
+  const largeDesign = await createDesign(user, {
+    name: LONG_NAME,
+    clientId: client.id,
+    spec: getTemplateSpec('grand-pavilion'),
+  });
   await updateQuoteSettings(user, largeDesign.id, { markupPct: 300 });
   await openApp(user);
   await expect(page.getByText('Lakeview patio')).toBeVisible();
@@ -82,6 +86,14 @@ test('home at the Free limit, with drawn plans', async ({ page, serverUrl, openA
   await setAirplaneMode(page, true);
   await openDesignMenu(page, largeDesign.name);
   await captureScreen(page, 'home-menu-offline-long-names');
+});
+
+test('home with a design that has no thumbnail yet', async ({ page, serverUrl, openApp }) => {
+  const user = await signUpUser(serverUrl, { plan: 'pro' });
+  await createDesign(user, { name: 'Poolside bar', spec: LARGE_U_SPEC });
+  await openApp(user);
+  await expect(page.getByText('Poolside bar')).toBeVisible();
+  await captureScreen(page, 'home-without-thumbnail');
 });
 
 test('home without designs', async ({ page, serverUrl, openApp }) => {

@@ -58,7 +58,7 @@ function OpenAiConsentSheet({ onConsent, onClose }: Omit<AiConsentSheetProps, 'i
       <ListGroup>
         <ListRow
           title="What you type or say"
-          subtitle="And the recording, if your phone can’t turn it into text"
+          subtitle="And the recording, if your device can’t turn it into text"
           leading={<IconTile icon="microphone-outline" tone="primary" />}
         />
         <ListRow

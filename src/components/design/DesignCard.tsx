@@ -13,12 +13,15 @@ import { Text } from '../Text';
 import { DesignPreview } from './DesignPreview';
 import { formatDay } from './formatDay';
 import { formatSaveStatus } from './saveStatus';
+import { useDesignImages } from './useDesignImages';
 
 type DesignCardProps = { design: LocalDesign; onPress: () => void; onMenuPress?: () => void };
 
 export function DesignCard({ design, onPress, onMenuPress }: DesignCardProps) {
   const { name, client, version } = design;
   const isNarrow = useIsNarrowWindow();
+  const images = useDesignImages(design);
+  const hasImage = Boolean(images.thumbnailUrl ?? images.bundledImage);
   const priceLabel = formatWholeDollars(useDesignPrice(design.spec, design.markupPct));
   const orderStatus = design.orderStatus === 'cancelled' ? null : design.orderStatus;
   const orderLabel = orderStatus && ORDER_STATUS_LABELS[orderStatus];
@@ -33,11 +36,8 @@ export function DesignCard({ design, onPress, onMenuPress }: DesignCardProps) {
     <View>
       <Card aria-label={label} onPress={onPress}>
         <View>
-          <DesignPreview spec={design.spec} thumbnailUrl={design.thumbnailUrl} />
-          <Row
-            gap="xsmall"
-            style={[styles.badges, design.thumbnailUrl ? styles.badgesOnPaving : styles.badgesAbovePlan]}
-          >
+          <DesignPreview spec={design.spec} {...images} />
+          <Row gap="xsmall" style={[styles.badges, hasImage ? styles.badgesOnPaving : styles.badgesAbovePlan]}>
             {orderStatus && <OrderStatusBadge status={orderStatus} />}
             <SyncBadge saveStatus={design.saveStatus} />
           </Row>

@@ -1,6 +1,6 @@
 import type { DesignSpec } from '@patiowright/core';
 import { useState } from 'react';
-import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Image, StyleSheet, View, type ImageRequireSource, type StyleProp, type ViewStyle } from 'react-native';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { DesignPlan } from './plan/DesignPlan';
 import { PLAN_VIEW_SIZE } from './plan/planFrame';
@@ -10,15 +10,22 @@ export const PREVIEW_ASPECT_RATIO = PLAN_VIEW_SIZE.width / PLAN_VIEW_SIZE.height
 type DesignPreviewProps = {
   spec: DesignSpec;
   thumbnailUrl: string | null;
+  /** An image of `spec` that takes precedence over the plan. */
+  bundledImage?: ImageRequireSource;
   /** Omits the plan's dimensions, which a small preview makes illegible. */
   isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
 /** The thumbnail of a design, or its drawn plan when there is none or it does not load. */
-export function DesignPreview({ spec, thumbnailUrl, isCompact, style }: DesignPreviewProps) {
+export function DesignPreview({ spec, thumbnailUrl, bundledImage, isCompact, style }: DesignPreviewProps) {
   const { colors } = useAppTheme();
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
+  const fallback = bundledImage ? (
+    <Image source={bundledImage} style={styles.image} />
+  ) : (
+    <DesignPlan spec={spec} hasDimensions={!isCompact} />
+  );
   return (
     <View aria-hidden style={[styles.frame, { backgroundColor: colors.scene }, style]}>
       <View style={StyleSheet.absoluteFill}>
@@ -30,7 +37,7 @@ export function DesignPreview({ spec, thumbnailUrl, isCompact, style }: DesignPr
             style={styles.image}
           />
         ) : (
-          <DesignPlan spec={spec} hasDimensions={!isCompact} />
+          fallback
         )}
       </View>
     </View>
@@ -39,5 +46,5 @@ export function DesignPreview({ spec, thumbnailUrl, isCompact, style }: DesignPr
 
 const styles = StyleSheet.create({
   frame: { aspectRatio: PREVIEW_ASPECT_RATIO, overflow: 'hidden' },
-  image: { flex: 1 },
+  image: { width: '100%', height: '100%' },
 });

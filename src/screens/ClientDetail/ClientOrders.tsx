@@ -14,7 +14,12 @@ export function ClientOrders({ clientId }: { clientId: string }) {
 
   if (!orders && query.error) {
     const action = { label: 'Retry', onPress: query.refetch };
-    return <Banner tone="neutral" message="We couldn’t load their orders." action={action} />;
+    return (
+      <>
+        <SectionHeading title="Orders" />
+        <Banner tone="neutral" message="We couldn’t load their orders." action={action} />
+      </>
+    );
   }
   if (!orders?.length) {
     return null;

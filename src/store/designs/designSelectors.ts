@@ -1,5 +1,6 @@
 import type { DesignSpec } from '@patiowright/core';
 import { createSelector } from '@reduxjs/toolkit';
+import isEqual from 'fast-deep-equal';
 import { selectMe } from '../api/meApi';
 import { selectIsOnline } from '../connection/connectionSlice';
 import { selectDraft, selectDraftsByDesignId } from '../drafts/draftsSlice';
@@ -60,6 +61,13 @@ export const selectLocalDesigns = createSelector(
 /** The designs with a draft, a queued save or a pending edit of their quote settings. */
 export const selectUnsyncedDesigns = createSelector([selectDesignSources], ({ unsyncedIds, findDesign }) =>
   listNewestFirst(unsyncedIds, findDesign),
+);
+
+/** The thumbnail of any cached design whose spec equals `spec`. */
+export const selectSpecThumbnailUrl = createSelector(
+  [selectDesignCache, (_state: RootState, spec: DesignSpec) => spec],
+  (cache, spec) =>
+    Object.values(cache).find(design => design?.thumbnailUrl && isEqual(design.spec, spec))?.thumbnailUrl ?? null,
 );
 
 export function selectLoadedDesign(state: RootState, designId: string): LocalDesign {
