@@ -188,6 +188,23 @@ describe('with a paid deposit', () => {
     expect(await readOrderPage()).toContain(`Paid ${amount} Refunded ${amount} Left to refund $0.00`);
   });
 
+  test('a refund that is on its way is not left to refund', async () => {
+    const amount = formatMoney(deposit.order.amounts.depositCents);
+
+    await submitAction('cancel');
+
+    expect(await readOrderPage()).toContain(`On its way ${amount} Left to refund $0.00`);
+  });
+
+  test('a disputed deposit is not left to refund', async () => {
+    const amount = formatMoney(deposit.order.amounts.depositCents);
+    await updateCharge('charge.dispute.created', { disputed: true });
+
+    await submitAction('cancel');
+
+    expect(await readOrderPage()).toContain(`In dispute ${amount} Left to refund $0.00`);
+  });
+
   test('the recorded balance of a cancelled order is flagged for a manual refund', async () => {
     await submitBalance();
 

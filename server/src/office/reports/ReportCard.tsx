@@ -31,12 +31,14 @@ export function ReportCard({ report }: { report: ContentReport }) {
           <EmailLink email={reporterEmail} />
           <br />
           Reported <DateText date={report.createdAt} />
+          {reviewedAt && (
+            <>
+              <br />
+              Handled <DateText date={reviewedAt} />
+            </>
+          )}
         </p>
-        {reviewedAt ? (
-          <p className="caption">
-            Handled <DateText date={reviewedAt} />
-          </p>
-        ) : (
+        {!reviewedAt && (
           <Form action={buildReportReviewPath(report.id)}>
             <SubmitButton label="Mark as handled" variant="secondary" />
           </Form>

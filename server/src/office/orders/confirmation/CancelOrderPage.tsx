@@ -9,7 +9,7 @@ import { NoteField } from './NoteField';
 
 function describeDepositRefund({ payments, depositState }: OrderRecord): string {
   if (isDepositDisputed(payments)) {
-    return 'The disputed deposit isn’t refunded, because the bank has already taken it back.';
+    return 'The disputed deposit isn’t refunded here. The buyer’s bank decides who keeps it.';
   }
   if (depositState === 'refundFailed') {
     return 'An earlier refund failed, so the deposit isn’t refunded automatically.';

@@ -7,6 +7,7 @@ import { Card } from '../../components/Card';
 import { DateText } from '../../components/DateText';
 import { buildOrderPath } from '../../paths';
 import { isDepositDisputed } from '../paymentProblems';
+import { listAmountRows } from './amountRows';
 
 const DEPOSIT_TONES: Record<DepositState, BadgeTone> = {
   unpaid: 'warning',
@@ -29,22 +30,6 @@ function PaymentBadge({ order: { status, depositState, payments, amounts } }: { 
     return <Badge label="Paid in full" tone="success" />;
   }
   return <Badge label={DEPOSIT_STATE_LABELS[depositState]} tone={DEPOSIT_TONES[depositState]} />;
-}
-
-function listAmountRows({ status, amounts, payments }: OrderRecord): { label: string; amountCents: number }[] {
-  if (status !== 'cancelled') {
-    return [
-      { label: 'Manufacturer total', amountCents: amounts.manufacturerTotalCents },
-      { label: 'Paid', amountCents: amounts.paidCents },
-      { label: 'Balance', amountCents: amounts.balanceCents },
-    ];
-  }
-  const refundedCents = payments.find(payment => payment.isAccepted)?.refundedCents ?? 0;
-  return [
-    { label: 'Paid', amountCents: amounts.paidCents + refundedCents },
-    { label: 'Refunded', amountCents: refundedCents },
-    { label: 'Left to refund', amountCents: amounts.paidCents },
-  ];
 }
 
 export function PaymentCard({ order }: { order: OrderRecord }) {

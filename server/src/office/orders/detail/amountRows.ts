@@ -1,0 +1,38 @@
+import type { OrderRecord } from '../../../orders/orderRecords';
+import { getNetDepositCents } from '../../../payments/paymentQueries';
+import { isDepositDisputed } from '../paymentProblems';
+
+type AmountRow = { label: string; amountCents: number };
+
+/** The deposit while the bank or Stripe is settling it. Staff must not refund it a second time. */
+function findUnsettledDeposit({ payments, depositState }: OrderRecord): AmountRow | undefined {
+  const amountCents = getNetDepositCents(payments);
+  if (isDepositDisputed(payments)) {
+    return { label: 'In dispute', amountCents };
+  }
+  return depositState === 'refundPending' ? { label: 'On its way', amountCents } : undefined;
+}
+
+function listRefundRows(order: OrderRecord): AmountRow[] {
+  const { paidCents } = order.amounts;
+  const refundedCents = order.payments.find(payment => payment.isAccepted)?.refundedCents ?? 0;
+  const unsettledDeposit = findUnsettledDeposit(order);
+  return [
+    { label: 'Paid', amountCents: paidCents + refundedCents },
+    { label: 'Refunded', amountCents: refundedCents },
+    ...(unsettledDeposit ? [unsettledDeposit] : []),
+    { label: 'Left to refund', amountCents: paidCents - (unsettledDeposit?.amountCents ?? 0) },
+  ];
+}
+
+export function listAmountRows(order: OrderRecord): AmountRow[] {
+  if (order.status === 'cancelled') {
+    return listRefundRows(order);
+  }
+  const { manufacturerTotalCents, paidCents, balanceCents } = order.amounts;
+  return [
+    { label: 'Manufacturer total', amountCents: manufacturerTotalCents },
+    { label: isDepositDisputed(order.payments) ? 'Paid, deposit in dispute' : 'Paid', amountCents: paidCents },
+    { label: 'Balance', amountCents: balanceCents },
+  ];
+}
