@@ -150,10 +150,10 @@ test.each([
   expect((await readPdf(content)).pageTexts[0]).toContain('Deposit to start');
 });
 
-test('explains the key letters on a cover without a picture', async () => {
+test('shows a section’s front on a cover without a picture', async () => {
   const { pageTexts } = await renderQuote(buildQuote({}, { spec: FURNISHED_L_SPEC }));
 
-  expect(pageTexts[0]).toMatch(/[A-Z]: Grill/);
+  expect(pageTexts[0]).toMatch(/section, from the front/);
 });
 
 test('prints all of 200 custom lines', async () => {

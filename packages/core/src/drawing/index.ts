@@ -1,4 +1,5 @@
 export * from './elevation';
+export { buildFrontIllustration } from './elevationView';
 export * from './overallDrawing';
 export * from './projection';
 export * from './schedule';

@@ -1,7 +1,7 @@
 import { formatDate, listDesignSpecifications, type Quote, type QuoteSnapshot } from '@patiowright/core';
 import type { Content } from 'pdfmake/interfaces';
 import type { MediaFile } from '../../media/media';
-import { buildCoverPlan } from './drawingPages';
+import { buildCoverDrawing } from './coverDrawing';
 import { encodeDataUrl } from './encodeDataUrl';
 import { buildDetailLines, buildDocumentTitle, buildGrid, buildSpecification, CONTENT_WIDTH, SPACING } from './layout';
 import { buildLetterhead } from './letterhead';
@@ -53,7 +53,7 @@ function buildCoverImage(snapshot: QuoteSnapshot, thumbnail: MediaFile | undefin
   const availableHeight = FLEXIBLE_HEIGHT - estimateLineCount(snapshot) * LINE_HEIGHT;
   const height = Math.min(IMAGE_HEIGHT_LIMITS.max, Math.max(IMAGE_HEIGHT_LIMITS.min, availableHeight));
   if (!thumbnail) {
-    return buildCoverPlan(snapshot, height);
+    return buildCoverDrawing(snapshot, height);
   }
   const image = encodeDataUrl(thumbnail);
   return height >= MIN_CROPPED_IMAGE_HEIGHT

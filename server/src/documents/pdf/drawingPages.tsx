@@ -28,7 +28,6 @@ const PRINT_SCALE = 0.75;
 const SECTION_VIEWS_HEIGHT = 560;
 const VIEW_TITLE_HEIGHT = 36;
 const KEYED_PLAN_HEIGHT = 350;
-const COVER_LEGEND_HEIGHT = 30;
 
 function getLayoutSize(printHeight: number): DrawingSize {
   return { width: CONTENT_WIDTH / PRINT_SCALE, height: printHeight / PRINT_SCALE };
@@ -56,15 +55,6 @@ function listLegendEntries({ spec, catalog }: DocumentDesign): LegendEntry[] {
   return buildCutoutSchedule(spec, catalog)
     .filter(({ product }) => isTopMounted(product))
     .map(({ key, product }) => ({ key, label: getProductLabel(product) }));
-}
-
-/** The overall plan with its legend as a caption. `maxHeight` is for both. */
-export function buildCoverPlan(design: DocumentDesign, maxHeight: number): Content {
-  const legend = listLegendEntries(design).map(({ key, label }) => `${key}: ${label}`);
-  return [
-    buildOverallPlan(design, maxHeight - COVER_LEGEND_HEIGHT),
-    { text: ['Seen from above', ...legend].join(' · '), style: 'label', alignment: 'center', marginTop: SPACING.small },
-  ];
 }
 
 /** The overall plan with a legend of the products that it shows. */
