@@ -67,6 +67,7 @@ test('a plan that ends while Ask is open leads to Upgrade', async () => {
 describe('"Describe it" on New design', () => {
   test('opens the new design with Ask', async () => {
     await renderApp(await createUser({ plan: 'proPlus' }));
+    await screen.findByText(/^No designs yet/);
     await pressButton('New design');
 
     await pressButton('Describe it');
@@ -76,6 +77,7 @@ describe('"Describe it" on New design', () => {
 
   test('leads to Upgrade on Free', async () => {
     await renderApp(await createUser());
+    await screen.findByText(/^No designs yet/);
     await pressButton('New design');
 
     await pressButton('Describe it');
