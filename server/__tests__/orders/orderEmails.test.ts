@@ -84,3 +84,12 @@ test("a cancellation reaches the buyer with the staff's note", async () => {
     text: expect.stringContaining('As agreed by phone.'),
   });
 });
+
+test('the cancellation of an unpaid order promises no refund', async () => {
+  const order = await createOrder(user);
+
+  await setOrderStatus(user, order.id, { status: 'cancelled' });
+
+  const [email] = await receiveEmails(user.email, order);
+  expect(email.text).toContain('There’s no deposit to refund.');
+});

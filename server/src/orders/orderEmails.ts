@@ -10,6 +10,8 @@ import type { ServerContext } from '../context';
 import { enqueueEmail } from '../email/enqueueEmail';
 import type { EmailAmount, EmailContent, EmailDetail } from '../email/types';
 import { buildOrderPath } from '../office/paths';
+import { describeDepositRefund } from './describeDepositRefund';
+import type { OrderRecord } from './orderRecords';
 import { getManufacturer } from './manufacturer';
 import type { OrderRow } from './schema';
 
@@ -66,15 +68,17 @@ export async function enqueueSubmissionEmails(
 
 export function enqueueCancellationEmail(
   transaction: ServerContext,
-  order: OrderRow,
+  order: OrderRecord,
   note: string | null,
 ): Promise<void> {
+  const balanceRefund = `The manufacturer returns your ${formatMoney(order.balanceReceivedCents)} balance separately.`;
   return enqueueEmail(transaction, order.buyer.email, {
     subject: `Order ${order.number} was canceled`,
     heading: `Order ${order.number} was canceled`,
     paragraphs: [
       `Your order for “${order.snapshot.designName}” was canceled.`,
-      'If you paid the deposit, it goes back to the card or account that you used. That can take up to 10 business days.',
+      describeDepositRefund(order),
+      ...(order.balanceReceivedCents > 0 ? [balanceRefund] : []),
     ],
     details: note ? [{ label: 'Note from the manufacturer', text: note }] : [],
     ...buildBuyerFooter(transaction),

@@ -26,3 +26,7 @@ export function getNetDepositCents(orderPayments: PaymentRow[]): number {
   const deposit = orderPayments.find(payment => payment.isAccepted);
   return deposit ? deposit.amountCents - deposit.refundedCents : 0;
 }
+
+export function isDepositDisputed(orderPayments: PaymentRow[]): boolean {
+  return orderPayments.some(payment => payment.isAccepted && payment.isDisputed);
+}

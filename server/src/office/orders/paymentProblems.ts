@@ -30,10 +30,6 @@ function findPaymentProblem(order: OrderRecord, payment: PaymentRow): PaymentPro
   return undefined;
 }
 
-export function isDepositDisputed(payments: PaymentRow[]): boolean {
-  return payments.some(payment => payment.isAccepted && payment.isDisputed);
-}
-
 /** What staff must follow up outside the back office. */
 export function listPaymentProblems(order: OrderRecord): PaymentProblem[] {
   const problems = order.payments.flatMap(payment => findPaymentProblem(order, payment) ?? []);

@@ -1,27 +1,10 @@
 import { formatMoney } from '@patiowright/core';
+import { describeDepositRefund } from '../../../orders/describeDepositRefund';
 import type { OrderRecord } from '../../../orders/orderRecords';
-import { getNetDepositCents } from '../../../payments/paymentQueries';
 import { Notice } from '../../../web/Notice';
 import type { FormState } from '../../forms';
-import { isDepositDisputed } from '../paymentProblems';
 import { ConfirmationPage } from './ConfirmationPage';
 import { NoteField } from './NoteField';
-
-function describeDepositRefund({ payments, depositState }: OrderRecord): string {
-  if (isDepositDisputed(payments)) {
-    return 'The disputed deposit isn’t refunded here. The buyer’s bank decides who keeps it.';
-  }
-  if (depositState === 'refundFailed') {
-    return 'An earlier refund failed, so the deposit isn’t refunded automatically.';
-  }
-  if (depositState === 'processing') {
-    return 'The deposit is still processing, and is refunded if it clears.';
-  }
-  const refundCents = getNetDepositCents(payments);
-  return refundCents > 0
-    ? `The ${formatMoney(refundCents)} deposit is refunded to the card or account that paid it.`
-    : 'There’s no deposit to refund.';
-}
 
 export function CancelOrderPage({ order, form }: { order: OrderRecord; form?: FormState }) {
   return (

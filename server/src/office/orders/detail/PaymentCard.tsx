@@ -1,12 +1,12 @@
 import { canRecordBalance, DEPOSIT_STATE_LABELS, formatMoney, type DepositState } from '@patiowright/core';
 import { Fragment } from 'react';
 import type { OrderRecord } from '../../../orders/orderRecords';
+import { isDepositDisputed } from '../../../payments/paymentQueries';
 import { ButtonLink } from '../../../web/ButtonLink';
 import { Badge, type BadgeTone } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { DateText } from '../../components/DateText';
 import { buildOrderPath } from '../../paths';
-import { isDepositDisputed } from '../paymentProblems';
 import { listAmountRows } from './amountRows';
 
 const DEPOSIT_TONES: Record<DepositState, BadgeTone> = {

@@ -1,6 +1,5 @@
 import type { OrderRecord } from '../../../orders/orderRecords';
-import { getNetDepositCents } from '../../../payments/paymentQueries';
-import { isDepositDisputed } from '../paymentProblems';
+import { getNetDepositCents, isDepositDisputed } from '../../../payments/paymentQueries';
 
 type AmountRow = { label: string; amountCents: number };
 
