@@ -3,6 +3,7 @@ import { Card } from '../../components/Card';
 import { DesignPreview } from '../../components/design/DesignPreview';
 import { SaveErrorBanner } from '../../components/design/SaveErrorBanner';
 import { formatSaveStatus } from '../../components/design/saveStatus';
+import { useDesignImages } from '../../components/design/useDesignImages';
 import { ListRow } from '../../components/ListRow';
 import { RADII, SPACING } from '../../constants/layout';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -14,6 +15,7 @@ const PREVIEW_WIDTH = 88;
 
 export function UnsyncedDesignCard({ design }: { design: LocalDesign }) {
   const navigation = useAppNavigation();
+  const images = useDesignImages(design);
   // This screen can be above a Designer, and two Designers of one design would share its lock and history.
   const openDesigner = (designId: string) => {
     navigation.popToTop();
@@ -26,9 +28,7 @@ export function UnsyncedDesignCard({ design }: { design: LocalDesign }) {
         title={design.name}
         subtitle={formatSaveStatus(design)}
         maxTitleLineCount={2}
-        leading={
-          <DesignPreview spec={design.spec} thumbnailUrl={design.thumbnailUrl} isCompact style={styles.preview} />
-        }
+        leading={<DesignPreview spec={design.spec} {...images} isCompact style={styles.preview} />}
         onPress={() => openDesigner(design.id)}
       />
       <SaveErrorBanner designId={design.id} onSavedAsNew={openDesigner} style={styles.error} />
