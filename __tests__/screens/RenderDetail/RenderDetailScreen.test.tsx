@@ -36,9 +36,11 @@ test('a drag past the edge stops the divider there', async () => {
 });
 
 test('a screen reader moves the divider in steps', async () => {
+  await fireGesture('comparison-pan', { x: 0 });
+
   fireEvent(await findAdjustable(SLIDER_NAME), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
 
-  expect(await findAdjustable(SLIDER_NAME)).toHaveAccessibilityValue({ now: 40 });
+  expect(await findAdjustable(SLIDER_NAME)).toHaveAccessibilityValue({ now: 10 });
 });
 
 test('a picture that fails to load offers Retry', async () => {

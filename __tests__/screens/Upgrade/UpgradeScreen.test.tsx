@@ -74,7 +74,7 @@ test.each<[string, FakePurchaseOptions]>([
 
 test.each([
   ['link', 'Manage or cancel'],
-  ['button', 'Update'],
+  ['button', 'Update payment'],
 ])("opens the store's subscription settings from the %s %s", async (role, name) => {
   const phone = await launchAsSubscriber({ status: 'gracePeriod' });
   const openManagement = jest.spyOn(phone.billing, 'openSubscriptionManagement');

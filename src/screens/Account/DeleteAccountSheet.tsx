@@ -1,5 +1,5 @@
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { FieldError } from '../../components/FieldError';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -25,7 +25,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
 
   const footer = (
     <>
-      {error && <Banner tone="error" message={getErrorMessage(error)} />}
+      <FieldError message={error && getErrorMessage(error)} />
       <Button label="Delete my account" variant="destructive" isBusy={isLoading || isSuccess} onPress={deleteAccount} />
     </>
   );

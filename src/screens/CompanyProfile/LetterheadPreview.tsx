@@ -60,6 +60,6 @@ const styles = StyleSheet.create({
   logo: { width: LOGO_SIZE, height: LOGO_SIZE },
   name: { color: LIGHT_COLORS.text },
   contactLine: { color: LIGHT_COLORS.textSecondary },
-  coverFrame: { aspectRatio: 5 / 2 },
+  coverFrame: { aspectRatio: 2 },
   cover: { width: '100%', height: '100%' },
 });

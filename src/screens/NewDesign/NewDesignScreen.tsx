@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ColumnPair } from '../../components/ColumnPair';
+import { PREVIEW_ASPECT_RATIO } from '../../components/design/DesignPreview';
 import { LayoutPicker } from '../../components/design/LayoutPicker';
 import { ListGroup } from '../../components/ListGroup';
 import { Screen } from '../../components/Screen';
@@ -68,7 +69,10 @@ export function NewDesignScreen({ navigation, route }: ScreenProps<'NewDesign'>)
     <>
       {isLandscape && (
         <Card>
-          <StartingPointImage source={template ? getTemplateImage(template.id) : getLayoutImage(spec.layout)} />
+          <StartingPointImage
+            aspectRatio={PREVIEW_ASPECT_RATIO}
+            source={template ? getTemplateImage(template.id) : getLayoutImage(spec.layout)}
+          />
         </Card>
       )}
       <SectionHeading title="Details" />

@@ -1,16 +1,15 @@
 import { Image, StyleSheet, View, type ImageSourcePropType } from 'react-native';
 
-const ASPECT_RATIO = 1.5;
+type StartingPointImageProps = { source: ImageSourcePropType; aspectRatio?: number };
 
-export function StartingPointImage({ source }: { source: ImageSourcePropType }) {
+export function StartingPointImage({ source, aspectRatio = 1.5 }: StartingPointImageProps) {
   return (
-    <View aria-hidden style={styles.frame}>
+    <View aria-hidden style={{ aspectRatio }}>
       <Image source={source} style={styles.image} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { aspectRatio: ASPECT_RATIO },
   image: { width: '100%', height: '100%' },
 });

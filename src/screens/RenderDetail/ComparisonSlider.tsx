@@ -3,25 +3,26 @@ import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { getAdjustableProps } from '../../components/adjustableProps';
-import { ErrorState } from '../../components/ErrorState';
 import { FloatingPill } from '../../components/FloatingPill';
 import { Icon } from '../../components/Icon';
 import { StatusBadge } from '../../components/StatusBadge';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/layout';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { useFontScale } from '../../hooks/useFontScale';
 import type { Size } from '../../scene/camera/types';
 
-const INITIAL_FRACTION = 0.3;
+/** Room for the Before label, which leaves the kitchen in view. */
+const INITIAL_BEFORE_WIDTH = 76;
 const FRACTION_STEP = 0.1;
 const DIVIDER_WIDTH = 2;
 
-type ComparisonSliderProps = { beforeUrl: string; afterUrl: string; size: Size };
+type ComparisonSliderProps = { beforeUrl: string; afterUrl: string; size: Size; onError: () => void };
 
 /** Shows the photo left of a divider that the user drags, and the result right of it. */
-export function ComparisonSlider({ beforeUrl, afterUrl, size }: ComparisonSliderProps) {
+export function ComparisonSlider({ beforeUrl, afterUrl, size, onError }: ComparisonSliderProps) {
   const { colors } = useAppTheme();
-  const [beforeFraction, setBeforeFraction] = useState(INITIAL_FRACTION);
-  const [hasFailed, setHasFailed] = useState(false);
+  const initialFraction = clamp((INITIAL_BEFORE_WIDTH * useFontScale()) / size.width);
+  const [beforeFraction = initialFraction, setBeforeFraction] = useState<number>();
   const beforeWidth = beforeFraction * size.width;
   const beforePct = Math.round(beforeFraction * 100);
   const moveDivider = (fraction: number) => setBeforeFraction(clamp(fraction));
@@ -37,19 +38,16 @@ export function ComparisonSlider({ beforeUrl, afterUrl, size }: ComparisonSlider
     .minDistance(0)
     .onUpdate(event => moveDivider(event.x / size.width));
 
-  if (hasFailed) {
-    return <ErrorState message="We couldn’t load this picture." onRetry={() => setHasFailed(false)} />;
-  }
   return (
     <GestureDetector gesture={pan}>
       <View {...adjustableProps}>
-        <Image source={{ uri: afterUrl }} onError={() => setHasFailed(true)} style={size} />
+        <Image source={{ uri: afterUrl }} onError={onError} style={size} />
         <View style={styles.afterLabel}>
           <StatusBadge label="After" />
         </View>
         <View style={[styles.beforeClip, { width: beforeWidth }]}>
           <View style={size}>
-            <Image source={{ uri: beforeUrl }} onError={() => setHasFailed(true)} style={size} />
+            <Image source={{ uri: beforeUrl }} onError={onError} style={size} />
             <View style={styles.beforeLabel}>
               <StatusBadge label="Before" />
             </View>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { ReportSheet } from '../../components/ai/ReportSheet';
 import { formatDay } from '../../components/design/formatDay';
+import { ErrorState } from '../../components/ErrorState';
 import { IconButton } from '../../components/IconButton';
 import { DeleteRenderButton } from '../../components/render/DeleteRenderButton';
 import { PhotoFrame } from '../../components/render/PhotoFrame';
@@ -15,6 +16,7 @@ import { ShareRenderButton } from './ShareRenderButton';
 export function RenderDetailScreen({ navigation, route }: ScreenProps<'RenderDetail'>) {
   const { render, designName } = route.params;
   const [isReporting, setIsReporting] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
   const [reportRender] = useReportRenderMutation();
 
   const header = (
@@ -40,10 +42,21 @@ export function RenderDetailScreen({ navigation, route }: ScreenProps<'RenderDet
   );
 
   return (
-    <Screen isFullWidth header={header} footer={footer}>
-      <PhotoFrame imageSize={render}>
-        {frameSize => <ComparisonSlider beforeUrl={render.photoUrl} afterUrl={render.resultUrl} size={frameSize} />}
-      </PhotoFrame>
+    <Screen isFullWidth header={header} footer={!hasFailed && footer}>
+      {hasFailed ? (
+        <ErrorState message="We couldn’t load this picture." onRetry={() => setHasFailed(false)} />
+      ) : (
+        <PhotoFrame imageSize={render}>
+          {frameSize => (
+            <ComparisonSlider
+              beforeUrl={render.photoUrl}
+              afterUrl={render.resultUrl}
+              size={frameSize}
+              onError={() => setHasFailed(true)}
+            />
+          )}
+        </PhotoFrame>
+      )}
       {isReporting && (
         <ReportSheet
           title="Report this picture"

@@ -5,10 +5,8 @@ import type { PlanOffer } from './usePlanOffer';
 
 const STORE_NAMES: Record<BillingStore, string> = { appStore: 'the App\u00A0Store', googlePlay: 'Google Play' };
 
-type OfferNoticeProps = { offer: PlanOffer; onUpdatePayment: () => void };
-
 /** Says why nothing is for sale, or else that a payment is overdue. */
-export function OfferNotice({ offer, onUpdatePayment }: OfferNoticeProps) {
+export function OfferNotice({ offer }: { offer: PlanOffer }) {
   const { billing } = useServices();
   switch (offer.status) {
     case 'adminRequired':
@@ -42,7 +40,6 @@ export function OfferNotice({ offer, onUpdatePayment }: OfferNoticeProps) {
     <Banner
       title="Your last payment failed."
       message={`Update how you pay to keep ${PLAN_LABELS[subscription.plan]}.`}
-      action={{ label: 'Update', onPress: onUpdatePayment }}
     />
   );
 }

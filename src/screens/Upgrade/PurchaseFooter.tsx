@@ -27,7 +27,7 @@ export function PurchaseFooter({ selectedPlan, offer, actions }: PurchaseFooterP
 
   return (
     <Column gap="small" style={styles.footer}>
-      <OfferNotice offer={offer} onUpdatePayment={actions.openManagement} />
+      <OfferNotice offer={offer} />
       {actions.lastOutcome && <OutcomeNotice outcome={actions.lastOutcome} />}
       {canManagePlan && <PlanButton selectedPlan={selectedPlan} offer={offer} actions={actions} />}
       <Column gap="xxsmall">
@@ -48,6 +48,9 @@ export function PurchaseFooter({ selectedPlan, offer, actions }: PurchaseFooterP
 
 function PlanButton({ selectedPlan, offer, actions }: PurchaseFooterProps) {
   const { plan } = useMe().team;
+  if (offer.account?.subscription?.isInGracePeriod) {
+    return <Button label="Update payment" onPress={actions.openManagement} />;
+  }
   if (selectedPlan === plan || selectedPlan === offer.account?.subscription?.scheduledPlan) {
     return <Button label="Manage subscription" variant="secondary" onPress={actions.openManagement} />;
   }

@@ -52,6 +52,7 @@ export function CustomLineSheet(options: CustomLineFormOptions) {
           control={control}
           name="unitCents"
           label={labels.price}
+          hint={markupPct > 0 ? 'Before markup' : undefined}
           prefix="$"
           placeholder="0.00"
           inputMode="decimal"
