@@ -24,7 +24,7 @@ describe('a furnished kitchen', () => {
   test.each([
     ['the finishes', 'Siding Ledgestone, natural Corner trim Bronze corners'],
     ['a gas model number with its fuel', 'BLZ-4LTE3-NG · Natural gas'],
-    ['a cut-out with its position', 'A Coyote 24 in refrigerator Left 23¾ × 22¾ × 33¼ 4⅛″ 0″'],
+    ['a cut-out with its position', 'A Coyote 24 in refrigerator Left 23¾ × 22¾ × 33¼ Front 4⅛″ 0″'],
     ['the gas load', 'Gas load, natural gas 80,000 BTU/h'],
     ['the powered products', 'GFCI-protected supply 24 in refrigerator (A)'],
     ['the water connections', 'Supply and drain Drop-in sink (C)'],
@@ -69,9 +69,30 @@ test('prints HTML tags in a design name as plain text', async () => {
   expect(text).toContain('<b>Deck & bar</b>');
 });
 
-test('fits each crowded section on one page, with the note on cut-outs', async () => {
-  const { pageTexts } = await renderDrawings({ spec: LARGE_U_SPEC });
+test('gives a back cut-out the same position in the Back view and in the schedule', async () => {
+  const items = [{ productSku: 'VNT-BLAZE-14', offsetIn: 32, sideHint: 'back' as const }];
+  const sections = [{ widthIn: 120, items }];
+  const spec = defineDesignSpec({ layout: 'island', fuelType: 'propane', finishes: DEFAULT_FINISHES, sections });
 
-  const sectionPagePattern = new RegExp(`^\\w+ section .* Top .* Front .* Back .*${CUTOUT_NOTE}`);
-  expect(pageTexts.filter(pageText => sectionPagePattern.test(pageText))).toHaveLength(3);
+  const { text } = await renderDrawings({ spec });
+
+  expect(text).toMatch(/continued .* Back .*74⅝″.* For the installer .* Back 74⅝″/);
+});
+
+describe('a kitchen with three crowded sections', () => {
+  let pageTexts: string[];
+
+  beforeAll(async () => {
+    ({ pageTexts } = await renderDrawings({ spec: LARGE_U_SPEC }));
+  });
+
+  test('fits the top and front of each section on one page, with the note on cut-outs', () => {
+    const pagePattern = new RegExp(`^\\w+ section .* Top .* Front .*${CUTOUT_NOTE}`);
+
+    expect(pageTexts.filter(pageText => pagePattern.test(pageText))).toHaveLength(3);
+  });
+
+  test('draws the back of each section on a page of its own', () => {
+    expect(pageTexts.filter(pageText => /^\w+ section, continued .* Back /.test(pageText))).toHaveLength(3);
+  });
 });

@@ -1,6 +1,6 @@
 import { LARGE_U_SPEC } from '../../../../dev/sampleDesigns';
 import { STARTER_CATALOG } from '../../../../dev/starterCatalog';
-import { buildCutoutSchedule, formatCutoutSize } from '../../src';
+import { buildCutoutSchedule, formatCutoutSize, locateCutout } from '../../src';
 import { buildItem, buildSingleSectionSpec, buildSpec, type TestProduct } from '../support/designBuilders';
 
 test('keys the items by section and from left to right', () => {
@@ -30,4 +30,13 @@ test.each<[TestProduct, string]>([
   const [entry] = buildCutoutSchedule(buildSingleSectionSpec({ items: [buildItem(product, 4)] }), STARTER_CATALOG);
 
   expect(formatCutoutSize(entry)).toBe(expectedText);
+});
+
+test('locates a countertop cut-out in the top view, whichever side its product faces', () => {
+  const [frontLocation, backLocation] = (['front', 'back'] as const).map(sideHint => {
+    const spec = buildSingleSectionSpec({ items: [buildItem('sink', 4, { sideHint })] });
+    return locateCutout(buildCutoutSchedule(spec, STARTER_CATALOG)[0]);
+  });
+
+  expect(backLocation).toEqual({ viewTitle: 'Top', fromLeftIn: frontLocation.fromLeftIn });
 });

@@ -1,5 +1,5 @@
 import type { DesignSpec, Section, SectionSide } from '../design/schema';
-import { getBoundingSpan, getOverallDepthIn, getRearTopHeightIn } from '../geometry';
+import { getBoundingSpan, getOverallDepthIn, getRearTopHeightIn, isTopMounted } from '../geometry';
 import { buildElevationView } from './elevationView';
 import { fitScale, type DrawingOptions } from './scale';
 import { buildCutoutSchedule, type ScheduleEntry } from './schedule';
@@ -9,13 +9,16 @@ import type { Drawing } from './types';
 
 export type DrawingView = { title: string; drawing: Drawing };
 
-/** One tab of the Plans screen, or one page of a PDF. */
+type CutoutLocation = { viewTitle: string; fromLeftIn: number | null };
+
+/** One tab of the Plans screen, or one section's pages in a PDF. */
 export type DrawingSheet = { views: DrawingView[]; specifications: Specification[]; schedule: ScheduleEntry[] };
 
+const TOP_TITLE = 'Top';
 const SIDE_TITLES: Record<SectionSide, string> = { front: 'Front', back: 'Back' };
 
 /** Returns the sides that get an elevation: the front, and the back if it has items. */
-export function listElevationSides(section: Section): SectionSide[] {
+function listElevationSides(section: Section): SectionSide[] {
   return section.items.some(item => item.sideHint === 'back') ? ['front', 'back'] : ['front'];
 }
 
@@ -34,13 +37,22 @@ export function buildSectionDrawing(
   const input = { spec, section, entries, scale: fitScale({ width: section.widthIn, height: tallestViewIn }, size) };
 
   const views = [
-    { title: 'Top', drawing: buildTopView(input) },
+    { title: TOP_TITLE, drawing: buildTopView(input) },
     ...listElevationSides(section).map(side => ({
       title: SIDE_TITLES[side],
       drawing: buildElevationView(input, side),
     })),
   ];
   return { views: alignViews(views), specifications: listSectionSpecifications(spec, section), schedule: entries };
+}
+
+/** Returns the view that dimensions the entry's cut-out, and the cut-out's distance from the left end of that view. */
+export function locateCutout({ item, product, section, cutoutBox }: ScheduleEntry): CutoutLocation {
+  const viewTitle = isTopMounted(product) ? TOP_TITLE : SIDE_TITLES[item.sideHint];
+  if (!cutoutBox) {
+    return { viewTitle, fromLeftIn: null };
+  }
+  return { viewTitle, fromLeftIn: viewTitle === SIDE_TITLES.back ? section.widthIn - cutoutBox.maxX : cutoutBox.minX };
 }
 
 /** Gives all views the same horizontal bounds, so that the section's ends line up when they are stacked. */

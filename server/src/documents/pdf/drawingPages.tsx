@@ -7,12 +7,12 @@ import {
   getSectionTitle,
   getSvgAttributes,
   isTopMounted,
-  listElevationSides,
   type Catalog,
   type DesignSpec,
   type Drawing,
   type DrawingSize,
-  type Section,
+  type DrawingView,
+  type Specification,
 } from '@patiowright/core';
 import type { Content } from 'pdfmake/interfaces';
 import { renderToStaticMarkup } from 'react-dom/server';
@@ -24,9 +24,9 @@ type LegendEntry = { key: string; label: string };
 
 /** A drawing's labels are sized for a phone. Laying it out larger and reducing it gives them a print size. */
 const PRINT_SCALE = 0.75;
-/** The height that a section's page has for its views and their titles. */
-const SECTION_VIEWS_HEIGHT = 560;
-const VIEW_TITLE_HEIGHT = 36;
+const VIEWS_PER_PAGE = 2;
+/** The height that a section's page has for its drawings, without their titles. */
+const SECTION_DRAWINGS_HEIGHT = 488;
 const KEYED_PLAN_HEIGHT = 350;
 
 function getLayoutSize(printHeight: number): DrawingSize {
@@ -78,22 +78,26 @@ function buildCutoutNote(): Content {
   };
 }
 
-export function buildSectionPages(design: DocumentDesign): Content[] {
-  return design.spec.sections.map(section => buildSectionPage(design, section));
+/** Each section has a page with its top and front views, and a second page if it has a back view. */
+export function buildSectionPages({ spec, catalog }: DocumentDesign): Content[] {
+  const size = getLayoutSize(SECTION_DRAWINGS_HEIGHT / VIEWS_PER_PAGE);
+  return spec.sections.flatMap(section => {
+    const title = getSectionTitle(spec, section);
+    const { views, specifications } = buildSectionDrawing(spec, section, { catalog, size });
+    const firstPage = buildViewsPage(title, views.slice(0, VIEWS_PER_PAGE), specifications);
+    const remainingViews = views.slice(VIEWS_PER_PAGE);
+    return remainingViews.length > 0
+      ? [firstPage, buildViewsPage(`${title}, continued`, remainingViews, specifications)]
+      : [firstPage];
+  });
 }
 
-function buildSectionPage({ spec, catalog }: DocumentDesign, section: Section): Content {
-  const viewCount = listElevationSides(section).length + 1;
-  const drawingsHeight = SECTION_VIEWS_HEIGHT - viewCount * VIEW_TITLE_HEIGHT;
-  const { views, specifications } = buildSectionDrawing(spec, section, {
-    catalog,
-    size: getLayoutSize(drawingsHeight / viewCount),
-  });
+function buildViewsPage(heading: string, views: DrawingView[], specifications: Specification[]): Content {
   const drawings = views.map(view => view.drawing);
   return [
-    buildPageHeading(getSectionTitle(spec, section)),
+    buildPageHeading(heading),
     buildGrid(specifications.map(buildSpecification)),
-    renderDrawings(drawings, drawingsHeight).map((svg, index) => [
+    renderDrawings(drawings, SECTION_DRAWINGS_HEIGHT).map((svg, index) => [
       { ...buildRule(CONTENT_WIDTH), marginTop: SPACING.medium },
       { text: views[index].title, style: 'subheading', marginTop: SPACING.small },
       svg,

@@ -7,6 +7,7 @@ import {
   FUEL_TYPE_LABELS,
   getProductLabel,
   getSectionLabel,
+  locateCutout,
   type DesignSpec,
   type ScheduleEntry,
 } from '@patiowright/core';
@@ -25,15 +26,17 @@ import { buildUserText } from './userText';
 
 const SCHEDULE_COLUMNS: TableColumn[] = [
   { title: 'Key', share: 0.04 },
-  { title: 'Product', share: 0.43 },
-  { title: 'Section', share: 0.13 },
+  { title: 'Product', share: 0.42 },
+  { title: 'Section', share: 0.08 },
   { title: 'W × D × H, inches', share: 0.2 },
-  { title: 'From left', share: 0.11, style: 'figure' },
-  { title: 'From floor', share: 0.09, style: 'figure' },
+  { title: 'View', share: 0.06 },
+  { title: 'From left', share: 0.1, style: 'figure' },
+  { title: 'From floor', share: 0.1, style: 'figure' },
 ];
 
 const SCHEDULE_NOTE =
-  'Positions are to the left and bottom edges of each cut-out, with left as seen from the front of its section. ' +
+  'Positions are to the left and lowest edges of each cut-out, with left as drawn in its view. ' +
+  'For a Back view, stand behind the section and measure from your left. ' +
   `Drop-in products are centered in the depth of the counter. ${CUTOUT_NOTE}`;
 
 /** A design without products has no installer's page. */
@@ -53,14 +56,15 @@ export function buildInstallerPage({ spec, catalog }: DocumentDesign): Content[]
 }
 
 function buildScheduleRow(spec: DesignSpec, entry: ScheduleEntry): TableCell[] {
-  const { key, product, item, section, cutoutBox } = entry;
-  const sectionLabel = getSectionLabel(spec, section);
+  const { key, product, section, cutoutBox } = entry;
+  const { viewTitle, fromLeftIn } = locateCutout(entry);
   return [
     { text: key, bold: true },
     buildUserText(`${product.brand} ${product.name}`),
-    item.sideHint === 'back' ? `${sectionLabel}, back` : sectionLabel,
+    getSectionLabel(spec, section),
     formatCutoutSize(entry),
-    { text: cutoutBox ? formatInches(cutoutBox.minX) : '', alignment: 'right' },
+    viewTitle,
+    { text: fromLeftIn === null ? '' : formatInches(fromLeftIn), alignment: 'right' },
     { text: cutoutBox ? formatInches(cutoutBox.minY) : '', alignment: 'right' },
   ];
 }
