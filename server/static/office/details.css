@@ -57,6 +57,27 @@ time {
   margin: auto;
 }
 
+/* A long section is drawn at two sizes, because scaling one drawing would also scale its labels. */
+.long-section {
+  container-type: inline-size;
+}
+
+.long-section .figures {
+  grid-template-columns: minmax(0, 1fr);
+}
+
+@container (width < 560px) {
+  .figures-wide {
+    display: none;
+  }
+}
+
+@container (width >= 560px) {
+  .figures-narrow {
+    display: none;
+  }
+}
+
 .schedule-key {
   min-width: 28px;
   border-radius: 14px;
