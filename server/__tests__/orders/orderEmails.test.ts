@@ -46,6 +46,25 @@ test("the manufacturer's email lists the open warnings", async () => {
   expect(text).toContain('Open design warnings:\n•');
 });
 
+test("the buyer's confirmation states the deposit as a share of the quote's total", async () => {
+  const order = await createOrder(user, { settings: { markupPct: 20, depositPct: 40 } });
+
+  const [{ text }] = await receiveEmails(user.email, order);
+
+  expect(text).toContain(`The deposit is 40% of your quote’s ${formatMoney(order.totalCents)} total`);
+});
+
+test.each([
+  ['fixed', { fixedDepositCents: 100_000 }, 'The deposit is the amount set in your quote'],
+  ['capped', { markupPct: 20, depositPct: 100 }, 'so you pay only their total'],
+])("the buyer's confirmation explains a %s deposit", async (_, settings, expectedText) => {
+  const order = await createOrder(user, { settings });
+
+  const [{ text }] = await receiveEmails(user.email, order);
+
+  expect(text).toContain(expectedText);
+});
+
 test("the buyer's confirmation links to a page that opens the order in the app", async () => {
   const order = await createOrder(user);
   const [{ text }] = await receiveEmails(user.email, order);

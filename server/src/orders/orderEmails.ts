@@ -2,6 +2,7 @@ import {
   buildOrderPageUrl,
   calculateOrderCharges,
   formatMoney,
+  formatPercent,
   isDeliveryIncluded,
   listQuoteWarnings,
 } from '@patiowright/core';
@@ -33,6 +34,17 @@ function describeOrder({ snapshot, shippingAddress, note }: OrderRow): {
   return { amounts, details: details.filter(detail => detail.text.length > 0) };
 }
 
+/** For the buyer only, because the quote's total is the client's price. */
+function describeDeposit({ snapshot: { price, settings } }: OrderRow): string {
+  if (calculateOrderCharges(price).isDepositCapped) {
+    return 'Your quote’s deposit is more than the manufacturer is owed, so you pay only their total.';
+  }
+  const basis = settings.fixedDepositCents
+    ? 'the amount set in your quote'
+    : `${formatPercent(settings.depositPct)} of your quote’s ${formatMoney(price.totals.totalCents)} total`;
+  return `The deposit is ${basis}, and counts toward the manufacturer total.`;
+}
+
 function buildBuyerFooter({ config }: ServerContext): Pick<EmailContent, 'contact' | 'footer'> {
   return { contact: getManufacturer(config), footer: 'You’re getting this email because you submitted this order.' };
 }
@@ -49,7 +61,10 @@ export async function enqueueSubmissionEmails(
   await enqueueEmail(transaction, transaction.config.MANUFACTURER_EMAIL, {
     subject: `New order ${number}: ${snapshot.designName}`,
     heading: `New order ${number}`,
-    paragraphs: [`${buyer.teamName} ordered ${designTitle}.`],
+    paragraphs: [
+      `${buyer.teamName} ordered ${designTitle}.`,
+      'The deposit is set by their quote, and counts toward the manufacturer total.',
+    ],
     amounts,
     details: [{ label: 'Buyer', text: [buyer.name, buyer.email].filter(Boolean).join('\n') }, ...details],
     action: { label: 'Open the order', url: `${origin}${buildOrderPath(orderId)}` },
@@ -58,7 +73,10 @@ export async function enqueueSubmissionEmails(
   await enqueueEmail(transaction, buyer.email, {
     subject: `We received order ${number}: ${snapshot.designName}`,
     heading: `We received order ${number}`,
-    paragraphs: [`Thank you for ordering ${designTitle}. Pay the deposit in the app to start production.`],
+    paragraphs: [
+      `Thank you for ordering ${designTitle}. Pay the deposit in the app to start production.`,
+      describeDeposit(order),
+    ],
     amounts,
     details,
     action: { label: 'View your order', url: buildOrderPageUrl(origin, { teamId, orderId }) },
