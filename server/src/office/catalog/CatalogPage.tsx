@@ -42,7 +42,7 @@ function ProductTable({ products }: { products: Product[] }) {
       <Table
         label="Catalog"
         className="product-table"
-        columns={['Name', 'Category', 'W × D × H']}
+        columns={['Name', 'Type', 'W × D × H']}
         figureColumns={['Price']}
       >
         {products.map(product => (
