@@ -8,7 +8,7 @@ import { handleError, handleUnknownRoute } from './http/errorHandler';
 import { parseJsonBody } from './http/request';
 import { createRequestLogger } from './http/requestLogger';
 import { createPublicRouter, createTeamRouter } from './routers';
-import { handleBrowserError } from './web/pageErrors';
+import { createBrowserErrorHandler } from './web/pageErrors';
 
 const compressResponse = compression({ level: zlibConstants.Z_BEST_SPEED });
 
@@ -22,6 +22,6 @@ export function createApp(context: ServerContext): Express {
   // Only the API is compressed. A page holds a CSRF token beside reflected input, which its compressed size would leak.
   app.use('/v1', compressResponse, createCallerMiddleware(context), parseJsonBody, createTeamRouter(context));
   app.use(handleUnknownRoute);
-  app.use(handleBrowserError, handleError);
+  app.use(createBrowserErrorHandler(context), handleError);
   return app;
 }

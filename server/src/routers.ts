@@ -36,7 +36,7 @@ export function createPublicRouter(context: ServerContext): Router {
   registerMediaRoutes(router, context);
   registerOfficeRoutes(router, context);
   registerStaticRoutes(router);
-  registerOrderLinkPageRoutes(router);
+  registerOrderLinkPageRoutes(router, context);
   registerPaymentWebhookRoutes(router, context);
   registerStoreWebhookRoutes(router, context);
   return router;

@@ -89,6 +89,12 @@ test('a form without the CSRF token is refused', async () => {
   expect(await hasAccount()).toBe(true);
 });
 
+test('an expired form offers to start again', async () => {
+  const page = await submitCode({ csrfToken: undefined });
+
+  expect(page.html).toMatch(/<a href="\/account"[^>]*>Start again/);
+});
+
 test("another browser's CSRF token is refused", async () => {
   const { csrfToken } = await createPageClient(server.baseUrl).openPage(PAGE_PATH);
 

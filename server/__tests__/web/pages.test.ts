@@ -32,6 +32,12 @@ test('an unknown page is answered with a page', async () => {
   expect(response).toMatchObject({ status: 404, body: expect.stringContaining('<h1>Page not found</h1>') });
 });
 
+test('an error page links to the support address', async () => {
+  const { body } = await server.request('GET', '/legal/unknown');
+
+  expect(body).toContain('href="mailto:help@example.com"');
+});
+
 test('a browser gets a page for a path outside the pages', async () => {
   const response = await fetch(`${server.baseUrl}/unknown`, { headers: { Accept: 'text/html,*/*;q=0.8' } });
 

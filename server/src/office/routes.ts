@@ -2,7 +2,7 @@ import type { Router } from 'express';
 import type { ServerContext } from '../context';
 import { handleUnknownRoute } from '../http/errorHandler';
 import { createFormMiddleware } from '../web/formMiddleware';
-import { handlePageError } from '../web/pageErrors';
+import { createPageErrorHandler } from '../web/pageErrors';
 import { registerStaffAuthRoutes } from './auth/routes';
 import { createStaffMiddleware } from './auth/staffMiddleware';
 import { registerOfficeCatalogRoutes } from './catalog/routes';
@@ -24,5 +24,5 @@ export function registerOfficeRoutes(router: Router, context: ServerContext): vo
   registerOfficeCatalogRoutes(router, context);
   registerOfficeReportRoutes(router, context);
 
-  router.use(OFFICE_PATHS.root, handleUnknownRoute, createNotFoundHandler(context), handlePageError);
+  router.use(OFFICE_PATHS.root, handleUnknownRoute, createNotFoundHandler(context), createPageErrorHandler(context));
 }

@@ -1,9 +1,10 @@
 import { buildOrderDeepLink, LINK_PAGE_PATH, orderLinkSchema, type OrderLink } from '@patiowright/core';
 import type { Router } from 'express';
+import type { ServerContext } from '../context';
 import { handleUnknownRoute } from '../http/errorHandler';
 import { ButtonLink } from '../web/ButtonLink';
 import { MessagePage } from '../web/MessagePage';
-import { handlePageError } from '../web/pageErrors';
+import { createPageErrorHandler } from '../web/pageErrors';
 import { sendPage } from '../web/sendPage';
 
 /** The page is public, so it shows nothing of the order and does not reveal whether it exists. */
@@ -20,10 +21,10 @@ function OrderLinkPage({ link }: { link: OrderLink }) {
   );
 }
 
-export function registerOrderLinkPageRoutes(router: Router): void {
+export function registerOrderLinkPageRoutes(router: Router, context: ServerContext): void {
   router.get(`${LINK_PAGE_PATH}/teams/:teamId/orders/:orderId`, (request, response) => {
     sendPage(response, <OrderLinkPage link={orderLinkSchema.parse(request.params)} />);
   });
 
-  router.use(LINK_PAGE_PATH, handleUnknownRoute, handlePageError);
+  router.use(LINK_PAGE_PATH, handleUnknownRoute, createPageErrorHandler(context));
 }

@@ -3,7 +3,7 @@ import type { ServerContext } from '../context';
 import { handleUnknownRoute } from '../http/errorHandler';
 import { registerEmailCodeRoutes } from '../web/emailCodeRoutes';
 import { createFormMiddleware } from '../web/formMiddleware';
-import { handlePageError } from '../web/pageErrors';
+import { createPageErrorHandler } from '../web/pageErrors';
 import { PAGE_PATHS } from '../web/paths';
 import { sendPage } from '../web/sendPage';
 import { deleteAccount } from './deleteAccount';
@@ -32,5 +32,5 @@ export function registerAccountDeletionRoutes(router: Router, context: ServerCon
     },
   });
 
-  router.use('/account', handleUnknownRoute, handlePageError);
+  router.use('/account', handleUnknownRoute, createPageErrorHandler(context));
 }

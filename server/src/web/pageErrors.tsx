@@ -1,7 +1,9 @@
 import type { ApiErrorCode } from '@patiowright/core';
-import type { NextFunction, Request, Response } from 'express';
+import type { ErrorRequestHandler } from 'express';
+import type { ServerContext } from '../context';
 import type { ApiError } from '../http/ApiError';
 import { prepareErrorResponse } from '../http/errorHandler';
+import { ButtonLink } from './ButtonLink';
 import { CsrfError } from './csrf';
 import { MessagePage } from './MessagePage';
 import { sendPage } from './sendPage';
@@ -19,30 +21,41 @@ const MESSAGE_BY_CODE: Partial<Record<ApiErrorCode, string>> = {
 /** Returns what went wrong, in the visitor's words. */
 export function getPageErrorMessage(error: ApiError): string {
   if (error instanceof CsrfError) {
-    return 'This form has expired. Go back, reload the page and try again. Your browser must allow cookies.';
+    return 'This form has expired. Check that your browser allows cookies, then start again.';
   }
   return MESSAGE_BY_CODE[error.details.code] ?? 'Something went wrong. Please try again.';
 }
 
-/** Mount it after the routes of pages, so that their errors are pages and not JSON. */
-export function handlePageError(error: unknown, _request: Request, response: Response, _next: NextFunction): void {
-  const apiError = prepareErrorResponse(error, response);
-  const isNotFound = apiError.details.code === 'notFound';
-  sendPage(
-    response,
-    <MessagePage
-      icon={isNotFound ? 'search' : 'alert'}
-      title={isNotFound ? 'Page not found' : 'That didn’t work'}
-      message={getPageErrorMessage(apiError)}
-    />,
-  );
+/**
+ * Mount it after the routes of pages, so that their errors are pages and not JSON. An expired form links to the mount
+ * path, so where there are forms that path must lead to a page.
+ */
+export function createPageErrorHandler({ config }: ServerContext): ErrorRequestHandler {
+  return (error, request, response, _next) => {
+    const apiError = prepareErrorResponse(error, response);
+    const isNotFound = apiError.details.code === 'notFound';
+    sendPage(
+      response,
+      <MessagePage
+        icon={isNotFound ? 'search' : 'alert'}
+        title={isNotFound ? 'Page not found' : 'That didn’t work'}
+        message={getPageErrorMessage(apiError)}
+      >
+        {apiError instanceof CsrfError && <ButtonLink href={request.baseUrl} label="Start again" variant="primary" />}
+        <ButtonLink href={`mailto:${config.SUPPORT_EMAIL}`} label="Contact support" />
+      </MessagePage>,
+    );
+  };
 }
 
 /** Answers with a page where a browser opened the address, such as a mistyped path or an expired PDF link. */
-export function handleBrowserError(error: unknown, request: Request, response: Response, next: NextFunction): void {
-  if (request.accepts(['json', 'html']) === 'html') {
-    handlePageError(error, request, response, next);
-  } else {
-    next(error);
-  }
+export function createBrowserErrorHandler(context: ServerContext): ErrorRequestHandler {
+  const handlePageError = createPageErrorHandler(context);
+  return (error, request, response, next) => {
+    if (request.accepts(['json', 'html']) === 'html') {
+      handlePageError(error, request, response, next);
+    } else {
+      next(error);
+    }
+  };
 }
