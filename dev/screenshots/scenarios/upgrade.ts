@@ -69,7 +69,7 @@ test('upgrade without prices', async ({ page, serverUrl, openApp }) => {
   await captureState(page, 'offline', /Connect to see prices/);
 });
 
-test('upgrade for a subscriber', async ({ page, serverUrl, openApp }) => {
+test('upgrade after a failed payment', async ({ page, serverUrl, openApp }) => {
   const user = await signUpUser(serverUrl);
   const expiresAt = addDays(new Date(), GRACE_PERIOD_DAYS).toISOString();
   await submitFakePurchase(user, 'pro', { status: 'gracePeriod', expiresAt });
@@ -77,7 +77,11 @@ test('upgrade for a subscriber', async ({ page, serverUrl, openApp }) => {
   await openUpgrade(page);
   await expect(page.getByText(/Your last payment failed/)).toBeVisible();
   await captureScreenVariants(page, 'upgrade-grace-period');
+});
 
+test('upgrade for a subscriber', async ({ page, serverUrl, openApp }) => {
+  await openApp(await signUpUser(serverUrl, { plan: 'pro' }));
+  await openUpgrade(page);
   await getButton(page, 'Upgrade to Pro+').tap();
   await captureState(page, 'subscribed', /Every feature is yours/);
 
