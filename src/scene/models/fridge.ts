@@ -1,4 +1,4 @@
-import { getCutoutSize, type PlaceableProduct } from '@patiowright/core';
+import { getCutoutSize, hasFeature, type PlaceableProduct } from '@patiowright/core';
 import { spanHeight, spanWidth } from '../mesh/bounds';
 import { addBox } from '../mesh/box';
 import type { MeshBuilder } from '../mesh/builder';
@@ -7,7 +7,6 @@ import { addBarHandle } from './parts/barHandle';
 import { addFrontInlay, INLAY_OFFSET_IN } from './parts/inlay';
 import { addVentSlots } from './parts/slots';
 import { insetFrontArea, listDivisionCenters } from './parts/spacing';
-import { hasFeature } from './productTraits';
 
 const CABINET_FRONT_IN = -0.3;
 const AIR_GAP_FRONT_IN = -1;

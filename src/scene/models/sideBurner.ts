@@ -1,4 +1,4 @@
-import { getCutoutSize, type PlaceableProduct } from '@patiowright/core';
+import { getCutoutSize, hasFeature, parseUnitCount, type PlaceableProduct } from '@patiowright/core';
 import { spanDepth, spanWidth } from '../mesh/bounds';
 import { addBox } from '../mesh/box';
 import type { MeshBuilder } from '../mesh/builder';
@@ -8,7 +8,6 @@ import { addChassis, addGasControls } from './parts/chassis';
 import { addTopInlay } from './parts/inlay';
 import { addUprightKnob } from './parts/knob';
 import { insetDeck, listBorderStrips, listDivisionCenters, type Deck } from './parts/spacing';
-import { hasFeature, parseUnitCount } from './productTraits';
 
 /** One of the stacked discs of a burner. `diameterFraction` is relative to the shorter side of its grate. */
 type BurnerDisc = { swatchId: SwatchId; diameterFraction: number; heightIn: number };

@@ -1,4 +1,4 @@
-import { clamp, getCutoutSize, type PlaceableProduct } from '@patiowright/core';
+import { clamp, getCutoutSize, hasFeature, type PlaceableProduct } from '@patiowright/core';
 import { spanDepth, spanWidth } from '../mesh/bounds';
 import { addBox } from '../mesh/box';
 import type { MeshBuilder } from '../mesh/builder';
@@ -8,7 +8,6 @@ import { FRONT_PANEL_SHADING } from './parts/chassis';
 import { addFaucet } from './parts/faucet';
 import { addTopInlay } from './parts/inlay';
 import { insetDeck, listBorderStrips, listDivisionCenters, type Deck } from './parts/spacing';
-import { hasFeature } from './productTraits';
 
 const FAUCET_LEDGE_DEPTH_IN = 2.4;
 const DROP_IN_BOWL_DEPTH_IN = 6;

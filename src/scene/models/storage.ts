@@ -1,4 +1,4 @@
-import { getCutoutSize, type PlaceableProduct } from '@patiowright/core';
+import { getCutoutSize, hasFeature, parseUnitCount, type PlaceableProduct } from '@patiowright/core';
 import { spanHeight, spanWidth } from '../mesh/bounds';
 import { addBox } from '../mesh/box';
 import type { MeshBuilder } from '../mesh/builder';
@@ -6,7 +6,6 @@ import { addDoor, addDrawer, addDrawers, PANEL_THICKNESS_IN, type Opening } from
 import { addFacePlate } from './parts/facePlate';
 import { addVentSlots } from './parts/slots';
 import { insetFrontArea } from './parts/spacing';
-import { hasFeature, parseUnitCount } from './productTraits';
 
 const FRAME_WIDTH_IN = 1;
 const TANK_VENT = { widthIn: 7, heightIn: 3, riseIn: 3.5, slotCount: 4 };

@@ -34,6 +34,16 @@ test("draws every product's symbol within its footprint", () => {
   expect(oversizedProducts).toEqual([]);
 });
 
+test.each([
+  ['SNK-SUMMERSET-15', true],
+  ['SNK-COYOTE-16', false],
+])('the symbol of %s has a faucet: %s', (productSku, hasFaucet) => {
+  const [section] = buildSingleSectionSpec({ items: [buildItem('sink', 10, { productSku })] }).sections;
+  const [geometry] = getSectionItemGeometries(section, 'naturalGas', STARTER_CATALOG);
+
+  expect(drawItemSymbol(geometry, section, 'front').some(shape => shape.style === 'handle')).toBe(hasFaucet);
+});
+
 test('paints a door over the sink basin behind it', () => {
   expect(listLayerItemIds(SECTION, 'front').foreground).toEqual(['sink', 'door', 'burner']);
 });

@@ -1,5 +1,6 @@
 export * from './categories';
 export * from './labels';
 export * from './lookup';
+export * from './productTraits';
 export * from './schema';
 export * from './unitPrice';

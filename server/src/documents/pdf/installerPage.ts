@@ -7,6 +7,7 @@ import {
   FUEL_TYPE_LABELS,
   getProductLabel,
   getSectionLabel,
+  hasFeature,
   locateCutout,
   type DesignSpec,
   type ScheduleEntry,
@@ -93,9 +94,8 @@ function buildPowerSummary(schedule: ScheduleEntry[]): Content {
   return buildUtilitySummary('Power', 'GFCI-protected supply', entries.map(describeEntry));
 }
 
-/** The catalog has no field for an ice maker, which is in the `fridge` category. */
 function needsWater({ product }: ScheduleEntry): boolean {
-  return product.category === 'sink' || /\bice[ -]?(maker|machine)/i.test(product.name);
+  return product.category === 'sink' || hasFeature(product, 'iceMaker');
 }
 
 function buildWaterSummary(schedule: ScheduleEntry[]): Content {

@@ -22,7 +22,7 @@ import {
   drawSingleDoor,
 } from './storage';
 
-const SYMBOLS: Record<ModelType, (size: SymbolSize) => Shape[]> = {
+const SYMBOLS: Record<ModelType, (size: SymbolSize, product: PlaceableProduct) => Shape[]> = {
   hoodedGrill: drawHoodedGrill,
   griddle: drawGriddle,
   pelletSmoker: drawPelletSmoker,
@@ -48,5 +48,5 @@ const SYMBOLS: Record<ModelType, (size: SymbolSize) => Shape[]> = {
 export function drawProductSymbol(product: PlaceableProduct, counterY: number): Shape[] {
   const size = { widthIn: product.widthIn, heightIn: product.heightIn, counterY };
   const isDropInBurner = product.modelType === 'sideBurner' && product.mountType === 'inset';
-  return isDropInBurner ? [...drawGrate(size), ...drawInsetBody(size)] : SYMBOLS[product.modelType](size);
+  return isDropInBurner ? [...drawGrate(size), ...drawInsetBody(size)] : SYMBOLS[product.modelType](size, product);
 }

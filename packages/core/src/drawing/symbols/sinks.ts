@@ -1,3 +1,4 @@
+import { hasFeature, type PlaceableProduct } from '../../catalog';
 import { COUNTERTOP_THICKNESS_IN } from '../../geometry';
 import { createLine, createRectangle, createRoundedRectangle, sampleArc } from '../shapes';
 import type { Shape } from '../types';
@@ -8,15 +9,15 @@ const RIM_HEIGHT_IN = 0.7;
 const FAUCET_STEM_HEIGHT_IN = 8;
 const FAUCET_SPOUT_RADIUS_IN = 2.4;
 
-export function drawDropInSink(size: SymbolSize): Shape[] {
-  return [drawFaucet(size), ...drawInsetBody(size)];
+export function drawDropInSink(size: SymbolSize, product: PlaceableProduct): Shape[] {
+  return [...drawFaucet(size, product), ...drawInsetBody(size)];
 }
 
-export function drawApronSink(size: SymbolSize): Shape[] {
+export function drawApronSink(size: SymbolSize, product: PlaceableProduct): Shape[] {
   const { widthIn, counterY } = size;
   const apron = centerRectangle(widthIn, 0, counterY + RIM_HEIGHT_IN);
   return [
-    drawFaucet(size),
+    ...drawFaucet(size, product),
     createRoundedRectangle('product', apron, { top: 0, bottom: BASIN_RADIUS_IN }),
     drawCenteredLine('detail', widthIn, counterY - RIM_HEIGHT_IN),
   ];
@@ -32,8 +33,11 @@ export function drawInsetBody({ widthIn, counterY }: SymbolSize): Shape[] {
   ];
 }
 
-function drawFaucet({ counterY }: SymbolSize): Shape {
+function drawFaucet({ counterY }: SymbolSize, product: PlaceableProduct): Shape[] {
+  if (hasFeature(product, 'noFaucet')) {
+    return [];
+  }
   const center = { x: FAUCET_SPOUT_RADIUS_IN, y: counterY + FAUCET_STEM_HEIGHT_IN };
   const spout = sampleArc({ center, radiusX: FAUCET_SPOUT_RADIUS_IN, startDeg: 180, endDeg: -20 });
-  return createLine('handle', [{ x: 0, y: counterY }, ...spout]);
+  return [createLine('handle', [{ x: 0, y: counterY }, ...spout])];
 }

@@ -1,9 +1,9 @@
-import type { PlaceableProduct } from '@patiowright/core';
+import type { PlaceableProduct } from './schema';
 
 // The catalog has no fields for these variants of a modelType, so they are read from the product's name.
 const FEATURE_PATTERNS = {
   iceBin: /ice bin/i,
-  iceMaker: /ice maker/i,
+  iceMaker: /\bice[ -]?(maker|machine)/i,
   noFaucet: /no faucet/i,
   powerBurner: /power burner/i,
   propaneTank: /propane/i,
