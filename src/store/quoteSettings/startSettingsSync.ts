@@ -51,11 +51,15 @@ export function startSettingsSync(store: AppStore): () => void {
     }
   }
 
-  // A new plan can make a rejected edit acceptable.
+  // An upgrade can make a rejected edit acceptable. After a downgrade, a retry would only make its error flicker.
   const stopObservingPlan = observeState(
     store,
     state => selectMe(state)?.team.plan,
-    () => store.dispatch(retryRequested()),
+    plan => {
+      if (plan !== 'free') {
+        store.dispatch(retryRequested());
+      }
+    },
   );
   const unsubscribe = store.subscribe(scheduleEdits);
   scheduleEdits();
