@@ -17,7 +17,7 @@ type DesignPreviewProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-/** The thumbnail of a design, or its drawn plan when there is none or it does not load. */
+/** Shows `thumbnailUrl`. If that is null or fails to load, shows `bundledImage`, or else the plan of `spec`. */
 export function DesignPreview({ spec, thumbnailUrl, bundledImage, isCompact, style }: DesignPreviewProps) {
   const { colors } = useAppTheme();
   const [failedUrl, setFailedUrl] = useState<string | null>(null);

@@ -20,7 +20,6 @@ import { DrawingSvg } from '../DrawingSvg';
 import { buildGrid, buildPageHeading, buildRule, buildSpecification, CONTENT_WIDTH, SPACING } from './layout';
 
 export type DocumentDesign = { spec: DesignSpec; catalog: Catalog };
-type LegendEntry = { key: string; label: string };
 
 /** A drawing's labels are sized for a phone. Laying it out larger and reducing it gives them a print size. */
 const PRINT_SCALE = 0.75;
@@ -51,18 +50,14 @@ function buildOverallPlan({ spec, catalog }: DocumentDesign, maxHeight: number):
   return renderDrawings(drawings, maxHeight);
 }
 
-function listLegendEntries({ spec, catalog }: DocumentDesign): LegendEntry[] {
-  return buildCutoutSchedule(spec, catalog)
-    .filter(({ product }) => isTopMounted(product))
-    .map(({ key, product }) => ({ key, label: getProductLabel(product) }));
-}
-
 /** The overall plan with a legend of the products that it shows. */
 export function buildKeyedPlan(design: DocumentDesign): Content {
-  const legend = listLegendEntries(design).map(({ key, label }) => ({
-    columns: [{ text: key, bold: true, width: SPACING.large }, label],
-    columnGap: 0,
-  }));
+  const legend = buildCutoutSchedule(design.spec, design.catalog)
+    .filter(({ product }) => isTopMounted(product))
+    .map(({ key, product }) => ({
+      columns: [{ text: key, bold: true, width: SPACING.large }, getProductLabel(product)],
+      columnGap: 0,
+    }));
   return [
     { stack: [buildOverallPlan(design, KEYED_PLAN_HEIGHT)], marginBottom: SPACING.large },
     buildGrid(legend),
