@@ -1,4 +1,5 @@
 import {
+  getDistanceFromLeftIn,
   getPlungeBox,
   getProductLabel,
   getSpanWidthIn,
@@ -63,7 +64,7 @@ export function findPart(spec: DesignSpec, target: DragTarget, catalog: Catalog)
 
 /** Converts between a part's offset and its distance from the left end as seen from `side`, in either direction. */
 export function convertOffsetForSide({ section, box }: MovablePart, offsetIn: number, side: SectionSide): number {
-  return side === 'front' ? offsetIn : section.widthIn - getSpanWidthIn(box) - offsetIn;
+  return getDistanceFromLeftIn(section, { minX: offsetIn, maxX: offsetIn + getSpanWidthIn(box) }, side);
 }
 
 export function getOppositeSide(side: SectionSide): SectionSide {

@@ -48,7 +48,7 @@ test.each<[string, string, number, DesignCommand]>([
   ['Drop-in sink removed', 'Left section', -29000, { type: 'removeItem', itemId: 'sink' }],
   [
     'Drop-in sink moved',
-    'Right section, back, 9″ from the left',
+    'Right section, back, 24″ from the left',
     0,
     buildMoveCommand('sink', { sectionId: 'section-2', offsetIn: 9, sideHint: 'back' }),
   ],

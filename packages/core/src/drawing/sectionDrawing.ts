@@ -1,5 +1,11 @@
 import type { DesignSpec, Section, SectionSide } from '../design/schema';
-import { getBoundingSpan, getOverallDepthIn, getRearTopHeightIn, isTopMounted } from '../geometry';
+import {
+  getBoundingSpan,
+  getDistanceFromLeftIn,
+  getOverallDepthIn,
+  getRearTopHeightIn,
+  isTopMounted,
+} from '../geometry';
 import { buildElevationView } from './elevationView';
 import { fitScale, type DrawingOptions } from './scale';
 import { buildCutoutSchedule, type ScheduleEntry } from './schedule';
@@ -49,10 +55,8 @@ export function buildSectionDrawing(
 /** Returns the view that dimensions the entry's cut-out, and the cut-out's distance from the left end of that view. */
 export function locateCutout({ item, product, section, cutoutBox }: ScheduleEntry): CutoutLocation {
   const viewTitle = isTopMounted(product) ? TOP_TITLE : SIDE_TITLES[item.sideHint];
-  if (!cutoutBox) {
-    return { viewTitle, fromLeftIn: null };
-  }
-  return { viewTitle, fromLeftIn: viewTitle === SIDE_TITLES.back ? section.widthIn - cutoutBox.maxX : cutoutBox.minX };
+  const side = isTopMounted(product) ? 'front' : item.sideHint;
+  return { viewTitle, fromLeftIn: cutoutBox ? getDistanceFromLeftIn(section, cutoutBox, side) : null };
 }
 
 /** Gives all views the same horizontal bounds, so that the section's ends line up when they are stacked. */

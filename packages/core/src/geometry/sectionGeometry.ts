@@ -1,6 +1,6 @@
 import type { PlaceableProduct } from '../catalog';
 import { END_CLEARANCE_IN, type LengthLimits } from '../design/limits';
-import type { Section } from '../design/schema';
+import type { Section, SectionSide } from '../design/schema';
 import type { Box, Span } from './box';
 import { getFootprintWidthIn } from './footprint';
 
@@ -19,6 +19,11 @@ export function getPlungeBox({ plunge, heightIn, depthIn }: Section): Box | unde
   }
   const { startIn, widthIn, dropIn } = plunge;
   return { minX: startIn, maxX: startIn + widthIn, minY: heightIn - dropIn, maxY: heightIn, minZ: -depthIn, maxZ: 0 };
+}
+
+/** The distance to `span` from the end of `section` that is on the left of someone who faces `side`. */
+export function getDistanceFromLeftIn(section: Section, span: Span, side: SectionSide): number {
+  return side === 'front' ? span.minX : section.widthIn - span.maxX;
 }
 
 /** True when a raised bar or a backsplash stands above the counter. */

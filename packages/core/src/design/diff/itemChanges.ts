@@ -1,5 +1,5 @@
 import { getPlaceableProduct, getProductLabel, getProductNoun, type Catalog } from '../../catalog';
-import { getSectionItemGeometries, isTopMounted, overlapsInWidth } from '../../geometry';
+import { getDistanceFromLeftIn, getSectionItemGeometries, isTopMounted, overlapsInWidth } from '../../geometry';
 import { formatInches } from '../../units';
 import { omitItem, upsertItem } from '../commands/edit';
 import { getSectionTitle } from '../labels';
@@ -84,7 +84,7 @@ function describePosition({ spec, catalog, section, item }: DescribedItem): stri
   const position =
     itemAbove && product.mountType === 'face'
       ? `under the ${getProductNoun(itemAbove.product)}`
-      : `${formatInches(item.offsetIn)} from the left`;
+      : `${formatInches(getDistanceFromLeftIn(section, occupiedBox, item.sideHint))} from the left`;
   return `${getSectionTitle(spec, section)}, ${item.sideHint === 'back' ? 'back, ' : ''}${position}`;
 }
 
