@@ -1,32 +1,31 @@
-import { formatOverallSize, formatWholeDollars, getSeatCount, type DesignSpec } from '@patiowright/core';
+import { formatCount, formatOverallSize, formatWholeDollars, getSeatCount, type DesignSpec } from '@patiowright/core';
 import { StyleSheet, type ImageSourcePropType } from 'react-native';
 import { SelectableCard } from '../../components/SelectableCard';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../constants/layout';
 import { useDesignPrice } from '../../hooks/useDesignPrice';
-import { useFontScale } from '../../hooks/useFontScale';
 import { useMe } from '../../hooks/useMe';
 import { StartingPointImage } from './StartingPointImage';
-
-/** On a phone, part of the third card stays in view to show that the row scrolls. */
-const MIN_CARD_WIDTH = 170;
 
 type StartingPointCardProps = {
   name: string;
   spec: DesignSpec;
   image: ImageSourcePropType;
+  /** The card grows beyond it when its row has room. */
+  width: number;
   isSelected: boolean;
   onPress: () => void;
 };
 
-export function StartingPointCard({ name, spec, image, ...cardProps }: StartingPointCardProps) {
+export function StartingPointCard({ name, spec, image, width, ...cardProps }: StartingPointCardProps) {
   const price = formatWholeDollars(useDesignPrice(spec, useMe().team.quoteDefaults.markupPct));
-  const width = MIN_CARD_WIDTH * useFontScale();
+  const isFurnished = spec.sections.some(section => section.items.length > 0);
+  const summary = isFurnished ? price : formatCount(spec.sections.length, 'bare section');
   const size = formatOverallSize(spec);
   const seatCount = spec.sections.reduce((count, section) => count + getSeatCount(spec, section), 0);
   const seating = seatCount > 0 && `Seats ${seatCount}`;
-  const label = [name, size, seating, price].filter(Boolean).join(', ');
+  const label = [name, size, seating, summary].filter(Boolean).join(', ');
   return (
     <SelectableCard {...cardProps} label={label} hasMark style={[styles.card, { width }]}>
       <StartingPointImage source={image} />
@@ -37,7 +36,7 @@ export function StartingPointCard({ name, spec, image, ...cardProps }: StartingP
         </Text>
         <Row justify="space-between">
           <Text variant="caption" weight="semibold" isTabular>
-            {price}
+            {summary}
           </Text>
           <Text variant="caption" color="textSecondary">
             {seating}

@@ -5,10 +5,17 @@ import {
   type DesignTemplate,
   type Layout,
 } from '@patiowright/core';
-import { StyleSheet } from 'react-native';
+import { useRef } from 'react';
+import { StyleSheet, type ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { HorizontalScroll } from '../../components/HorizontalScroll';
 import { getLayoutImage, getTemplateImage } from '../../constants/images';
+import { SPACING } from '../../constants/layout';
+import { useFontScale } from '../../hooks/useFontScale';
 import { StartingPointCard } from './StartingPointCard';
+
+/** On a phone, part of the third card stays in view to show that the row scrolls. */
+const MIN_CARD_WIDTH = 170;
 
 type TemplatePickerProps = {
   layout: Layout;
@@ -24,23 +31,32 @@ function listTemplatesByWidth(layout: Layout): DesignTemplate[] {
 }
 
 export function TemplatePicker({ layout, value, onChange }: TemplatePickerProps) {
+  const scrollRef = useRef<ScrollView>(null);
+  const isMotionReduced = useReducedMotion();
+  const cardWidth = MIN_CARD_WIDTH * useFontScale();
+
+  const selectTemplate = (template: DesignTemplate | null, index: number) => {
+    scrollRef.current?.scrollTo({ x: index * (cardWidth + SPACING.small), animated: !isMotionReduced });
+    onChange(template);
+  };
+
   return (
-    <HorizontalScroll key={layout} role="radiogroup" aria-label="Start from" contentContainerStyle={styles.cards}>
-      <StartingPointCard
-        name="Empty"
-        spec={createDesignSpec(layout)}
-        image={getLayoutImage(layout)}
-        isSelected={value === null}
-        onPress={() => onChange(null)}
-      />
-      {listTemplatesByWidth(layout).map(template => (
+    <HorizontalScroll
+      key={layout}
+      ref={scrollRef}
+      role="radiogroup"
+      aria-label="Start from"
+      contentContainerStyle={styles.cards}
+    >
+      {[null, ...listTemplatesByWidth(layout)].map((template, index) => (
         <StartingPointCard
-          key={template.id}
-          name={template.name}
-          spec={template.spec}
-          image={getTemplateImage(template.id)}
+          key={template?.id ?? 'empty'}
+          name={template?.name ?? 'Empty'}
+          spec={template?.spec ?? createDesignSpec(layout)}
+          image={template ? getTemplateImage(template.id) : getLayoutImage(layout)}
+          width={cardWidth}
           isSelected={template === value}
-          onPress={() => onChange(template)}
+          onPress={() => selectTemplate(template, index)}
         />
       ))}
     </HorizontalScroll>
