@@ -9,7 +9,9 @@ import { EmptyState } from '../../components/EmptyState';
 import { NextPageButton } from '../../components/NextPageButton';
 import { SectionHeading } from '../../components/SectionHeading';
 import { SkeletonGroup } from '../../components/Skeleton';
+import { useColumnCount } from '../../hooks/useColumnCount';
 import { useDesignList } from '../../hooks/useDesignList';
+import { useIsLandscapeWindow } from '../../hooks/useIsLandscapeWindow';
 import { useNewDesignAction } from '../../hooks/useNewDesignAction';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
@@ -26,6 +28,8 @@ export function ClientDesigns({ client: { id, name } }: { client: Client }) {
 function DesignCards({ clientId }: { clientId: string }) {
   const navigation = useAppNavigation();
   const { designs, query } = useDesignList({ clientId });
+  const columnCount = useColumnCount();
+  const isBesideProfile = useIsLandscapeWindow();
 
   if (!designs && query.error) {
     const action = { label: 'Retry', onPress: query.refetch };
@@ -47,7 +51,7 @@ function DesignCards({ clientId }: { clientId: string }) {
   }
   return (
     <>
-      <CardGrid>
+      <CardGrid maxColumnCount={isBesideProfile ? 1 : columnCount}>
         {designs.map(design => (
           <DesignCard
             key={design.id}
