@@ -23,6 +23,7 @@ export function createFakeSubscriptionStore(clock: Clock): SubscriptionStore {
   const subscriptions = new Map<string, StoreSubscription>();
 
   return {
+    listingUrl: 'https://store.example/patiowright',
     async resolveProof(proof) {
       const receipt = decodeFakeReceipt(proof);
       if (!receipt) {

@@ -56,6 +56,14 @@ test('an invitation is emailed with the names of the inviter and the team', asyn
   ]);
 });
 
+test.each(['App Store', 'Google Play'])('the invitation email links to the app in %s', async storeName => {
+  const { email } = await sendInvitation(admin, createUniqueEmail());
+
+  await server.runJobs();
+
+  expect(server.fakes.mailer.listEmails(email)[0].text).toContain(`${storeName}: https://store.example/patiowright`);
+});
+
 test('an invitation to SAM@example.com is accepted by sam@example.com', async () => {
   await sendInvitation(admin, 'SAM@example.com');
   const invitee = await signUpUser(server.baseUrl, { email: 'sam@example.com' });

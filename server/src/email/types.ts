@@ -1,7 +1,9 @@
 export type EmailAmount = { label: string; text: string };
 
+export type EmailLink = { label: string; url: string };
+
 /** An array is set as a bulleted list. */
-export type EmailDetail = { label: string; text: string | string[] };
+export type EmailDetail = { label: string; text: string | string[]; links?: EmailLink[] };
 
 export type EmailContact = { name: string; phone: string; email: string };
 
@@ -14,7 +16,7 @@ export type EmailContent = {
   details?: EmailDetail[];
   /** A one-time code, set large for copying. */
   code?: string;
-  action?: { label: string; url: string };
+  action?: EmailLink;
   /** Whom the recipient can ask for help. */
   contact?: EmailContact;
   /** Tells the recipient why the email arrived. */

@@ -35,6 +35,8 @@ async function enqueueInvitationEmail(transaction: ServerContext, caller: Caller
     teamName: team.name,
     inviterName: getUserName(inviter),
     inviterEmail: inviter.email,
+    appStoreUrl: transaction.integrations.appStore.listingUrl,
+    googlePlayUrl: transaction.integrations.googlePlay.listingUrl,
   });
   await enqueueEmail(transaction, email, content);
 }

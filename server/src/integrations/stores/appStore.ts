@@ -89,6 +89,8 @@ export function createAppStore(config: AppStoreConfig, options: AppStoreOptions)
   const verification = { verifiers: [production.verifier, sandbox.verifier], logger };
 
   return {
+    listingUrl: `https://apps.apple.com/app/id${config.APP_STORE_APP_ID}`,
+
     resolveProof: proof => decodeWithAnyVerifier(verification, verifier => decodeTransaction(verifier, proof)),
 
     async verifyNotification({ body }) {

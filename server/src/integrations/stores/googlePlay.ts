@@ -25,6 +25,8 @@ export function createGooglePlay(
   const purchasesUrl = `${APPLICATIONS_URL}/${config.GOOGLE_PLAY_PACKAGE_NAME}/purchases`;
 
   return {
+    listingUrl: `https://play.google.com/store/apps/details?id=${config.GOOGLE_PLAY_PACKAGE_NAME}`,
+
     // A token is opaque and has no sandbox of its own: `fetchSubscription` verifies it and recognizes a test purchase.
     resolveProof: async proof => (PURCHASE_TOKEN_PATTERN.test(proof) ? { purchaseId: proof, isSandbox: false } : null),
 

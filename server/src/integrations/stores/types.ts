@@ -29,6 +29,8 @@ export type StoreNotification = { eventId: string; purchase: PurchaseReference |
 
 /** An app store's server API. Every promise rejects when the store fails or is unreachable. */
 export type SubscriptionStore = {
+  /** The app's public page in the store. */
+  listingUrl: string;
   /** Resolves to null when `proof` cannot be from this store and app. */
   resolveProof: (proof: string) => Promise<PurchaseReference | null>;
   /** Resolves to null when the request is not from the store. */
