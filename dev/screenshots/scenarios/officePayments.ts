@@ -40,4 +40,10 @@ test('an unfinished refund in the back office', async ({ page, serverUrl }) => {
   await user.requestJson('PUT', `/dev/orders/${order.id}/refund-state`, { state: 'refundFailed' });
   await page.reload();
   await captureWebPage(page, 'office-order-refund-failed');
+
+  await getLink(page, 'Record refund').click();
+  await captureWebPage(page, 'office-record-refund');
+
+  await getButton(page, 'Record refund').click();
+  await captureWebPage(page, 'office-order-refund-recorded');
 });

@@ -12,6 +12,8 @@ export type Deposit = {
   session: MockSession;
   /** Sends an event, by default about the session, and runs the jobs. */
   deliverEvent: (type: string, overrides?: Partial<MockEvent>) => Promise<void>;
+  /** Changes the charge at Stripe, and delivers the event about it. */
+  updateCharge: (eventType: string, changes: object) => Promise<void>;
   payByCard: () => Promise<void>;
   payByDebit: () => Promise<void>;
   reloadOrder: () => Promise<Order>;
@@ -34,6 +36,12 @@ export async function startDeposit({ server, stripe }: StripeServer): Promise<De
     await server.runJobs();
   }
 
+  function updateCharge(eventType: string, changes: object): Promise<void> {
+    const { id, latest_charge: charge } = session.payment_intent;
+    Object.assign(charge, changes);
+    return deliverEvent(eventType, { object: { id: 'ch_1', payment_intent: id } });
+  }
+
   function completeCheckout(intentStatus: 'succeeded' | 'processing'): Promise<void> {
     completeSession(session, intentStatus);
     return deliverEvent('checkout.session.completed');
@@ -44,6 +52,7 @@ export async function startDeposit({ server, stripe }: StripeServer): Promise<De
     order,
     session,
     deliverEvent,
+    updateCharge,
     payByCard: () => completeCheckout('succeeded'),
     payByDebit: () => completeCheckout('processing'),
     reloadOrder: () => getOrder(user, order.id),

@@ -30,3 +30,17 @@ export async function createStaffCookie(server: TestServer, browser: PageClient)
   const { headers } = await submitStaffCode(server, browser);
   return String(headers['set-cookie']).split(';')[0];
 }
+
+export type OfficeOrder = Awaited<ReturnType<typeof openOfficeOrder>>;
+
+/** Signs in as staff, to work on one order. */
+export async function openOfficeOrder(server: TestServer, orderId: string) {
+  const browser = await signInAsStaff(server);
+  const orderPath = `/office/orders/${orderId}`;
+  return {
+    browser,
+    readPage: async (subpath = '') => getPageText(await browser.openPage(`${orderPath}${subpath}`)),
+    submitAction: (action: string, fields?: Record<string, string>) =>
+      browser.submitForm(`${orderPath}/${action}`, fields),
+  };
+}

@@ -10,6 +10,7 @@ const NOTICES = {
   orderCancelled: { tone: 'success', message: 'Order canceled. The buyer gets an email.' },
   orderChanged: { tone: 'warning', message: 'This order had already changed. Here’s where it stands now.' },
   balanceRecorded: { tone: 'success', message: 'Balance recorded. This order is paid in full.' },
+  refundRecorded: { tone: 'success', message: 'Refund recorded.' },
   shipDateSaved: { tone: 'success', message: 'Ship date saved.' },
   priceSaved: { tone: 'success', message: 'Price saved. It applies to new quotes.' },
   productAdded: { tone: 'success', message: 'Added to the catalog. It’s available in the app.' },

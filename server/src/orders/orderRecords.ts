@@ -17,6 +17,10 @@ export type OrderRecord = OrderRow & {
   amounts: OrderAmounts;
 };
 
+export function getNetBalanceCents(order: OrderRow): number {
+  return order.isBalanceRefunded ? 0 : order.balanceReceivedCents;
+}
+
 /** Newest first, in two queries whatever the row count. */
 export async function listOrderRecords(
   context: ServerContext,
@@ -39,7 +43,7 @@ export async function listOrderRecords(
 
   return rows.map(({ order, thumbnailMediaId }) => {
     const payments = allPayments.filter(payment => payment.orderId === order.id);
-    const paidCents = getNetDepositCents(payments) + order.balanceReceivedCents;
+    const paidCents = getNetDepositCents(payments) + getNetBalanceCents(order);
     const amounts = calculateOrderAmounts(order.snapshot.price, order.status, paidCents);
     return { ...order, thumbnailMediaId, payments, depositState: getDepositState(payments), amounts };
   });

@@ -1,6 +1,6 @@
 import type { OrderStatus, QuoteSnapshot, ShippingAddress } from '@patiowright/core';
 import { sql } from 'drizzle-orm';
-import { date, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, date, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { timestamptz } from '../db/columns';
 import { createSearchColumn } from '../db/search';
 import { teams } from '../teams/schema';
@@ -34,6 +34,9 @@ export const orders = pgTable(
     estimatedShipDate: date(),
     balanceReceivedCents: integer().notNull().default(0),
     balanceReceivedAt: timestamptz(),
+    isBalanceRefunded: boolean().notNull().default(false),
+    /** When staff last recorded a refund that they made outside the payment provider. */
+    manualRefundAt: timestamptz(),
     createdAt: timestamptz().notNull(),
   },
   table => [

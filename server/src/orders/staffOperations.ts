@@ -10,8 +10,10 @@ import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/ApiError';
 import { enqueuePaymentReversals } from '../payments/paymentJobs';
+import { updatePayment } from '../payments/paymentQueries';
 import { enqueueOrderPush } from '../push/orderPush';
 import { changeOrderStatus } from './changeOrderStatus';
+import { getDueManualRefund } from './manualRefund';
 import { enqueueCancellationEmail } from './orderEmails';
 import { runWithOrderLock } from './orderRecords';
 import { orders, type OrderRow } from './schema';
@@ -73,6 +75,24 @@ export function recordBalanceReceived(context: ServerContext, orderId: string, b
     await database
       .update(orders)
       .set({ balanceReceivedCents, balanceReceivedAt: clock.getCurrentTime() })
+      .where(eq(orders.id, orderId));
+  });
+}
+
+/** `refundCents` is the amount that staff confirmed, and must be all that is due. */
+export function recordManualRefund(context: ServerContext, orderId: string, refundCents: number): Promise<void> {
+  return runWithOrderLock(context, orderId, async (transaction, order) => {
+    const { payments, balanceCents, totalCents } = getDueManualRefund(order);
+    if (refundCents !== totalCents) {
+      throw createConflictError(order, `record refundCents=${refundCents}`);
+    }
+    for (const payment of payments) {
+      await updatePayment(transaction, payment.id, { isRefundedManually: true });
+    }
+    const isBalanceRefunded = order.isBalanceRefunded || balanceCents > 0;
+    await transaction.database
+      .update(orders)
+      .set({ isBalanceRefunded, manualRefundAt: transaction.clock.getCurrentTime() })
       .where(eq(orders.id, orderId));
   });
 }

@@ -18,13 +18,20 @@ export async function updatePayment(
 
 /** The state of the accepted payment, or else of the first one in `orderPayments`, which is the newest. */
 export function getDepositState(orderPayments: PaymentRow[]): DepositState {
-  const state = (orderPayments.find(payment => payment.isAccepted) ?? orderPayments.at(0))?.state;
-  return !state || state === 'open' || state === 'expired' ? 'unpaid' : state;
+  const deposit = orderPayments.find(payment => payment.isAccepted) ?? orderPayments.at(0);
+  if (!deposit || deposit.state === 'open' || deposit.state === 'expired') {
+    return 'unpaid';
+  }
+  return deposit.isRefundedManually ? 'refunded' : deposit.state;
+}
+
+export function getUnrefundedCents(payment: PaymentRow): number {
+  return payment.isRefundedManually ? 0 : payment.amountCents - payment.refundedCents;
 }
 
 export function getNetDepositCents(orderPayments: PaymentRow[]): number {
   const deposit = orderPayments.find(payment => payment.isAccepted);
-  return deposit ? deposit.amountCents - deposit.refundedCents : 0;
+  return deposit ? getUnrefundedCents(deposit) : 0;
 }
 
 export function isDepositDisputed(orderPayments: PaymentRow[]): boolean {

@@ -2,6 +2,12 @@ import type { CheckoutSession, PaymentProvider } from '../integrations/payments/
 import type { OrderRow } from '../orders/schema';
 import type { PaymentRow } from './schema';
 
+/** Whether the money of `payment`, once it is paid, must go back to the buyer. */
+export function isRefundOwed(order: OrderRow, payment: PaymentRow): boolean {
+  const isUnneeded = order.status === 'cancelled' || !payment.isAccepted;
+  return isUnneeded && !payment.isRefundedManually;
+}
+
 async function refundPayment(
   provider: PaymentProvider,
   payment: PaymentRow,
@@ -24,7 +30,7 @@ export async function reverseUnneededPayment(
     await provider.expireSession(payment.sessionId);
     return provider.getSession(payment.sessionId);
   }
-  const isRefundDue = session.state === 'paid' && (order.status === 'cancelled' || !payment.isAccepted);
+  const isRefundDue = session.state === 'paid' && isRefundOwed(order, payment);
   // The provider refuses to refund a disputed payment, since the bank has already taken it back.
   if (isRefundDue && session.paymentIntentId && !session.isDisputed) {
     return refundPayment(provider, payment, session.paymentIntentId);

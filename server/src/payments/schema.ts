@@ -20,6 +20,8 @@ export const payments = pgTable(
     /** Whether this payment set the order to `depositPaid`. Any other that is paid gets refunded. */
     isAccepted: boolean().notNull().default(false),
     isDisputed: boolean().notNull().default(false),
+    /** Whether staff returned the money outside the provider, after its refund failed. */
+    isRefundedManually: boolean().notNull().default(false),
     createdAt: timestamptz().notNull(),
   },
   table => [index().on(table.orderId), uniqueIndex().on(table.sessionId), uniqueIndex().on(table.paymentIntentId)],

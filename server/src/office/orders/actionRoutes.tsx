@@ -2,9 +2,16 @@ import { canCancelOrder, canRecordBalance, getNextStaffStatus } from '@patiowrig
 import type { NextFunction, Request, Response, Router } from 'express';
 import type { ServerContext } from '../../context';
 import { ApiError } from '../../http/ApiError';
+import { getDueManualRefund } from '../../orders/manualRefund';
 import { listOrderEvents } from '../../orders/orderRecords';
 import { orderParamsSchema } from '../../orders/params';
-import { advanceOrder, cancelOrder, recordBalanceReceived, setShipDate } from '../../orders/staffOperations';
+import {
+  advanceOrder,
+  cancelOrder,
+  recordBalanceReceived,
+  recordManualRefund,
+  setShipDate,
+} from '../../orders/staffOperations';
 import { getStaffEmail } from '../auth/staffMiddleware';
 import { buildRejectedForm, getFieldErrors } from '../forms';
 import { redirectWithNotice, type NoticeId } from '../notices';
@@ -13,8 +20,15 @@ import { sendOfficePage } from '../sendOfficePage';
 import { AdvanceOrderPage } from './confirmation/AdvanceOrderPage';
 import { CancelOrderPage } from './confirmation/CancelOrderPage';
 import { RecordBalancePage } from './confirmation/RecordBalancePage';
+import { RecordRefundPage } from './confirmation/RecordRefundPage';
 import { OrderPage } from './detail/OrderPage';
-import { balanceFormSchema, createShipDateFormSchema, noteFormSchema, targetStatusSchema } from './orderForms';
+import {
+  balanceFormSchema,
+  createShipDateFormSchema,
+  noteFormSchema,
+  refundFormSchema,
+  targetStatusSchema,
+} from './orderForms';
 import { getRequestedOrder, ORDER_ROUTE } from './orderRequest';
 
 function redirectToOrder(request: Request, response: Response, noticeId: NoticeId): void {
@@ -95,6 +109,23 @@ function registerBalanceRoutes(router: Router, context: ServerContext): void {
   });
 }
 
+function registerRefundRoutes(router: Router, context: ServerContext): void {
+  router.get(`${ORDER_ROUTE}/refund`, async (request, response) => {
+    const order = await getRequestedOrder(context, request);
+    const { totalCents } = getDueManualRefund(order);
+    if (totalCents === 0) {
+      return redirectToOrder(request, response, 'orderChanged');
+    }
+    await sendOfficePage(context, response, <RecordRefundPage order={order} refundCents={totalCents} />);
+  });
+
+  router.post(`${ORDER_ROUTE}/refund`, async (request, response) => {
+    const { orderId } = orderParamsSchema.parse(request.params);
+    await recordManualRefund(context, orderId, refundFormSchema.parse(request.body).refundCents);
+    redirectToOrder(request, response, 'refundRecorded');
+  });
+}
+
 function registerShipDateRoute(router: Router, context: ServerContext): void {
   router.post(`${ORDER_ROUTE}/ship-date`, async (request, response) => {
     const order = await getRequestedOrder(context, request);
@@ -113,6 +144,7 @@ export function registerOrderActionRoutes(router: Router, context: ServerContext
   registerAdvanceRoutes(router, context);
   registerCancelRoutes(router, context);
   registerBalanceRoutes(router, context);
+  registerRefundRoutes(router, context);
   registerShipDateRoute(router, context);
   router.use(ORDER_ROUTE, handleOrderConflict);
 }

@@ -12,6 +12,8 @@ export const targetStatusSchema = z.object({ status: z.enum(ORDER_STATUSES) });
 
 export const balanceFormSchema = z.object({ balanceCents: z.coerce.number().int() });
 
+export const refundFormSchema = z.object({ refundCents: z.coerce.number().int().positive() });
+
 function formatIsoDate(instant: Date, timeZone: string): string {
   // The Swedish date format is ISO 8601.
   return instant.toLocaleDateString('sv-SE', { timeZone });

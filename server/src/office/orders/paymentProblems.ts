@@ -1,23 +1,32 @@
 import { formatMoney } from '@patiowright/core';
+import { getDueManualRefund } from '../../orders/manualRefund';
 import type { OrderRecord } from '../../orders/orderRecords';
+import { getUnrefundedCents } from '../../payments/paymentQueries';
+import { isRefundOwed } from '../../payments/reversePayment';
 import type { PaymentRow } from '../../payments/schema';
 
 const STRIPE_PAYMENTS_URL = 'https://dashboard.stripe.com/payments';
 
 type PaymentProblem = { title: string; message: string; stripeUrl?: string };
 
+function describeFailedRefund(order: OrderRecord, payment: PaymentRow): string {
+  // A refund from Stripe's dashboard can be partial, and the payment does not record its amount once it has failed.
+  return isRefundOwed(order, payment)
+    ? `${formatMoney(getUnrefundedCents(payment))} didn’t reach the buyer, so return it another way.`
+    : 'A refund made in Stripe didn’t reach the buyer, so it still counts as paid.';
+}
+
 function findPaymentProblem(order: OrderRecord, payment: PaymentRow): PaymentProblem | undefined {
-  const amount = formatMoney(payment.amountCents);
   const stripeUrl = `${STRIPE_PAYMENTS_URL}/${payment.paymentIntentId}`;
   if (payment.isDisputed) {
-    return { title: 'Payment disputed', message: `The buyer’s bank disputes ${amount}.`, stripeUrl };
-  }
-  if (payment.state === 'refundFailed') {
     return {
-      title: 'Refund failed',
-      message: `${amount} didn’t reach the buyer, so return it another way.`,
+      title: 'Payment disputed',
+      message: `The buyer’s bank disputes ${formatMoney(payment.amountCents)}.`,
       stripeUrl,
     };
+  }
+  if (payment.state === 'refundFailed' && !payment.isRefundedManually) {
+    return { title: 'Refund failed', message: describeFailedRefund(order, payment), stripeUrl };
   }
   // The refund of a cancelled order or of a second payment is routine.
   if (payment.isAccepted && payment.refundedCents > 0 && order.status !== 'cancelled') {
@@ -33,10 +42,11 @@ function findPaymentProblem(order: OrderRecord, payment: PaymentRow): PaymentPro
 /** What staff must follow up outside the back office. */
 export function listPaymentProblems(order: OrderRecord): PaymentProblem[] {
   const problems = order.payments.flatMap(payment => findPaymentProblem(order, payment) ?? []);
-  if (order.status === 'cancelled' && order.balanceReceivedCents > 0) {
+  const { balanceCents } = getDueManualRefund(order);
+  if (balanceCents > 0) {
     problems.push({
       title: 'Manual refund',
-      message: `The ${formatMoney(order.balanceReceivedCents)} balance was paid outside the app. Return it the same way.`,
+      message: `The ${formatMoney(balanceCents)} balance was paid outside the app. Return it the same way.`,
     });
   }
   return problems;

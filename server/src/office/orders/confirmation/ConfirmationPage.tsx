@@ -10,7 +10,7 @@ import { PaymentProblemNotices } from '../PaymentProblemNotices';
 
 type ConfirmationPageProps = PropsWithChildren<{
   order: OrderRecord;
-  action: 'advance' | 'cancel' | 'balance';
+  action: 'advance' | 'cancel' | 'balance' | 'refund';
   submitButton: SubmitButtonProps;
   hiddenFields?: Record<string, string>;
 }>;

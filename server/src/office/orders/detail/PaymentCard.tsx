@@ -1,5 +1,6 @@
 import { canRecordBalance, DEPOSIT_STATE_LABELS, formatMoney, type DepositState } from '@patiowright/core';
 import { Fragment } from 'react';
+import { getDueManualRefund } from '../../../orders/manualRefund';
 import type { OrderRecord } from '../../../orders/orderRecords';
 import { isDepositDisputed } from '../../../payments/paymentQueries';
 import { ButtonLink } from '../../../web/ButtonLink';
@@ -33,7 +34,8 @@ function PaymentBadge({ order: { status, depositState, payments, amounts } }: { 
 }
 
 export function PaymentCard({ order }: { order: OrderRecord }) {
-  const { amounts, balanceReceivedAt, balanceReceivedCents } = order;
+  const { amounts, balanceReceivedAt, balanceReceivedCents, manualRefundAt } = order;
+  const orderPath = buildOrderPath(order.id);
   return (
     <Card title="Payment" accessory={<PaymentBadge order={order} />}>
       <dl className="amounts">
@@ -52,7 +54,13 @@ export function PaymentCard({ order }: { order: OrderRecord }) {
           {formatMoney(balanceReceivedCents)} was recorded as received on <DateText date={balanceReceivedAt} />.
         </p>
       )}
-      {canRecordBalance(order) && <ButtonLink href={`${buildOrderPath(order.id)}/balance`} label="Record balance" />}
+      {manualRefundAt && (
+        <p className="caption">
+          A manual refund was recorded on <DateText date={manualRefundAt} />.
+        </p>
+      )}
+      {canRecordBalance(order) && <ButtonLink href={`${orderPath}/balance`} label="Record balance" />}
+      {getDueManualRefund(order).totalCents > 0 && <ButtonLink href={`${orderPath}/refund`} label="Record refund" />}
     </Card>
   );
 }

@@ -14,11 +14,12 @@ function findUnsettledDeposit({ payments, depositState }: OrderRecord): AmountRo
 
 function listRefundRows(order: OrderRecord): AmountRow[] {
   const { paidCents } = order.amounts;
-  const refundedCents = order.payments.find(payment => payment.isAccepted)?.refundedCents ?? 0;
+  const depositCents = order.payments.find(payment => payment.isAccepted)?.amountCents ?? 0;
+  const receivedCents = depositCents + order.balanceReceivedCents;
   const unsettledDeposit = findUnsettledDeposit(order);
   return [
-    { label: 'Paid', amountCents: paidCents + refundedCents },
-    { label: 'Refunded', amountCents: refundedCents },
+    { label: 'Paid', amountCents: receivedCents },
+    { label: 'Refunded', amountCents: receivedCents - paidCents },
     ...(unsettledDeposit ? [unsettledDeposit] : []),
     { label: 'Left to refund', amountCents: paidCents - (unsettledDeposit?.amountCents ?? 0) },
   ];

@@ -1,0 +1,3 @@
+ALTER TABLE "orders" ADD COLUMN "is_balance_refunded" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "manual_refund_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "payments" ADD COLUMN "is_refunded_manually" boolean DEFAULT false NOT NULL;
