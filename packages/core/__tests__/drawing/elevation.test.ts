@@ -59,3 +59,18 @@ test('paints a raised bar over the sink in the back view', () => {
 test('mirrors the back view', () => {
   expect(createElevationProjection(SECTION, 'back', 2)({ x: 6, y: 36 })).toEqual({ x: 180, y: -72 });
 });
+
+test.each([
+  ['CAB-COYOTE-DRAWER-32', 1],
+  ['CAB-BLAZE-DRAWERS-2', 2],
+  ['CAB-BLAZE-DRAWERS-3', 3],
+  ['CAB-BLAZE-COMBO-32', 3],
+  ['CAB-BLAZE-COMBO-39', 4],
+])('the symbol of %s has %i handles, one for each door and drawer', (productSku, expectedHandleCount) => {
+  const section = { ...SECTION, items: [buildItem('door', 10, { productSku })] };
+  const [geometry] = getSectionItemGeometries(section, 'naturalGas', STARTER_CATALOG);
+
+  const shapes = drawItemSymbol(geometry, section, 'front');
+
+  expect(shapes.filter(shape => shape.style === 'handle')).toHaveLength(expectedHandleCount);
+});

@@ -15,8 +15,8 @@ export function hasFeature(product: PlaceableProduct, feature: keyof typeof FEAT
 
 /** Returns the number of drawers or burners that the product's name states. */
 export function parseUnitCount({ name }: PlaceableProduct): number {
-  if (/triple|three/i.test(name)) {
+  if (/\b(triple|three)\b/i.test(name)) {
     return 3;
   }
-  return /double|two/i.test(name) ? 2 : 1;
+  return /\b(double|two)\b/i.test(name) ? 2 : 1;
 }
