@@ -198,3 +198,9 @@ test('on any design, a placement or its suggested fix leaves a valid design', ()
     }),
   );
 });
+
+test('a stated distance on the back is measured from behind', () => {
+  const intent = { ...buildAddIntent('sink', { kind: 'offset', offsetIn: 9 }), sideHint: 'back' } as const;
+
+  expect(getOffsetIn(getEditedSpec(EMPTY_SPEC, intent), 'sink')).toBe(72);
+});

@@ -1,5 +1,5 @@
 import { findPlaceableProduct, getPlaceableProduct, type Catalog } from '../../catalog';
-import { getFootprintWidthIn, type Span } from '../../geometry';
+import { getDistanceFromLeftIn, getFootprintWidthIn, type Span } from '../../geometry';
 import { applyCommand } from '../applyCommand';
 import type { CommandOfType, DesignCommand } from '../commandSchema';
 import { findItem, findSection } from '../lookup';
@@ -28,7 +28,7 @@ export function resolvePlacement(intent: PlacementIntent, context: IntentContext
     return prependPlungeFix(command, context);
   }
   if (position.kind === 'offset') {
-    return prependPlungeFix({ ...command, offsetIn: position.offsetIn }, context);
+    return prependPlungeFix({ ...command, offsetIn: convertStatedOffset(position.offsetIn, placement) }, context);
   }
   if (position.kind === 'area') {
     const offsetIn = findAreaOffset(position.area, placement);
@@ -61,6 +61,12 @@ function listAlignedCommands(anchorItemId: string, intents: DesignIntent[]): Com
         position?.kind === 'relative' && position.relation === 'alignedWith' && position.anchorItemId === anchorItemId,
     )
     .map(intent => ({ ...intent, sideHint: intent.sideHint ?? undefined }));
+}
+
+/** The user states a distance as the Designer shows it, which for an item on the back is mirrored. */
+function convertStatedOffset(distanceIn: number, { spec, command, section, product }: Placement): number {
+  const side = command.sideHint ?? findItem(spec, command.itemId)?.item.sideHint ?? 'front';
+  return getDistanceFromLeftIn(section, { minX: distanceIn, maxX: distanceIn + getFootprintWidthIn(product) }, side);
 }
 
 function findAreaOffset(area: SectionArea, placement: Placement): number | undefined {
