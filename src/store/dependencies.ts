@@ -1,7 +1,7 @@
-import type { KeyValueStorage } from '../services/storage';
 import type { Services } from '../services/types';
 import { sendRequest, type ApiRequest, type ApiResult } from './http/sendRequest';
 import type { SessionManager } from './session/SessionManager';
+import { createClosableStorage, type ClosableStorage } from './storage/closableStorage';
 import { createScopedStorage } from './storage/scopedStorage';
 
 /** The `extra` argument of thunks, listeners and endpoints. */
@@ -9,7 +9,7 @@ export type StoreDependencies = {
   services: Services;
   sessionManager: SessionManager;
   /** The device storage of the store's user and team. */
-  storage: KeyValueStorage;
+  storage: ClosableStorage;
   /** Sends a request as the store's user and team. */
   sendRequest: (request: ApiRequest) => Promise<ApiResult>;
 };
@@ -19,7 +19,7 @@ export function createStoreDependencies(services: Services, sessionManager: Sess
   return {
     services,
     sessionManager,
-    storage: createScopedStorage(services.storage, scope),
+    storage: createClosableStorage(createScopedStorage(services.storage, scope)),
     sendRequest: request =>
       scope ? sessionManager.sendAuthorizedRequest(scope, request) : sendRequest(services, request),
   };
