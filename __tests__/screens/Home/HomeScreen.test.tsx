@@ -134,6 +134,20 @@ test('the client filter ends when its client is deleted', async () => {
   expect(await screen.findByRole('button', { name: 'All clients' })).toBeOnTheScreen();
 });
 
+test('the client filter ends when the account changes to Homeowner', async () => {
+  const { user } = await renderHome(['Poolside bar']);
+  await createClient(user, { name: 'Lakeview residence' });
+  await pressButton('All clients');
+  await pressControl('radio', /^Lakeview residence/);
+
+  await pressControl('tab', /^Account/);
+  await pressButton('Account type');
+  await pressControl('radio', 'Homeowner');
+  await pressControl('tab', 'Designs');
+
+  await expectListedNames(['Poolside bar']);
+});
+
 test('shows how many designs of the Free plan are used', async () => {
   await renderHome(['Lakeview patio', 'Poolside bar']);
 

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useIsContractor } from '../../hooks/useIsContractor';
 import { clientsApi } from '../../store/api/clientsApi';
 import { flattenPages } from '../../store/api/pagination';
 import { selectUnsyncedClient } from '../../store/clients/localClient';
@@ -9,7 +10,8 @@ type ClientFilterState = { client: DesignClient | null; setClient: (client: Desi
 
 /** `client` follows the client list: it takes a new name, and becomes null once the client is deleted. */
 export function useClientFilter(): ClientFilterState {
-  const [selectedClient, setClient] = useState<DesignClient | null>(null);
+  const [lastClient, setClient] = useState<DesignClient | null>(null);
+  const selectedClient = useIsContractor() ? lastClient : null;
   const { data, hasNextPage } = clientsApi.endpoints.listClients.useInfiniteQueryState({});
   const listedClient = flattenPages(data)?.find(client => client.id === selectedClient?.id);
   const unsyncedClient = useAppSelector(state => selectUnsyncedClient(state, selectedClient?.id));
