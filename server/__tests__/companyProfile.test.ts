@@ -30,6 +30,16 @@ test("a member reads the profile that the team's admin saved", async () => {
   expect(await member.requestJson('GET', PROFILE_PATH)).toMatchObject({ name: 'Stone & Ember', licenseNumber: 'TX-1' });
 });
 
+test('saving the profile with an unchanged name keeps the name of a renamed team', async () => {
+  const user = await signUpUser(server.baseUrl);
+  await user.requestJson('PUT', PROFILE_PATH, { name: 'Stone & Ember' });
+  await user.requestJson('PATCH', '/v1/team', { name: 'Austin crew' });
+
+  await user.requestJson('PUT', PROFILE_PATH, { name: 'Stone & Ember', licenseNumber: 'TX-1' });
+
+  expect(await user.requestJson('GET', '/v1/me')).toMatchObject({ team: { name: 'Austin crew' } });
+});
+
 test('a logo is scaled down and keeps its transparency', async () => {
   const user = await signUpUser(server.baseUrl);
 

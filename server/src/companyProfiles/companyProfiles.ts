@@ -31,10 +31,11 @@ export async function getCompanyProfile(context: ServerContext, caller: Caller):
   return { ...(company?.fields ?? EMPTY_FIELDS), logoUrl };
 }
 
-/** The company's name also becomes the team's name. */
+/** A new company name also becomes the team's name. */
 export function saveCompanyFields(context: ServerContext, { teamId }: Caller, fields: CompanyFields): Promise<void> {
   return runInTransaction(context, async transaction => {
-    if (fields.name) {
+    const company = await findCompany(transaction, teamId);
+    if (fields.name && fields.name !== company?.fields.name) {
       await updateTeam(transaction, teamId, { name: fields.name });
     }
     await upsertProfile(transaction, { ...fields, teamId });
