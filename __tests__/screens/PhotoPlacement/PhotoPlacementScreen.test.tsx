@@ -40,13 +40,20 @@ async function layOutFrame(sideLength: number) {
   await act(async () => fireEvent(screen.getByRole('img', { name: '3D view of the kitchen' }), 'layout', event));
 }
 
-test('a photo becomes a render in the gallery, and uses one of the month’s renders', async () => {
+test('a photo becomes a render in the gallery', async () => {
   await launchPlacement();
 
   await pressButton('Create render');
 
   expect(await screen.findByRole('button', { name: RENDER_CARD_NAME })).toBeOnTheScreen();
-  expect(screen.getByText('29 of 30 renders left this month')).toBeOnTheScreen();
+});
+
+test('a render counts toward the quota', async () => {
+  await launchPlacement();
+
+  await pressButton('Create render');
+
+  expect(await screen.findByText('29 of 30 renders left this month')).toBeOnTheScreen();
 });
 
 test('a drag moves the kitchen over the photo', async () => {
@@ -105,6 +112,16 @@ test('Retry after a lost reply starts no second render', async () => {
 
   expect(await screen.findAllByRole('button', { name: RENDER_CARD_NAME })).toHaveLength(1);
   expect((await listRenders(fixture.user, fixture.designId)).items).toHaveLength(1);
+});
+
+test('the kitchen can still be adjusted after a failed upload', async () => {
+  await launchPlacement();
+  dropNextPostReply(fixture.phone);
+
+  await pressButton('Create render');
+
+  await screen.findByRole('button', { name: 'Retry' });
+  expect(screen.getByRole('button', { name: 'Larger' })).toBeEnabled();
 });
 
 test('a file that is not a picture is refused with the reason', async () => {

@@ -28,7 +28,12 @@ export function PlacementStatus({ design, controls, upload }: PlacementStatusPro
     );
   }
   if (upload.errorMessage) {
-    return <Banner tone="error" message={upload.errorMessage} />;
+    return (
+      <Column gap="small">
+        <Banner tone="error" message={upload.errorMessage} />
+        <AdjustmentButtons controls={controls} />
+      </Column>
+    );
   }
   if (!isOnline) {
     return <Banner tone="neutral" icon="cloud-off-outline" message="Renders need a connection." />;
