@@ -6,6 +6,7 @@ import { startDeposit, startStripeServer, type Deposit } from '../support/deposi
 import { getPageText, openOfficeOrder, type OfficeOrder } from '../support/office';
 import type { PageResponse } from '../support/pageClient';
 import { setUpServer } from '../support/setUpServer';
+import { completeSession } from '../support/stripeMock';
 
 const CHANGED_NOTICE = 'This order had already changed';
 const SHIP_DATE = format(addDays(new Date(), 30), 'yyyy-MM-dd');
@@ -59,6 +60,17 @@ test('a notice shows once', async () => {
 
   expect(await office.readPage()).toContain('Ship date saved');
   expect(await office.readPage()).not.toContain('Ship date saved');
+});
+
+test('a debit that clears after the cancellation counts as paid and refunded', async () => {
+  const amount = formatMoney(deposit.order.amounts.depositCents);
+  await deposit.payByDebit();
+  await office.submitAction('cancel');
+  completeSession(deposit.session);
+
+  await deposit.deliverEvent('checkout.session.async_payment_succeeded');
+
+  expect(await office.readPage()).toContain(`Paid ${amount} Refunded ${amount} Left to refund $0.00`);
 });
 
 describe('with a paid deposit', () => {

@@ -26,10 +26,6 @@ async function cancelOrderDuringRefundError(status: number): Promise<void> {
   deposit.session.mock.refundErrorStatus = 0;
 }
 
-function deliverChargeEvent(type: string): Promise<void> {
-  return deposit.deliverEvent(type, { object: { payment_intent: deposit.session.payment_intent.id } });
-}
-
 test('cancelling expires the open session', async () => {
   await cancelOrder();
 
@@ -56,7 +52,7 @@ test('a payment is refunded once, under a key of its payment intent', async () =
   await deposit.payByCard();
   await cancelOrder();
 
-  await deliverChargeEvent('charge.refunded');
+  await deposit.updateCharge('charge.refunded', { refunded: true });
 
   expect(getCharge().refunds.data).toMatchObject([{ idempotencyKey: `refund-${deposit.session.payment_intent.id}` }]);
 });
@@ -83,10 +79,9 @@ test('a debit that settles after the cancellation is refunded', async () => {
 test('a failed refund is reported and not repeated', async () => {
   await deposit.payByCard();
   await cancelOrder();
-  Object.assign(getCharge(), { refunded: false, amount_refunded: 0 });
   getCharge().refunds.data[0].status = 'failed';
 
-  await deliverChargeEvent('refund.failed');
+  await deposit.updateCharge('refund.failed', { refunded: false, amount_refunded: 0 });
 
   expect(await deposit.reloadOrder()).toMatchObject({ depositState: 'refundFailed' });
   expect(getCharge().refunds.data).toHaveLength(1);
@@ -111,6 +106,16 @@ test('a rejected refund is not repeated, because staff return the money by hand'
   expect(getCharge().refunds.data).toEqual([]);
 });
 
+test("a rejected refund is not repeated after a partial refund from Stripe's dashboard", async () => {
+  await deposit.payByCard();
+  await cancelOrderDuringRefundError(400);
+
+  await deposit.updateCharge('refund.updated', { refunds: { data: [{ status: 'pending' }] } });
+  await deposit.updateCharge('refund.updated', { refunds: { data: [{ status: 'succeeded' }] }, amount_refunded: 100 });
+
+  expect(getCharge().amount_refunded).toBe(100);
+});
+
 test.each([401, 429, 500])('a refund that Stripe answers with %i is retried', async status => {
   await deposit.payByCard();
   await cancelOrderDuringRefundError(status);
@@ -122,18 +127,16 @@ test.each([401, 429, 500])('a refund that Stripe answers with %i is retried', as
 
 test("a partial refund from Stripe's dashboard reduces the amount paid", async () => {
   await deposit.payByCard();
-  getCharge().amount_refunded = 10_000;
 
-  await deliverChargeEvent('charge.refunded');
+  await deposit.updateCharge('charge.refunded', { amount_refunded: 10_000 });
 
   expect((await deposit.reloadOrder()).amounts.paidCents).toBe(deposit.order.amounts.depositCents - 10_000);
 });
 
 test('a dispute is recorded for the staff', async () => {
   await deposit.payByCard();
-  getCharge().disputed = true;
 
-  await deliverChargeEvent('charge.dispute.created');
+  await deposit.updateCharge('charge.dispute.created', { disputed: true });
 
   const { payments } = await getOrderRecord(stripeServer.server.context, deposit.order.id);
   expect(payments).toMatchObject([{ isDisputed: true }]);
@@ -146,4 +149,19 @@ test('a disputed deposit is not also refunded', async () => {
   await cancelOrder();
 
   expect(getCharge().refunds.data).toEqual([]);
+});
+
+test.each([
+  ['won', 1],
+  ['warning_closed', 1],
+  ['lost', 0],
+])('a dispute of a cancelled order that closes as %s leads to %i refunds', async (status, expectedRefundCount) => {
+  await deposit.payByCard();
+  getCharge().disputed = true;
+  await cancelOrder();
+  deposit.session.mock.disputeStatus = status;
+
+  await deposit.updateCharge('charge.dispute.closed', { disputed: true });
+
+  expect(getCharge().refunds.data).toHaveLength(expectedRefundCount);
 });

@@ -37,7 +37,13 @@ function buildSession(request: RecordedRequest, amountCents: number) {
     currency: 'usd',
     payment_intent: { id: `pi_${randomUUID()}`, status: 'requires_payment_method', latest_charge: charge },
     /** Not a field of Stripe's. */
-    mock: { request, isPaidDuringExpiry: false, isUnavailable: false, refundErrorStatus: 0 },
+    mock: {
+      request,
+      isPaidDuringExpiry: false,
+      isUnavailable: false,
+      refundErrorStatus: 0,
+      disputeStatus: 'needs_response',
+    },
   };
 }
 
@@ -83,6 +89,11 @@ function createStripeRouter(sessions: MockSession[]): Router {
       session.status = 'expired';
       response.json(session);
     }
+  });
+
+  router.get('/disputes', (request, response) => {
+    const { mock } = getSession(String(request.query.payment_intent));
+    response.json({ object: 'list', has_more: false, data: [{ status: mock.disputeStatus }] });
   });
 
   router.post('/refunds', ({ body, headers }, response) => {

@@ -29,6 +29,12 @@ function serializeOrderSummary(context: ServerContext, caller: Caller, order: Or
   };
 }
 
+function serializeBalanceRefund(order: OrderRecord): Order['balanceRefund'] {
+  return order.status === 'cancelled' && order.balanceReceivedCents > 0
+    ? { amountCents: order.balanceReceivedCents, isRefunded: order.isBalanceRefunded }
+    : undefined;
+}
+
 /** Newest first. */
 export async function listOrders(
   context: ServerContext,
@@ -62,6 +68,7 @@ export async function getOrder(context: ServerContext, caller: Caller, orderId: 
     note: order.note,
     events: events.map(({ status, createdAt, note }) => ({ status, at: createdAt.toISOString(), note })),
     amounts: order.amounts,
+    balanceRefund: serializeBalanceRefund(order),
     isDeliveryIncluded: isDeliveryIncluded(order.snapshot),
     manufacturer: getManufacturer(context.config),
   };

@@ -10,7 +10,7 @@ import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/ApiError';
 import { enqueuePaymentReversals } from '../payments/paymentJobs';
-import { updatePayment } from '../payments/paymentQueries';
+import { getUnrefundedCents, updatePayment } from '../payments/paymentQueries';
 import { enqueueOrderPush } from '../push/orderPush';
 import { changeOrderStatus } from './changeOrderStatus';
 import { getDueManualRefund } from './manualRefund';
@@ -87,7 +87,8 @@ export function recordManualRefund(context: ServerContext, orderId: string, refu
       throw createConflictError(order, `record refundCents=${refundCents}`);
     }
     for (const payment of payments) {
-      await updatePayment(transaction, payment.id, { isRefundedManually: true });
+      const manualRefundCents = payment.manualRefundCents + getUnrefundedCents(payment);
+      await updatePayment(transaction, payment.id, { manualRefundCents });
     }
     const isBalanceRefunded = order.isBalanceRefunded || balanceCents > 0;
     await transaction.database

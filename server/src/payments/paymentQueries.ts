@@ -22,11 +22,20 @@ export function getDepositState(orderPayments: PaymentRow[]): DepositState {
   if (!deposit || deposit.state === 'open' || deposit.state === 'expired') {
     return 'unpaid';
   }
-  return deposit.isRefundedManually ? 'refunded' : deposit.state;
+  return isRefundedManually(deposit) ? 'refunded' : deposit.state;
+}
+
+export function getTotalRefundCents(payment: PaymentRow): number {
+  return payment.refundedCents + payment.manualRefundCents;
 }
 
 export function getUnrefundedCents(payment: PaymentRow): number {
-  return payment.isRefundedManually ? 0 : payment.amountCents - payment.refundedCents;
+  return Math.max(0, payment.amountCents - getTotalRefundCents(payment));
+}
+
+/** Whether staff have returned all that the provider has not. */
+export function isRefundedManually(payment: PaymentRow): boolean {
+  return payment.manualRefundCents > 0 && getUnrefundedCents(payment) === 0;
 }
 
 export function getNetDepositCents(orderPayments: PaymentRow[]): number {

@@ -37,6 +37,13 @@ export function reconcilePayment(context: ServerContext, key: PaymentKey): Promi
       );
     }
     const { state, paymentIntentId, refundedCents, isDisputed } = session;
-    await updatePayment(transaction, payment.id, { state, paymentIntentId, refundedCents, isDisputed });
+    const hasRefundFailed = payment.hasRefundFailed || state === 'refundFailed';
+    await updatePayment(transaction, payment.id, {
+      state,
+      paymentIntentId,
+      refundedCents,
+      isDisputed,
+      hasRefundFailed,
+    });
   });
 }

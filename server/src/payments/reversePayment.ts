@@ -4,8 +4,7 @@ import type { PaymentRow } from './schema';
 
 /** Whether the money of `payment`, once it is paid, must go back to the buyer. */
 export function isRefundOwed(order: OrderRow, payment: PaymentRow): boolean {
-  const isUnneeded = order.status === 'cancelled' || !payment.isAccepted;
-  return isUnneeded && !payment.isRefundedManually;
+  return order.status === 'cancelled' || !payment.isAccepted;
 }
 
 async function refundPayment(
@@ -14,7 +13,7 @@ async function refundPayment(
   paymentIntentId: string,
 ): Promise<CheckoutSession> {
   // Staff return the money of a failed refund by hand, so another attempt could pay it twice.
-  const result = payment.state === 'refundFailed' ? 'rejected' : await provider.refundPayment(paymentIntentId);
+  const result = payment.hasRefundFailed ? 'rejected' : await provider.refundPayment(paymentIntentId);
   const session = await provider.getSession(payment.sessionId);
   // The provider keeps no record of a refund that it rejected.
   return result === 'rejected' && session.state === 'paid' ? { ...session, state: 'refundFailed' } : session;

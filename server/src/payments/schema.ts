@@ -20,8 +20,10 @@ export const payments = pgTable(
     /** Whether this payment set the order to `depositPaid`. Any other that is paid gets refunded. */
     isAccepted: boolean().notNull().default(false),
     isDisputed: boolean().notNull().default(false),
-    /** Whether staff returned the money outside the provider, after its refund failed. */
-    isRefundedManually: boolean().notNull().default(false),
+    /** Stays true when a later refund from the provider's dashboard changes `state`. */
+    hasRefundFailed: boolean().notNull().default(false),
+    /** What staff returned outside the provider. */
+    manualRefundCents: integer().notNull().default(0),
     createdAt: timestamptz().notNull(),
   },
   table => [index().on(table.orderId), uniqueIndex().on(table.sessionId), uniqueIndex().on(table.paymentIntentId)],

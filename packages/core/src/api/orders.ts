@@ -66,6 +66,8 @@ export type Order = OrderSummary &
     /** Oldest first. */
     events: OrderEvent[];
     amounts: OrderAmounts;
+    /** Present for a cancelled order whose balance had been paid. */
+    balanceRefund?: { amountCents: number; isRefunded: boolean };
     isDeliveryIncluded: boolean;
     manufacturer: Manufacturer;
   };

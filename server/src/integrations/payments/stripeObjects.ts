@@ -4,6 +4,9 @@ import type { CheckoutSession, PaymentEvent, PaymentState } from './types';
 /** The objects that `convertSession` reads besides the session. */
 export const SESSION_EXPANSIONS = ['payment_intent.latest_charge.refunds'];
 
+/** The outcomes after which the merchant has the money again. */
+const DISMISSED_DISPUTE_STATUSES: Stripe.Dispute.Status[] = ['won', 'warning_closed'];
+
 function getExpandedObject<Value extends object>(field: string | Value | null | undefined): Value | undefined {
   return field && typeof field === 'object' ? field : undefined;
 }
@@ -31,7 +34,13 @@ function getUnpaidState(session: Stripe.Checkout.Session, intent: Stripe.Payment
   return hasFailed ? 'failed' : 'processing';
 }
 
-export function convertSession(session: Stripe.Checkout.Session): CheckoutSession {
+/** The id of the session's payment intent if its charge has ever been disputed. */
+export function findDisputedIntentId(session: Stripe.Checkout.Session): string | undefined {
+  const intent = getExpandedObject(session.payment_intent);
+  return getExpandedObject(intent?.latest_charge)?.disputed ? intent?.id : undefined;
+}
+
+export function convertSession(session: Stripe.Checkout.Session, disputes: Stripe.Dispute[]): CheckoutSession {
   const intent = getExpandedObject(session.payment_intent);
   const charge = getExpandedObject(intent?.latest_charge);
   return {
@@ -40,7 +49,7 @@ export function convertSession(session: Stripe.Checkout.Session): CheckoutSessio
     currency: session.currency,
     paymentIntentId: intent?.id ?? null,
     refundedCents: charge?.amount_refunded ?? 0,
-    isDisputed: charge?.disputed ?? false,
+    isDisputed: disputes.some(dispute => !DISMISSED_DISPUTE_STATUSES.includes(dispute.status)),
   };
 }
 
@@ -53,6 +62,7 @@ export function convertEvent(event: Stripe.Event): PaymentEvent | undefined {
       return { eventId: event.id, objectId: event.data.object.id };
     case 'charge.refunded':
     case 'charge.dispute.created':
+    case 'charge.dispute.closed':
     case 'refund.updated':
     case 'refund.failed': {
       const intentId = event.data.object.payment_intent;

@@ -2,7 +2,7 @@ import Stripe from 'stripe';
 import { z } from 'zod';
 import { httpUrlSchema } from '../../config';
 import { InvalidRequestError } from '../../http/ApiError';
-import { convertEvent, convertSession, SESSION_EXPANSIONS } from './stripeObjects';
+import { convertEvent, convertSession, findDisputedIntentId, SESSION_EXPANSIONS } from './stripeObjects';
 import { PAYMENT_CURRENCY, type CheckoutRequest, type PaymentProvider } from './types';
 
 // Checkout is created within a request that the app abandons after 15 s, and the timeout applies to each attempt.
@@ -64,7 +64,10 @@ export function createStripeProvider(config: StripeConfig): PaymentProvider {
     },
 
     async getSession(sessionId) {
-      return convertSession(await sessions.retrieve(sessionId, { expand: SESSION_EXPANSIONS }));
+      const session = await sessions.retrieve(sessionId, { expand: SESSION_EXPANSIONS });
+      const disputedIntentId = findDisputedIntentId(session);
+      const disputes = disputedIntentId ? (await stripe.disputes.list({ payment_intent: disputedIntentId })).data : [];
+      return convertSession(session, disputes);
     },
 
     async expireSession(sessionId) {

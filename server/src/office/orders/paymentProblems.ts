@@ -1,7 +1,7 @@
 import { formatMoney } from '@patiowright/core';
 import { getDueManualRefund } from '../../orders/manualRefund';
 import type { OrderRecord } from '../../orders/orderRecords';
-import { getUnrefundedCents } from '../../payments/paymentQueries';
+import { getTotalRefundCents, getUnrefundedCents, isRefundedManually } from '../../payments/paymentQueries';
 import { isRefundOwed } from '../../payments/reversePayment';
 import type { PaymentRow } from '../../payments/schema';
 
@@ -13,7 +13,7 @@ function describeFailedRefund(order: OrderRecord, payment: PaymentRow): string {
   // A refund from Stripe's dashboard can be partial, and the payment does not record its amount once it has failed.
   return isRefundOwed(order, payment)
     ? `${formatMoney(getUnrefundedCents(payment))} didn’t reach the buyer, so return it another way.`
-    : 'A refund made in Stripe didn’t reach the buyer, so it still counts as paid.';
+    : 'A refund made in Stripe didn’t reach the buyer. It counts as paid until you refund it there again.';
 }
 
 function findPaymentProblem(order: OrderRecord, payment: PaymentRow): PaymentProblem | undefined {
@@ -25,7 +25,12 @@ function findPaymentProblem(order: OrderRecord, payment: PaymentRow): PaymentPro
       stripeUrl,
     };
   }
-  if (payment.state === 'refundFailed' && !payment.isRefundedManually) {
+  const excessCents = getTotalRefundCents(payment) - payment.amountCents;
+  if (payment.manualRefundCents > 0 && excessCents > 0) {
+    const message = `${formatMoney(excessCents)} was returned both manually and in Stripe.`;
+    return { title: 'Refunded twice', message, stripeUrl };
+  }
+  if (payment.state === 'refundFailed' && !isRefundedManually(payment)) {
     return { title: 'Refund failed', message: describeFailedRefund(order, payment), stripeUrl };
   }
   // The refund of a cancelled order or of a second payment is routine.

@@ -1,27 +1,35 @@
+import type { PaymentState } from '../../../integrations/payments/types';
+import { getDueManualRefund } from '../../../orders/manualRefund';
 import type { OrderRecord } from '../../../orders/orderRecords';
-import { getNetDepositCents, isDepositDisputed } from '../../../payments/paymentQueries';
+import { getTotalRefundCents, getUnrefundedCents, isDepositDisputed } from '../../../payments/paymentQueries';
+import type { PaymentRow } from '../../../payments/schema';
 
 type AmountRow = { label: string; amountCents: number };
 
-/** The deposit while the bank or Stripe is settling it. Staff must not refund it a second time. */
-function findUnsettledDeposit({ payments, depositState }: OrderRecord): AmountRow | undefined {
-  const amountCents = getNetDepositCents(payments);
-  if (isDepositDisputed(payments)) {
-    return { label: 'In dispute', amountCents };
-  }
-  return depositState === 'refundPending' ? { label: 'On its way', amountCents } : undefined;
+const RECEIVED_STATES: PaymentState[] = ['paid', 'refundPending', 'refunded', 'refundFailed'];
+
+function sumCents(payments: PaymentRow[], getCents: (payment: PaymentRow) => number): number {
+  return payments.reduce((sum, payment) => sum + getCents(payment), 0);
+}
+
+/** Money that the bank or Stripe is settling. Staff must not refund it a second time. */
+function listUnsettledRows(payments: PaymentRow[]): AmountRow[] {
+  const disputedPayments = payments.filter(payment => payment.isDisputed);
+  const pendingPayments = payments.filter(payment => !payment.isDisputed && payment.state === 'refundPending');
+  return [
+    { label: 'In dispute', amountCents: sumCents(disputedPayments, getUnrefundedCents) },
+    { label: 'On its way', amountCents: sumCents(pendingPayments, getUnrefundedCents) },
+  ].filter(row => row.amountCents > 0);
 }
 
 function listRefundRows(order: OrderRecord): AmountRow[] {
-  const { paidCents } = order.amounts;
-  const depositCents = order.payments.find(payment => payment.isAccepted)?.amountCents ?? 0;
-  const receivedCents = depositCents + order.balanceReceivedCents;
-  const unsettledDeposit = findUnsettledDeposit(order);
+  const payments = order.payments.filter(payment => RECEIVED_STATES.includes(payment.state));
+  const balanceRefundCents = order.isBalanceRefunded ? order.balanceReceivedCents : 0;
   return [
-    { label: 'Paid', amountCents: receivedCents },
-    { label: 'Refunded', amountCents: receivedCents - paidCents },
-    ...(unsettledDeposit ? [unsettledDeposit] : []),
-    { label: 'Left to refund', amountCents: paidCents - (unsettledDeposit?.amountCents ?? 0) },
+    { label: 'Paid', amountCents: sumCents(payments, payment => payment.amountCents) + order.balanceReceivedCents },
+    { label: 'Refunded', amountCents: sumCents(payments, getTotalRefundCents) + balanceRefundCents },
+    ...listUnsettledRows(payments),
+    { label: 'Left to refund', amountCents: getDueManualRefund(order).totalCents },
   ];
 }
 

@@ -1,0 +1,1 @@
+UPDATE "payments" SET "has_refund_failed" = true WHERE "state" = 'refundFailed';
