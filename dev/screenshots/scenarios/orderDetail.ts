@@ -7,7 +7,7 @@ import {
   signUpUser,
   submitOrder,
 } from '../../apiClient';
-import { getButton } from '../../browser/designer';
+import { getButton, openDesigner } from '../../browser/designer';
 import { expect, test } from '../../browser/fixtures';
 import { setAirplaneMode } from '../../browser/network';
 import { openOrder } from '../../browser/orders';
@@ -48,6 +48,19 @@ test('an order in production', async ({ page, serverUrl, openApp }) => {
     await captureScreenVariants(page, `order-${sheetName}`);
     await getButton(page, 'Close').tap();
   }
+});
+
+test('the payments of an order in Client view', async ({ page, serverUrl, openApp }) => {
+  const user = await signUpUser(serverUrl, { plan: 'pro' });
+  const order = await createClientOrder(user, GRILL_RUN);
+  await openApp(user);
+  await openDesigner(page, order.designName);
+  await getButton(page, 'Quote').tap();
+  await page.getByRole('switch', { name: 'Client view' }).tap();
+  await page.reload();
+  await openOrder(page, order.number);
+  await getButton(page, SHEET_ROW_NAMES.payments).tap();
+  await captureScreen(page, 'order-payments-client-view');
 });
 
 test('an order from its deposit to its installation', async ({ page, serverUrl, openApp }) => {

@@ -22,7 +22,7 @@ export function DepositNotice({ order: { status, depositState, manufacturer } }:
     return <Banner tone="error" message="Your payment didn’t go through. Pay the deposit again to start production." />;
   }
   if (depositState === 'refundPending' || depositState === 'refunded') {
-    return <Banner tone="neutral" message="A refund can take up to 10 business days to reach your card or account." />;
+    return <Banner tone="neutral" message="A refund can take up to 10 business days to reach you." />;
   }
   if (depositState === 'refundFailed') {
     return (

@@ -7,7 +7,7 @@ import { DepositNotice } from '../DepositNotice';
 
 /** The payments of a cancelled order. */
 export function RefundSummary({ order }: { order: Order }) {
-  const { depositState, amounts } = order;
+  const { depositState, amounts, balanceRefund } = order;
   const isCharged = depositState !== 'unpaid' && depositState !== 'failed';
   return (
     <>
@@ -18,6 +18,12 @@ export function RefundSummary({ order }: { order: Order }) {
           <KeyValueRow label={DEPOSIT_STATE_LABELS[depositState]} value={formatMoney(amounts.depositCents)} />
         ) : (
           <KeyValueRow label="Deposit" value="Not charged" />
+        )}
+        {balanceRefund && (
+          <KeyValueRow
+            label={balanceRefund.isRefunded ? 'Balance refunded' : 'Balance to be refunded'}
+            value={formatMoney(balanceRefund.amountCents)}
+          />
         )}
       </Card>
       <DepositNotice order={order} />
