@@ -1,3 +1,4 @@
+import { getDialableNumber } from '@patiowright/core';
 import { useOpenUrl } from './useOpenUrl';
 
 type ContactActions = {
@@ -5,11 +6,6 @@ type ContactActions = {
   textNumber: (phone: string) => void;
   writeEmail: (email: string, subject?: string) => void;
 };
-
-/** Drops the punctuation and any extension, whose digits would otherwise become part of the number. */
-function getDialableNumber(phone: string): string {
-  return phone.replace(/[a-z].*$/i, '').replace(/[^\d+]/g, '');
-}
 
 export function useContactActions(): ContactActions {
   const openUrl = useOpenUrl();

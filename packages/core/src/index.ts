@@ -8,6 +8,7 @@ export * from './drawing';
 export * from './entitlements';
 export * from './geometry';
 export * from './orders';
+export * from './phoneNumber';
 export * from './pricing';
 export * from './templates';
 export * from './units';

@@ -173,3 +173,16 @@ test('the provider receives the catalog', async () => {
 
   expect(mock.requests[0].body.instructions).toContain('GRL-BLAZE-LTE-32 | grill | Blaze Premium LTE+ 32 in gas grill');
 });
+
+test.each([
+  ['homeowner', true],
+  ['contractor', false],
+] as const)('the instructions for a %s hold catalog prices: %s', async (accountType, hasPrices) => {
+  const sender = await signUpAiUser(server.baseUrl);
+  await sender.requestJson('PATCH', '/v1/me', { accountType });
+  mock.setResponders(respondWithReply({ kind: 'message', message: 'Which one?' }));
+
+  await sender.requestJson('POST', '/v1/ask', { text: 'What does a grill cost?', spec: SPEC });
+
+  expect(String(mock.requests[0].body.instructions).includes('32 in gas grill | 209999')).toBe(hasPrices);
+});

@@ -14,6 +14,7 @@ import type { ServerContext } from '../context';
 import { requireValidSpec } from '../designs/specValidation';
 import { ApiError } from '../http/ApiError';
 import { ModelError, type LanguageModel, type ModelMessage } from '../integrations/ai/types';
+import { getTeamRow } from '../teams/teams';
 import { getConsentedModels } from '../users/aiConsent';
 import { convertModelError } from './modelErrors';
 import { modelOutputSchema, type ModelReply } from './modelReply';
@@ -25,14 +26,20 @@ const ATTEMPT_TIMEOUT_MS = 28_000;
 const REFUSAL_MESSAGE = 'I can’t help with that. Try describing a kitchen, or a change to this one.';
 const NO_CHANGES_MESSAGE = 'The design already matches that, so there’s nothing to change.';
 
-type AskContext = AskRequest & { catalog: Catalog; getLanguageModel: () => Promise<LanguageModel> };
+type AskContext = AskRequest & {
+  catalog: Catalog;
+  instructions: string;
+  getLanguageModel: () => Promise<LanguageModel>;
+};
 
 /** Asks the model for an edit, and once more if the design rules reject it. */
 export async function answerRequest(context: ServerContext, caller: Caller, request: AskRequest): Promise<AskReply> {
   await requireValidSpec(context, request.spec);
   const catalog = await getCatalog(context);
+  const { accountType } = await getTeamRow(context, caller.teamId);
+  const instructions = buildInstructions(catalog, accountType);
   const getLanguageModel = async () => (await getConsentedModels(context, caller.userId)).languageModel;
-  const askContext = { ...request, catalog, getLanguageModel };
+  const askContext = { ...request, catalog, instructions, getLanguageModel };
 
   const reply = await generateReply(askContext, []);
   if (reply.kind !== 'edit') {
@@ -44,11 +51,11 @@ export async function answerRequest(context: ServerContext, caller: Caller, requ
 }
 
 async function generateReply(askContext: AskContext, retryMessages: ModelMessage[]): Promise<ModelReply> {
-  const { getLanguageModel, catalog } = askContext;
+  const { getLanguageModel, catalog, instructions } = askContext;
   const languageModel = await getLanguageModel();
   try {
     const { reply } = await languageModel.generateObject({
-      instructions: buildInstructions(catalog),
+      instructions,
       messages: [buildRequestMessage(askContext, catalog), ...retryMessages],
       schema: modelOutputSchema,
       timeoutMs: ATTEMPT_TIMEOUT_MS,

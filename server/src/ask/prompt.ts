@@ -3,12 +3,14 @@ import {
   DEFAULT_OVERHANG_IN,
   DEFAULT_STEP_UP,
   END_CLEARANCE_IN,
+  formatProductTitle,
   getDesignWarnings,
   getUnitPriceCents,
   isPlaceableProduct,
   SECTION_DEPTH_LIMITS,
   SECTION_HEIGHT_LIMITS,
   SECTION_WIDTH_LIMITS,
+  type AccountType,
   type AskRequest,
   type Catalog,
   type DesignIssue,
@@ -44,20 +46,36 @@ The user message is JSON with the user's request (text), the current design (spe
 - Adding or moving a grill adds the plunge area that it needs. Remove a plunge area that you leave empty.
 - "fixWarnings" adds missing outlets, gas shutoffs, vents and access doors, and corrects clearances. End with it when you design a whole kitchen.`;
 
-function describeProduct(product: Product): string {
-  const { sku, category, brand, name } = product;
-  const details = isPlaceableProduct(product) ? [product.widthIn, product.mountType] : [];
-  return [sku, category, `${brand} ${name}`, getUnitPriceCents(product), ...details].join(' | ');
+/** 1 for the cheapest product of its category. */
+function getPriceRank(product: Product, products: Product[]): number {
+  const cheaperProducts = products.filter(
+    other => other.category === product.category && getUnitPriceCents(other) < getUnitPriceCents(product),
+  );
+  return cheaperProducts.length + 1;
 }
 
-/** The same for every user, so that the provider can cache it. */
-export function buildInstructions({ products, colors }: Catalog): string {
+function describeProduct(product: Product, price: number): string {
+  const { sku, category } = product;
+  const details = isPlaceableProduct(product) ? [product.widthIn, product.mountType] : [];
+  return [sku, category, formatProductTitle(product), price, ...details].join(' | ');
+}
+
+/**
+ * The same for every user of `accountType`, so that the provider can cache it. Catalog prices are a contractor's cost,
+ * which a reply must not reveal to a client, so the model receives only their ranks.
+ */
+export function buildInstructions({ products, colors }: Catalog, accountType: AccountType | null): string {
+  const hasPrices = accountType === 'homeowner';
+  const priceTitle = hasPrices ? 'price in cents, for comparison only' : 'price rank in its category, 1 is cheapest';
+  const offeredProducts = products.filter(
+    ({ active, category }) => active && category !== 'structure' && category !== 'addOn',
+  );
   return [
     RULES,
-    '\n# Catalog: SKU | category | name | price in cents, for comparison only | width | mount',
-    ...products
-      .filter(({ active, category }) => active && category !== 'structure' && category !== 'addOn')
-      .map(describeProduct),
+    `\n# Catalog: SKU | category | name | ${priceTitle} | width | mount`,
+    ...offeredProducts.map(product =>
+      describeProduct(product, hasPrices ? getUnitPriceCents(product) : getPriceRank(product, offeredProducts)),
+    ),
     '\n# Colors: id | name',
     ...colors.map(({ id, name }) => `${id} | ${name}`),
   ].join('\n');

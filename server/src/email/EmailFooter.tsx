@@ -1,4 +1,4 @@
-import { BRAND_COLORS } from '@patiowright/core';
+import { BRAND_COLORS, getDialableNumber } from '@patiowright/core';
 import type { CSSProperties } from 'react';
 import type { EmailContact, EmailContent } from './types';
 
@@ -13,7 +13,7 @@ export function EmailFooter({ contact, footer }: Pick<EmailContent, 'contact' | 
         <p style={styles.paragraph}>
           {formatContactPrompt(contact)}
           <br />
-          <a href={`tel:${contact.phone.replace(/[\s()]/g, '')}`} style={styles.phoneLink}>
+          <a href={`tel:${getDialableNumber(contact.phone)}`} style={styles.phoneLink}>
             {contact.phone}
           </a>
           {' · '}

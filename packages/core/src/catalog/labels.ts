@@ -1,4 +1,5 @@
-import type { ModelType, PlaceableProduct } from './schema';
+import { isPlaceableProduct } from './lookup';
+import type { ModelType, PlaceableProduct, Product } from './schema';
 
 const MODEL_NAMES: Record<ModelType, { noun: string; label: string }> = {
   hoodedGrill: { noun: 'grill', label: 'Grill' },
@@ -30,4 +31,9 @@ export function getProductNoun(product: PlaceableProduct): string {
 /** The product's kind as a short heading, such as "Drop-in sink". */
 export function getProductLabel(product: PlaceableProduct): string {
   return MODEL_NAMES[product.modelType].label;
+}
+
+/** The full name, such as "Blaze 32 in double door". A part has no brand in it. */
+export function formatProductTitle(product: Product): string {
+  return isPlaceableProduct(product) ? `${product.brand} ${product.name}` : product.name;
 }

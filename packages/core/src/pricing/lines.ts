@@ -1,4 +1,12 @@
-import { getColor, getPart, getPlaceableProduct, getUnitPriceCents, type Catalog, type Part } from '../catalog';
+import {
+  formatProductTitle,
+  getColor,
+  getPart,
+  getPlaceableProduct,
+  getUnitPriceCents,
+  type Catalog,
+  type Part,
+} from '../catalog';
 import { listItems } from '../design/lookup';
 import type { DesignSpec } from '../design/schema';
 import { formatQuantity } from '../units';
@@ -74,13 +82,14 @@ function describePart({ category, name }: Part, colorName: string): string {
 function buildApplianceLines(spec: DesignSpec, catalog: Catalog): QuoteLine[] {
   const linesById = new Map<string, QuoteLine>();
   for (const { productSku, isCustomerSupplied = false } of listItems(spec)) {
-    const { sku, brand, name, priceCents } = getPlaceableProduct(catalog, productSku);
+    const product = getPlaceableProduct(catalog, productSku);
+    const { sku, priceCents } = product;
     const id = isCustomerSupplied ? `${sku}-customer-supplied` : sku;
     linesById.set(id, {
       id,
       groupId: 'appliances',
       sku,
-      description: `${brand} ${name}`,
+      description: formatProductTitle(product),
       qty: (linesById.get(id)?.qty ?? 0) + 1,
       unit: 'each',
       unitCents: isCustomerSupplied ? 0 : priceCents,

@@ -3,6 +3,7 @@ import {
   CUTOUT_NOTE,
   formatCutoutSize,
   formatInches,
+  formatProductTitle,
   formatQuantity,
   FUEL_TYPE_LABELS,
   getProductLabel,
@@ -61,7 +62,7 @@ function buildScheduleRow(spec: DesignSpec, entry: ScheduleEntry): TableCell[] {
   const { viewTitle, fromLeftIn } = locateCutout(entry);
   return [
     { text: key, bold: true },
-    buildUserText(`${product.brand} ${product.name}`),
+    buildUserText(formatProductTitle(product)),
     getSectionLabel(spec, section),
     formatCutoutSize(entry),
     viewTitle,

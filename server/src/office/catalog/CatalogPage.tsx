@@ -1,4 +1,4 @@
-import { isPlaceableProduct, type Product } from '@patiowright/core';
+import { formatProductTitle, isPlaceableProduct, type Product } from '@patiowright/core';
 import { ButtonLink } from '../../web/ButtonLink';
 import { Badge } from '../components/Badge';
 import { EmptyState } from '../components/EmptyState';
@@ -8,7 +8,7 @@ import { SearchForm } from '../components/SearchForm';
 import { Table } from '../components/Table';
 import { appendQuery, buildProductPath, OFFICE_PATHS } from '../paths';
 import { CATALOG_FILTER_IDS, CATALOG_FILTERS, type CatalogSearch } from './catalogSearch';
-import { CATEGORY_LABELS, formatProductTitle, formatSize, formatUnitPrice } from './labels';
+import { CATEGORY_LABELS, formatSize, formatUnitPrice } from './labels';
 
 function ProductRow({ product }: { product: Product }) {
   return (

@@ -1,5 +1,6 @@
 import {
   formatMoney,
+  formatProductTitle,
   getUnitPriceCents,
   isPlaceableProduct,
   isPricedPerFoot,
@@ -15,7 +16,7 @@ import { OfficePage } from '../components/OfficePage';
 import { SpecificationList } from '../components/SpecificationList';
 import { getFieldProps, type FormState } from '../forms';
 import { buildProductPath, OFFICE_PATHS } from '../paths';
-import { CATEGORY_LABELS, formatProductTitle, formatUnitPrice } from './labels';
+import { CATEGORY_LABELS, formatUnitPrice } from './labels';
 import { listProductSpecifications } from './productSpecifications';
 
 type ProductPageProps = { product: Product; form: FormState };

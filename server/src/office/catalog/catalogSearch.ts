@@ -1,4 +1,5 @@
 import {
+  formatProductTitle,
   isPlaceableProduct,
   PART_CATEGORIES,
   PLACEABLE_CATEGORIES,
@@ -7,7 +8,7 @@ import {
   type Product,
 } from '@patiowright/core';
 import { z } from 'zod';
-import { CATEGORY_LABELS, formatProductTitle } from './labels';
+import { CATEGORY_LABELS } from './labels';
 
 const CATEGORY_ORDER = [...PLACEABLE_CATEGORIES, ...PART_CATEGORIES];
 

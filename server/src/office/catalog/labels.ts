@@ -2,7 +2,6 @@ import {
   formatMixedNumber,
   formatMoney,
   getUnitPriceCents,
-  isPlaceableProduct,
   isPricedPerFoot,
   type CutoutSize,
   type Product,
@@ -27,10 +26,6 @@ export const CATEGORY_LABELS: Record<Product['category'], string> = {
   trim: 'Corner trim',
   addOn: 'Add-on',
 };
-
-export function formatProductTitle(product: Product): string {
-  return isPlaceableProduct(product) ? `${product.brand} ${product.name}` : product.name;
-}
 
 export function formatUnitPrice(product: Product): string {
   const price = formatMoney(getUnitPriceCents(product));

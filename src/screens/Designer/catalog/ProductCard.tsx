@@ -2,6 +2,7 @@ import {
   applyMarkup,
   formatInches,
   formatMoney,
+  formatProductTitle,
   getCutoutSize,
   hasCutout,
   isTopMounted,
@@ -46,7 +47,7 @@ function PlainProductCard({ product, markupPct, isReplacing, dragHandlers, onSel
     <GestureDetector gesture={dragGesture}>
       <View collapsable={false} style={styles.fill}>
         <Touchable
-          aria-label={`${isReplacing ? 'Replace with' : 'Add'} ${product.brand} ${product.name}, ${price}`}
+          aria-label={`${isReplacing ? 'Replace with' : 'Add'} ${formatProductTitle(product)}, ${price}`}
           accessibilityHint={sizes.join('. ')}
           onPress={() => onSelect(product)}
           // A long press starts the drag, so its release must not also count as a tap.

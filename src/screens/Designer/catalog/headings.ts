@@ -1,4 +1,10 @@
-import { getProductNoun, getSectionTitle, type DesignSpec, type PlaceableProduct } from '@patiowright/core';
+import {
+  formatProductTitle,
+  getProductNoun,
+  getSectionTitle,
+  type DesignSpec,
+  type PlaceableProduct,
+} from '@patiowright/core';
 import type { SheetHeaderContent } from '../../../components/overlay/SheetHeader';
 import type { Selection } from '../useSelection';
 
@@ -19,5 +25,5 @@ export function getAddHeading(spec: DesignSpec, { section, side }: Selection): H
 }
 
 export function getReplaceHeading(product: PlaceableProduct): Heading {
-  return { title: `Replace ${getProductNoun(product)}`, subtitle: `Now: ${product.brand} ${product.name}` };
+  return { title: `Replace ${getProductNoun(product)}`, subtitle: `Now: ${formatProductTitle(product)}` };
 }

@@ -1,4 +1,4 @@
-import { getSectionTitle, type DesignCommand } from '@patiowright/core';
+import { formatProductTitle, getSectionTitle, type DesignCommand } from '@patiowright/core';
 import { ActionSheet, type MenuAction } from '../../../components/ActionSheet';
 import { getOppositeSide, type ItemPart } from '../parts';
 import { removePart } from '../removePart';
@@ -30,9 +30,8 @@ export function PartMenu({ workspace }: WorkspaceProps) {
     };
     return <ActionSheet {...menuProps} actions={[resizeAction, removeAction]} />;
   }
-  const { brand, name } = part.geometry.product;
   const actions = [...listProductActions(workspace, part), ...listMoveActions(workspace, part), removeAction];
-  return <ActionSheet {...menuProps} subtitle={`${brand} ${name}`} actions={actions} />;
+  return <ActionSheet {...menuProps} subtitle={formatProductTitle(part.geometry.product)} actions={actions} />;
 }
 
 function listProductActions({ editor, openSheet }: Workspace, { id: itemId, geometry }: ItemPart): MenuAction[] {

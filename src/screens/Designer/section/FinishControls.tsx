@@ -1,6 +1,8 @@
 import {
   applyMarkup,
   formatWholeDollars,
+  getUnitPriceCents,
+  isPricedPerFoot,
   listActiveParts,
   type Finishes,
   type Part,
@@ -46,8 +48,8 @@ export function FinishControls({ editor }: FinishControlsProps) {
   );
 }
 
-function toFinishOption({ sku, name, priceCents, pricePerFtCents }: Part, markupPct: number): FinishOption {
-  const price = formatWholeDollars(applyMarkup(pricePerFtCents ?? priceCents, markupPct));
-  const unit = pricePerFtCents === undefined ? 'each' : 'per ft';
-  return { id: sku, name, priceLabel: `${price} ${unit}`, image: getFinishImage(sku) };
+function toFinishOption(part: Part, markupPct: number): FinishOption {
+  const price = formatWholeDollars(applyMarkup(getUnitPriceCents(part), markupPct));
+  const unit = isPricedPerFoot(part) ? 'per ft' : 'each';
+  return { id: part.sku, name: part.name, priceLabel: `${price} ${unit}`, image: getFinishImage(part.sku) };
 }

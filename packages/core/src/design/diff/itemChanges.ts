@@ -1,4 +1,4 @@
-import { getPlaceableProduct, getProductLabel, getProductNoun, type Catalog } from '../../catalog';
+import { formatProductTitle, getPlaceableProduct, getProductLabel, getProductNoun, type Catalog } from '../../catalog';
 import { getDistanceFromLeftIn, getSectionItemGeometries, isTopMounted, overlapsInWidth } from '../../geometry';
 import { formatInches } from '../../units';
 import { omitItem, upsertItem } from '../commands/edit';
@@ -53,11 +53,11 @@ function describeUpdate(previous: ItemLocation | undefined, subject: DescribedIt
     return { kind: 'added', title: label, detail: describePosition(subject) };
   }
   if (previous.item.productSku !== item.productSku) {
-    const { brand, name } = getPlaceableProduct(catalog, previous.item.productSku);
+    const previousProduct = getPlaceableProduct(catalog, previous.item.productSku);
     return {
       kind: 'changed',
       title: `${label} replaced`,
-      detail: `${brand} ${name} → ${product.brand} ${product.name}`,
+      detail: `${formatProductTitle(previousProduct)} → ${formatProductTitle(product)}`,
     };
   }
   if (Boolean(previous.item.isCustomerSupplied) !== Boolean(item.isCustomerSupplied)) {

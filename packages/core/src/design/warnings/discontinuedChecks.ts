@@ -1,4 +1,5 @@
 import {
+  formatProductTitle,
   getPart,
   getUnitPriceCents,
   listActiveParts,
@@ -16,12 +17,12 @@ export function checkDiscontinuedItems({ items, catalog }: CheckedDesign): Findi
     .filter(({ product }) => !product.active)
     .map(subject => ({
       code: 'discontinuedProduct',
-      message: `The ${subject.product.brand} ${subject.product.name} is discontinued.`,
+      message: `The ${formatProductTitle(subject.product)} is discontinued.`,
       ...getItemReference(subject),
       listFixes: () =>
-        listSimilarProducts(subject.product, catalog).map(({ sku, brand, name }) => ({
-          label: `Use ${brand} ${name}`,
-          commands: [{ type: 'replaceItem', itemId: subject.item.id, productSku: sku }],
+        listSimilarProducts(subject.product, catalog).map(product => ({
+          label: `Use ${formatProductTitle(product)}`,
+          commands: [{ type: 'replaceItem', itemId: subject.item.id, productSku: product.sku }],
         })),
     }));
 }

@@ -2,6 +2,7 @@ import {
   buildSectionDrawing,
   CUTOUT_NOTE,
   formatCutoutSize,
+  formatProductTitle,
   getSectionTitle,
   type DrawingSize,
   type DrawingView,
@@ -43,7 +44,7 @@ function CutoutSchedule({ schedule }: { schedule: ScheduleEntry[] }) {
             <td>
               <div className="summary">
                 <span className="schedule-key">{entry.key}</span>
-                <span>{`${entry.product.brand} ${entry.product.name}`}</span>
+                <span>{formatProductTitle(entry.product)}</span>
               </div>
             </td>
             <td className="figure cutout-size">{formatCutoutSize(entry)}</td>
