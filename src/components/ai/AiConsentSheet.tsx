@@ -19,10 +19,10 @@ export type AiConsentSheetProps = {
 };
 
 export function AiConsentSheet({ isOpen, ...sheetProps }: AiConsentSheetProps) {
-  return isOpen ? <OpenAiConsentSheet {...sheetProps} /> : null;
+  return isOpen ? <VisibleConsentSheet {...sheetProps} /> : null;
 }
 
-function OpenAiConsentSheet({ onConsent, onClose }: Omit<AiConsentSheetProps, 'isOpen'>) {
+function VisibleConsentSheet({ onConsent, onClose }: Omit<AiConsentSheetProps, 'isOpen'>) {
   const { aiProviderName } = useMe();
   const [updateMe, { isLoading, error }] = useUpdateMeMutation();
 

@@ -13,7 +13,7 @@ export function ReceivedInvitations() {
       {invitations?.items.map(invitation => (
         <Banner
           key={invitation.id}
-          tone="dimension"
+          tone="success"
           icon="email-outline"
           title="You’re invited"
           message={`to join ${invitation.teamName}`}

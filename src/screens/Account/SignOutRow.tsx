@@ -37,7 +37,7 @@ export function SignOutRow() {
         isOpen={unsyncedWork !== null}
         isBusy={isSigningOut}
         title="Sign out before syncing?"
-        message={`Changes to ${unsyncedWork} are only on this device. They’ll sync the next time you sign in here.`}
+        message={`Changes to ${unsyncedWork} are only on this device. They’re kept for the next time you sign in here.`}
         confirmLabel="Sign out anyway"
         cancelLabel="Stay signed in"
         onConfirm={startSignOut}

@@ -6,7 +6,7 @@ import type { RootState } from '../rootReducer';
 import { selectHasPendingUpload } from '../thumbnails/thumbnailsSlice';
 import { waitUntil } from '../waitUntil';
 
-/** The thumbnail counts as part of a save, because the server renders a quote's PDF only once. */
+/** The thumbnail counts as part of a save, so that a quote's first PDF has it. */
 function selectIsSaveInFlight(state: RootState, designId: string): boolean {
   const saveStatus = selectLocalDesign(state, designId)?.saveStatus;
   const isUploading = saveStatus === 'saved' && selectIsOnline(state) && selectHasPendingUpload(state, designId);
