@@ -50,7 +50,7 @@ export async function addProduct(page: Page, productName: string): Promise<void>
   await (await findProductCard(page, productName)).tap();
 }
 
-/** Holds a product's card until it is picked up, and returns the finger. */
+/** Holds a product's card until it is picked up, and returns the active `Touch`. */
 export async function pickUpProduct(page: Page, productName: string): Promise<Touch> {
   const card = await findProductCard(page, productName);
   await card.tap({ trial: true });

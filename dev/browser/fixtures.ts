@@ -1,7 +1,8 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { expect } from '@playwright/test';
 import type { ApiUser } from '../apiClient';
 import { buildSession } from '../fakes/session';
 import { SECRET_KEY } from '../fakes/storage';
+import { test as baseTest } from './pageProblems';
 
 type Fixtures = {
   /** Origin of the preview, which also serves the API. */
@@ -14,9 +15,6 @@ export const test = baseTest.extend<Fixtures>({
   serverUrl: new URL(process.env.PREVIEW_URL ?? 'http://127.0.0.1').origin,
 
   openApp: async ({ page, serverUrl }, provideFixture) => {
-    const uncaughtErrors: Error[] = [];
-    page.on('pageerror', error => uncaughtErrors.push(error));
-
     await provideFixture(async user => {
       if (user) {
         await page.goto(`${serverUrl}/health`);
@@ -25,8 +23,6 @@ export const test = baseTest.extend<Fixtures>({
       }
       await page.goto(`${serverUrl}/phone.html`);
     });
-
-    expect(uncaughtErrors).toEqual([]);
   },
 });
 

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { signUpHomeowner } from '../../../dev/browser/account';
 import { getButton, getSlider } from '../../../dev/browser/designer';
 import { expect, test } from '../../../dev/browser/fixtures';
+import { openFirstNewDesign } from '../../../dev/browser/home';
 import { confirmPayment, openCheckout } from '../../../dev/browser/orders';
 import { getQuoteTotal } from '../../../dev/browser/quote';
 
@@ -25,7 +26,7 @@ test('a homeowner on Free fits a kitchen to 12 × 10 ft and $15,000, upgrades, o
   await signUpHomeowner(page, serverUrl);
 
   await test.step('start from a template within the space and the budget', async () => {
-    await getButton(page, 'New design').tap();
+    await openFirstNewDesign(page);
     await page.getByRole('radio', { name: 'The corner nook, 9′6″ × 7′6″, $10,922' }).tap();
     await getButton(page, 'Start designing').tap();
   });

@@ -1,8 +1,9 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { build, preview } from 'vite';
+import { test as baseTest } from '../../../dev/browser/pageProblems';
 import { VIEW_SIZE } from '../../support/scene';
 import { readExpoGlProfile } from './expoGlProfile';
 import { KitchenViewPage } from './KitchenViewPage';

@@ -13,11 +13,11 @@ function getHandleCenter(page: Page): Promise<ScreenPoint> {
   return getCenter(page.getByTestId('kitchen-drag-handle'));
 }
 
-function getFingerPair(center: ScreenPoint, distance: number): ScreenPoint[] {
+function getTouchPointPair(center: ScreenPoint, distance: number): ScreenPoint[] {
   return [-1, 1].map(sign => ({ ...center, x: center.x + (sign * distance) / 2 }));
 }
 
-async function dragFingers(page: Page, startPoints: ScreenPoint[], endPoints: ScreenPoint[]): Promise<void> {
+async function dragTouchPoints(page: Page, startPoints: ScreenPoint[], endPoints: ScreenPoint[]): Promise<void> {
   const touch = await startTouch(page, ...startPoints);
   await touch.moveTo(...endPoints);
   await touch.release();
@@ -40,7 +40,7 @@ test('the handle drags the selected item onto another section', async ({ page, v
   const destination = projectSectionPoint(CONTEXT, { ...FRIDGE_CENTER, sectionId: 'section-2', x: 52 });
   const to = { x: from.x + destination.x - FRIDGE_POINT.x, y: from.y + destination.y - FRIDGE_POINT.y };
 
-  await dragFingers(page, [from], [to]);
+  await dragTouchPoints(page, [from], [to]);
 
   await expect
     .poll(() => view.harness.evaluate(harness => harness.dropPositions))
@@ -50,7 +50,7 @@ test('the handle drags the selected item onto another section', async ({ page, v
 test('one finger on the patio orbits', async ({ page }) => {
   const before = await getHandleCenter(page);
 
-  await dragFingers(page, [{ x: 150, y: 370 }], [{ x: 250, y: 370 }]);
+  await dragTouchPoints(page, [{ x: 150, y: 370 }], [{ x: 250, y: 370 }]);
 
   await expect.poll(async () => (await getHandleCenter(page)).x).toBeGreaterThan(before.x + 20);
 });
@@ -58,7 +58,7 @@ test('one finger on the patio orbits', async ({ page }) => {
 test('two fingers pan', async ({ page }) => {
   const before = await getHandleCenter(page);
 
-  await dragFingers(page, getFingerPair({ x: 200, y: 370 }, 100), getFingerPair({ x: 200, y: 250 }, 100));
+  await dragTouchPoints(page, getTouchPointPair({ x: 200, y: 370 }, 100), getTouchPointPair({ x: 200, y: 250 }, 100));
 
   await expect.poll(async () => (await getHandleCenter(page)).y).toBeLessThan(before.y - 60);
 });
@@ -67,7 +67,7 @@ test('a pinch zooms', async ({ page }) => {
   const focalPoint = { x: 195, y: 250 };
   const distanceBefore = getScreenDistance(await getHandleCenter(page), focalPoint);
 
-  await dragFingers(page, getFingerPair(focalPoint, 80), getFingerPair(focalPoint, 280));
+  await dragTouchPoints(page, getTouchPointPair(focalPoint, 80), getTouchPointPair(focalPoint, 280));
 
   await expect
     .poll(async () => getScreenDistance(await getHandleCenter(page), focalPoint))

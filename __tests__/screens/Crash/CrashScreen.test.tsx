@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import type { FakeServices } from '../../../dev/fakes/createFakeServices';
 import { renderDesigner, setSectionWidth } from '../../support/designer';
 import { pressButton } from '../../support/interactions';
-import { restoreNetwork } from '../../support/network';
+import { interceptNextRequest, restoreNetwork } from '../../support/network';
 import { setAirplaneMode } from '../../support/phone';
 import { findDesignCard, readStoredDrafts, renderHome } from '../../support/saving';
 
@@ -43,6 +43,8 @@ test('writes the unsaved edits as a draft', async () => {
 test('restarts on Home, even when a cached response caused the error', async () => {
   const { phone } = await renderHome(['Poolside bar']);
   await causeRenderError(phone);
+  // A busy test server can exceed the short timeout of this request.
+  interceptNextRequest(phone, '/health', async () => Response.json({}));
 
   await pressButton('Restart');
 

@@ -47,6 +47,12 @@ test('creates a design with the chosen name, client and fuel', async () => {
   ]);
 });
 
+test('describes the empty layout by its sections, without a price', async () => {
+  await openNewDesign();
+
+  expect(screen.getByRole('radio', { name: /^Empty, [^$]*2 bare sections$/ })).toBeChecked();
+});
+
 test('does not ask a homeowner for a client', async () => {
   await openNewDesign({ accountType: 'homeowner' });
 

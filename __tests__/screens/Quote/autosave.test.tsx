@@ -29,6 +29,7 @@ function deferNextResponse(phone: FakeServices, method: string) {
     return new Response(bodyText);
   });
   return {
+    isDeferred: () => resolveResponse !== undefined,
     waitUntilDeferred: () => waitFor(() => expect(resolveResponse).toBeDefined()),
     deliverResponse: () => act(async () => resolveResponse?.()),
   };
@@ -128,9 +129,12 @@ test('saves an edit that is made while an earlier one is being sent', async () =
 
 test('ignores older settings that arrive after an edit was saved', async () => {
   const rendered = await renderQuote();
-  const { waitUntilDeferred, deliverResponse } = deferNextResponse(rendered.phone, 'GET');
-  await returnFromBackground();
-  await waitUntilDeferred();
+  const { isDeferred, deliverResponse } = deferNextResponse(rendered.phone, 'GET');
+  // The app drops a refetch while the screen's first request is still pending.
+  await waitFor(async () => {
+    await returnFromBackground();
+    expect(isDeferred()).toBe(true);
+  });
   await typePercent('Tax', '10');
   await waitUntilSynced(rendered);
 

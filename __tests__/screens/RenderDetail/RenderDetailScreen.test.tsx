@@ -60,12 +60,21 @@ test('Share exports the result, named as an AI illustration', async () => {
   ]);
 });
 
-test('a deleted render leaves the gallery and still counts', async () => {
-  await pressButton('Delete render');
-  await pressButton('Delete');
+describe('a deleted render', () => {
+  beforeEach(async () => {
+    await pressButton('Delete render');
+    await pressButton('Delete');
+  });
 
-  expect(await screen.findByText('Picture it in your yard')).toBeOnTheScreen();
-  expect(screen.getByText('29 of 30 renders left this month')).toBeOnTheScreen();
+  test('leaves the gallery', async () => {
+    expect(await screen.findByText('Picture it in your yard')).toBeOnTheScreen();
+  });
+
+  test('still counts toward the quota', async () => {
+    await screen.findByText('Picture it in your yard');
+
+    expect(screen.getByText('29 of 30 renders left this month')).toBeOnTheScreen();
+  });
 });
 
 test('a deletion that fails says why in the dialog', async () => {

@@ -37,20 +37,36 @@ test('lists each waiting save with its state', async () => {
   expect(screen.getByText('Next in line')).toBeOnTheScreen();
 });
 
-test('shows the reason and keeps the draft of a rejected design, and sends the others once', async () => {
-  const { user, designs, phone } = await saveEachOffline(['Design A', 'Design B', 'Design C']);
-  await deleteDesignOnServer(user, designs[0].id);
+describe('when the server rejects one of three waiting designs', () => {
+  async function reconnectAfterDeletion() {
+    const home = await saveEachOffline(['Design A', 'Design B', 'Design C']);
+    await deleteDesignOnServer(home.user, home.designs[0].id);
+    await setAirplaneMode(home.phone, false);
+    return home;
+  }
 
-  await setAirplaneMode(phone, false);
+  test('the reason is shown', async () => {
+    await reconnectAfterDeletion();
 
-  expect(await screen.findByText(/^“Design A” wasn’t saved\. This design was deleted\./)).toBeOnTheScreen();
-  await findDesignCard('Design A', 'Not saved');
-  await findDesignCard('Design C', 'Version 2');
-  expect(readStoredDrafts(phone, user)).toMatchObject([
-    { name: 'Design A', spec: buildStraightSpec({ widthIn: 120 }) },
-  ]);
-  expect(await listVersionWidths(user, designs[1].id)).toEqual([96, 120]);
-  expect(await listVersionWidths(user, designs[2].id)).toEqual([96, 120]);
+    expect(await screen.findByText(/^“Design A” wasn’t saved\. This design was deleted\./)).toBeOnTheScreen();
+  });
+
+  test('its draft is kept', async () => {
+    const { user, phone } = await reconnectAfterDeletion();
+
+    await findDesignCard('Design A', 'Not saved');
+    expect(readStoredDrafts(phone, user)).toMatchObject([
+      { name: 'Design A', spec: buildStraightSpec({ widthIn: 120 }) },
+    ]);
+  });
+
+  test('the others are sent once', async () => {
+    const { user, designs } = await reconnectAfterDeletion();
+
+    await findDesignCard('Design C', 'Version 2');
+    expect(await listVersionWidths(user, designs[1].id)).toEqual([96, 120]);
+    expect(await listVersionWidths(user, designs[2].id)).toEqual([96, 120]);
+  });
 });
 
 test('offers to save as a new design when a teammate deleted the design', async () => {

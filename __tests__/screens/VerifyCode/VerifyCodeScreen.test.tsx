@@ -15,6 +15,9 @@ jest.useFakeTimers({
   doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
 });
 
+// Otherwise each poll of a findBy query advances the fake clock, which times out the app's pending requests.
+process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = 'true';
+
 async function openCodeScreen(): Promise<{ phone: FakeServices; email: string; code: string }> {
   const email = createUniqueEmail();
   const phone = await renderApp();

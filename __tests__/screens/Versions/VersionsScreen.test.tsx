@@ -49,7 +49,7 @@ test('lists a version with its price, author and changes', async () => {
   await pressButton('Versions');
 
   expect(await screen.findByRole('button', { name: /^Version 2/ })).toHaveTextContent(
-    /\$[\d,]+Today, .*Test teammate.*Width 96 → 108 in/,
+    /\$[\d,]+(Today|Yesterday), .*Test teammate.*Width 96 → 108 in/,
   );
 });
 

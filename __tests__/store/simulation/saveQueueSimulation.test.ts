@@ -43,7 +43,7 @@ function filterByMember(specs: DesignSpec[], memberIndex: number): DesignSpec[] 
   return specs.filter(spec => spec.sections[0].depthIn === MEMBER_DEPTHS_IN[memberIndex]);
 }
 
-/** Runs one member's steps. The first member deletes `designs[0]` on the way, and both keep saving to it. */
+/** Runs one member's steps. The first member deletes `designs[0]` at `DELETION_STEP_INDEX`; both keep saving to it. */
 async function runMember(user: ApiUser, memberIndex: number, designs: Design[]): Promise<SimulatedMember> {
   const member = await SimulatedMember.start(user, designs, sampleValues(faultArbitrary, memberIndex));
   let lockedDesignId = designs[1].id;

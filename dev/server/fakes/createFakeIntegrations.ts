@@ -26,8 +26,8 @@ export type FakeIntegrations = {
 
 export function createFakeIntegrations(clock: Clock = SYSTEM_CLOCK): FakeIntegrations {
   return {
-    appStore: createFakeSubscriptionStore(clock),
-    googlePlay: createFakeSubscriptionStore(clock),
+    appStore: createFakeSubscriptionStore(clock, 'https://app-store.example/patiowright'),
+    googlePlay: createFakeSubscriptionStore(clock, 'https://google-play.example/patiowright'),
     imageModel: createFakeImageModel(),
     languageModel: createFakeLanguageModel(),
     mailer: createFakeMailer(),

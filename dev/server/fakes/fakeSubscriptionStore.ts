@@ -19,11 +19,11 @@ function buildSubscription({ expiresAt, ...receipt }: FakeReceipt, clock: Clock)
  * A store that accepts every fake receipt and sends no notifications. A restart empties it, and the server leaves a
  * subscription that the store has no record of unchanged.
  */
-export function createFakeSubscriptionStore(clock: Clock): SubscriptionStore {
+export function createFakeSubscriptionStore(clock: Clock, listingUrl: string): SubscriptionStore {
   const subscriptions = new Map<string, StoreSubscription>();
 
   return {
-    listingUrl: 'https://store.example/patiowright',
+    listingUrl,
     async resolveProof(proof) {
       const receipt = decodeFakeReceipt(proof);
       if (!receipt) {

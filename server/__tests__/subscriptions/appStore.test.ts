@@ -50,7 +50,7 @@ function submitPurchase({ transaction }: AppleSubscription, { sender = user, sig
   });
 }
 
-async function subscribe(overrides?: JWSTransactionDecodedPayload): Promise<AppleSubscription> {
+async function createSubscription(overrides?: JWSTransactionDecodedPayload): Promise<AppleSubscription> {
   const subscription = await buyInStore(overrides);
   await submitPurchase(subscription);
   return subscription;
@@ -79,7 +79,7 @@ describe('a purchase', () => {
   });
 
   test('from the sandbox is checked with the sandbox API', async () => {
-    await subscribe({ environment: Environment.SANDBOX });
+    await createSubscription({ environment: Environment.SANDBOX });
 
     expect(await getPlan(user)).toBe('pro');
   });
@@ -114,7 +114,7 @@ describe('a purchase', () => {
   });
 
   test('sent again by a second team is refused', async () => {
-    const subscription = await subscribe();
+    const subscription = await createSubscription();
     const secondUser = await signUpUser(server.baseUrl);
 
     const response = await submitPurchase(subscription, { sender: secondUser });
@@ -124,7 +124,7 @@ describe('a purchase', () => {
   });
 
   test('that reuses a lapsed purchase id goes to the team that it was made for', async () => {
-    const subscription = await subscribe({ expiresDate: YESTERDAY.getTime() });
+    const subscription = await createSubscription({ expiresDate: YESTERDAY.getTime() });
     const secondUser = await signUpUser(server.baseUrl);
     subscription.transaction.appAccountToken = (await getBillingAccount(secondUser)).id;
     subscription.transaction.expiresDate = RENEWAL_DATE.getTime();
@@ -163,7 +163,7 @@ describe('a notification', () => {
   );
 
   test('of a renewal moves the renewal date', async () => {
-    const subscription = await subscribe();
+    const subscription = await createSubscription();
     subscription.transaction.expiresDate = LATER_DATE.getTime();
 
     await sendNotification(subscription);
@@ -172,7 +172,7 @@ describe('a notification', () => {
   });
 
   test('of a cancellation keeps the plan until the period ends', async () => {
-    const subscription = await subscribe();
+    const subscription = await createSubscription();
     subscription.renewal = { autoRenewStatus: AutoRenewStatus.OFF };
 
     await sendNotification(subscription);
@@ -181,7 +181,7 @@ describe('a notification', () => {
   });
 
   test('of a downgrade keeps the higher plan and schedules the lower one', async () => {
-    const subscription = await subscribe({ productId: PRO_PLUS_PRODUCT_ID });
+    const subscription = await createSubscription({ productId: PRO_PLUS_PRODUCT_ID });
     subscription.renewal = { autoRenewProductId: PRO_PRODUCT_ID };
 
     await sendNotification(subscription);
@@ -190,7 +190,7 @@ describe('a notification', () => {
   });
 
   test('of a grace period extends access to its end', async () => {
-    const subscription = await subscribe({ expiresDate: YESTERDAY.getTime() });
+    const subscription = await createSubscription({ expiresDate: YESTERDAY.getTime() });
     subscription.status = Status.BILLING_GRACE_PERIOD;
     subscription.renewal = { gracePeriodExpiresDate: LATER_DATE.getTime() };
 
@@ -200,7 +200,7 @@ describe('a notification', () => {
   });
 
   test.each(['EXPIRED', 'BILLING_RETRY', 'REVOKED'] as const)('of status %s ends the plan', async statusName => {
-    const subscription = await subscribe();
+    const subscription = await createSubscription();
     subscription.status = Status[statusName];
 
     await sendNotification(subscription);
@@ -209,7 +209,7 @@ describe('a notification', () => {
   });
 
   test('of a refund ends the plan', async () => {
-    const subscription = await subscribe();
+    const subscription = await createSubscription();
     subscription.transaction.revocationDate = Date.now();
 
     await sendNotification(subscription);
@@ -218,7 +218,7 @@ describe('a notification', () => {
   });
 
   test('of a reversed refund restores the plan', async () => {
-    const subscription = await subscribe({ revocationDate: Date.now() });
+    const subscription = await createSubscription({ revocationDate: Date.now() });
     subscription.transaction.revocationDate = undefined;
 
     await sendNotification(subscription);
@@ -227,7 +227,7 @@ describe('a notification', () => {
   });
 
   test('that is delivered twice is handled once', async () => {
-    const subscription = await subscribe();
+    const subscription = await createSubscription();
     const notificationUUID = randomUUID();
     await sendNotification(subscription, { notificationUUID });
     subscription.status = Status.EXPIRED;
@@ -254,11 +254,15 @@ describe('a notification', () => {
 });
 
 test('the daily job finds a renewal whose notification was lost', async () => {
-  const subscription = await subscribe({ expiresDate: YESTERDAY.getTime() });
+  const subscription = await createSubscription({ expiresDate: YESTERDAY.getTime() });
   subscription.transaction.expiresDate = RENEWAL_DATE.getTime();
 
   await enqueueSubscriptionSyncs(server.context);
   await server.runJobs();
 
   expect(await getPlan(user)).toBe('pro');
+});
+
+test('the listing URL holds the numeric id of the app', () => {
+  expect(mock.appStore.listingUrl).toBe(`https://apps.apple.com/app/id${APPLE_APP_ID}`);
 });

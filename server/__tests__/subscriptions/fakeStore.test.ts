@@ -28,7 +28,7 @@ test('setPlan grants a plan after the clock has passed the earlier plan and acce
 test('a plan survives a restart of the fake store and the daily job', async () => {
   const user = await signUpUser(server.baseUrl);
   await submitFakePurchase(user, 'pro', { expiresAt: addHours(server.clock.getCurrentTime(), 1).toISOString() });
-  server.context.integrations.appStore = createFakeSubscriptionStore(server.clock);
+  server.context.integrations.appStore = createFakeSubscriptionStore(server.clock, server.fakes.appStore.listingUrl);
 
   await enqueueSubscriptionSyncs(server.context);
   await server.runJobs();

@@ -46,7 +46,7 @@ function submitPurchase(token: string, sender = user) {
   return sender.request('POST', '/v1/team/billing/purchases', { store: 'googlePlay', proof: token });
 }
 
-async function subscribe(overrides?: PlayPurchase): Promise<string> {
+async function createSubscription(overrides?: PlayPurchase): Promise<string> {
   const token = await buyInStore(overrides);
   await submitPurchase(token);
   return token;
@@ -76,7 +76,7 @@ describe('a purchase', () => {
   });
 
   test('is acknowledged once its plan is granted', async () => {
-    const token = await subscribe();
+    const token = await createSubscription();
 
     await server.runJobs();
 
@@ -84,7 +84,7 @@ describe('a purchase', () => {
   });
 
   test('is acknowledged on a retry after the store fails', async () => {
-    const token = await subscribe();
+    const token = await createSubscription();
     updatePurchase(token, { failureStatus: 503 });
     await server.runJobs();
     updatePurchase(token, { failureStatus: undefined });
@@ -95,7 +95,7 @@ describe('a purchase', () => {
   });
 
   test('that is pending is neither granted nor acknowledged', async () => {
-    const token = await subscribe({ subscriptionState: 'SUBSCRIPTION_STATE_PENDING' });
+    const token = await createSubscription({ subscriptionState: 'SUBSCRIPTION_STATE_PENDING' });
 
     await server.runJobs();
 
@@ -114,7 +114,7 @@ describe('a purchase', () => {
   });
 
   test('sent again by a second team is refused', async () => {
-    const response = await submitPurchase(await subscribe(), await signUpUser(server.baseUrl));
+    const response = await submitPurchase(await createSubscription(), await signUpUser(server.baseUrl));
 
     expectApiError(response, 409, { code: 'purchaseOwnedByOtherTeam' });
   });
@@ -122,8 +122,8 @@ describe('a purchase', () => {
 
 describe('a plan change', () => {
   test('ends the linked purchase, even if the store later reports it as active', async () => {
-    const oldToken = await subscribe({ lineItems: [buildLineItem(PRO_PLUS_PRODUCT_ID)] });
-    await subscribe({ linkedPurchaseToken: oldToken });
+    const oldToken = await createSubscription({ lineItems: [buildLineItem(PRO_PLUS_PRODUCT_ID)] });
+    await createSubscription({ linkedPurchaseToken: oldToken });
 
     await sendNotification(oldToken);
 
@@ -131,7 +131,7 @@ describe('a plan change', () => {
   });
 
   test('that is pending leaves the linked purchase in effect', async () => {
-    const linkedPurchaseToken = await subscribe();
+    const linkedPurchaseToken = await createSubscription();
 
     await sendNotification(await buyInStore({ linkedPurchaseToken, subscriptionState: 'SUBSCRIPTION_STATE_PENDING' }));
 
@@ -139,17 +139,17 @@ describe('a plan change', () => {
   });
 
   test('that is deferred keeps the higher plan and schedules the lower one', async () => {
-    const linkedPurchaseToken = await subscribe({ lineItems: [buildLineItem(PRO_PLUS_PRODUCT_ID)] });
+    const linkedPurchaseToken = await createSubscription({ lineItems: [buildLineItem(PRO_PLUS_PRODUCT_ID)] });
     const futureItem = buildLineItem(PRO_PRODUCT_ID, { expiryTime: undefined });
     const currentItem = buildLineItem(PRO_PLUS_PRODUCT_ID, { deferredItemReplacement: { productId: PRO_PRODUCT_ID } });
 
-    await subscribe({ linkedPurchaseToken, lineItems: [futureItem, currentItem] });
+    await createSubscription({ linkedPurchaseToken, lineItems: [futureItem, currentItem] });
 
     expect(await getSubscription(user)).toMatchObject({ plan: 'proPlus', scheduledPlan: 'pro', isRenewing: true });
   });
 
   test('without an account id goes to the team of the linked purchase', async () => {
-    const linkedPurchaseToken = await subscribe();
+    const linkedPurchaseToken = await createSubscription();
     const lineItems = [buildLineItem(PRO_PLUS_PRODUCT_ID)];
 
     await sendNotification(await buyInStore({ linkedPurchaseToken, lineItems, externalAccountIdentifiers: undefined }));
@@ -160,7 +160,7 @@ describe('a plan change', () => {
 
 describe('a notification', () => {
   async function changeState(stateName: string): Promise<void> {
-    const token = await subscribe();
+    const token = await createSubscription();
     updatePurchase(token, { subscriptionState: `SUBSCRIPTION_STATE_${stateName}` });
     await sendNotification(token);
   }
@@ -187,7 +187,7 @@ describe('a notification', () => {
     ['ends the plan when the store revoked it', 'SUBSCRIPTION_STATE_EXPIRED', 'free'],
     ['keeps the plan when it concerns an earlier renewal', 'SUBSCRIPTION_STATE_ACTIVE', 'pro'],
   ])('of a voided order %s', async (_title, subscriptionState, expectedPlan) => {
-    const purchaseToken = await subscribe();
+    const purchaseToken = await createSubscription();
     updatePurchase(purchaseToken, { subscriptionState });
 
     await sendPush({ voidedPurchaseNotification: { purchaseToken } });
@@ -234,4 +234,8 @@ describe('a notification', () => {
 
     expect(response.status).toBe(200);
   });
+});
+
+test('the listing URL holds the package name', () => {
+  expect(mock.googlePlay.listingUrl).toBe(`https://play.google.com/store/apps/details?id=${APPLICATION_ID}`);
 });

@@ -1,5 +1,4 @@
 import { eq, isNotNull, sql } from 'drizzle-orm';
-import { setTimeout as delay } from 'node:timers/promises';
 import type { Environment } from '../../src/config';
 import type { ServerContext } from '../../src/context';
 import { designVersions } from '../../src/designs/schema';
@@ -15,7 +14,6 @@ import { startWorkload, type Acknowledgments } from './workload';
 
 const USER_COUNT = 12;
 const PAYMENTS_BETWEEN_FAULTS = 30;
-const OUTAGE_DURATION_MS = 3000;
 const SCENARIO_TIMEOUT_MS = 400_000;
 
 let cluster: PostgresCluster;
@@ -33,6 +31,10 @@ async function isJobQueueEmpty(): Promise<boolean> {
   return (await context.database.$count(sql`graphile_worker.jobs`)) === 0;
 }
 
+function fetchHealthStatuses(): Promise<number[]> {
+  return Promise.all(servers.map(async server => (await fetch(`${server.baseUrl}/health`)).status));
+}
+
 /** Kills the first server and later starts it again, as a supervisor would. */
 async function crashServer(environment: Environment): Promise<void> {
   await servers[0].terminate('SIGKILL');
@@ -42,7 +44,7 @@ async function crashServer(environment: Environment): Promise<void> {
 
 async function crashDatabase(): Promise<void> {
   await cluster.crash();
-  await delay(OUTAGE_DURATION_MS);
+  await waitUntil('both servers report the outage', async () => !(await fetchHealthStatuses()).includes(200));
   await cluster.start();
 }
 
@@ -78,9 +80,7 @@ afterAll(async () => {
 
 describe('after one of two servers and then PostgreSQL crashed under load', () => {
   test('both servers are healthy', async () => {
-    const responses = await Promise.all(servers.map(server => fetch(`${server.baseUrl}/health`)));
-
-    expect(responses.map(response => response.status)).toEqual([200, 200]);
+    expect(await fetchHealthStatuses()).toEqual([200, 200]);
   });
 
   test('each acknowledged save is stored once', async () => {

@@ -56,12 +56,15 @@ test('an invitation is emailed with the names of the inviter and the team', asyn
   ]);
 });
 
-test.each(['App Store', 'Google Play'])('the invitation email links to the app in %s', async storeName => {
+test.each([
+  ['App Store', 'https://app-store.example/patiowright'],
+  ['Google Play', 'https://google-play.example/patiowright'],
+])('the invitation email links to the app in %s', async (storeName, listingUrl) => {
   const { email } = await sendInvitation(admin, createUniqueEmail());
 
   await server.runJobs();
 
-  expect(server.fakes.mailer.listEmails(email)[0].text).toContain(`${storeName}: https://store.example/patiowright`);
+  expect(server.fakes.mailer.listEmails(email)[0].text).toContain(`${storeName}: ${listingUrl}`);
 });
 
 test('an invitation to SAM@example.com is accepted by sam@example.com', async () => {
