@@ -1,5 +1,6 @@
 import { setOrderStatus } from '../../../dev/apiClient';
 import { getOrderRecord } from '../../src/orders/orderRecords';
+import { reconcileUnsettledPayments } from '../../src/payments/paymentJobs';
 import { startDeposit, startStripeServer, type Deposit } from '../support/depositFixture';
 import { setUpServer } from '../support/setUpServer';
 import { completeSession } from '../support/stripeMock';
@@ -164,4 +165,26 @@ test.each([
   await deposit.updateCharge('charge.dispute.closed', { disputed: true });
 
   expect(getCharge().refunds.data).toHaveLength(expectedRefundCount);
+});
+
+test('a won dispute whose webhook never arrives is refunded by the hourly job', async () => {
+  await deposit.payByCard();
+  getCharge().disputed = true;
+  await cancelOrder();
+  deposit.session.mock.disputeStatus = 'won';
+
+  await reconcileUnsettledPayments(stripeServer.server.context);
+  await stripeServer.server.runJobs();
+
+  expect(await deposit.reloadOrder()).toMatchObject(REFUNDED_ORDER);
+});
+
+test("a refund from Stripe's dashboard that succeeded on its second attempt does not block a later one", async () => {
+  await deposit.payByCard();
+  await deposit.updateCharge('refund.failed', { refunds: { data: [{ status: 'failed' }] } });
+  await deposit.updateCharge('charge.refunded', { refunds: { data: [{ status: 'succeeded' }] }, amount_refunded: 100 });
+
+  await cancelOrder();
+
+  expect(await deposit.reloadOrder()).toMatchObject(REFUNDED_ORDER);
 });

@@ -37,7 +37,7 @@ export function receivePaymentEvent(context: ServerContext, { eventId, objectId 
 
 /** Covers webhooks that never arrived. */
 export function reconcileUnsettledPayments(context: ServerContext): Promise<void> {
-  return enqueueReconciliations(context, inArray(payments.state, UNSETTLED_STATES));
+  return enqueueReconciliations(context, or(inArray(payments.state, UNSETTLED_STATES), eq(payments.isDisputed, true)));
 }
 
 /** Enqueues the expiry or refund of a cancelled order's payments, so that cancelling does not wait for the provider. */

@@ -5,7 +5,7 @@ import { changeOrderStatus } from '../orders/changeOrderStatus';
 import type { OrderRow } from '../orders/schema';
 import { updatePayment } from './paymentQueries';
 import { runPaymentTransaction } from './paymentTransaction';
-import { reverseUnneededPayment } from './reversePayment';
+import { isRefundOwed, reverseUnneededPayment } from './reversePayment';
 import type { PaymentRow } from './schema';
 
 export type PaymentKey = Pick<PaymentRow, 'id' | 'orderId'>;
@@ -37,7 +37,7 @@ export function reconcilePayment(context: ServerContext, key: PaymentKey): Promi
       );
     }
     const { state, paymentIntentId, refundedCents, isDisputed } = session;
-    const hasRefundFailed = payment.hasRefundFailed || state === 'refundFailed';
+    const hasRefundFailed = payment.hasRefundFailed || (state === 'refundFailed' && isRefundOwed(order, payment));
     await updatePayment(transaction, payment.id, {
       state,
       paymentIntentId,

@@ -20,7 +20,7 @@ export const payments = pgTable(
     /** Whether this payment set the order to `depositPaid`. Any other that is paid gets refunded. */
     isAccepted: boolean().notNull().default(false),
     isDisputed: boolean().notNull().default(false),
-    /** Stays true when a later refund from the provider's dashboard changes `state`. */
+    /** Whether an owed refund has ever failed, whatever `state` has become since. */
     hasRefundFailed: boolean().notNull().default(false),
     /** What staff returned outside the provider. */
     manualRefundCents: integer().notNull().default(0),
