@@ -3,6 +3,7 @@ import {
   DEPTH_CLEARANCE_IN,
   getOverallDepthIn,
   getPlungeBox,
+  hasWallBehindPlunge,
   isTopMounted,
   type Box,
   type ItemGeometry,
@@ -58,9 +59,9 @@ function extendThroughCounterEdge(section: Section, cutoutBox: Box, side: Sectio
 }
 
 function getPlungeOpening(section: Section, plungeBox: Box): Opening {
-  // A backsplash or an overhang continues past the plunge, so a strip of the back wall remains to carry it.
-  const hasBackStrip = !section.stepUp && (section.backsplashIn > 0 || section.overhangIn > 0);
-  const back = hasBackStrip ? plungeBox.minZ + DEPTH_CLEARANCE_IN : plungeBox.minZ - getBackNosingIn(section);
+  const back = hasWallBehindPlunge(section)
+    ? plungeBox.minZ + DEPTH_CLEARANCE_IN
+    : plungeBox.minZ - getBackNosingIn(section);
   return createRecess({ ...toBounds(plungeBox), back, front: NOSING_IN });
 }
 

@@ -12,7 +12,6 @@ import { INLAY_OFFSET_IN } from './parts/inlay';
 import { insetDeck } from './parts/spacing';
 import { addThermometer } from './parts/thermometer';
 
-const KNOB_COUNT = 2;
 const CHAMBER = { marginIn: 0.3, setbackIn: 1.5, bevelIn: 0.9 };
 const FLUE_HEIGHT_FRACTION = 0.28;
 const MOUTH = { marginIn: 2.2, heightFraction: 0.48, flameHeightFraction: 0.55 };
@@ -60,7 +59,7 @@ export function addBoxOven(mesh: MeshBuilder, product: PlaceableProduct): void {
     top: product.heightIn - flueHeightIn,
     front: deck.front - CHAMBER.setbackIn,
   };
-  addGasControls(mesh, product, { panel, knobCount: KNOB_COUNT });
+  addGasControls(mesh, product, panel);
   addBox(mesh, 'steel', { ...chamber, bottom: chamber.bottom - CHAMBER.bevelIn, bevelIn: CHAMBER.bevelIn });
   addMouth(mesh, chamber);
   addThermometer(mesh, { origin: [0, chamber.top - THERMOMETER_DROP_IN, chamber.front], pitchDeg: 0 });

@@ -9,7 +9,6 @@ import { addChassis, addGasControls } from './parts/chassis';
 import { addTopInlay } from './parts/inlay';
 import { insetDeck, type Deck } from './parts/spacing';
 
-const WIDTH_PER_KNOB_IN = 10;
 const PLATE = { marginIn: 1, thicknessIn: 0.6 };
 const GREASE_TROUGH = { depthIn: 1.6, lipIn: 0.5 };
 const SPLASH_GUARD = { thicknessIn: 0.3, minHeightIn: 1.2, maxHeightIn: 4.5, taperLengthIn: 5 };
@@ -84,7 +83,7 @@ function addLid(mesh: MeshBuilder, plate: Bounds, productHeightIn: number): void
 
 export function addGriddle(mesh: MeshBuilder, product: PlaceableProduct): void {
   const { deck, panel } = addChassis(mesh, product);
-  addGasControls(mesh, product, { panel, knobCount: Math.round(product.widthIn / WIDTH_PER_KNOB_IN) });
+  addGasControls(mesh, product, panel);
   const plate = addCookingPlate(mesh, deck);
   if (hasHood(product)) {
     addLid(mesh, plate, product.heightIn);

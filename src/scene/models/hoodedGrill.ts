@@ -11,7 +11,6 @@ import { addHood } from './parts/hood';
 import { addVentSlots } from './parts/slots';
 import { insetFrontArea } from './parts/spacing';
 
-const WIDTH_PER_KNOB_IN = 7;
 const ASH_DRAWER = { marginIn: 0.8, heightIn: 3.8 };
 const DAMPER = { widthIn: 7, heightIn: 2.1, marginIn: 5.5, slotCount: 3 };
 const CRANK_HUB = { radiusIn: 0.9, heightIn: 0.6 };
@@ -44,7 +43,7 @@ export function addHoodedGrill(mesh: MeshBuilder, product: PlaceableProduct): vo
   const { deck, panel } = addChassis(mesh, product);
   addHood(mesh, product, deck);
   if (product.needsGas) {
-    addGasControls(mesh, product, { panel, knobCount: Math.round(product.widthIn / WIDTH_PER_KNOB_IN) });
+    addGasControls(mesh, product, panel);
   } else {
     addCharcoalControls(mesh, panel);
   }

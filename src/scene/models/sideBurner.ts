@@ -23,7 +23,6 @@ const DUAL_RING_BURNER: BurnerDisc[] = [
   { swatchId: 'castIron', diameterFraction: 0.22, heightIn: 0.65 },
 ];
 const BURNER_SEGMENT_COUNT = 24;
-const SLIDE_IN_KNOB_COUNT = 2;
 const WELL_MARGIN_IN = 1.1;
 const GRATE = { barWidthIn: 0.4, heightIn: 0.9, clearanceIn: 0.3, openingRadiusIn: 1.7 };
 const DROP_IN_TRAY = { thicknessIn: 0.6, controlStripDepthIn: 4 };
@@ -78,7 +77,7 @@ function addDropInTray(mesh: MeshBuilder, product: PlaceableProduct): Deck {
 
 function addSlideInBody(mesh: MeshBuilder, product: PlaceableProduct): Deck {
   const { deck, panel } = addChassis(mesh, product);
-  addGasControls(mesh, product, { panel, knobCount: SLIDE_IN_KNOB_COUNT });
+  addGasControls(mesh, product, panel);
   return deck;
 }
 

@@ -4,6 +4,7 @@ import {
   createElevationProjection,
   DEFAULT_STEP_UP,
   drawItemSymbol,
+  drawSectionBody,
   getElevationLayers,
   getItemGeometry,
   getSectionItemGeometries,
@@ -12,7 +13,7 @@ import {
   type SectionSide,
 } from '../../src';
 import { getPrimitiveBounds } from '../../src/drawing/bounds';
-import { buildItem, buildSingleSectionSpec } from '../support/designBuilders';
+import { buildItem, buildPlunge, buildSingleSectionSpec } from '../support/designBuilders';
 
 const [SECTION] = buildSingleSectionSpec({
   items: [buildItem('door', 10), buildItem('sink', 11), buildItem('burner', 50)],
@@ -73,4 +74,22 @@ test.each([
   const shapes = drawItemSymbol(geometry, section, 'front');
 
   expect(shapes.filter(shape => shape.style === 'handle')).toHaveLength(expectedHandleCount);
+});
+
+test.each(['front', 'back'] as const)('a single door on the %s has its handle on the right', side => {
+  const section = { ...SECTION, items: [buildItem('door', 10, { sideHint: side })] };
+  const [geometry] = getSectionItemGeometries(section, 'naturalGas', STARTER_CATALOG);
+  const projectPoint = createElevationProjection(section, side, 1);
+
+  const [handle] = drawItemSymbol(geometry, section, side).filter(shape => shape.style === 'handle');
+
+  expect(projectPoint(handle.points[0]).x).toBeGreaterThan(projectPoint(geometry.mountPoint).x);
+});
+
+test('the wall under a backsplash hides the plunge area from the back', () => {
+  const section = { ...SECTION, backsplashIn: 6 };
+
+  const shapes = drawSectionBody({ ...section, plunge: buildPlunge(40) }, 'back');
+
+  expect(shapes).toEqual(drawSectionBody(section, 'back'));
 });

@@ -9,6 +9,9 @@ const FEATURE_PATTERNS = {
   propaneTank: /propane/i,
 };
 
+const WIDTHS_PER_KNOB_IN = { hoodedGrill: 7, griddle: 10 };
+const DEFAULT_KNOB_COUNT = 2;
+
 export function hasFeature(product: PlaceableProduct, feature: keyof typeof FEATURE_PATTERNS): boolean {
   return FEATURE_PATTERNS[feature].test(product.name);
 }
@@ -19,4 +22,16 @@ export function parseUnitCount({ name }: PlaceableProduct): number {
     return 3;
   }
   return /\b(double|two)\b/i.test(name) ? 2 : 1;
+}
+
+/** The number of knobs on a slide-in cooker's control panel, estimated from its width. */
+export function getKnobCount({ modelType, widthIn, needsGas }: PlaceableProduct): number {
+  switch (modelType) {
+    case 'hoodedGrill':
+      return needsGas ? Math.round(widthIn / WIDTHS_PER_KNOB_IN.hoodedGrill) : 0;
+    case 'griddle':
+      return Math.round(widthIn / WIDTHS_PER_KNOB_IN.griddle);
+    default:
+      return DEFAULT_KNOB_COUNT;
+  }
 }

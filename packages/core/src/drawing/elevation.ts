@@ -5,6 +5,7 @@ import {
   getRearTopHeightIn,
   getSectionBox,
   hasRaisedBack,
+  hasWallBehindPlunge,
   isCenteredInDepth,
   isTopMounted,
   type ItemGeometry,
@@ -30,7 +31,7 @@ export function getElevationLayers(geometries: ItemGeometry[], section: Section,
 
 /** Draws the section without items or dimensions, in the x and y of section coordinates. */
 export function drawSectionBody(section: Section, side: SectionSide): Shape[] {
-  const counter = drawCounter(section);
+  const counter = drawCounter(section, side);
   const rearWall = drawRearWall(section);
   return side === 'front' ? [...rearWall, ...counter] : [...counter, ...rearWall];
 }
@@ -41,13 +42,14 @@ export function drawItemSymbol(geometry: ItemGeometry, section: Section, side: S
   const symbol = drawProductSymbol(product, section.heightIn - bodyBox.minY);
   const isRearView = item.sideHint !== side && product.mountType !== 'inset';
   const visibleShapes = isRearView ? symbol.filter(shape => shape.style === 'product') : symbol;
-  return projectShapes(visibleShapes, ({ x, y }) => ({ x: mountPoint.x + x, y: bodyBox.minY + y }));
+  const directionX = item.sideHint === 'front' ? 1 : -1;
+  return projectShapes(visibleShapes, ({ x, y }) => ({ x: mountPoint.x + directionX * x, y: bodyBox.minY + y }));
 }
 
-function drawCounter(section: Section): Shape[] {
+function drawCounter(section: Section, side: SectionSide): Shape[] {
   const body = getSectionBox(section);
   const plunge = getPlungeBox(section);
-  if (!plunge) {
+  if (!plunge || (side === 'back' && hasWallBehindPlunge(section))) {
     return [createRectangle('structure', body), drawSlab(body)];
   }
   const notchedBody = createPolygon('structure', [

@@ -31,6 +31,11 @@ export function hasRaisedBack(section: Section): boolean {
   return section.stepUp !== undefined || section.backsplashIn > 0;
 }
 
+/** A backsplash or an overhang continues past a plunge area, so a strip of the back wall remains to carry it. */
+export function hasWallBehindPlunge(section: Section): boolean {
+  return !section.stepUp && (section.backsplashIn > 0 || section.overhangIn > 0);
+}
+
 /** The z of the face that is visible from behind: that of the raised bar if there is one. */
 export function getRearFaceZ(section: Section): number {
   return -(section.depthIn + (section.stepUp?.depthIn ?? 0));

@@ -1,4 +1,4 @@
-import { clamp, getCutoutSize, lerp, type PlaceableProduct } from '@patiowright/core';
+import { clamp, getCutoutSize, getKnobCount, lerp, type PlaceableProduct } from '@patiowright/core';
 import { spanHeight, spanWidth } from '../../mesh/bounds';
 import { addBox } from '../../mesh/box';
 import type { MeshBuilder } from '../../mesh/builder';
@@ -41,17 +41,13 @@ export function addChassis(mesh: MeshBuilder, product: PlaceableProduct): Chassi
 }
 
 /** Adds a row of burner knobs and the slot of the drip tray below them. */
-export function addGasControls(
-  mesh: MeshBuilder,
-  product: PlaceableProduct,
-  { panel, knobCount }: { panel: Bounds; knobCount: number },
-): void {
+export function addGasControls(mesh: MeshBuilder, product: PlaceableProduct, panel: Bounds): void {
   const { knobBezelSwatchId } = getBrandStyle(product);
   const centerY = lerp(panel.bottom, panel.top, KNOB_ROW.heightFraction);
   for (const centerX of listDivisionCenters(
     panel.left + KNOB_ROW.marginIn,
     panel.right - KNOB_ROW.marginIn,
-    knobCount,
+    getKnobCount(product),
   )) {
     addKnob(mesh, [centerX, centerY, panel.front], knobBezelSwatchId);
   }

@@ -1,3 +1,4 @@
+import { getKnobCount, type PlaceableProduct } from '../../catalog';
 import { createCircle, createLine, createPolygon, createRectangle, createRoundedRectangle, sampleArc } from '../shapes';
 import type { Shape, ShapeStyle } from '../types';
 import { centerRectangle, drawCenteredLine, drawKnobs, type SymbolSize } from './parts';
@@ -41,8 +42,8 @@ const DOME_OVEN_FRACTIONS = {
   mouthHeight: 0.3,
 };
 
-export function drawHoodedGrill(size: SymbolSize): Shape[] {
-  return [...drawHood(size), ...drawControlPanel(size)];
+export function drawHoodedGrill(size: SymbolSize, product: PlaceableProduct): Shape[] {
+  return [...drawHood(size), ...drawControlPanel(size, product)];
 }
 
 export function drawPelletSmoker(size: SymbolSize): Shape[] {
@@ -57,19 +58,19 @@ export function drawPelletSmoker(size: SymbolSize): Shape[] {
   ];
 }
 
-export function drawGriddle(size: SymbolSize): Shape[] {
+export function drawGriddle(size: SymbolSize, product: PlaceableProduct): Shape[] {
   const { widthIn, heightIn, counterY } = size;
   const guardWidthIn = widthIn - 2 * HOOD_INSET_IN;
   const guardTopY = Math.max(heightIn, counterY + MIN_SPLASH_GUARD_HEIGHT_IN);
   return [
     createRoundedRectangle('product', centerRectangle(guardWidthIn, counterY, guardTopY), SPLASH_GUARD_RADII_IN),
-    ...drawControlPanel(size),
+    ...drawControlPanel(size, product),
     drawCenteredLine('handle', guardWidthIn, counterY),
   ];
 }
 
-export function drawSlideInBurner(size: SymbolSize): Shape[] {
-  return [...drawGrate(size), ...drawControlPanel(size)];
+export function drawSlideInBurner(size: SymbolSize, product: PlaceableProduct): Shape[] {
+  return [...drawGrate(size), ...drawControlPanel(size, product)];
 }
 
 export function drawGrate({ widthIn, counterY }: SymbolSize): Shape[] {
@@ -100,7 +101,7 @@ export function drawKamado({ widthIn, heightIn }: SymbolSize): Shape[] {
   ];
 }
 
-export function drawBoxOven(size: SymbolSize): Shape[] {
+export function drawBoxOven(size: SymbolSize, product: PlaceableProduct): Shape[] {
   const { widthIn, heightIn, counterY } = size;
   const chamberHeightIn = heightIn - counterY;
   return [
@@ -110,7 +111,7 @@ export function drawBoxOven(size: SymbolSize): Shape[] {
       heightIn: chamberHeightIn * OVEN_CHAMBER_FRACTIONS.mouthHeight,
       baseY: counterY + chamberHeightIn * OVEN_CHAMBER_FRACTIONS.mouthMinY,
     }),
-    ...drawControlPanel(size),
+    ...drawControlPanel(size, product),
   ];
 }
 
@@ -126,8 +127,11 @@ export function drawDomeOven({ widthIn, heightIn }: SymbolSize): Shape[] {
   ];
 }
 
-function drawControlPanel({ widthIn, counterY }: SymbolSize): Shape[] {
-  return [createRectangle('product', centerRectangle(widthIn, 0, counterY)), ...drawKnobs(widthIn, counterY / 2)];
+function drawControlPanel({ widthIn, counterY }: SymbolSize, product: PlaceableProduct): Shape[] {
+  return [
+    createRectangle('product', centerRectangle(widthIn, 0, counterY)),
+    ...drawKnobs(getKnobCount(product), widthIn, counterY / 2),
+  ];
 }
 
 function drawHood({ widthIn, heightIn, counterY }: SymbolSize): Shape[] {

@@ -10,7 +10,7 @@ export type SymbolSize = {
 };
 
 const KNOB_RADIUS_IN = 1.15;
-const KNOB_SPACING_IN = 6;
+const MAX_KNOB_SPACING_IN = 6;
 
 export function centerRectangle(widthIn: number, minY: number, maxY: number): Rectangle {
   return { minX: -widthIn / 2, maxX: widthIn / 2, minY, maxY };
@@ -27,10 +27,9 @@ export function drawCenteredLine(style: ShapeStyle, widthIn: number, y: number):
   ]);
 }
 
-/** Draws a row of as many knobs as fit in `widthIn`. */
-export function drawKnobs(widthIn: number, y: number): Shape[] {
-  const knobCount = Math.max(1, Math.floor(widthIn / KNOB_SPACING_IN));
+export function drawKnobs(knobCount: number, widthIn: number, y: number): Shape[] {
+  const spacingIn = Math.min(MAX_KNOB_SPACING_IN, widthIn / knobCount);
   return Array.from({ length: knobCount }, (_, knobIndex) =>
-    createCircle('detail', { x: (knobIndex - (knobCount - 1) / 2) * KNOB_SPACING_IN, y }, KNOB_RADIUS_IN),
+    createCircle('detail', { x: (knobIndex - (knobCount - 1) / 2) * spacingIn, y }, KNOB_RADIUS_IN),
   );
 }
