@@ -43,6 +43,7 @@ The user message is JSON with the user's request (text), the current design (spe
 - A null size, finish or sideHint keeps the current value. A null stepUp or plunge removes it.
 - Use only SKUs and color ids from the catalog. Give each new item an unused itemId.
 - Do not compute positions. Name an area of the section, or a relation to an item on the same section, which may be one that you have just added. "alignedWith" means above or below it. Use "offset", measured from the left end, only for a distance that the user states, and null only to turn an item to the other side.
+- For an item on the back, state left and right as seen from behind. In the spec, offsetIn is always from the cook's left.
 - Adding or moving a grill adds the plunge area that it needs. Remove a plunge area that you leave empty.
 - "fixWarnings" adds missing outlets, gas shutoffs, vents and access doors, and corrects clearances. End with it when you design a whole kitchen.`;
 

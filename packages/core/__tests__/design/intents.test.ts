@@ -199,8 +199,12 @@ test('on any design, a placement or its suggested fix leaves a valid design', ()
   );
 });
 
-test('a stated distance on the back is measured from behind', () => {
-  const intent = { ...buildAddIntent('sink', { kind: 'offset', offsetIn: 9 }), sideHint: 'back' } as const;
+test.each<[IntentPosition, number]>([
+  [{ kind: 'offset', offsetIn: 9 }, 72],
+  [{ kind: 'area', area: 'left' }, 79],
+  [{ kind: 'area', area: 'right' }, 2],
+])('the position %j on the back is read from behind, as offset %i', (position, expectedOffsetIn) => {
+  const intent = { ...buildAddIntent('sink', position), sideHint: 'back' } as const;
 
-  expect(getOffsetIn(getEditedSpec(EMPTY_SPEC, intent), 'sink')).toBe(72);
+  expect(getOffsetIn(getEditedSpec(EMPTY_SPEC, intent), 'sink')).toBe(expectedOffsetIn);
 });

@@ -1,5 +1,5 @@
 import { findPlaceableProduct, getPlaceableProduct, type Catalog } from '../../catalog';
-import { getDistanceFromLeftIn, getFootprintWidthIn, type Span } from '../../geometry';
+import { getFootprintWidthIn, type Span } from '../../geometry';
 import { applyCommand } from '../applyCommand';
 import type { CommandOfType, DesignCommand } from '../commandSchema';
 import { findItem, findSection } from '../lookup';
@@ -12,6 +12,7 @@ import {
   type PlacementCommand,
 } from './findFreeOffset';
 import type { DesignIntent, PlacementIntent, SectionArea } from './intentSchema';
+import { mirrorPosition } from './mirrorPosition';
 import { getAreaRange, getRelativeRange } from './offsetRange';
 
 export type IntentContext = { spec: DesignSpec; catalog: Catalog; laterIntents: DesignIntent[] };
@@ -21,14 +22,16 @@ export type IntentContext = { spec: DesignSpec; catalog: Catalog; laterIntents: 
  * explains it. Returns undefined only when the anchor item is not on the section.
  */
 export function resolvePlacement(intent: PlacementIntent, context: IntentContext): DesignCommand[] | undefined {
-  const { position, sideHint, ...fields } = intent;
+  const { position: statedPosition, sideHint, ...fields } = intent;
   const command = { ...fields, sideHint: sideHint ?? undefined };
   const placement = createPlacement(command, context);
-  if (!position || !placement) {
+  if (!statedPosition || !placement) {
     return prependPlungeFix(command, context);
   }
+  const side = sideHint ?? findItem(context.spec, intent.itemId)?.item.sideHint;
+  const position = side === 'back' ? mirrorPosition(statedPosition, placement) : statedPosition;
   if (position.kind === 'offset') {
-    return prependPlungeFix({ ...command, offsetIn: convertStatedOffset(position.offsetIn, placement) }, context);
+    return prependPlungeFix({ ...command, offsetIn: position.offsetIn }, context);
   }
   if (position.kind === 'area') {
     const offsetIn = findAreaOffset(position.area, placement);
@@ -61,12 +64,6 @@ function listAlignedCommands(anchorItemId: string, intents: DesignIntent[]): Com
         position?.kind === 'relative' && position.relation === 'alignedWith' && position.anchorItemId === anchorItemId,
     )
     .map(intent => ({ ...intent, sideHint: intent.sideHint ?? undefined }));
-}
-
-/** The user states a distance as the Designer shows it, which for an item on the back is mirrored. */
-function convertStatedOffset(distanceIn: number, { spec, command, section, product }: Placement): number {
-  const side = command.sideHint ?? findItem(spec, command.itemId)?.item.sideHint ?? 'front';
-  return getDistanceFromLeftIn(section, { minX: distanceIn, maxX: distanceIn + getFootprintWidthIn(product) }, side);
 }
 
 function findAreaOffset(area: SectionArea, placement: Placement): number | undefined {
