@@ -18,3 +18,9 @@ describe('a discontinued product', () => {
     expect(warning?.suggestedFix?.commands).toEqual([expectedCommand]);
   });
 });
+
+test('a discontinued product that the customer owns is not reported', () => {
+  const spec = buildSpecWithItems(buildItem('sink', 20, { isCustomerSupplied: true }));
+
+  expect(findWarning(spec, 'discontinuedProduct', buildCatalogWithDiscontinued('SNK-SUMMERSET-15'))).toBeUndefined();
+});

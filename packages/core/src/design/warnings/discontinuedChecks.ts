@@ -14,7 +14,7 @@ const FINISH_PART_KEYS = ['countertopId', 'sidingId', 'trimId'] as const;
 
 export function checkDiscontinuedItems({ items, catalog }: CheckedDesign): Finding[] {
   return items
-    .filter(({ product }) => !product.active)
+    .filter(({ item, product }) => !product.active && !item.isCustomerSupplied)
     .map(subject => ({
       code: 'discontinuedProduct',
       message: `The ${formatProductTitle(subject.product)} is discontinued.`,
