@@ -1,6 +1,7 @@
 import { createDesignSpec, DEFAULT_QUOTE_SETTINGS, getPart, priceDesign, type Design } from '@patiowright/core';
 import {
   buildQuoteRequest,
+  createClient,
   createDesign,
   createQuote,
   saveVersion,
@@ -59,6 +60,15 @@ test("a homeowner's quote has no markup", async () => {
   const quote = await createQuote(user, design.id, { markupPct: 20, expectedTotalCents: SPEC_COST_CENTS });
 
   expect(quote.snapshot.settings.markupPct).toBe(0);
+});
+
+test("a homeowner's quote omits the client that the design had before", async () => {
+  const clientDesign = await createDesign(user, { clientId: (await createClient(user)).id });
+  await user.requestJson('PATCH', '/v1/me', { accountType: 'homeowner' });
+
+  const quote = await createQuote(user, clientDesign.id);
+
+  expect(quote.snapshot.client).toBeNull();
 });
 
 test('a discount below the manufacturer total is rejected', async () => {

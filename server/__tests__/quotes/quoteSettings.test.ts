@@ -150,12 +150,19 @@ test('after a downgrade a second copy of a custom line requires Pro', async () =
 
 test.each<[string, Partial<QuoteSettings>]>([
   ['a discount below the manufacturer total', { customLines: [{ description: 'Discount', qty: 1, unitCents: -1 }] }],
-  ['an add-on that is not in the catalog', { addOns: [{ sku: 'ADD-UNKNOWN', qty: 1 }] }],
   ['a fixed deposit above the total', { fixedDepositCents: 99_000_000 }],
-])('%s is rejected', async (_description, changes) => {
+])('%s of the saved version is stored, since it can suit a draft', async (_description, changes) => {
   const user = await signUpUser(server.baseUrl, { plan: 'pro' });
 
   const response = await putSettings(user, await createDesign(user), changes);
+
+  expect(response.status).toBe(200);
+});
+
+test('an add-on that is not in the catalog is rejected', async () => {
+  const user = await signUpUser(server.baseUrl);
+
+  const response = await putSettings(user, await createDesign(user), { addOns: [{ sku: 'ADD-UNKNOWN', qty: 1 }] });
 
   expectApiError(response, 422, { code: 'invalidQuoteSettings' });
 });

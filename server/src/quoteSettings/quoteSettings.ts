@@ -1,6 +1,7 @@
 import {
   applyQuoteSettingsPatch,
   quoteSettingsSchema,
+  validateAddOns,
   type Design,
   type QuoteSettings,
   type QuoteSettingsPatch,
@@ -11,9 +12,8 @@ import type { ServerContext } from '../context';
 import { runInTransaction } from '../db/transaction';
 import { getDesign, getDesignRow, getDesignRowForUpdate, matchDesign } from '../designs/designQueries';
 import { designs, type DesignRow } from '../designs/schema';
-import { getVersionRow } from '../designs/versionQueries';
 import { preserveHiddenMarkup, removeHomeownerMarkup } from './markup';
-import { requireCustomLineEntitlement, requireValidQuoteSettings } from './settingsValidation';
+import { requireCustomLineEntitlement, requireNoSettingsErrors } from './settingsValidation';
 
 export async function getQuoteSettings(
   context: ServerContext,
@@ -29,9 +29,9 @@ async function storeQuoteSettings(
   caller: Caller,
   { design, settings }: { design: DesignRow; settings: QuoteSettings },
 ): Promise<void> {
-  const { spec } = await getVersionRow(transaction, caller, { designId: design.id, version: design.currentVersion });
   await requireCustomLineEntitlement(transaction, design, settings);
-  requireValidQuoteSettings(spec, await getCatalog(transaction), removeHomeownerMarkup(settings, caller.accountType));
+  // The price rules apply when a quote is created, since `settings` can be meant for a draft that is not saved yet.
+  requireNoSettingsErrors(validateAddOns(await getCatalog(transaction), settings));
   const quoteSettings = preserveHiddenMarkup(settings, design.quoteSettings, caller.accountType);
   await transaction.database
     .update(designs)

@@ -1,10 +1,4 @@
-import {
-  validateQuoteSettings,
-  type Catalog,
-  type CustomLine,
-  type DesignSpec,
-  type QuoteSettings,
-} from '@patiowright/core';
+import type { CustomLine, FieldError, QuoteSettings } from '@patiowright/core';
 import type { ServerContext } from '../context';
 import type { DesignRow } from '../designs/schema';
 import { ApiError } from '../http/ApiError';
@@ -28,8 +22,7 @@ export async function requireCustomLineEntitlement(
   }
 }
 
-export function requireValidQuoteSettings(spec: DesignSpec, catalog: Catalog, settings: QuoteSettings): void {
-  const fieldErrors = validateQuoteSettings(spec, catalog, settings);
+export function requireNoSettingsErrors(fieldErrors: FieldError[]): void {
   if (fieldErrors.length > 0) {
     const [{ path, message }] = fieldErrors;
     throw new ApiError({ code: 'invalidQuoteSettings', fieldErrors }, `Invalid ${path}: ${message}`);

@@ -2,6 +2,7 @@ import {
   getColor,
   listDiscontinuedLines,
   priceDesign,
+  validateQuoteSettings,
   type Catalog,
   type DesignSpec,
   type QuoteLine,
@@ -16,7 +17,7 @@ import type { ServerContext } from '../context';
 import type { DesignRow } from '../designs/schema';
 import { getVersionRow } from '../designs/versionQueries';
 import { ApiError } from '../http/ApiError';
-import { requireValidQuoteSettings } from '../quoteSettings/settingsValidation';
+import { requireNoSettingsErrors } from '../quoteSettings/settingsValidation';
 import type { QuoteRow } from './schema';
 
 /** Two quotes with equal content are interchangeable. */
@@ -59,18 +60,19 @@ export async function buildQuoteContent(
 ): Promise<QuoteContent> {
   const { spec } = await getVersionRow(context, caller, { designId: design.id, version });
   const catalog = await getCatalog(context);
-  requireValidQuoteSettings(spec, catalog, settings);
+  requireNoSettingsErrors(validateQuoteSettings(spec, catalog, settings));
   const price = priceDesign(spec, catalog, settings);
   requireActiveProducts(price.lines, catalog);
 
-  const company = caller.accountType === 'homeowner' ? undefined : await findCompany(context, caller.teamId);
+  const isHomeowner = caller.accountType === 'homeowner';
+  const company = isHomeowner ? undefined : await findCompany(context, caller.teamId);
   const snapshot = {
     designName: design.name,
     spec,
     catalog: extractUsedCatalog(catalog, spec, price.lines),
     settings,
     price,
-    client: design.clientId ? await getQuoteClient(context, caller, design.clientId) : null,
+    client: design.clientId && !isHomeowner ? await getQuoteClient(context, caller, design.clientId) : null,
     company: company?.fields ?? null,
   };
   return { designId: design.id, version, snapshot, logoMediaId: company?.logoMediaId ?? null };

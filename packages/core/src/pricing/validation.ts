@@ -8,10 +8,13 @@ import { MAX_AMOUNT_CENTS, type QuoteSettings } from './settings';
 
 /** Checks the rules that `quoteSettingsSchema` cannot, because they depend on the catalog and the design's price. */
 export function validateQuoteSettings(spec: DesignSpec, catalog: Catalog, settings: QuoteSettings): FieldError[] {
-  if (settings.addOns.some(addOn => findProduct(catalog, addOn.sku)?.category !== 'addOn')) {
-    return [{ path: 'addOns', message: 'One of these add-ons isn’t in the catalog.' }];
-  }
-  return validateDesignPrice(priceDesign(spec, catalog, settings), settings);
+  const addOnErrors = validateAddOns(catalog, settings);
+  return addOnErrors.length > 0 ? addOnErrors : validateDesignPrice(priceDesign(spec, catalog, settings), settings);
+}
+
+export function validateAddOns(catalog: Catalog, { addOns }: QuoteSettings): FieldError[] {
+  const hasUnknownAddOn = addOns.some(addOn => findProduct(catalog, addOn.sku)?.category !== 'addOn');
+  return hasUnknownAddOn ? [{ path: 'addOns', message: 'One of these add-ons isn’t in the catalog.' }] : [];
 }
 
 /** The price rules of `validateQuoteSettings`, for a caller that has already priced the design with `settings`. */
