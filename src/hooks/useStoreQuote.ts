@@ -1,7 +1,9 @@
 import type { CreateQuoteRequest } from '@patiowright/core';
+import type { ToastOptions } from '../components/toast/ToastContext';
 import { useServices } from '../services/ServicesContext';
 import { useCreateQuoteMutation } from '../store/api/quotesApi';
 import { getErrorMessage } from '../store/http/getErrorMessage';
+import { hasErrorCode } from '../store/http/requestError';
 import { useToast } from './useToast';
 
 type QuoteFields = Omit<CreateQuoteRequest, 'id' | 'timeZone'>;
@@ -12,7 +14,8 @@ type QuoteStorage = {
   storeQuote: (fields: QuoteFields) => Promise<string | null>;
 };
 
-export function useStoreQuote(): QuoteStorage {
+/** `priceChangeToast` is for a screen that does not show the new total. */
+export function useStoreQuote(priceChangeToast?: ToastOptions): QuoteStorage {
   const { createUuid } = useServices();
   const { showToast } = useToast();
   const [createQuote, { isLoading }] = useCreateQuoteMutation();
@@ -20,7 +23,9 @@ export function useStoreQuote(): QuoteStorage {
   async function storeQuote(fields: QuoteFields): Promise<string | null> {
     const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
     const { data, error } = await createQuote({ ...fields, id: createUuid(), timeZone });
-    if (error) {
+    if (priceChangeToast && hasErrorCode(error, 'priceChanged')) {
+      showToast(priceChangeToast);
+    } else if (error) {
       showToast({ message: getErrorMessage(error), tone: 'error' });
     }
     return data?.id ?? null;

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createClient, createDesign, createQuote, submitOrder, type ApiUser } from '../../../dev/apiClient';
 import { ALL_FIELDS_SPEC } from '../../../dev/sampleDesigns';
 import { fillField, pressButton } from '../../support/interactions';
-import { failRequests, restoreNetwork } from '../../support/network';
+import { buildErrorResponse, failRequests, interceptNextRequest, restoreNetwork } from '../../support/network';
 import { createUserWithOrder, fillShippingAddress, findOrderScreen, openOrderReview } from '../../support/orders';
 import { setAirplaneMode } from '../../support/phone';
 import { launchQuote, renderQuote } from '../../support/quote';
@@ -63,6 +63,18 @@ test('delivery can be added to the order after its address is typed', async () =
 
   await findSuccess();
   expect(await listOrders(user)).toMatchObject([{ totalCents: 573_000 }]);
+});
+
+test('adding delivery after a price change leads to a new quote', async () => {
+  const { phone } = await renderReview();
+  interceptNextRequest(phone, '/v1/quotes', async () =>
+    buildErrorResponse(409, { code: 'priceChanged', totalCents: 1 }),
+  );
+  await pressButton('Add');
+
+  await pressButton('New quote');
+
+  expect(await screen.findByRole('button', { name: 'Generate PDF' })).toBeOnTheScreen();
 });
 
 test('the review shows the open warnings', async () => {

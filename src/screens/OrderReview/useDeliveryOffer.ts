@@ -2,6 +2,7 @@ import { DELIVERY_SKU, listActiveParts, priceDesign, type Part, type Quote } fro
 import { useCatalog } from '../../hooks/useCatalog';
 import { useStoreQuote } from '../../hooks/useStoreQuote';
 import { useToast } from '../../hooks/useToast';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAppDispatch } from '../../store/hooks';
 import { editQuoteSettings } from '../../store/quoteSettings/settingsThunks';
 
@@ -12,9 +13,14 @@ export function useDeliveryOffer(
   { designId, version, snapshot }: Quote,
   onQuoteReplaced: (quoteId: string) => void,
 ): DeliveryOffer | null {
+  const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const { showToast } = useToast();
-  const { isStoring, storeQuote } = useStoreQuote();
+  const { isStoring, storeQuote } = useStoreQuote({
+    message: 'Prices have changed since this quote. Add delivery to a new one.',
+    tone: 'error',
+    action: { label: 'New quote', onPress: () => navigation.popTo('Quote', { designId }) },
+  });
   const delivery = listActiveParts(useCatalog(), 'addOn').find(addOn => addOn.sku === DELIVERY_SKU);
 
   async function replaceQuote(addOn: Part): Promise<void> {
