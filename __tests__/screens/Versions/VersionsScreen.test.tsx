@@ -112,6 +112,18 @@ test('does not offer to restore while a teammate holds the lock', async () => {
   expect(screen.queryByRole('button', { name: 'Restore this version' })).not.toBeOnTheScreen();
 });
 
+test('refuses a restore from Home while a teammate holds the lock', async () => {
+  const { design } = await openDesignWithTwoVersions({ isLocked: true });
+  await leaveDesigner();
+  await chooseDesignAction(design.name, 'Versions');
+  await pressButton(/^Version 1\b/);
+
+  await pressButton('Restore this version');
+  await pressButton('Restore');
+
+  expect(await screen.findByText(/once Test teammate finishes editing\.$/)).toBeOnTheScreen();
+});
+
 test('a design that uses every field comes back identical after save, reopen, restore and duplicate', async () => {
   const { user, design, phone } = await renderDesigner({ spec: ALL_FIELDS_SPEC });
   await setSectionWidth('240');

@@ -6,9 +6,11 @@ import { useLockStatus } from '../../hooks/useLockStatus';
 import { useStorageErrorToast } from '../../hooks/useStorageErrorToast';
 import { useToast } from '../../hooks/useToast';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { editLockApi } from '../../store/api/editLockApi';
 import type { LocalDesign } from '../../store/designs/localDesign';
 import type { VersionHistoryItem } from '../../store/designs/versionHistory';
 import { useAppDispatch } from '../../store/hooks';
+import { hasErrorCode } from '../../store/http/requestError';
 import { restoreVersion } from '../../store/saveQueue/saveThunks';
 
 type RestoreButtonProps = { design: LocalDesign; version: VersionHistoryItem };
@@ -23,16 +25,26 @@ export function RestoreButton({ design, version }: RestoreButtonProps) {
   const { showToast } = useToast();
   const showStorageError = useStorageErrorToast();
   const { isReadOnly, holderName } = useLockStatus(design.id);
+  const [acquireLock, { isFetching }] = editLockApi.endpoints.acquireEditLock.useLazyQuery();
   const [isConfirming, setIsConfirming] = useState(false);
   const openDesigner = () => navigation.popTo('Designer', { designId: design.id });
 
   function queueRestore(): void {
-    setIsConfirming(false);
     if (dispatch(restoreVersion(version))) {
       showToast({ message: `Version ${version.version} restored`, tone: 'success' });
       openDesigner();
     } else {
       showStorageError(queueRestore);
+    }
+  }
+
+  async function confirmRestore(): Promise<void> {
+    // A Designer under this screen already holds the lock, in which case no request is sent.
+    const preferCacheValue = true;
+    const { error } = await acquireLock(design.id, preferCacheValue);
+    setIsConfirming(false);
+    if (!hasErrorCode(error, 'designLocked')) {
+      queueRestore();
     }
   }
 
@@ -48,6 +60,7 @@ export function RestoreButton({ design, version }: RestoreButtonProps) {
       <Button label="Restore this version" icon="history" onPress={() => setIsConfirming(true)} />
       <ConfirmDialog
         isOpen={isConfirming}
+        isBusy={isFetching}
         title={`Restore version ${version.version}?`}
         message={
           design.hasUnsavedChanges
@@ -55,7 +68,7 @@ export function RestoreButton({ design, version }: RestoreButtonProps) {
             : 'It becomes the newest version. All other versions are kept.'
         }
         confirmLabel="Restore"
-        onConfirm={queueRestore}
+        onConfirm={confirmRestore}
         onCancel={() => setIsConfirming(false)}
       />
     </>
