@@ -4,7 +4,7 @@ import { createUniqueEmail, getIncorrectCode, readSignInCode, signInUser } from 
 import type { FakeServices } from '../../../dev/fakes/createFakeServices';
 import { REQUEST_TIMEOUT_MS, RESEND_CODE_DELAY_SECONDS } from '../../../src/constants/timeouts';
 import { fillField, pressButton } from '../../support/interactions';
-import { restoreNetwork, stallRequests } from '../../support/network';
+import { failRequests, restoreNetwork, stallRequests } from '../../support/network';
 import { renderApp } from '../../support/phone';
 import { SERVER_URL } from '../../support/server';
 import { enterEmailedCode, requestCode } from '../../support/signIn';
@@ -92,6 +92,18 @@ test('retries the same code after the request times out', async () => {
 
   restoreNetwork(phone);
   await pressButton('Retry');
+
+  expect(await findOnboardingScreen()).toBeOnTheScreen();
+});
+
+test('retries after the code was accepted but the account failed to load', async () => {
+  const { phone, code } = await openCodeScreen();
+  failRequests(phone, '/v1/me');
+  await fillField('Sign-in code', code);
+  await screen.findByRole('alert');
+
+  restoreNetwork(phone);
+  await pressButton('Sign in');
 
   expect(await findOnboardingScreen()).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import { TEAM_ID_HEADER, type CreateSessionRequest, type Me, type SessionTokens } from '@patiowright/core';
+import isEqual from 'fast-deep-equal';
 import type { Services } from '../../services/types';
 import { sendRequest, type ApiRequest, type ApiResult } from '../http/sendRequest';
 import { readSession, writeSession, type AccountScope, type Session } from './storedSession';
@@ -13,6 +14,7 @@ export class SessionManager {
   private readonly listeners = new Set<() => void>();
   private session: Session | null = null;
   private pendingRefresh: Promise<ApiResult> | null = null;
+  private redeemedCode: { credentials: CreateSessionRequest; tokens: SessionTokens } | null = null;
 
   constructor(private readonly services: Services) {}
 
@@ -36,16 +38,13 @@ export class SessionManager {
   }
 
   async signIn(credentials: CreateSessionRequest): Promise<ApiResult<Me>> {
-    const { data: tokens, error } = await sendRequest<SessionTokens>(this.services, {
-      method: 'POST',
-      path: '/v1/auth/sessions',
-      body: credentials,
-    });
+    const { data: tokens, error } = await this.redeemCode(credentials);
     if (error) {
       return { error };
     }
     const result = await sendRequest<Me>(this.services, { path: '/v1/me', headers: buildAuthorization(tokens) });
     if (result.data) {
+      this.redeemedCode = null;
       await this.changeScope({ userId: result.data.user.id, teamId: result.data.team.id, tokens });
     }
     return result;
@@ -78,6 +77,20 @@ export class SessionManager {
       }
     }
     return this.sendWithCurrentTokens(scope, request);
+  }
+
+  /** A code is single-use, so a retry of a sign-in that failed after this step reuses its tokens. */
+  private async redeemCode(credentials: CreateSessionRequest): Promise<ApiResult<SessionTokens>> {
+    if (this.redeemedCode && isEqual(this.redeemedCode.credentials, credentials)) {
+      return { data: this.redeemedCode.tokens };
+    }
+    const result = await sendRequest<SessionTokens>(this.services, {
+      method: 'POST',
+      path: '/v1/auth/sessions',
+      body: credentials,
+    });
+    this.redeemedCode = result.data ? { credentials, tokens: result.data } : null;
+    return result;
   }
 
   private async sendWithCurrentTokens<Data>(scope: RequestScope, request: ApiRequest): Promise<ApiResult<Data>> {
