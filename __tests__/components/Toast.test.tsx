@@ -46,6 +46,24 @@ test('restarts its duration when shown again', () => {
   expect(screen.getByRole('alert', { name: 'Sink removed.' })).toBeOnTheScreen();
 });
 
+test('stays when a caller hides the toast that it replaced', () => {
+  function HideTrigger() {
+    const { hideToast } = useToast();
+    return <Button label="Hide" onPress={() => hideToast({ message: 'Grill removed.' })} />;
+  }
+  renderComponent(
+    <>
+      <ToastTrigger message="Sink removed." />
+      <HideTrigger />
+    </>,
+  );
+  pressButton('Show');
+
+  pressButton('Hide');
+
+  expect(screen.getByRole('alert', { name: 'Sink removed.' })).toBeOnTheScreen();
+});
+
 test('stays longer when it has an action', () => {
   renderToast({ action: { label: 'Undo', onPress: jest.fn() } });
 

@@ -7,7 +7,8 @@ export type ToastOptions = { message: string; tone?: ToastTone; action?: Action 
 export type ToastControls = {
   /** Replaces the visible toast, if there is one. */
   showToast: (options: ToastOptions) => void;
-  hideToast: () => void;
+  /** Has no effect unless the visible toast was shown with this `options` object. */
+  hideToast: (options: ToastOptions) => void;
 };
 
 export const ToastContext = createContext<ToastControls | null>(null);

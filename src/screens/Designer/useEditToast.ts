@@ -1,18 +1,19 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
+import type { ToastOptions } from '../../components/toast/ToastContext';
 import { useToast } from '../../hooks/useToast';
 
-type ToastControls = ReturnType<typeof useToast>;
+type EditToast = { showToast: (options: ToastOptions) => void; hideToast: () => void };
 
-/** A toast whose action suits only the design as it is now. `hideToast` leaves any other screen's toast alone. */
-export function useEditToast(): ToastControls {
+/** A toast whose action suits only the design as it is now. `hideToast` leaves any other toast alone. */
+export function useEditToast(): EditToast {
   const toast = useToast();
-  const hasShownToastRef = useRef(false);
+  const lastOptionsRef = useRef<ToastOptions>(null);
 
   const hideToast = useCallback(() => {
-    if (hasShownToastRef.current) {
-      hasShownToastRef.current = false;
-      toast.hideToast();
+    if (lastOptionsRef.current) {
+      toast.hideToast(lastOptionsRef.current);
+      lastOptionsRef.current = null;
     }
   }, [toast]);
   useFocusEffect(useCallback(() => hideToast, [hideToast]));
@@ -20,7 +21,7 @@ export function useEditToast(): ToastControls {
   return {
     hideToast,
     showToast(options) {
-      hasShownToastRef.current = true;
+      lastOptionsRef.current = options;
       toast.showToast(options);
     },
   };
