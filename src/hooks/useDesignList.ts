@@ -1,8 +1,5 @@
-import { MAX_NAME_LENGTH } from '@patiowright/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { useDebounce } from 'use-debounce';
-import { SEARCH_DEBOUNCE_MS } from '../constants/timeouts';
 import { useListDesignsInfiniteQuery, type DesignFilter } from '../store/api/designsApi';
 import { flattenPages } from '../store/api/pagination';
 import type { PagedQueryState } from '../store/api/queryState';
@@ -12,6 +9,7 @@ import type { LocalDesign } from '../store/designs/localDesign';
 import { useAppSelector } from '../store/hooks';
 import { useIsOnline } from './useIsOnline';
 import { useMe } from './useMe';
+import { useSearchText } from './useSearchText';
 
 export type DesignList = {
   /** Undefined while neither the phone nor the server has a result. */
@@ -23,8 +21,7 @@ export type DesignList = {
 export function useDesignList({ search = '', clientId }: DesignFilter): DesignList {
   const isOnline = useIsOnline();
   const { team } = useMe();
-  const searchText = search.trim().toLowerCase().slice(0, MAX_NAME_LENGTH);
-  const [debouncedSearchText] = useDebounce(searchText, SEARCH_DEBOUNCE_MS);
+  const { searchText, debouncedSearchText } = useSearchText(search);
   const query = useListDesignsInfiniteQuery({ search: debouncedSearchText || undefined, clientId });
   const listedDesigns = flattenPages(query.currentData);
   const localDesigns = useLocalDesignsWhileFocused();

@@ -1,6 +1,7 @@
 import {
   canCreateDesign,
   DEFAULT_QUOTE_SETTINGS,
+  FIRST_VERSION,
   FREE_DESIGN_LIMIT,
   type CreateDesignRequest,
   type Design,
@@ -20,8 +21,6 @@ import { countDesigns, getDesign, getDesignRowForUpdate, matchDesign } from './d
 import { requireNoOtherEditor } from './editLock';
 import { designs, designVersions } from './schema';
 import { requireValidSpec } from './specValidation';
-
-const FIRST_VERSION = 1;
 
 async function requireDesignQuota(transaction: ServerContext, teamId: string): Promise<void> {
   const { plan } = await getTeamPlan(transaction, teamId);

@@ -1,7 +1,6 @@
-import { MAX_NAME_LENGTH, type Client } from '@patiowright/core';
-import { useDebounce } from 'use-debounce';
-import { SEARCH_DEBOUNCE_MS } from '../../constants/timeouts';
+import type { Client } from '@patiowright/core';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useSearchText } from '../../hooks/useSearchText';
 import { useListClientsInfiniteQuery } from '../../store/api/clientsApi';
 import { flattenPages } from '../../store/api/pagination';
 import type { PagedQueryState } from '../../store/api/queryState';
@@ -22,8 +21,7 @@ function matchesSearch({ name, phone, email, siteAddress }: Client, searchText: 
 /** Searches the phone's clients, at once and also offline. The server searches too when it has more than those. */
 export function useClientList(search: string): ClientList {
   const isOnline = useIsOnline();
-  const searchText = search.trim().toLowerCase().slice(0, MAX_NAME_LENGTH);
-  const [debouncedSearchText] = useDebounce(searchText, SEARCH_DEBOUNCE_MS);
+  const { searchText, debouncedSearchText } = useSearchText(search);
 
   const listQuery = useListClientsInfiniteQuery({});
   const isServerSearch = searchText !== '' && listQuery.hasNextPage && isOnline;

@@ -3,7 +3,6 @@ import { z } from 'zod';
 
 /** The `baseVersion` of a design that the server has not stored yet. */
 export const UNCREATED_VERSION = 0;
-export const FIRST_VERSION = 1;
 
 export const designClientSchema = z.object({ id: z.string(), name: z.string() });
 

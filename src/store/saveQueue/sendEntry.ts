@@ -1,11 +1,10 @@
-import type { Design } from '@patiowright/core';
+import { FIRST_VERSION, type Design } from '@patiowright/core';
 import isEqual from 'fast-deep-equal';
 import { designsApi } from '../api/designsApi';
 import { versionsApi } from '../api/versionsApi';
 import { selectPendingClient } from '../clients/pendingClientsSlice';
 import type { AppThunk } from '../createAppStore';
 import { loadMissingProducts } from '../designs/cacheDesigns';
-import { FIRST_VERSION } from '../designs/designSnapshot';
 import { hasErrorCode, toRequestError } from '../http/requestError';
 import type { ApiResult } from '../http/sendRequest';
 import type { QueueEntry } from './queueEntry';

@@ -5,6 +5,8 @@ import type { QuoteSettings } from '../pricing';
 import { searchQuerySchema } from './pagination';
 import { createNameSchema } from './text';
 
+export const FIRST_VERSION = 1;
+
 export const designNameSchema = createNameSchema('Enter a name for this design.');
 
 /** The app generates `id`, so a repeated request returns the design that the first one created. */

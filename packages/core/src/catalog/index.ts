@@ -3,4 +3,5 @@ export * from './labels';
 export * from './lookup';
 export * from './productTraits';
 export * from './schema';
+export * from './searchWords';
 export * from './unitPrice';

@@ -1,4 +1,5 @@
 import {
+  containsSearchWords,
   formatProductTitle,
   isPlaceableProduct,
   PART_CATEGORIES,
@@ -36,15 +37,12 @@ export const CATALOG_FILTERS: Record<CatalogSearch['filter'], CatalogFilter> = {
 
 function getSearchedText(product: Product): string {
   const modelNumber = isPlaceableProduct(product) ? product.modelNumber : null;
-  return [formatProductTitle(product), CATEGORY_LABELS[product.category], product.sku, modelNumber]
-    .join(' ')
-    .toLowerCase();
+  return [formatProductTitle(product), CATEGORY_LABELS[product.category], product.sku, modelNumber].join(' ');
 }
 
 /** Returns the products that contain every word of `search`, sorted by category. */
 export function searchProducts({ products }: Catalog, search = ''): Product[] {
-  const words = search.toLowerCase().split(/\s+/);
   return products
-    .filter(product => words.every(word => getSearchedText(product).includes(word)))
+    .filter(product => containsSearchWords(getSearchedText(product), search))
     .sort((first, second) => CATEGORY_ORDER.indexOf(first.category) - CATEGORY_ORDER.indexOf(second.category));
 }

@@ -1,4 +1,10 @@
-import { COOKING_CATEGORIES, getProductLabel, type PlaceableCategory, type PlaceableProduct } from '@patiowright/core';
+import {
+  containsSearchWords,
+  COOKING_CATEGORIES,
+  getProductLabel,
+  type PlaceableCategory,
+  type PlaceableProduct,
+} from '@patiowright/core';
 
 export type CatalogTab = 'cooking' | 'refrigeration' | 'sinks' | 'storage' | 'utilities';
 
@@ -72,10 +78,5 @@ export function listAlternatives(
 function matchesSearch(product: PlaceableProduct, searchText: string): boolean {
   const { brand, name, modelNumber, category } = product;
   const productText = [brand, name, modelNumber, CATEGORY_LABELS[category], getProductLabel(product)].join(' ');
-  const words = searchText.toLowerCase().split(/\s+/);
-  return words.every(word => productText.toLowerCase().includes(removePluralSuffix(word)));
-}
-
-function removePluralSuffix(word: string): string {
-  return word.replace(/(\w{3})s$/, '$1');
+  return containsSearchWords(productText, searchText);
 }
