@@ -75,9 +75,9 @@ test('opens the latest version of a listed design after a cold start without a c
   expect(screen.getByRole('tab', { name: 'Main section, 10′' })).toBeOnTheScreen();
 });
 
-test('says that the open design was deleted elsewhere, also under a sheet', async () => {
+test.each(['Add', 'Size and shape', 'Finishes'])('says that the design under %s was deleted', async buttonName => {
   const { user, design } = await renderDesigner();
-  await pressButton('Add');
+  await pressButton(buttonName);
   await deleteDesignOnServer(user, design.id);
 
   await changeAppState('active');

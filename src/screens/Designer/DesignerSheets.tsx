@@ -4,6 +4,7 @@ import { AskSheet } from './ask/AskSheet';
 import { CatalogSheet } from './catalog/CatalogSheet';
 import { ChecksSheet } from './checks/ChecksSheet';
 import { DockedSheet } from './DockedSheet';
+import { LoadedDesignGuard } from './LoadedDesignGuard';
 import { DesignMenu } from './menus/DesignMenu';
 import { FuelSheet } from './menus/FuelSheet';
 import { LayoutSheet } from './menus/LayoutSheet';
@@ -35,7 +36,9 @@ export function DesignerSheets({ controls, maxHeight }: DesignerSheetsProps) {
     case 'plunge':
       return (
         <DockedSheet {...dockedProps} title={getSectionTitle(editor.spec, selection.section)} gap="small">
-          <PlungeControls editor={editor} sectionId={selection.sectionId} />
+          <LoadedDesignGuard designId={editor.designId}>
+            <PlungeControls editor={editor} sectionId={selection.sectionId} />
+          </LoadedDesignGuard>
         </DockedSheet>
       );
     case 'catalog':

@@ -4,6 +4,7 @@ import type { Option } from '../../../components/option';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useStableCallback } from '../../../hooks/useStableCallback';
 import { DockedSheet } from '../DockedSheet';
+import { LoadedDesignGuard } from '../LoadedDesignGuard';
 import type { DockedSheetProps, SectionTab } from '../sheetTypes';
 import { useEditActions, type DesignEditor, type EditActions } from '../useDesignEditor';
 import { FinishControls } from './FinishControls';
@@ -41,11 +42,13 @@ function PlainSheetFrame({ editor, sectionId, tab, onTabChange, ...sheetProps }:
       gap="small"
       toolbar={<SegmentedControl label="Settings" options={TABS} value={tab} onChange={onTabChange} />}
     >
-      {tab === 'size' ? (
-        <SectionControls key={sectionId} editor={editor} sectionId={sectionId} />
-      ) : (
-        <FinishControls editor={editor} />
-      )}
+      <LoadedDesignGuard designId={editor.designId}>
+        {tab === 'size' ? (
+          <SectionControls key={sectionId} editor={editor} sectionId={sectionId} />
+        ) : (
+          <FinishControls editor={editor} />
+        )}
+      </LoadedDesignGuard>
     </DockedSheet>
   );
 }
