@@ -1,4 +1,5 @@
 import { useToast } from '../../hooks/useToast';
+import { selectIsOnServer } from '../../store/designs/designSelectors';
 import type { DesignClient } from '../../store/designs/designSnapshot';
 import { updateDesignDetails } from '../../store/designs/designThunks';
 import type { LocalDesign } from '../../store/designs/localDesign';
@@ -14,7 +15,7 @@ export function ChangeClientSheet({ design, ...sheetProps }: ChangeClientSheetPr
 
   async function changeClient(client: DesignClient | null): Promise<void> {
     // A design that the server has can be linked only to a client that it has too.
-    if (client && design.version !== null) {
+    if (client && selectIsOnServer(store.getState(), design.id)) {
       await waitForClientSave(store, client.id);
     }
     const errorMessage = await store.dispatch(updateDesignDetails(design.id, { client }));

@@ -7,7 +7,9 @@ import { useIsContractor } from '../../hooks/useIsContractor';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useToast } from '../../hooks/useToast';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { selectIsOnServer } from '../../store/designs/designSelectors';
 import type { LocalDesign } from '../../store/designs/localDesign';
+import { useAppSelector } from '../../store/hooks';
 import { DeleteDesignDialog } from './DeleteDesignDialog';
 
 export type DesignOverlay = 'menu' | 'rename' | 'client' | 'delete';
@@ -24,6 +26,7 @@ export function DesignActions({ design, overlay, onOpen, onClose }: DesignAction
   const navigation = useAppNavigation();
   const isContractor = useIsContractor();
   const isOnline = useIsOnline();
+  const isOnServer = useAppSelector(state => selectIsOnServer(state, design.id));
   const { showToast } = useToast();
   const { isLocked, duplicateDesign } = useDuplicateDesign(design.id, designId =>
     showToast({
@@ -32,7 +35,7 @@ export function DesignActions({ design, overlay, onOpen, onClose }: DesignAction
     }),
   );
 
-  const needsConnection = !isOnline && design.version !== null;
+  const needsConnection = !isOnline && isOnServer;
   const availability = needsConnection ? { isDisabled: true, description: 'Needs a connection' } : {};
   const clientAction: MenuAction = { label: 'Change client', icon: 'account-outline', onPress: () => onOpen('client') };
   const actions: MenuAction[] = [

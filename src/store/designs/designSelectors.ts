@@ -93,6 +93,11 @@ export function selectIsLocalOnly(state: RootState, designId: string): boolean {
   return !selectCachedDesign(state, designId) && selectBaseVersion(state, designId) === UNCREATED_VERSION;
 }
 
+/** Whether the server has the design, as far as this phone knows. The cache can lack a design that has a draft. */
+export function selectIsOnServer(state: RootState, designId: string): boolean {
+  return !selectIsLocalOnly(state, designId) && selectDraft(state, designId)?.saveError?.code !== 'designDeleted';
+}
+
 /** Returns the version that someone else has saved since the design's draft began, if any. */
 export function selectConflictingVersion(state: RootState, designId: string): number | null {
   const draft = selectDraft(state, designId);

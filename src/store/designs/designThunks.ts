@@ -8,7 +8,7 @@ import { removePendingEdit } from '../quoteSettings/settingsThunks';
 import { dropEntries, updateEntry } from '../saveQueue/queueThunks';
 import { selectDesignEntries } from '../saveQueue/saveQueueSlice';
 import { designsEvicted, designsReceived } from './designCacheSlice';
-import { selectIsLocalOnly, selectUnsyncedDesigns } from './designSelectors';
+import { selectIsOnServer, selectUnsyncedDesigns } from './designSelectors';
 import type { DesignClient, DesignDetails } from './designSnapshot';
 
 /** Renames the design or changes its client. Resolves to the user's error message if the server does not accept it. */
@@ -17,7 +17,7 @@ export function updateDesignDetails(
   changes: Partial<DesignDetails>,
 ): AppThunk<Promise<string | undefined>> {
   return async (dispatch, getState) => {
-    if (!selectIsLocalOnly(getState(), designId)) {
+    if (selectIsOnServer(getState(), designId)) {
       if (selectPendingClient(getState(), changes.client?.id)) {
         return 'This client hasn’t synced yet. You can add them to this design once they have.';
       }
@@ -66,7 +66,7 @@ export function deleteDesign(designId: string): AppThunk<Promise<string | undefi
     const wasJustCreated = await dispatch(waitForCreation(designId));
     // Also sent for a design that seems to be on this phone only, because the reply to its creation can have been lost.
     const request = dispatch(designsApi.endpoints.deleteDesign.initiate(designId, { track: false }));
-    if (wasJustCreated || !selectIsLocalOnly(getState(), designId)) {
+    if (wasJustCreated || selectIsOnServer(getState(), designId)) {
       const { error } = await request;
       if (error && !hasErrorCode(error, 'notFound')) {
         return getErrorMessage(error);

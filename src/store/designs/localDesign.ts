@@ -21,7 +21,7 @@ export type LocalDesign = DesignDetails & {
   spec: DesignSpec;
   /** The spec of the last save, queued or stored. Null when only a draft is left. */
   savedSpec: DesignSpec | null;
-  /** The newest version on the server, or null when the server does not have the design. */
+  /** The newest version on the server, or null when the cache does not have the design. */
   version: number | null;
   saveStatus: SaveStatus;
   hasUnsavedChanges: boolean;
