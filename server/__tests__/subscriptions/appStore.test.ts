@@ -189,6 +189,15 @@ describe('a notification', () => {
     expect(await getSubscription(user)).toMatchObject({ plan: 'proPlus', scheduledPlan: 'pro' });
   });
 
+  test('of a downgrade marks the higher plan as ending', async () => {
+    const subscription = await createSubscription({ productId: PRO_PLUS_PRODUCT_ID });
+    subscription.renewal = { autoRenewProductId: PRO_PRODUCT_ID };
+
+    await sendNotification(subscription);
+
+    expect(await user.requestJson('GET', '/v1/me')).toMatchObject({ team: { isPlanRenewing: false } });
+  });
+
   test('of a grace period extends access to its end', async () => {
     const subscription = await createSubscription({ expiresDate: YESTERDAY.getTime() });
     subscription.status = Status.BILLING_GRACE_PERIOD;

@@ -61,7 +61,12 @@ export async function findActiveSubscription(context: ServerContext, teamId: str
 }
 
 export async function getTeamPlan(context: ServerContext, teamId: string): Promise<TeamPlan> {
-  return (await findActiveRow(context, teamId)) ?? FREE_PLAN;
+  const row = await findActiveRow(context, teamId);
+  if (!row) {
+    return FREE_PLAN;
+  }
+  // With a scheduled plan the subscription renews, but this plan ends.
+  return { plan: row.plan, expiresAt: row.expiresAt, isRenewing: row.isRenewing && !row.scheduledPlan };
 }
 
 /** Throws `planRequired` unless the team's plan includes `feature`. */

@@ -27,7 +27,7 @@ export function DeleteDesignDialog({ design, onClose }: DeleteDesignDialogProps)
       isOpen
       isDestructive
       title="Delete this design?"
-      message={`“${design.name}” and all of its versions will be deleted. This can’t be undone.`}
+      message={`“${design.name}” will be deleted with its versions, quotes and renders. This can’t be undone.`}
       confirmLabel="Delete design"
       onCancel={onClose}
     />

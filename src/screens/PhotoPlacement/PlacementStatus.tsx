@@ -42,6 +42,11 @@ export function PlacementStatus({ design, controls, upload }: PlacementStatusPro
     const action = { label: 'Save', onPress: () => saveDesign() };
     return <Banner tone="primary" icon="content-save-outline" message="Save your design first." action={action} />;
   }
+  if (design.saveStatus === 'waiting') {
+    return (
+      <Banner tone="neutral" icon="cloud-upload-outline" message="You can create a render once your design syncs." />
+    );
+  }
   if (design.saveStatus === 'notSaved') {
     return (
       <SaveErrorBanner designId={design.id} onSavedAsNew={designId => navigation.popTo('Designer', { designId })} />

@@ -15,6 +15,7 @@ const PURCHASE_NOTICES: Record<IncompletePurchaseStatus, ComponentProps<typeof B
     tone: 'error',
     message: 'The purchase didn’t go through. Check your payment method and try again.',
   },
+  serverFailed: { tone: 'error', message: 'We couldn’t check your current plan, so you weren’t charged. Try again.' },
   unconfirmed: {
     icon: 'clock-outline',
     title: 'Your purchase is safe.',

@@ -5,6 +5,7 @@ export type IncompletePurchaseStatus =
   | 'pending'
   | 'cancelled'
   | 'failed'
+  | 'serverFailed'
   | 'unconfirmed'
   | 'invalid'
   | 'inactive'

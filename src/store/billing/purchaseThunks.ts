@@ -52,7 +52,7 @@ export function buyPlan(account: BillingAccount, plan: PaidPlan): PurchaseThunk 
       return dispatch(buyProduct(request));
     }
     if (outcome.status === 'unconfirmed') {
-      return { status: 'failed' };
+      return { status: 'serverFailed' };
     }
     if (outcome.status !== 'confirmed' || outcome.subscription.plan === plan) {
       return outcome;
