@@ -218,7 +218,7 @@ describe('with a paid deposit', () => {
   test("a refund from Stripe's dashboard is flagged", async () => {
     await deposit.updateCharge('charge.refunded', { amount_refunded: 10_000 });
 
-    expect(await office.readPage()).toContain('$100.00 was refunded in Stripe');
+    expect(await office.readPage()).toContain('$100.00 went back to the buyer through Stripe');
   });
 
   test('a failed refund is flagged in the order list', async () => {

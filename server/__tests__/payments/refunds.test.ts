@@ -188,3 +188,12 @@ test("a refund from Stripe's dashboard that succeeded on its second attempt does
 
   expect(await deposit.reloadOrder()).toMatchObject(REFUNDED_ORDER);
 });
+
+test('the deposit of a lost dispute no longer counts as paid', async () => {
+  await deposit.payByCard();
+  deposit.session.mock.disputeStatus = 'lost';
+
+  await deposit.updateCharge('charge.dispute.closed', { disputed: true });
+
+  expect(await deposit.reloadOrder()).toMatchObject({ depositState: 'refunded', amounts: { paidCents: 0 } });
+});

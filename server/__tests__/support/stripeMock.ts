@@ -92,8 +92,8 @@ function createStripeRouter(sessions: MockSession[]): Router {
   });
 
   router.get('/disputes', (request, response) => {
-    const { mock } = getSession(String(request.query.payment_intent));
-    response.json({ object: 'list', has_more: false, data: [{ status: mock.disputeStatus }] });
+    const { mock, amount_total: amount } = getSession(String(request.query.payment_intent));
+    response.json({ object: 'list', has_more: false, data: [{ status: mock.disputeStatus, amount }] });
   });
 
   router.post('/refunds', ({ body, headers }, response) => {

@@ -4,14 +4,13 @@ import type { CheckoutSession, PaymentEvent, PaymentState } from './types';
 /** The objects that `convertSession` reads besides the session. */
 export const SESSION_EXPANSIONS = ['payment_intent.latest_charge.refunds'];
 
-/** The outcomes after which the merchant has the money again. */
-const DISMISSED_DISPUTE_STATUSES: Stripe.Dispute.Status[] = ['won', 'warning_closed'];
+const CLOSED_DISPUTE_STATUSES: Stripe.Dispute.Status[] = ['won', 'lost', 'warning_closed'];
 
 function getExpandedObject<Value extends object>(field: string | Value | null | undefined): Value | undefined {
   return field && typeof field === 'object' ? field : undefined;
 }
 
-function getChargeState(charge: Stripe.Charge | undefined): PaymentState {
+function getChargeState(charge: Stripe.Charge | undefined, isFullyRefunded: boolean): PaymentState {
   // Stripe lists the newest refund first.
   switch (charge?.refunds?.data[0]?.status) {
     case 'pending':
@@ -21,7 +20,7 @@ function getChargeState(charge: Stripe.Charge | undefined): PaymentState {
     case 'canceled':
       return 'refundFailed';
     default:
-      return charge?.refunded ? 'refunded' : 'paid';
+      return isFullyRefunded ? 'refunded' : 'paid';
   }
 }
 
@@ -43,13 +42,19 @@ export function findDisputedIntentId(session: Stripe.Checkout.Session): string |
 export function convertSession(session: Stripe.Checkout.Session, disputes: Stripe.Dispute[]): CheckoutSession {
   const intent = getExpandedObject(session.payment_intent);
   const charge = getExpandedObject(intent?.latest_charge);
+  // A lost dispute returns the money to the buyer, as a refund does.
+  const refundedCents = disputes
+    .filter(dispute => dispute.status === 'lost')
+    .reduce((sum, dispute) => sum + dispute.amount, charge?.amount_refunded ?? 0);
+  const isFullyRefunded = session.amount_total !== null && refundedCents >= session.amount_total;
   return {
-    state: session.payment_status === 'paid' ? getChargeState(charge) : getUnpaidState(session, intent),
+    state:
+      session.payment_status === 'paid' ? getChargeState(charge, isFullyRefunded) : getUnpaidState(session, intent),
     amountCents: session.amount_total,
     currency: session.currency,
     paymentIntentId: intent?.id ?? null,
-    refundedCents: charge?.amount_refunded ?? 0,
-    isDisputed: disputes.some(dispute => !DISMISSED_DISPUTE_STATUSES.includes(dispute.status)),
+    refundedCents,
+    isDisputed: disputes.some(dispute => !CLOSED_DISPUTE_STATUSES.includes(dispute.status)),
   };
 }
 

@@ -23,7 +23,7 @@ export type CheckoutSession = {
   currency: string | null;
   paymentIntentId: string | null;
   refundedCents: number;
-  /** True for an open or a lost dispute. */
+  /** True while a dispute is open. */
   isDisputed: boolean;
 };
 

@@ -37,7 +37,7 @@ function findPaymentProblem(order: OrderRecord, payment: PaymentRow): PaymentPro
   if (payment.isAccepted && payment.refundedCents > 0 && order.status !== 'cancelled') {
     return {
       title: 'Deposit refunded',
-      message: `${formatMoney(payment.refundedCents)} was refunded in Stripe. It no longer counts as paid.`,
+      message: `${formatMoney(payment.refundedCents)} went back to the buyer through Stripe. It no longer counts as paid.`,
       stripeUrl,
     };
   }
