@@ -208,3 +208,16 @@ test.each<[IntentPosition, number]>([
 
   expect(getOffsetIn(getEditedSpec(EMPTY_SPEC, intent), 'sink')).toBe(expectedOffsetIn);
 });
+
+test('a grill stays where its empty plunge area is, when that has to be widened', () => {
+  const spec = buildSingleSectionSpec({ widthIn: 144, plunge: { ...buildPlunge(10), widthIn: 25 } });
+
+  expect(getOffsetIn(getEditedSpec(spec, buildAddIntent('grill', null)), 'grill')).toBe(6);
+});
+
+test('a fix that widens a section for two items names only the final width', () => {
+  const spec = buildSingleSectionSpec({ widthIn: 24, items: [buildItem('sink', 2)] });
+  const intents = ['second-sink', 'third-sink'].map(itemId => ({ ...buildAddIntent('sink', null), itemId }));
+
+  expect(findIntentError(spec, ...intents)?.suggestedFix?.label).toMatch(/^Widen to \S+$/);
+});

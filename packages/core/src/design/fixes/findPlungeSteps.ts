@@ -4,6 +4,8 @@ import {
   getCutoutSize,
   getFootprintWidthIn,
   getPlungeBox,
+  getSectionBox,
+  getSpanCenterX,
   getSpanWidthIn,
   type ItemGeometry,
 } from '../../geometry';
@@ -78,10 +80,15 @@ function hasOtherPlungeItem(subject: ItemGeometry, { spec, section, catalog }: F
   );
 }
 
-function getRequestedOffsetIn({ item, product }: ItemGeometry, { section, command }: FixContext): number {
+function getRequestedOffsetIn(subject: ItemGeometry, context: FixContext): number {
+  const { section, command } = context;
   const hasRequestedOffset =
     command.type === 'replaceItem' || ('offsetIn' in command && command.offsetIn !== undefined);
-  return hasRequestedOffset ? item.offsetIn : (section.widthIn - getFootprintWidthIn(product)) / 2;
+  if (hasRequestedOffset) {
+    return subject.item.offsetIn;
+  }
+  const emptyPlungeBox = hasOtherPlungeItem(subject, context) ? undefined : getPlungeBox(section);
+  return getSpanCenterX(emptyPlungeBox ?? getSectionBox(section)) - getFootprintWidthIn(subject.product) / 2;
 }
 
 function extendPlunge(plunge: Plunge, addition: Plunge): Plunge {

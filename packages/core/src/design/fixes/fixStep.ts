@@ -6,7 +6,13 @@ import type { SuggestedFix } from '../issue';
 import type { DesignSpec, Section } from '../schema';
 
 /** One part of a fix. `phrase` is its lowercase part of the label; `shortLabel` replaces it when it is the only part. */
-export type FixStep = { phrase: string; shortLabel?: string; commands: DesignCommand[] };
+export type FixStep = {
+  phrase: string;
+  shortLabel?: string;
+  /** Of the steps that resize the same dimension, only the last is in the label. */
+  dimensionKey?: string;
+  commands: DesignCommand[];
+};
 
 /** `spec` and `section` are as they were before the rejected `command`. */
 export type FixContext = { spec: DesignSpec; section: Section; command: DesignCommand; catalog: Catalog };
@@ -16,6 +22,7 @@ export function createRaiseStep(spec: DesignSpec, section: Section, heightIn: nu
   const levelSections = spec.sections.filter(other => other.heightIn === section.heightIn);
   return {
     phrase: `raise to ${formatInches(heightIn)}`,
+    dimensionKey: `${section.id}/height`,
     commands: levelSections.map(({ id }) => ({ type: 'resizeSection', sectionId: id, heightIn })),
   };
 }
@@ -23,6 +30,7 @@ export function createRaiseStep(spec: DesignSpec, section: Section, heightIn: nu
 export function createDeepenStep(section: Section, depthIn: number): FixStep {
   return {
     phrase: `deepen to ${formatInches(depthIn)}`,
+    dimensionKey: `${section.id}/depth`,
     commands: [{ type: 'resizeSection', sectionId: section.id, depthIn }],
   };
 }
@@ -30,6 +38,7 @@ export function createDeepenStep(section: Section, depthIn: number): FixStep {
 export function createWidenStep(section: Section, widthIn: number): FixStep {
   return {
     phrase: `widen to ${formatLength(widthIn)}`,
+    dimensionKey: `${section.id}/width`,
     commands: [{ type: 'resizeSection', sectionId: section.id, widthIn }],
   };
 }
@@ -54,7 +63,8 @@ export function formatFixLabel(steps: FixStep[]): string {
   if (steps.length === 1 && steps[0].shortLabel) {
     return steps[0].shortLabel;
   }
-  const phrases = [...new Set(steps.map(step => step.phrase))];
+  const phrasesByKey = new Map(steps.map(({ dimensionKey, phrase }) => [dimensionKey ?? phrase, phrase]));
+  const phrases = [...new Set(phrasesByKey.values())];
   const leadingPhrases = phrases.slice(0, -1).join(', ');
   const label = leadingPhrases ? `${leadingPhrases} and ${phrases[phrases.length - 1]}` : phrases[0];
   return label[0].toUpperCase() + label.slice(1);
