@@ -1,8 +1,7 @@
 import {
   COUNTERTOP_THICKNESS_IN,
-  DEPTH_CLEARANCE_IN,
   getOverallDepthIn,
-  getPlungeBox,
+  getPlungeOpeningBox,
   hasWallBehindPlunge,
   isTopMounted,
   type Box,
@@ -24,7 +23,7 @@ type Opening = {
 };
 
 export function listSectionOpenings(section: Section, geometries: ItemGeometry[]): Opening[] {
-  const plungeBox = getPlungeBox(section);
+  const plungeBox = getPlungeOpeningBox(section);
   const itemOpenings = geometries.flatMap(geometry => getItemOpening(section, geometry) ?? []);
   return plungeBox ? [...itemOpenings, getPlungeOpening(section, plungeBox)] : itemOpenings;
 }
@@ -59,9 +58,7 @@ function extendThroughCounterEdge(section: Section, cutoutBox: Box, side: Sectio
 }
 
 function getPlungeOpening(section: Section, plungeBox: Box): Opening {
-  const back = hasWallBehindPlunge(section)
-    ? plungeBox.minZ + DEPTH_CLEARANCE_IN
-    : plungeBox.minZ - getBackNosingIn(section);
+  const back = hasWallBehindPlunge(section) ? plungeBox.minZ : plungeBox.minZ - getBackNosingIn(section);
   return createRecess({ ...toBounds(plungeBox), back, front: NOSING_IN });
 }
 

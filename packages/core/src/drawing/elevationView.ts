@@ -47,7 +47,6 @@ function measureElevation(
   const projectX = (x: number) => projection({ x, y: 0 }).x;
   const projectY = (y: number) => projection({ x: 0, y }).y;
   const heightPositionsIn = [0, section.heightIn, getRearTopHeightIn(section) + section.backsplashIn];
-  // A raised bar hides the plunge area from the back.
   const plungeBox = side === 'front' ? getPlungeBox(section) : undefined;
 
   const cutoutChains = MOUNT_TYPES_BY_CHAIN.flatMap(mountTypes => {

@@ -5,7 +5,7 @@ import {
   getOverallDepthIn,
   getPlanBounds,
   getPlanOutlines,
-  getPlungeBox,
+  getPlungeOpeningBox,
   getSectionPlacements,
   isTopMounted,
   toPlanPoint,
@@ -79,7 +79,7 @@ function listCounterProducts(spec: DesignSpec, schedule: ScheduleEntry[], scale:
 
 function drawPlan(spec: DesignSpec, schedule: ScheduleEntry[], scale: number): Primitive[] {
   const plunges = getSectionPlacements(spec).flatMap((placement): PlanPart[] => {
-    const plungeBox = getPlungeBox(placement.section);
+    const plungeBox = getPlungeOpeningBox(placement.section);
     return plungeBox ? [{ ...toPlanRectangle(placement, plungeBox), kind: 'plunge' }] : [];
   });
   const products = listCounterProducts(spec, schedule, scale);

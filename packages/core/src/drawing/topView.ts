@@ -4,6 +4,7 @@ import {
   getBackGeometry,
   getOverallDepthIn,
   getPlungeBox,
+  getPlungeOpeningBox,
   getRearFaceZ,
   getSectionBox,
   isTopMounted,
@@ -45,7 +46,7 @@ function cutsCountertop({ product, cutoutBox }: ScheduleEntry): boolean {
 /** The parts behind the section are cropped to its width. The overall plan shows them along the corner units. */
 function listPlanParts(spec: DesignSpec, section: Section): PlanPart[] {
   const body = getSectionBox(section);
-  const plungeBox = getPlungeBox(section);
+  const plungeBox = getPlungeOpeningBox(section);
   const { barBox, overhangBoxes, backsplashBoxes } = getBackGeometry(spec, section);
   const backParts: PlanPart[] = [
     ...(barBox ? [{ ...barBox, kind: 'bar' as const }] : []),

@@ -1,5 +1,5 @@
 import type { PlaceableProduct } from '../catalog';
-import { END_CLEARANCE_IN, type LengthLimits } from '../design/limits';
+import { DEPTH_CLEARANCE_IN, END_CLEARANCE_IN, type LengthLimits } from '../design/limits';
 import type { Section, SectionSide } from '../design/schema';
 import type { Box, Span } from './box';
 import { getFootprintWidthIn } from './footprint';
@@ -34,6 +34,12 @@ export function hasRaisedBack(section: Section): boolean {
 /** A backsplash or an overhang continues past a plunge area, so a strip of the back wall remains to carry it. */
 export function hasWallBehindPlunge(section: Section): boolean {
   return !section.stepUp && (section.backsplashIn > 0 || section.overhangIn > 0);
+}
+
+/** The plunge area without the wall behind it. */
+export function getPlungeOpeningBox(section: Section): Box | undefined {
+  const box = getPlungeBox(section);
+  return box && hasWallBehindPlunge(section) ? { ...box, minZ: box.minZ + DEPTH_CLEARANCE_IN } : box;
 }
 
 /** The z of the face that is visible from behind: that of the raised bar if there is one. */
