@@ -1,4 +1,4 @@
-import { CUTOUT_NOTE, DEFAULT_FINISHES, defineDesignSpec } from '@patiowright/core';
+import { createDesignSpec, CUTOUT_NOTE, DEFAULT_FINISHES, defineDesignSpec } from '@patiowright/core';
 import { ALL_FIELDS_SPEC, FURNISHED_L_SPEC, LARGE_U_SPEC } from '../../../dev/sampleDesigns';
 import { STARTER_CATALOG } from '../../../dev/starterCatalog';
 import { renderDrawingsPdf, type DrawingsPdfInput } from '../../src/documents/pdf/drawingsPdf';
@@ -95,4 +95,10 @@ describe('a kitchen with three crowded sections', () => {
   test('draws the back of each section on a page of its own', () => {
     expect(pageTexts.filter(pageText => /^\w+ section, continued .* Back /.test(pageText))).toHaveLength(3);
   });
+});
+
+test('a design without products does not refer to the cut-out schedule', async () => {
+  const { text } = await renderDrawings({ spec: createDesignSpec('straight') });
+
+  expect(text).not.toContain('Letters refer');
 });

@@ -61,13 +61,13 @@ export function buildKeyedPlan(design: DocumentDesign): Content {
   return [
     { stack: [buildOverallPlan(design, KEYED_PLAN_HEIGHT)], marginBottom: SPACING.large },
     buildGrid(legend),
-    buildCutoutNote(),
+    buildCutoutNote({ hasProducts: legend.length > 0 }),
   ];
 }
 
-function buildCutoutNote(): Content {
+function buildCutoutNote({ hasProducts }: { hasProducts: boolean }): Content {
   return {
-    text: `Finished sizes. Letters refer to the cut-out schedule. ${CUTOUT_NOTE}`,
+    text: hasProducts ? `Finished sizes. Letters refer to the cut-out schedule. ${CUTOUT_NOTE}` : 'Finished sizes.',
     style: 'label',
     marginTop: SPACING.medium,
   };
@@ -79,11 +79,13 @@ export function buildSectionPages({ spec, catalog }: DocumentDesign): Content[] 
   return spec.sections.flatMap(section => {
     const title = getSectionTitle(spec, section);
     const { views, specifications } = buildSectionDrawing(spec, section, { catalog, size });
-    const firstPage = buildViewsPage(title, views.slice(0, VIEWS_PER_PAGE), specifications);
+    const buildPage = (heading: string, pageViews: DrawingView[]): Content => [
+      buildViewsPage(heading, pageViews, specifications),
+      buildCutoutNote({ hasProducts: section.items.length > 0 }),
+    ];
+    const firstPage = buildPage(title, views.slice(0, VIEWS_PER_PAGE));
     const remainingViews = views.slice(VIEWS_PER_PAGE);
-    return remainingViews.length > 0
-      ? [firstPage, buildViewsPage(`${title}, continued`, remainingViews, specifications)]
-      : [firstPage];
+    return remainingViews.length > 0 ? [firstPage, buildPage(`${title}, continued`, remainingViews)] : [firstPage];
   });
 }
 
@@ -97,6 +99,5 @@ function buildViewsPage(heading: string, views: DrawingView[], specifications: S
       { text: views[index].title, style: 'subheading', marginTop: SPACING.small },
       svg,
     ]),
-    buildCutoutNote(),
   ];
 }
