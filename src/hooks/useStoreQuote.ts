@@ -4,7 +4,7 @@ import { useServices } from '../services/ServicesContext';
 import { useCreateQuoteMutation } from '../store/api/quotesApi';
 import { getErrorMessage } from '../store/http/getErrorMessage';
 import { hasErrorCode } from '../store/http/requestError';
-import { useToast } from './useToast';
+import { useScreenToast } from './useScreenToast';
 
 type QuoteFields = Omit<CreateQuoteRequest, 'id' | 'timeZone'>;
 
@@ -17,7 +17,7 @@ type QuoteStorage = {
 /** `priceChangeToast` is for a screen that does not show the new total. */
 export function useStoreQuote(priceChangeToast?: ToastOptions): QuoteStorage {
   const { createUuid } = useServices();
-  const { showToast } = useToast();
+  const { showToast } = useScreenToast();
   const [createQuote, { isLoading }] = useCreateQuoteMutation();
 
   async function storeQuote(fields: QuoteFields): Promise<string | null> {

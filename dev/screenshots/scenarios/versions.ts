@@ -48,7 +48,10 @@ test('versions', async ({ page, serverUrl, openApp }) => {
   await getButton(page, 'Restore this version').tap();
   await captureScreenVariants(page, 'version-restore');
 
+  await setAirplaneMode(page, true);
   await getButton(page, 'Restore').tap();
+  await expect(getButton(page, 'Quote')).toBeVisible();
+  await setAirplaneMode(page, false);
   await expect(page.getByText('Being edited by')).toBeVisible();
   await page.reload();
   await getButton(page, 'View').tap();

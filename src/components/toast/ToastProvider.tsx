@@ -24,7 +24,7 @@ export function ToastProvider({ children }: PropsWithChildren) {
     }
     const timer = setTimeout(() => setToast(null), toast.options.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [toast, controls]);
+  }, [toast]);
 
   useEffect(() => {
     if (message) {

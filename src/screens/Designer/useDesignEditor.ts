@@ -2,11 +2,11 @@ import type { DesignCommand, DesignIssue, DesignSpec } from '@patiowright/core';
 import { useMemo, useRef } from 'react';
 import type { Action } from '../../components/action';
 import { useStableCallback } from '../../hooks/useStableCallback';
+import { useScreenToast } from '../../hooks/useScreenToast';
 import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch } from '../../store/hooks';
 import { applyDesignCommands, discardChanges, redoEdit, undoEdit } from '../../store/workingDesign/editThunks';
 import { useDesignField } from './useDesignField';
-import { useEditToast } from './useEditToast';
 
 type EditOptions = {
   /** Announces a destructive edit in a toast with Undo. */
@@ -41,7 +41,7 @@ export function useDesignEditor(designId: string, isReadOnly: boolean): EditorCo
   const dispatch = useAppDispatch();
   const markupPct = useDesignField(designId, 'markupPct');
   const { haptics, createUuid } = useServices();
-  const { showToast, hideToast } = useEditToast();
+  const { showToast, hideToast } = useScreenToast();
   const holdRef = useRef<Hold | null>(null);
   const undoAction = { label: 'Undo', onPress: () => dispatch(undoEdit(designId)) };
 

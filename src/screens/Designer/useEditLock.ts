@@ -14,10 +14,10 @@ const { useQueryState, useQuerySubscription } = editLockApi.endpoints.acquireEdi
 /** Takes the design's edit lock and renews it on edits. While a teammate holds it, polls until it is free. */
 export function useEditLock(designId: string): LockStatus {
   const store = useAppStore();
-  const isOnServer = useAppSelector(state => selectCachedDesign(state, designId) !== undefined);
+  const isCached = useAppSelector(state => selectCachedDesign(state, designId) !== undefined);
   const { currentData: lock, error, startedTimeStamp } = useQueryState(designId);
   const { refetch } = useQuerySubscription(designId, {
-    skip: !isOnServer,
+    skip: !isCached,
     pollingInterval: error ? LOCK_POLLING_INTERVAL_MS : 0,
     skipPollingIfUnfocused: true,
   });
@@ -37,12 +37,12 @@ export function useEditLock(designId: string): LockStatus {
 
   useEffect(() => {
     function renewLockIfDue(): void {
-      if (isOnServer && startedTimeStamp && Date.now() - startedTimeStamp >= LOCK_RENEWAL_INTERVAL_MS) {
+      if (isCached && startedTimeStamp && Date.now() - startedTimeStamp >= LOCK_RENEWAL_INTERVAL_MS) {
         void refetch();
       }
     }
     return observeState(store, state => selectDraft(state, designId)?.spec, renewLockIfDue);
-  }, [store, designId, isOnServer, startedTimeStamp, refetch]);
+  }, [store, designId, isCached, startedTimeStamp, refetch]);
 
   return useLockStatus(designId);
 }

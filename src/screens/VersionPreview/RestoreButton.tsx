@@ -48,6 +48,12 @@ export function RestoreButton({ design, version }: RestoreButtonProps) {
     }
   }
 
+  function cancelRestore(): void {
+    if (!isFetching) {
+      setIsConfirming(false);
+    }
+  }
+
   if (isWorkingVersion(design, version)) {
     return <Button label="Back to the design" variant="secondary" onPress={openDesigner} />;
   }
@@ -69,7 +75,7 @@ export function RestoreButton({ design, version }: RestoreButtonProps) {
         }
         confirmLabel="Restore"
         onConfirm={confirmRestore}
-        onCancel={() => setIsConfirming(false)}
+        onCancel={cancelRestore}
       />
     </>
   );

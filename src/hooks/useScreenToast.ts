@@ -1,12 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
-import type { ToastOptions } from '../../components/toast/ToastContext';
-import { useToast } from '../../hooks/useToast';
+import type { ToastOptions } from '../components/toast/ToastContext';
+import { useToast } from './useToast';
 
-type EditToast = { showToast: (options: ToastOptions) => void; hideToast: () => void };
+type ScreenToast = { showToast: (options: ToastOptions) => void; hideToast: () => void };
 
-/** A toast whose action suits only the design as it is now. `hideToast` leaves any other toast alone. */
-export function useEditToast(): EditToast {
+/** A toast that disappears when its screen loses focus. `hideToast` leaves any other toast alone. */
+export function useScreenToast(): ScreenToast {
   const toast = useToast();
   const lastOptionsRef = useRef<ToastOptions>(null);
 
