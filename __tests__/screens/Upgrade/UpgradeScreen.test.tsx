@@ -97,3 +97,9 @@ test('offers no purchase to a team that pays the other store', async () => {
   expect(await screen.findByText(/billed by another app store/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Upgrade to/ })).not.toBeOnTheScreen();
 });
+
+test('selects the current plan while its payment is due', async () => {
+  await launchAsSubscriber({ status: 'gracePeriod' });
+
+  expect(await screen.findByRole('radio', { name: /^Pro, .*Payment due/ })).toBeChecked();
+});

@@ -35,8 +35,10 @@ export function UpgradeScreen({ navigation, route }: ScreenProps<'Upgrade'>) {
   const lockedFeature = useLockedFeature(route.params?.feature);
   const offer = usePlanOffer();
   const actions = usePurchaseActions();
-  const [suggestedPlan] = useState(getSuggestedPlan(teamPlan, lockedFeature));
-  const [selectedPlan, setSelectedPlan] = useState(suggestedPlan);
+  const [initialPlan] = useState(getSuggestedPlan(teamPlan, lockedFeature));
+  const subscription = offer.account?.subscription;
+  const suggestedPlan = subscription?.isInGracePeriod ? subscription.plan : initialPlan;
+  const [selectedPlan = suggestedPlan, setSelectedPlan] = useState<PaidPlan>();
   // The suggested plan comes first, so that a small phone shows its price without scrolling.
   const plans = [suggestedPlan, ...PAID_PLANS.filter(plan => plan !== suggestedPlan)];
   const { title, subtitle } = lockedFeature ? FEATURE_HEADLINES[lockedFeature] : PLAN_HEADLINES[teamPlan];
