@@ -32,7 +32,7 @@ const styles = {
   link: {
     display: 'inline-block',
     margin: '12px 8px 0 0',
-    padding: '12px 20px',
+    padding: '12px 14px',
     borderRadius: 14,
     backgroundColor: BRAND_COLORS.primary,
     color: BRAND_COLORS.onPrimary,

@@ -30,6 +30,9 @@ function PaymentBadge({ order: { status, depositState, payments, amounts } }: { 
   if (status !== 'cancelled' && depositState === 'paid' && amounts.balanceCents === 0) {
     return <Badge label="Paid in full" tone="success" />;
   }
+  if (depositState === 'refunded' && amounts.paidCents === 0) {
+    return <Badge label="Refunded in full" tone="neutral" />;
+  }
   return <Badge label={DEPOSIT_STATE_LABELS[depositState]} tone={DEPOSIT_TONES[depositState]} />;
 }
 
@@ -51,7 +54,8 @@ export function PaymentCard({ order }: { order: OrderRecord }) {
       )}
       {balanceReceivedAt && (
         <p className="caption">
-          {formatMoney(balanceReceivedCents)} was recorded as received on <DateText date={balanceReceivedAt} />.
+          The {formatMoney(balanceReceivedCents)} balance was recorded as received on{' '}
+          <DateText date={balanceReceivedAt} />.
         </p>
       )}
       {manualRefundAt && (
