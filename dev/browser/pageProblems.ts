@@ -1,11 +1,16 @@
 import { test as baseTest, expect, type ConsoleMessage } from '@playwright/test';
 
-/** react-three-fiber creates a Clock for each Canvas. */
-const LIBRARY_NOTICE = /^THREE\.Clock: This module has been deprecated/;
+const LIBRARY_NOTICES = [
+  // react-three-fiber creates a Clock for each Canvas.
+  /^THREE\.Clock: This module has been deprecated/,
+  // The scene tests withhold the extensions that expo-gl lacks, and the scene needs neither of these.
+  /^THREE\.WebGLRenderer: (EXT_color_buffer_float|WEBGL_lose_context) extension not supported/,
+];
 
 function isUnexpectedWarning(message: ConsoleMessage): boolean {
+  const isLibraryNotice = LIBRARY_NOTICES.some(notice => notice.test(message.text()));
   // Chromium's own notices, such as those about software GL, have no arguments.
-  return message.type() === 'warning' && message.args().length > 0 && !LIBRARY_NOTICE.test(message.text());
+  return message.type() === 'warning' && message.args().length > 0 && !isLibraryNotice;
 }
 
 /** Fails a test whose page throws an uncaught error or calls `console.warn`. */
