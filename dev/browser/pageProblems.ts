@@ -3,7 +3,7 @@ import { test as baseTest, expect, type ConsoleMessage } from '@playwright/test'
 const LIBRARY_NOTICES = [
   // react-three-fiber creates a Clock for each Canvas.
   /^THREE\.Clock: This module has been deprecated/,
-  // The scene tests withhold the extensions that expo-gl lacks, and the scene needs neither of these.
+  // The scene tests hide every GL extension, and the scene needs neither of these.
   /^THREE\.WebGLRenderer: (EXT_color_buffer_float|WEBGL_lose_context) extension not supported/,
 ];
 

@@ -17,6 +17,12 @@ test('centers a key on an item that is large enough for it', () => {
   expect(getKeyY(DOOR.key, [GRILL, DOOR])).toBe(70);
 });
 
+test('keeps a key off a dark shape that is large enough to enclose it', () => {
+  const primitives = addKeyLabels([createRectangle('slab', GRILL.area)], [GRILL]);
+
+  expect(primitives.find(primitive => primitive.kind === 'label')?.center.y).toBeGreaterThan(GRILL.area.maxY);
+});
+
 describe('when one key has no free position', () => {
   test('moves the key of an upper item above the view', () => {
     expect(getKeyY(GRILL.key, [GRILL, DOOR, OUTLET])).toBeLessThan(GRILL.area.minY);

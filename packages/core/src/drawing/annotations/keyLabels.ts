@@ -37,10 +37,13 @@ export function addKeyLabels(primitives: Primitive[], targets: KeyTarget[]): Pri
   return labeled;
 }
 
-/** Returns the bounds of a label, or of each edge of a shape. */
+/** Returns the bounds of a label or a slab, whose fill would hide a key, or of each edge of any other shape. */
 function listObstacles(primitive: Primitive): Rectangle[] {
   if (primitive.kind === 'label') {
     return [getLabelBounds(primitive)];
+  }
+  if (primitive.style === 'slab') {
+    return [getPointBounds(primitive.points)];
   }
   const points = primitive.isClosed ? [...primitive.points, primitive.points[0]] : primitive.points;
   return points.slice(1).map((point, index) => getPointBounds([points[index], point]));
