@@ -14,7 +14,6 @@ import type { ServerContext } from '../context';
 import { requireValidSpec } from '../designs/specValidation';
 import { ApiError } from '../http/ApiError';
 import { ModelError, type LanguageModel, type ModelMessage } from '../integrations/ai/types';
-import { getTeamRow } from '../teams/teams';
 import { getConsentedModels } from '../users/aiConsent';
 import { convertModelError } from './modelErrors';
 import { modelOutputSchema, type ModelReply } from './modelReply';
@@ -36,8 +35,7 @@ type AskContext = AskRequest & {
 export async function answerRequest(context: ServerContext, caller: Caller, request: AskRequest): Promise<AskReply> {
   await requireValidSpec(context, request.spec);
   const catalog = await getCatalog(context);
-  const { accountType } = await getTeamRow(context, caller.teamId);
-  const instructions = buildInstructions(catalog, accountType);
+  const instructions = buildInstructions(catalog, caller.accountType);
   const getLanguageModel = async () => (await getConsentedModels(context, caller.userId)).languageModel;
   const askContext = { ...request, catalog, instructions, getLanguageModel };
 

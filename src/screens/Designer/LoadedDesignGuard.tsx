@@ -1,9 +1,9 @@
 import type { PropsWithChildren } from 'react';
-import { selectLocalDesign } from '../../store/designs/designSelectors';
+import { selectIsDesignLoaded } from '../../store/designs/designSelectors';
 import { useAppSelector } from '../../store/hooks';
 
 /** A sheet's portal outlives the Designer by one commit, in which its content must not read a deleted design. */
 export function LoadedDesignGuard({ designId, children }: PropsWithChildren<{ designId: string }>) {
-  const isLoaded = useAppSelector(state => selectLocalDesign(state, designId) !== undefined);
+  const isLoaded = useAppSelector(state => selectIsDesignLoaded(state, designId));
   return isLoaded ? children : null;
 }

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { useDesignQuery } from '../../hooks/useDesignQuery';
 import type { QueryState } from '../../store/api/queryState';
-import { selectLocalDesign } from '../../store/designs/designSelectors';
+import { selectIsDesignLoaded } from '../../store/designs/designSelectors';
 import { flushDrafts } from '../../store/drafts/draftThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { historyCleared } from '../../store/workingDesign/workingDesignSlice';
@@ -11,7 +11,7 @@ import { historyCleared } from '../../store/workingDesign/workingDesignSlice';
 export function useOpenDesign(designId: string): { isLoaded: boolean; query: QueryState } {
   const dispatch = useAppDispatch();
   const query = useDesignQuery(designId);
-  const isLoaded = useAppSelector(state => selectLocalDesign(state, designId) !== undefined);
+  const isLoaded = useAppSelector(state => selectIsDesignLoaded(state, designId));
 
   useFocusEffect(useCallback(() => () => dispatch(flushDrafts()), [dispatch]));
 

@@ -70,6 +70,10 @@ export const selectSpecThumbnailUrl = createSelector(
     Object.values(cache).find(design => design?.thumbnailUrl && isEqual(design.spec, spec))?.thumbnailUrl ?? null,
 );
 
+export function selectIsDesignLoaded(state: RootState, designId: string): boolean {
+  return selectLocalDesign(state, designId) !== undefined;
+}
+
 export function selectLoadedDesign(state: RootState, designId: string): LocalDesign {
   const design = selectLocalDesign(state, designId);
   if (!design) {
