@@ -71,6 +71,14 @@ test("a homeowner's quote omits the client that the design had before", async ()
   expect(quote.snapshot.client).toBeNull();
 });
 
+test('a fixed deposit above the total is rejected', async () => {
+  const body = await buildQuoteRequest(user, design.id, { fixedDepositCents: 99_000_000 });
+
+  const response = await user.request('POST', '/v1/quotes', body);
+
+  expectApiError(response, 422, { code: 'invalidQuoteSettings' });
+});
+
 test('a discount below the manufacturer total is rejected', async () => {
   const body = await buildQuoteRequest(user, design.id, {
     customLines: [{ description: 'Discount', qty: 1, unitCents: -1 }],
